@@ -1,0 +1,10 @@
+packages:
+  - client
+  - common
+  - server
+
+nodeLinker: hoisted
+
+ignoredBuiltDependencies:
+  - "@sentry/cli"
+  - esbuild

@@ -1,0 +1,33 @@
+import { run } from "./shell";
+import { buildWeb } from "./webBuild";
+
+const steps: Record<string, () => unknown> = {
+  lint: () => run("biome check --error-on-warnings"),
+  types: () => run("tsc -p . && tsc -p client"),
+  unit: () => run("vitest run"),
+  phones: () => run("jest", "client"),
+  browser: async () => {
+    await buildWeb();
+    run("playwright test");
+  },
+};
+const onRequest: typeof steps = {
+  build: () => buildWeb(),
+  bundles: () =>
+    run(
+      "expo export --platform ios --platform android --output-dir ../dist/phones",
+      "client",
+    ),
+};
+
+const asked = process.argv.slice(2);
+for (const name of asked.length > 0 ? asked : Object.keys(steps)) {
+  const step = steps[name] ?? onRequest[name];
+  if (!step) {
+    const known = Object.keys({ ...steps, ...onRequest }).join(", ");
+    console.error(`There is no step "${name}". Choose from: ${known}.`);
+    process.exit(2);
+  }
+  console.log(`\n== ${name} ==`);
+  await step();
+}

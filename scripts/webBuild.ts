@@ -1,0 +1,46 @@
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { run } from "./shell";
+import { whenStale } from "./stamps.mjs";
+
+export const WEB_DIR = "dist/web";
+
+const NOT_SOURCE = /^(node_modules|ios|android|test|\.expo)$|\.test\.|info$/;
+const COMPRESSIBLE = /\.(m?js|css|html|json|ttf|svg)$/;
+
+function filesUnder(folder: string, skip?: RegExp): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter(entry => !skip?.test(entry.name))
+    .flatMap(entry => {
+      const path = join(folder, entry.name);
+      return entry.isDirectory() ? filesUnder(path, skip) : [path];
+    });
+}
+
+function compress(file: string): void {
+  const bytes = readFileSync(file);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
+  writeFileSync(`${file}.gz`, gzipSync(bytes));
+}
+
+/** Builds the browser app, unless its sources and settings are unchanged. */
+export async function buildWeb(outDir = WEB_DIR): Promise<void> {
+  const sources = ["client", "common"]
+    .flatMap(folder => filesUnder(folder, NOT_SOURCE))
+    .concat("pnpm-lock.yaml", "scripts/webBuild.ts")
+    .sort();
+  const settings = Object.entries(process.env)
+    .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+    .map(setting => setting.join("="))
+    .sort();
+  const inputs = sources.flatMap(file => [file, readFileSync(file)]);
+
+  await whenStale(`${outDir}.stamp`, [...settings, ...inputs], () => {
+    console.log("Building the browser app...");
+    run(`expo export --platform web --output-dir ../${outDir}`, "client");
+    for (const file of filesUnder(outDir))
+      if (COMPRESSIBLE.test(file)) compress(file);
+  });
+}
