@@ -1,0 +1,26 @@
+import * as z from "zod";
+
+export const latSchema = z.number().min(-90).max(90);
+export const lngSchema = z.number().min(-180).max(180);
+export const latLngSchema = z.object({ lat: latSchema, lng: lngSchema });
+export type LatLng = z.infer<typeof latLngSchema>;
+
+export const EARTH_RADIUS_METERS = 6_371_008.8;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
+
+/** The great-circle distance. */
+export function distanceMeters(from: LatLng, to: LatLng): number {
+  const north = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2);
+  const east = Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2);
+  const squeeze =
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+    Math.cos(to.lat * RADIANS_PER_DEGREE);
+  const halfChord = Math.sqrt(north * north + squeeze * east * east);
+  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, halfChord));
+}
+
+/** "LAT,LNG" to about 10 cm, and never in exponent form. */
+export function formatPoint({ lat, lng }: LatLng): string {
+  const plain = (degrees: number) => String(Number(degrees.toFixed(6)));
+  return `${plain(lat)},${plain(lng)}`;
+}

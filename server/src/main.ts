@@ -1,0 +1,4 @@
+import { readConfig } from "./core/config";
+import { serve } from "./serve";
+
+await serve(readConfig(process.env));

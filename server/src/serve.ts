@@ -1,0 +1,10 @@
+import { createApp } from "./app";
+import type { Config } from "./core/config";
+
+export async function serve(config: Config): Promise<void> {
+  const app = await createApp(config);
+  const address = await app.listen({ host: config.HOST, port: config.PORT });
+  console.log(`Saved Places is running at ${address}`);
+  for (const signal of ["SIGINT", "SIGTERM"])
+    process.once(signal, () => void app.close());
+}
