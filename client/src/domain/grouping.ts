@@ -1,0 +1,21 @@
+export function groupInto<Item, Key>(
+  items: readonly Item[],
+  keyOf: (item: Item) => Key,
+): Map<Key, Item[]> {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+export function indexById<Item extends { id: string }>(
+  items: readonly Item[],
+): Map<string, Item> {
+  const index = new Map<string, Item>();
+  for (const item of items) index.set(item.id, item);
+  return index;
+}

@@ -1,0 +1,26 @@
+import * as z from "zod";
+import { idSchema, instantSchema, textSchema } from "@/domain/fields";
+
+export const MAX_ITEM_LENGTH = 100;
+
+export const itemTextSchema = textSchema(MAX_ITEM_LENGTH).min(
+  1,
+  "Enter an item.",
+);
+
+export const packingTemplateSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  items: z.array(itemTextSchema),
+  updatedAt: instantSchema.optional(),
+});
+export type PackingTemplate = z.infer<typeof packingTemplateSchema>;
+
+export const packingItemSchema = z.object({
+  id: idSchema,
+  tripId: idSchema,
+  text: itemTextSchema,
+  checked: z.boolean(),
+  updatedAt: instantSchema.optional(),
+});
+export type PackingItem = z.infer<typeof packingItemSchema>;

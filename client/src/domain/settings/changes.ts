@@ -1,0 +1,6 @@
+import type { Change } from "@/domain/change";
+import type { Settings } from "./schema";
+
+export const editSettings =
+  (patch: Partial<Settings>): Change =>
+  data => ({ ...data, settings: { ...data.settings, ...patch } });

@@ -1,0 +1,153 @@
+import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import type { RouteAnswer, TravelMode } from "@saved-places/common/wire/route";
+import { groupInto } from "@/domain/grouping";
+import type { Place } from "@/domain/places/schema";
+import { estimateLeg } from "./estimate";
+import { byPosition } from "./positions";
+import type { LegChoice, Trip, TripStop } from "./schema";
+
+export const MAX_WALKING_METERS_PER_DAY = 15_000;
+/** Longer transfers and returns home are driven unless the user says not. */
+export const MAX_DEFAULT_WALK_METERS = 3_000;
+
+/** Known road figures for a leg; without them it is estimated. */
+export type RoadTimes = (
+  mode: TravelMode,
+  from: LatLng,
+  to: LatLng,
+) => RouteAnswer | undefined;
+
+export interface Leg extends RouteAnswer {
+  from: Place;
+  to: Place;
+  /** "typed" is a train or flight whose minutes the user entered. */
+  mode: TravelMode | "typed";
+  isEstimate: boolean;
+}
+
+export interface PlannedStop {
+  stop: TripStop;
+  place: Place;
+  /** The leg from the stop before it on the same day. */
+  arrival?: Leg;
+}
+
+export interface PlannedDay {
+  dayIndex: number;
+  stops: PlannedStop[];
+  /** From the last stop before this day, or from home. Not in the total. */
+  transfer?: Leg;
+  returnHome?: Leg;
+  totalSeconds: number;
+  walkingSeconds: number;
+  walkingMeters: number;
+  hasEstimate: boolean;
+}
+
+export interface TripPlan {
+  trip: Trip;
+  home?: Place;
+  days: PlannedDay[];
+  backup: PlannedStop[];
+}
+
+interface LegRequest {
+  from: Place;
+  to: Place;
+  choice?: LegChoice;
+  /** A transfer or the return home, rather than a leg between stops. */
+  isLink?: boolean;
+}
+
+export function resolveLeg(
+  tripMode: TravelMode,
+  { from, to, choice, isLink }: LegRequest,
+  roadTimes?: RoadTimes,
+): Leg {
+  const meters = Math.round(distanceMeters(from, to));
+  const chosen = choice?.fromPlaceId === from.id ? choice : undefined;
+  if (chosen && "minutes" in chosen) {
+    const seconds = chosen.minutes * 60;
+    return { from, to, mode: "typed", seconds, meters, isEstimate: false };
+  }
+  const isFar = isLink && meters > MAX_DEFAULT_WALK_METERS;
+  const mode = chosen?.mode ?? (isFar ? "drive" : tripMode);
+  const known =
+    meters === 0 ? { seconds: 0, meters } : roadTimes?.(mode, from, to);
+  const { seconds, meters: length } = known ?? estimateLeg(mode, from, to);
+  return { from, to, mode, seconds, meters: length, isEstimate: !known };
+}
+
+/** The legs that count towards a day's total. */
+export function countedLegs(
+  day: Pick<PlannedDay, "stops" | "returnHome">,
+): Leg[] {
+  return [...day.stops.map(({ arrival }) => arrival), day.returnHome].filter(
+    leg => leg !== undefined,
+  );
+}
+
+function totals(day: Pick<PlannedDay, "stops" | "returnHome">) {
+  const sums = {
+    totalSeconds: 0,
+    walkingSeconds: 0,
+    walkingMeters: 0,
+    hasEstimate: false,
+  };
+  for (const { stop } of day.stops) sums.totalSeconds += stop.dwellMinutes * 60;
+  for (const leg of countedLegs(day)) {
+    sums.totalSeconds += leg.seconds;
+    sums.hasEstimate ||= leg.isEstimate;
+    if (leg.mode !== "walk") continue;
+    sums.walkingSeconds += leg.seconds;
+    sums.walkingMeters += leg.meters;
+  }
+  return sums;
+}
+
+/** Lays a trip's stops out as days, with their legs, transfers and totals. */
+export function planTrip(
+  trip: Trip,
+  stops: readonly TripStop[],
+  placesById: ReadonlyMap<string, Place>,
+  roadTimes?: RoadTimes,
+): TripPlan {
+  const lists = groupInto(stops, stop => stop.dayIndex);
+  const listAt = (dayIndex: number | null): PlannedStop[] =>
+    (lists.get(dayIndex) ?? []).sort(byPosition).flatMap(stop => {
+      const place = placesById.get(stop.placeId);
+      return place ? [{ stop, place }] : [];
+    });
+  const leg = (request: LegRequest) =>
+    resolveLeg(trip.travelMode, request, roadTimes);
+  const link = (from?: Place, to?: Place, choice?: LegChoice) =>
+    from && to && from.id !== to.id
+      ? leg({ from, to, choice, isLink: true })
+      : undefined;
+
+  const home =
+    trip.isRoundTrip && trip.homePlaceId
+      ? placesById.get(trip.homePlaceId)
+      : undefined;
+  const lastDayIndex = Math.max(...[...lists.keys()].map(day => day ?? -1));
+
+  let previous = home;
+  const days = Array.from({ length: trip.dayCount }, (_, dayIndex) => {
+    const stops = listAt(dayIndex);
+    const [first] = stops;
+    const transfer = link(previous, first?.place, first?.stop.arrivalLeg);
+    for (const entry of stops) {
+      const choice = entry.stop.arrivalLeg;
+      if (previous && entry !== first)
+        entry.arrival = leg({ from: previous, to: entry.place, choice });
+      previous = entry.place;
+    }
+    const returnHome =
+      dayIndex === lastDayIndex
+        ? link(previous, home, trip.returnLeg)
+        : undefined;
+    const day = { dayIndex, stops, transfer, returnHome };
+    return { ...day, ...totals(day) };
+  });
+  return { trip, home, days, backup: listAt(null) };
+}

@@ -1,0 +1,26 @@
+/** "25,000". */
+export const formatCount = (count: number) =>
+  String(count).replace(/\B(?=(\d{3})+$)/g, ",");
+
+/** "1 trip", "2 trips". */
+export const counted = (count: number, noun: string, plural = `${noun}s`) =>
+  `${formatCount(count)} ${count === 1 ? noun : plural}`;
+
+/** "45 min", "2 h", "6 h 13 min", to the nearest minute. */
+export function formatDuration(seconds: number): string {
+  const total = Math.round(seconds / 60);
+  const hours = Math.floor(total / 60);
+  const minutes = total % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "120 m", "1.4 km", "38 km". */
+export function formatDistance(meters: number): string {
+  if (meters < 999.5) return `${Math.round(meters)} m`;
+  const km = Number((meters / 1000).toFixed(meters < 10_000 ? 1 : 0));
+  return `${km < 1000 ? km : formatCount(km)} km`;
+}
+
+export const markEstimate = (figure: string, isEstimate: boolean) =>
+  isEstimate ? `≈ ${figure}` : figure;

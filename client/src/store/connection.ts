@@ -1,0 +1,52 @@
+import { atom } from "jotai";
+import { diagnostics } from "@/services/diagnostics";
+import { newId } from "@/services/ids";
+import { dataAtom } from "./atoms";
+import { type DataStore, openDataStore } from "./dataStore";
+import { device } from "./device";
+import { KEY_PREFIX } from "./persistence/keys";
+import { NewerFormatError } from "./persistence/storedValue";
+
+export type Connection =
+  | { status: "loading" | "unreadable" | "newer" }
+  | { status: "ready"; store: DataStore };
+
+export const connectionAtom = atom<Connection>({ status: "loading" });
+export const hasUnsavedChangesAtom = atom(false);
+
+/** Loads the stored data into the atoms, and starts writing through. */
+export const connectAtom = atom(null, async (_get, set) => {
+  set(connectionAtom, { status: "loading" });
+  try {
+    const store = await openDataStore({
+      device,
+      newId,
+      onData: data => set(dataAtom, data),
+      onSaved: failure => {
+        set(hasUnsavedChangesAtom, failure !== undefined);
+        if (failure) diagnostics.capture(failure.error, "storage-write");
+      },
+    });
+    set(connectionAtom, { status: "ready", store });
+  } catch (error) {
+    const isNewer = error instanceof NewerFormatError;
+    if (!isNewer) diagnostics.capture(error, "storage-read");
+    set(connectionAtom, { status: isNewer ? "newer" : "unreadable" });
+  }
+});
+
+/** The open store. The app is drawn only once there is one. */
+export const dataStoreAtom = atom(get => {
+  const connection = get(connectionAtom);
+  if (connection.status !== "ready") throw new Error("The data is not loaded.");
+  return connection.store;
+});
+
+/** Every stored value that can be read, as it is, for when loading fails. */
+export async function readRawStorage(): Promise<Record<string, string | null>> {
+  const { storage } = device;
+  const entries = (await storage.getAllKeys())
+    .filter(key => key.startsWith(KEY_PREFIX))
+    .map(async key => [key, await storage.getItem(key).catch(() => null)]);
+  return Object.fromEntries(await Promise.all(entries));
+}
