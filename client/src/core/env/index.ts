@@ -1,0 +1,16 @@
+import * as z from "zod";
+
+const httpUrl = z.url({ protocol: /^https?$/ }).optional();
+
+/** Expo inlines each variable at build time, so each is named in full. */
+export const env = z
+  .object({
+    backendUrl: httpUrl,
+    mapStyleUrl: httpUrl,
+    sentryDsn: httpUrl,
+  })
+  .parse({
+    backendUrl: process.env.EXPO_PUBLIC_BACKEND_URL || undefined,
+    mapStyleUrl: process.env.EXPO_PUBLIC_MAP_STYLE_URL || undefined,
+    sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN || undefined,
+  });

@@ -1,0 +1,64 @@
+import { useAtomValue } from "jotai";
+import Bed from "lucide-react-native/icons/bed";
+import Camera from "lucide-react-native/icons/camera";
+import Landmark from "lucide-react-native/icons/landmark";
+import MapPin from "lucide-react-native/icons/map-pin";
+import ShoppingBag from "lucide-react-native/icons/shopping-bag";
+import Ticket from "lucide-react-native/icons/ticket";
+import TrainFront from "lucide-react-native/icons/train-front";
+import Trees from "lucide-react-native/icons/trees";
+import Utensils from "lucide-react-native/icons/utensils";
+import { useCallback } from "react";
+import { BUILT_IN } from "@/domain/places/builtInCategories";
+import { categoriesByIdAtom } from "@/store/atoms";
+import type { Icon } from "@/ui/icon";
+import { useTheme } from "@/ui/theme";
+import { type Hue, type HueName, lightColors } from "@/ui/tokens/colors";
+
+export const CATEGORY_ICONS = new Map<string, Icon>([
+  ["camera", Camera],
+  ["utensils", Utensils],
+  ["landmark", Landmark],
+  ["trees", Trees],
+  ["ticket", Ticket],
+  ["shopping-bag", ShoppingBag],
+  ["bed", Bed],
+  ["train-front", TrainFront],
+  ["map-pin", MapPin],
+]);
+
+const HUE_BY_COLOR = new Map(
+  Object.entries(lightColors.hues).map(([name, { ink }]) => [
+    ink,
+    name as HueName,
+  ]),
+);
+
+export interface CategoryLook {
+  name: string;
+  icon: Icon;
+  /** For the current theme. */
+  hue: Hue;
+  /** The light theme's ink, which carries white on a map pin. */
+  pinColor: string;
+}
+
+/** Gives the name, icon and colours of a category, by its id. */
+export function useCategoryLook(): (categoryId: string) => CategoryLook {
+  const categories = useAtomValue(categoriesByIdAtom);
+  const { hues } = useTheme().colors;
+  return useCallback(
+    categoryId => {
+      const { name, icon, color } =
+        categories.get(categoryId) ?? BUILT_IN.other;
+      const hueName = HUE_BY_COLOR.get(color.toUpperCase()) ?? "grey";
+      return {
+        name,
+        icon: CATEGORY_ICONS.get(icon) ?? MapPin,
+        hue: hues[hueName],
+        pinColor: lightColors.hues[hueName].ink,
+      };
+    },
+    [categories, hues],
+  );
+}

@@ -1,0 +1,50 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { Platform, StyleSheet } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+import AddPlaceScreen from "@/screens/addPlace/AddPlaceScreen";
+import TripEditorScreen from "@/screens/tripEditor/TripEditorScreen";
+import { useTheme } from "@/ui/theme";
+import { linking } from "./linking";
+import type { StackParams } from "./routes";
+import Tabs from "./Tabs";
+
+const Stack = createStackNavigator<StackParams>();
+
+export default function RootNavigator() {
+  const { isDark, colors } = useTheme();
+  const isStill = useReducedMotion() || Platform.OS === "web";
+  const base = isDark ? DarkTheme : DefaultTheme;
+  return (
+    <NavigationContainer
+      linking={linking}
+      documentTitle={{ enabled: false }}
+      theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          headerShown: false,
+          animation: isStill ? "none" : undefined,
+          // A detached list has no height, and would mount all its rows.
+          detachPreviousScreen: false,
+          cardStyle: styles.card,
+        }}
+      >
+        <Stack.Screen name="Tabs" component={Tabs} />
+
+        <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
+
+        <Stack.Screen name="TripEditor" component={TripEditorScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  // In a browser, a card would otherwise grow with its content.
+  card: { flex: 1 },
+});

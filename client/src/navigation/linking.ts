@@ -1,0 +1,26 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { Platform } from "react-native";
+import type { StackParams } from "./routes";
+
+/** Addresses for the browser build, so that reload and Back keep their place. */
+export const linking: LinkingOptions<StackParams> = {
+  enabled: Platform.OS === "web",
+  prefixes: [],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: {
+        screens: {
+          Places: "",
+          Trips: "trips",
+          Packing: "packing",
+          Settings: "settings",
+        },
+      },
+
+      AddPlace: "places/new",
+
+      TripEditor: "trips/:tripId",
+    },
+  },
+};

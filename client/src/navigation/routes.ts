@@ -1,0 +1,28 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { StackScreenProps } from "@react-navigation/stack";
+
+export type TabParams = {
+  Places: undefined;
+  Trips: undefined;
+  Packing: undefined;
+  Settings: undefined;
+};
+
+export type StackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  AddPlace: { mode?: "link" | "manual" } | undefined;
+
+  TripEditor: { tripId: string };
+};
+
+export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<
+  StackParams,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,87 @@
+import { useAtomValue } from "jotai";
+import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  SafeAreaInsetsContext,
+  useSafeAreaInsets,
+} from "react-native-safe-area-context";
+import { useExportData } from "@/hooks/useExportData";
+import { useSetAside } from "@/hooks/useSetAside";
+import { dataStoreAtom, hasUnsavedChangesAtom } from "@/store/connection";
+import Banner from "@/ui/components/Banner";
+import Button from "@/ui/components/Button";
+import ButtonRow from "@/ui/components/ButtonRow";
+import { space } from "@/ui/tokens/spacing";
+
+interface Props {
+  children: ReactNode;
+}
+
+/** Says, above every screen, when data is unsaved or was set aside. */
+export default function StorageNotices({ children }: Props) {
+  const insets = useSafeAreaInsets();
+  const store = useAtomValue(dataStoreAtom);
+  const isUnsaved = useAtomValue(hasUnsavedChangesAtom);
+  const exportData = useExportData();
+  const setAside = useSetAside();
+  const [seenCount, setSeenCount] = useState(0);
+  const hasNotice = isUnsaved || setAside.count > seenCount;
+  return (
+    <>
+      {hasNotice && (
+        <View style={[styles.notice, { paddingTop: insets.top + space.sm }]}>
+          {isUnsaved ? (
+            <Banner
+              hue="danger"
+              title="Your latest changes are not saved"
+              message="Storage may be full. Free some space and keep the app open; it keeps trying."
+            >
+              <ButtonRow>
+                <Button
+                  label="Try again"
+                  tone="floating"
+                  size="medium"
+                  onPress={store.flush}
+                />
+                <Button
+                  label="Export data"
+                  tone="floating"
+                  size="medium"
+                  onPress={exportData}
+                />
+              </ButtonRow>
+            </Banner>
+          ) : (
+            <Banner
+              hue="caution"
+              title="Some stored data couldn't be read"
+              message="It was set aside, and the rest is here. You can save it now, or later from Settings."
+            >
+              <ButtonRow>
+                <Button
+                  label="Later"
+                  tone="floating"
+                  size="medium"
+                  onPress={() => setSeenCount(setAside.count)}
+                />
+                <Button
+                  label="Save to a file"
+                  tone="floating"
+                  size="medium"
+                  onPress={setAside.save}
+                />
+              </ButtonRow>
+            </Banner>
+          )}
+        </View>
+      )}
+      <SafeAreaInsetsContext value={hasNotice ? { ...insets, top: 0 } : insets}>
+        {children}
+      </SafeAreaInsetsContext>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: space.lg },
+});

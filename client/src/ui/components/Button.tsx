@@ -1,0 +1,87 @@
+import {
+  ActivityIndicator,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from "react-native";
+import type { Icon } from "@/ui/icon";
+import { radius } from "@/ui/tokens/radii";
+import { space } from "@/ui/tokens/spacing";
+import { type ControlTone, useControlTone } from "./controlTones";
+import Text from "./Text";
+import Touchable from "./Touchable";
+
+interface Props {
+  label: string;
+  onPress: () => void;
+  /** A fuller name for screen readers; it starts with the label. */
+  spokenLabel?: string;
+  icon?: Icon;
+  tone?: ControlTone;
+  size?: "large" | "medium" | "pill";
+  disabled?: boolean;
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function Button({
+  label,
+  onPress,
+  spokenLabel,
+  icon: Glyph,
+  tone = "primary",
+  size = "large",
+  disabled,
+  isBusy,
+  style,
+}: Props) {
+  const { ink, fill, isFilled } = useControlTone(tone, disabled);
+  return (
+    <Touchable
+      shrinks
+      onPress={onPress}
+      disabled={disabled || isBusy}
+      aria-busy={isBusy}
+      aria-label={spokenLabel ?? label}
+      style={[
+        styles.button,
+        styles[size],
+        fill,
+        !isFilled && styles.flush,
+        style,
+      ]}
+    >
+      {isBusy ? (
+        <ActivityIndicator color={ink} aria-hidden />
+      ) : (
+        Glyph && <Glyph size={18} color={ink} />
+      )}
+      <Text
+        centered
+        variant={size === "large" ? "subheading" : "bodyStrong"}
+        color={ink}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.sm,
+    paddingVertical: space.xs,
+  },
+  large: {
+    minHeight: 48,
+    borderRadius: radius.control,
+    paddingHorizontal: space.md,
+  },
+  medium: { borderRadius: radius.small, paddingHorizontal: space.md },
+  pill: { borderRadius: radius.pill, paddingHorizontal: space.lg },
+  flush: { paddingHorizontal: 0 },
+  label: { flexShrink: 1 },
+});

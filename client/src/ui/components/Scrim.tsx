@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { Animated, Pressable, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { themedStyles } from "@/ui/theme";
+
+interface Props {
+  opacity: Animated.Value;
+  align: "center" | "flex-end";
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** Dims the screen behind a sheet or dialog, and lifts it over the keyboard. */
+export default function Scrim({ opacity, align, onPress, children }: Props) {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.page, { justifyContent: align }]}
+    >
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        />
+      </Animated.View>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, alignItems: "center" },
+  scrim: { backgroundColor: colors.scrim },
+}));

@@ -1,0 +1,74 @@
+import X from "lucide-react-native/icons/x";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { GUTTER, space } from "@/ui/tokens/spacing";
+import IconButton from "./IconButton";
+import Overlay from "./Overlay";
+import SheetFrame from "./SheetFrame";
+import Text from "./Text";
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  onClose: () => void;
+  /** The children are a list that scrolls by itself; the sheet is tall. */
+  holdsList?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet, open for as long as it is mounted. */
+export default function Sheet({
+  title,
+  subtitle,
+  onClose,
+  holdsList,
+  footer,
+  children,
+}: Props) {
+  const header = (
+    <View style={styles.header}>
+      <View style={styles.fill}>
+        <Text role="heading" variant="title" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="meta" tone="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      <IconButton icon={X} label="Close" onPress={onClose} />
+    </View>
+  );
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <SheetFrame onClose={onClose} header={header} isTall={holdsList}>
+        {holdsList ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </SheetFrame>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: GUTTER,
+    paddingRight: space.md,
+    paddingBottom: space.sm,
+  },
+  fill: { flex: 1 },
+  body: { paddingHorizontal: GUTTER, paddingVertical: space.sm, gap: space.lg },
+  footer: { paddingHorizontal: GUTTER, paddingTop: space.md, gap: space.md },
+});

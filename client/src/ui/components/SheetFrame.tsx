@@ -1,0 +1,99 @@
+import { type ReactNode, useMemo, useState } from "react";
+import { Animated, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themedStyles } from "@/ui/theme";
+import { radius } from "@/ui/tokens/radii";
+import { COLUMN_WIDTH, space } from "@/ui/tokens/spacing";
+import { useEntrance } from "@/ui/useEntrance";
+import Scrim from "./Scrim";
+
+const CLOSING_DRAG = 80;
+const CLOSING_SPEED = 500;
+const ENTRANCE_RISE = 160;
+
+interface Props {
+  onClose: () => void;
+  /** Dragging this part down closes the sheet. */
+  header: ReactNode;
+  /** As high as it can be, for a list. */
+  isTall?: boolean;
+  children: ReactNode;
+}
+
+/** A sheet's panel and backdrop, for `Sheet` and for screens shown as one. */
+export default function SheetFrame({
+  onClose,
+  header,
+  isTall,
+  children,
+}: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const entrance = useEntrance();
+  const [drag] = useState(() => new Animated.Value(0));
+  const translateY = useMemo(
+    () =>
+      Animated.add(
+        drag,
+        entrance.interpolate({
+          inputRange: [0, 1],
+          outputRange: [ENTRANCE_RISE, 0],
+        }),
+      ),
+    [drag, entrance],
+  );
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(space.sm)
+    .onUpdate(({ translationY }) => drag.setValue(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED) onClose();
+    })
+    .onFinalize(() => drag.setValue(0));
+
+  return (
+    <Scrim opacity={entrance} align="flex-end" onPress={onClose}>
+      <Animated.View
+        style={[
+          styles.panel,
+          isTall && styles.tall,
+          {
+            marginTop: insets.top + space.xxl,
+            paddingBottom: Math.max(insets.bottom, space.lg),
+            transform: [{ translateY }],
+          },
+        ]}
+      >
+        <GestureDetector gesture={pan}>
+          <View collapsable={false}>
+            <View style={styles.handle} />
+            {header}
+          </View>
+        </GestureDetector>
+        {children}
+      </Animated.View>
+    </Scrim>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  panel: {
+    width: "100%",
+    maxWidth: COLUMN_WIDTH,
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  tall: { flexGrow: 1, flexBasis: 0 },
+  handle: {
+    alignSelf: "center",
+    width: 44,
+    height: 4,
+    marginTop: space.md,
+    marginBottom: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.divider,
+  },
+}));

@@ -1,0 +1,45 @@
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { useTheme } from "@/ui/theme";
+import type { HueName } from "@/ui/tokens/colors";
+import { type TypeVariant, typeScale } from "@/ui/tokens/type";
+
+interface Props extends TextProps {
+  variant?: TypeVariant;
+  tone?: "main" | "secondary" | HueName;
+  /** For text on a fill, or in a category's colour. */
+  color?: string;
+  centered?: boolean;
+}
+
+export default function Text({
+  variant = "body",
+  tone = "main",
+  color,
+  centered,
+  style,
+  ...rest
+}: Props) {
+  const { colors } = useTheme();
+  const ink =
+    tone === "main"
+      ? colors.text
+      : tone === "secondary"
+        ? colors.textSecondary
+        : colors.hues[tone].ink;
+  return (
+    <NativeText
+      style={[
+        styles[variant],
+        { color: color ?? ink },
+        centered && styles.centered,
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  centered: { textAlign: "center" },
+});

@@ -1,0 +1,4 @@
+import type Star from "lucide-react-native/icons/star";
+
+/** Any Lucide icon. */
+export type Icon = typeof Star;

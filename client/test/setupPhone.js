@@ -1,0 +1,42 @@
+// Stand-ins for the native modules that every screen needs.
+const { configure } = require("@testing-library/react-native");
+
+configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("react-native-worklets", () =>
+  require("react-native-worklets/lib/module/mock"),
+);
+jest.mock("react-native-reanimated", () => ({
+  ...require("react-native-reanimated/mock"),
+  useReducedMotion: () => true,
+}));
+jest.mock(
+  "react-native-safe-area-context",
+  () => require("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("react-native-keyboard-controller", () =>
+  require("react-native-keyboard-controller/jest"),
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...require("@gorhom/bottom-sheet/mock"),
+}));
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const box = height => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual(
+      "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+    ),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(56),
+  };
+});
+jest.mock("expo-crypto", () => ({
+  ...jest.requireActual("expo-crypto"),
+  getRandomValues: bytes => require("node:crypto").randomFillSync(bytes),
+}));
+jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));

@@ -1,0 +1,44 @@
+import { test as base, expect, type Page } from "@playwright/test";
+import { loadedForm, storedForm } from "../../client/test/memoryStorage";
+import { dataWith } from "../../client/test/sampleData";
+
+export { expect };
+
+export const isLoopback = (url: URL) => url.hostname === "127.0.0.1";
+
+/** Nothing may leave this machine, and an uncaught error fails the test. */
+export const test = base.extend({
+  context: async ({ context }, use) => {
+    const errors: Error[] = [];
+    context.on("weberror", failure => errors.push(failure.error()));
+    await context.route(
+      url => url.protocol.startsWith("http") && !isLoopback(url),
+      route => route.fulfill({ body: "Outside the app" }),
+    );
+    await use(context);
+    expect(errors).toEqual([]);
+  },
+});
+
+/** Opens the app at `path` in a browser that holds this data. */
+export async function openApp(page: Page, parts = {}, path = "/") {
+  const entries = [...(await storedForm(dataWith(parts)))];
+  await page.goto("/health");
+  await page.evaluate(pairs => {
+    for (const [key, value] of pairs) localStorage.setItem(key, value);
+  }, entries);
+  await page.goto(path);
+}
+
+/** What a reload would load. */
+export const storedData = async (page: Page) =>
+  loadedForm(await page.evaluate(() => Object.entries(localStorage)));
+
+export const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+
+export const field = (page: Page, name: string) =>
+  page.getByRole("textbox", { name, exact: true });
+
+export const openTab = (page: Page, name: string) =>
+  page.getByRole("tab", { name }).click();
