@@ -1,0 +1,183 @@
+import { afterEach, describe, expect, test, vi } from "vitest";
+import { writeExportFile } from "@/domain/backup/exportFile";
+import { setFavorite, setVisited } from "@/domain/places/changes";
+import { mendReferences } from "@/domain/references";
+import { addStops } from "@/domain/trips/changes";
+import { androidStorage, launch } from "../../test/androidStorage";
+import { loadedForm, storedForm } from "../../test/memoryStorage";
+import {
+  aTrip,
+  dataWith,
+  manyPlaces,
+  stopsAt,
+  THEN,
+} from "../../test/sampleData";
+import { NewerFormatError } from "./persistence/storedValue";
+
+const PLACES_KEY = "savedPlaces.places";
+const places = manyPlaces(3);
+const trip = aTrip();
+const small = dataWith({
+  places,
+  trips: [trip],
+  tripStops: stopsAt(trip, 0, places),
+});
+const diskWith = async data => androidStorage(await storedForm(data));
+const setAsideText = data => data.setAside.map(part => part.text).join("");
+const remove = id => data =>
+  mendReferences({
+    ...data,
+    places: data.places.filter(place => place.id !== id),
+  });
+
+afterEach(() => vi.useRealTimers());
+
+describe("damage", () => {
+  test("a cut-short value is set aside with its bytes, and whole records load", async () => {
+    const disk = await diskWith(small);
+    const cut = disk.values.get(PLACES_KEY).slice(0, -40);
+    disk.values.set(PLACES_KEY, cut);
+    const untouched = new Map(disk.values);
+
+    const app = await launch(disk.storage);
+    await app.flush();
+    expect(disk.values).toEqual(untouched);
+    expect(app.data.places).toEqual(places.slice(0, 2));
+
+    app.commit(setFavorite(places[0].id, true));
+    await app.flush();
+    const restarted = await loadedForm(disk.values);
+    expect(setAsideText(restarted)).toContain(cut);
+    expect(setAsideText(restarted)).toContain(small.tripStops[2].id);
+    expect(restarted.setAside).toHaveLength(2);
+  });
+
+  test("a cut-short list of pages loses no place", async () => {
+    const many = manyPlaces(500);
+    const disk = await diskWith(dataWith({ places: many }));
+    disk.values.set(PLACES_KEY, disk.values.get(PLACES_KEY).slice(0, 50));
+    const app = await launch(disk.storage);
+    app.commit(setFavorite(many[0].id, true));
+    await app.flush();
+    expect((await loadedForm(disk.values)).places).toHaveLength(500);
+  });
+
+  test("one invalid record is set aside, and the rest load", async () => {
+    const bad = { ...places[1], lat: 123 };
+    const disk = await diskWith(
+      dataWith({ places: [places[0], bad, places[2]] }),
+    );
+    const { data } = await launch(disk.storage);
+    expect(data.places).toEqual([places[0], places[2]]);
+    expect(data.setAside).toMatchObject([
+      { text: JSON.stringify(bad), problem: expect.stringContaining("lat") },
+    ]);
+  });
+
+  test("a newer format or a failing read opens nothing and writes nothing", async () => {
+    const disk = await diskWith(small);
+    disk.afterWrite = vi.fn();
+    const getItem = () => Promise.reject(new Error("I/O error"));
+    await expect(launch({ ...disk.storage, getItem })).rejects.toThrow("I/O");
+    disk.values.set(PLACES_KEY, '{"formatVersion":2,"rows":{}}');
+    await expect(launch(disk.storage)).rejects.toThrow(NewerFormatError);
+    expect(disk.afterWrite).not.toHaveBeenCalled();
+  });
+});
+
+describe("limits", () => {
+  test("a full disk keeps the old data, is reported, and is retried", async () => {
+    vi.useFakeTimers();
+    const disk = await diskWith(small);
+    const app = await launch(disk.storage);
+    disk.totalBytes = 60_000;
+    app.commit(() => dataWith({ places: manyPlaces(500) }));
+    await vi.advanceTimersByTimeAsync(0);
+    expect(app.failure.error.message).toContain("full");
+    expect(await loadedForm(disk.values)).toEqual(small);
+
+    disk.totalBytes = 1e6;
+    await vi.advanceTimersByTimeAsync(1_000);
+    expect(app.failure).toBeUndefined();
+    expect((await loadedForm(disk.values)).places).toHaveLength(500);
+  });
+
+  test("a change past a limit is refused and changes nothing", async () => {
+    const app = await launch((await diskWith(small)).storage, {
+      capacityChars: 10_000,
+    });
+    const grow = count => data => ({ ...data, places: manyPlaces(count) });
+    expect(app.commit(grow(100)).reason).toContain("storage is full");
+    const ids = Array(1_998).fill(places[0].id);
+    expect(app.commit(addStops(trip.id, null, ids)).reason).toContain(
+      "2,000 stops",
+    );
+    expect(app.data).toEqual(small);
+  });
+
+  test("50 MB is counted in bytes", async () => {
+    const app = await launch(androidStorage().storage);
+    const note = "寺".repeat(2_000);
+    const heavy = manyPlaces(8_200).map(place => ({ ...place, note }));
+    expect(app.commit(() => dataWith({ places: heavy })).reason).toContain(
+      "50 MB",
+    );
+  });
+});
+
+describe("undo", () => {
+  test("a deleted place and its stop return where they were, and later edits stay", async () => {
+    const app = await launch((await diskWith(small)).storage);
+    const deletion = app.commit(remove(places[1].id));
+    app.commit(setVisited([places[0].id], true));
+    deletion.undo();
+    expect(app.data.places.map(({ id }) => id)).toEqual(
+      places.map(({ id }) => id),
+    );
+    expect(app.data.tripStops).toEqual(small.tripStops);
+    expect(app.data.places[0].visitedAt).toBeDefined();
+  });
+
+  test("edits and undos raise updatedAt, even if the clock went back", async () => {
+    vi.useFakeTimers({ now: new Date("2020-01-01") });
+    const app = await launch((await diskWith(small)).storage);
+    app.commit(setFavorite(places[0].id, !places[0].isFavorite)).undo();
+    expect(app.data.places[0]).toEqual({
+      ...places[0],
+      updatedAt: "2026-11-02T09:00:00.002Z",
+    });
+  });
+});
+
+test("a tab that missed another's write keeps both their edits", async () => {
+  const disk = await diskWith(small);
+  const sharing = {
+    exclusively: work => work(),
+    onOutsideWrite: () => () => {},
+  };
+  const first = await launch(disk.storage, { sharing });
+  const second = await launch(disk.storage, { sharing });
+  first.commit(setVisited([places[0].id], true));
+  first.commit(remove(places[2].id));
+  await first.flush();
+  second.commit(setFavorite(places[0].id, !places[0].isFavorite));
+  await second.flush();
+  expect((await loadedForm(disk.values)).places).toMatchObject([
+    { visitedAt: expect.any(String), isFavorite: !places[0].isFavorite },
+    places[1],
+  ]);
+});
+
+test("an export holds no account, and never turns diagnostics on", () => {
+  const settings = {
+    ...small.settings,
+    userId: "u-1",
+    displayName: "Ada",
+    diagnosticsOn: true,
+  };
+  expect(
+    JSON.parse(writeExportFile({ ...small, settings }, THEN)).settings,
+  ).toEqual([
+    { defaultMode: "walk", dailyLimitHours: 10, diagnosticsOn: false },
+  ]);
+});
