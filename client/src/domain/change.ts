@@ -25,7 +25,7 @@ export function editRecords<Item extends { id: string; updatedAt?: string }>(
   records: readonly Item[],
   ids: Iterable<string>,
   now: string,
-  patch?: (record: Item) => Partial<Item>,
+  patch?: (record: Item) => Partial<NoInfer<Item>>,
 ): readonly Item[] {
   const wanted = new Set(ids);
   const [only] = wanted.size === 1 ? wanted : [];

@@ -7,6 +7,8 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { Platform, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import AddPlaceScreen from "@/screens/addPlace/AddPlaceScreen";
+import TemplateScreen from "@/screens/packing/TemplateScreen";
+import TripPackingScreen from "@/screens/packing/TripPackingScreen";
 import TripEditorScreen from "@/screens/tripEditor/TripEditorScreen";
 import { useTheme } from "@/ui/theme";
 import { linking } from "./linking";
@@ -35,6 +37,8 @@ export default function RootNavigator() {
         }}
       >
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="PackingTemplate" component={TemplateScreen} />
+        <Stack.Screen name="TripPacking" component={TripPackingScreen} />
 
         <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
 

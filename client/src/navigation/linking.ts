@@ -9,6 +9,8 @@ export const linking: LinkingOptions<StackParams> = {
   config: {
     initialRouteName: "Tabs",
     screens: {
+      PackingTemplate: "packing/:templateId",
+      TripPacking: "trips/:tripId/packing",
       Tabs: {
         screens: {
           Places: "",

@@ -10,6 +10,8 @@ export type TabParams = {
 
 export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  PackingTemplate: { templateId: string };
+  TripPacking: { tripId: string };
 
   AddPlace: { mode?: "link" | "manual" } | undefined;
 

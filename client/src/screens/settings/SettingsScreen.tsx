@@ -1,26 +1,105 @@
-import Upload from "lucide-react-native/icons/upload";
-import { useExportData } from "@/hooks/useExportData";
+import Constants from "expo-constants";
+import { useAtomValue } from "jotai";
+import Car from "lucide-react-native/icons/car";
+import Clock from "lucide-react-native/icons/clock";
+import Footprints from "lucide-react-native/icons/footprints";
+import Route from "lucide-react-native/icons/route";
+import { StyleSheet, View } from "react-native";
+import { editSettings } from "@/domain/settings/changes";
+import {
+  MAX_DAILY_LIMIT_HOURS,
+  MIN_DAILY_LIMIT_HOURS,
+} from "@/domain/settings/schema";
+import { useCommit } from "@/hooks/useCommit";
+import { settingsAtom } from "@/store/atoms";
 import Card from "@/ui/components/Card";
+import Divider from "@/ui/components/Divider";
 import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
-import Row from "@/ui/components/Row";
+import Row, { ROW_TEXT_INSET } from "@/ui/components/Row";
+import Segmented from "@/ui/components/Segmented";
+import Stepper from "@/ui/components/Stepper";
+import Text from "@/ui/components/Text";
+import { space } from "@/ui/tokens/spacing";
+import DataCard from "./DataCard";
+
+const MODES = [
+  { value: "walk", label: "Walk", icon: Footprints },
+  { value: "drive", label: "Drive", icon: Car },
+] as const;
 
 export default function SettingsScreen() {
-  const exportData = useExportData();
+  const commit = useCommit();
+  const settings = useAtomValue(settingsAtom);
   return (
     <Page>
       <PageHeader title="Settings" />
-      <PageBody>
+      <PageBody contentContainerStyle={styles.body}>
+        <Text role="heading" variant="label" tone="secondary">
+          Planning
+        </Text>
         <Card flush>
+          <Row icon={Route} title="Default travel mode" />
+          <View style={styles.modes}>
+            <Segmented
+              label="Default travel mode"
+              options={MODES}
+              value={settings.defaultMode}
+              onChange={defaultMode => commit(editSettings({ defaultMode }))}
+            />
+          </View>
+          <Divider inset={ROW_TEXT_INSET} />
           <Row
-            icon={Upload}
-            title="Export data"
-            detail="Save everything to one file"
-            onPress={exportData}
+            icon={Clock}
+            title="Daily hour limit"
+            detail="Warn on longer days"
+            trailing={
+              <Stepper
+                label="daily hour limit"
+                value={settings.dailyLimitHours}
+                min={MIN_DAILY_LIMIT_HOURS}
+                max={MAX_DAILY_LIMIT_HOURS}
+                format={hours => `${hours} h`}
+                onChange={dailyLimitHours =>
+                  commit(editSettings({ dailyLimitHours }))
+                }
+              />
+            }
           />
         </Card>
+        <Text
+          role="heading"
+          variant="label"
+          tone="secondary"
+          style={styles.section}
+        >
+          Your data
+        </Text>
+        <DataCard />
+        <Text
+          variant="caption"
+          tone="secondary"
+          centered
+          style={styles.section}
+        >
+          Saved Places · Version {Constants.expoConfig?.version}
+        </Text>
+        <Text variant="caption" tone="secondary" centered>
+          Roads and addresses © OpenStreetMap contributors (ODbL). Towns from
+          GeoNames (CC BY 4.0). Outlines from Natural Earth.
+        </Text>
       </PageBody>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { gap: space.sm },
+  section: { marginTop: space.lg },
+  modes: {
+    paddingLeft: ROW_TEXT_INSET,
+    paddingRight: space.lg,
+    paddingBottom: space.md,
+  },
+});

@@ -65,7 +65,11 @@ export default function Field({
           aria-required={isRequired}
           aria-invalid={!!error}
           placeholderTextColor={colors.textSecondary}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            input.numberOfLines === 1 && styles.oneLine,
+          ]}
           onFocus={event => {
             setFocused(true);
             onFocus?.(event);
@@ -109,6 +113,7 @@ const useStyles = themedStyles(({ colors }) => ({
     // Safari zooms the page in on anything smaller.
     fontSize: typeScale.bodyLarge.fontSize,
   },
+  oneLine: { minHeight: 46 },
   multiline: {
     minHeight: 88,
     paddingVertical: space.md,

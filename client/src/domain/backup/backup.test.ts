@@ -1,0 +1,145 @@
+import { readFileSync } from "node:fs";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { EMPTY_DATA } from "@/domain/data";
+import { mendReferences } from "@/domain/references";
+import {
+  aTrip,
+  dataWith,
+  manyPlaces,
+  stopsAt,
+  THEN,
+} from "../../../test/sampleData";
+import { mergeData, replaceData } from "./combine";
+import { writeExportFile } from "./exportFile";
+import { readExportFile } from "./readFile";
+
+const sample = readFileSync("samples/traveler.json", "utf8");
+const edited = edit => {
+  const file = JSON.parse(sample);
+  edit(file);
+  return JSON.stringify(file);
+};
+
+test("the format 1 sample imports with every field intact", () => {
+  const file = JSON.parse(sample);
+  const again = writeExportFile(
+    replaceData(EMPTY_DATA, readExportFile(sample).data),
+    file.exportedAt,
+  );
+  expect(JSON.parse(again)).toEqual(file);
+});
+
+test.each([
+  ["a byte-order mark and CRLF", `\uFEFF${sample.replaceAll("\n", "\r\n")}`],
+  [
+    "unknown fields and nulls",
+    edited(file => Object.assign(file.places[0], { stars: 5, note: null })),
+  ],
+  ...[
+    "2026-11-02T10:00:00+01:00",
+    "2026-11-02 09:00",
+    "20261102T090000Z",
+    "2026-11-02t09:00:00.000000z",
+  ].map(spelling => [spelling, sample.replaceAll(THEN, spelling)]),
+])("a file with %s reads the same", (_, text) => {
+  expect(readExportFile(text)).toEqual(readExportFile(sample));
+});
+
+test.each([
+  [" ", "empty"],
+  [sample.slice(0, 900), "cut short"],
+  ["name,lat\nA,1", "not a Saved Places"],
+  ['{"formatVersion":2}', "Update the app"],
+  [
+    edited(file => Object.assign(file.places[0], { lat: 91 })),
+    'Place 1 ("Kyoto Station") has a bad lat',
+  ],
+  [edited(file => file.places.push(file.places[0])), "same id"],
+  [edited(file => file.trips.shift()), "Stop 1 refers to a trip"],
+  [
+    edited(file => Object.assign(file.tripStops[0], { dayIndex: 59 })),
+    "past the end",
+  ],
+])("a bad file is refused with its cause (%#)", (text, cause) => {
+  expect(readExportFile(text).reason).toContain(cause);
+});
+
+const places = manyPlaces(6);
+const trips = [aTrip({ dayCount: 3 }), aTrip({ dayCount: 3 })];
+const stops = trips.flatMap(trip => stopsAt(trip, 0, places));
+const items = stops.map(({ id, tripId }) => ({
+  id,
+  tripId,
+  text: "Hat",
+  checked: false,
+}));
+const updatedAt = fc.constantFrom(
+  THEN,
+  "2026-12-01T00:00:00.000Z",
+  "2026-12-02T00:00:00.000Z",
+);
+const someOf = (records, fields) =>
+  fc
+    .subarray(records)
+    .chain(kept =>
+      fc.tuple(
+        ...kept.map(record =>
+          fc.record(fields).map(patch => ({ ...record, ...patch })),
+        ),
+      ),
+    );
+const phone = fc
+  .record({
+    places: someOf(places, {
+      updatedAt,
+      note: fc.string({ unit: "grapheme" }),
+    }),
+    trips: someOf(trips, {
+      updatedAt,
+      dayCount: fc.integer({ min: 1, max: 3 }),
+    }),
+    tripStops: someOf(stops, {
+      dayIndex: fc.constantFrom(null, 0, 1, 2),
+      position: fc.nat(9),
+    }),
+    packingItems: someOf(items, { updatedAt, checked: fc.boolean() }),
+  })
+  .map(parts => mendReferences(dataWith(parts)));
+
+test("export then Replace restores any state exactly", () => {
+  fc.assert(
+    fc.property(phone, phone, (old, other) => {
+      expect(
+        replaceData(other, readExportFile(writeExportFile(old, THEN)).data),
+      ).toEqual(old);
+    }),
+  );
+});
+
+test("Merge loses nothing from either side, and again changes nothing", () => {
+  fc.assert(
+    fc.property(phone, phone, (device, file) => {
+      const merged = mergeData(device, file);
+      for (const name of ["places", "trips", "tripStops", "packingItems"]) {
+        const ids = list => new Set(list.map(({ id }) => id));
+        expect(ids(merged[name])).toEqual(
+          ids([...device[name], ...file[name]]),
+        );
+      }
+      expect(mergeData(merged, file)).toEqual(merged);
+    }),
+  );
+});
+
+test("the newer trip decides the plan, and the other's stops go to its backup list", () => {
+  const [first, second] = stops;
+  const device = dataWith({ places, trips, tripStops: [first, second] });
+  const newer = { ...trips[0], updatedAt: "2026-12-01T00:00:00.000Z" };
+  const moved = { ...second, dayIndex: 2, position: 0 };
+  const file = dataWith({ places, trips: [newer], tripStops: [moved] });
+  expect(mergeData(device, file).tripStops).toEqual([
+    moved,
+    { ...first, dayIndex: null, position: 0 },
+  ]);
+});

@@ -1,0 +1,82 @@
+import Check from "lucide-react-native/icons/check";
+import X from "lucide-react-native/icons/x";
+import { View } from "react-native";
+import IconButton from "@/ui/components/IconButton";
+import Text from "@/ui/components/Text";
+import Touchable from "@/ui/components/Touchable";
+import { themedStyles, useTheme } from "@/ui/theme";
+import { radius } from "@/ui/tokens/radii";
+import { space } from "@/ui/tokens/spacing";
+
+interface Props {
+  text: string;
+  /** A template's items have no tick. */
+  tick?: { isOn: boolean; onChange: (isOn: boolean) => void };
+  onRemove: () => void;
+}
+
+export default function ItemRow({ text, tick, onRemove }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      {tick ? (
+        <Touchable
+          role="checkbox"
+          aria-checked={tick.isOn}
+          onPress={() => tick.onChange(!tick.isOn)}
+          style={styles.target}
+        >
+          <View style={[styles.box, tick.isOn && styles.boxOn]}>
+            {tick.isOn && (
+              <Check size={14} strokeWidth={3} color={colors.onStrong} />
+            )}
+          </View>
+          <Text
+            tone={tick.isOn ? "secondary" : "main"}
+            style={[styles.text, tick.isOn && styles.struck]}
+          >
+            {text}
+          </Text>
+        </Touchable>
+      ) : (
+        <Text style={styles.text}>{text}</Text>
+      )}
+      <IconButton
+        icon={X}
+        tone="quiet"
+        label={`Remove ${text}`}
+        onPress={onRemove}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginLeft: space.lg,
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  target: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: space.md,
+  },
+  box: {
+    width: 20,
+    height: 20,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.tag,
+    borderWidth: 1.5,
+    borderColor: colors.outline,
+  },
+  boxOn: { borderColor: colors.strong, backgroundColor: colors.strong },
+  text: { flex: 1 },
+  struck: { textDecorationLine: "line-through" },
+}));

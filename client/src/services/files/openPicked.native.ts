@@ -1,0 +1,6 @@
+import type { DocumentPickerAsset } from "expo-document-picker";
+import { File } from "expo-file-system";
+
+export const openPicked = (
+  asset: DocumentPickerAsset,
+): Pick<Blob, "size" | "text"> => new File(asset.uri);

@@ -1,0 +1,5 @@
+import type { DocumentPickerAsset } from "expo-document-picker";
+
+export const openPicked = (
+  asset: DocumentPickerAsset,
+): Pick<Blob, "size" | "text"> => asset.file ?? new Blob();
