@@ -36,6 +36,7 @@ test.each([
     "unknown fields and nulls",
     edited(file => Object.assign(file.places[0], { stars: 5, note: null })),
   ],
+  ["lower-case country codes", sample.replaceAll('"JP"', '"jp "')],
   ...[
     "2026-11-02T10:00:00+01:00",
     "2026-11-02 09:00",

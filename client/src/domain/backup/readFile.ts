@@ -48,7 +48,7 @@ function toInstant(text: string): string {
   return Number.isNaN(date.getTime()) ? text : date.toISOString();
 }
 
-/** Drops nulls, and respells ids and date-times as they are stored. */
+/** Drops nulls, and respells ids, codes and date-times as they are stored. */
 function tidy(raw: unknown): unknown {
   if (!isObject(raw)) return raw;
   const record: Record<string, unknown> = {};
@@ -56,6 +56,8 @@ function tidy(raw: unknown): unknown {
     if (value === null || field === "__proto__") continue;
     if (typeof value !== "string") record[field] = tidy(value);
     else if (INSTANT_FIELDS.has(field)) record[field] = toInstant(value);
+    else if (field === "countryCode")
+      record[field] = value.normalize("NFKC").trim().toUpperCase();
     else
       record[field] =
         field === "id" || field.endsWith("Id") ? value.toLowerCase() : value;
