@@ -11,6 +11,9 @@ const TRANSFORMED = [
   "lucide-react-native",
   "jotai",
   "uuid",
+  "supercluster",
+  "kdbush",
+  "@rapideditor",
 ];
 
 const project = platform => {

@@ -24,23 +24,26 @@ test("from a pasted link to a planned day that survives a reload", async ({
   await button(page, "Save").click();
 
   await button(page, "Add place").click();
+  await page.getByRole("radio", { name: "Manual" }).click();
   await field(page, "Name").fill("Louvre");
   await field(page, "Location").fill("48.8606, 2.3376");
   await button(page, "Save").click();
 
+  await expect(page.getByText("2 saved")).toBeVisible();
   await openTab(page, "Trips");
   await button(page, "New trip").click();
   await field(page, "Name").fill("Paris");
   await button(page, "Create trip").click();
-  for (const name of ["Eiffel Tower", "Louvre"]) {
-    await button(page, "Add stops").click();
-    await button(page, name).click();
-  }
+  await button(page, "Add stops to Day 1").click();
+  for (const name of ["Eiffel Tower", "Louvre"])
+    await button(page, new RegExp(`^${name}`)).click();
+  await button(page, "Add 2 stops").click();
   await page.reload();
-  await expect(page.getByText("≈ 40 min")).toBeVisible();
+  await expect(page.getByText("Walk ≈ 40 min · 3.2 km")).toBeVisible();
   await expect(page.getByText("≈ 2 h 40 min")).toBeVisible();
 
   const opened = context.waitForEvent("page");
   await button(page, "Open route").click();
+  await button(page, "Google Maps").click();
   await expect(await opened).toHaveURL(/48\.85837.*48\.8606/);
 });

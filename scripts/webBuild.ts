@@ -1,4 +1,9 @@
-import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import {
+  copyFileSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { run } from "./shell";
@@ -40,6 +45,9 @@ export async function buildWeb(outDir = WEB_DIR): Promise<void> {
   await whenStale(`${outDir}.stamp`, [...settings, ...inputs], () => {
     console.log("Building the browser app...");
     run(`expo export --platform web --output-dir ../${outDir}`, "client");
+    // Metro does not bundle the map's worker, and its styles load with it.
+    for (const file of ["maplibre-gl-worker.mjs", "maplibre-gl.css"])
+      copyFileSync(`node_modules/maplibre-gl/dist/${file}`, join(outDir, file));
     for (const file of filesUnder(outDir))
       if (COMPRESSIBLE.test(file)) compress(file);
   });

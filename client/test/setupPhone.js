@@ -40,3 +40,25 @@ jest.mock("expo-crypto", () => ({
   getRandomValues: bytes => require("node:crypto").randomFillSync(bytes),
 }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
+jest.mock("react-native-maps", () => {
+  const { Component, createElement } = require("react");
+  const { View } = require("react-native");
+  class MapView extends Component {
+    animateToRegion() {}
+    render() {
+      return createElement(View, { testID: "native-map", ...this.props });
+    }
+  }
+  const Marker = props => createElement(View, { accessible: true, ...props });
+  return { __esModule: true, default: MapView, Marker };
+});
+jest.mock("expo-constants", () => ({
+  __esModule: true,
+  default: {
+    expoConfig: { scheme: "savedplaces", extra: { hasAndroidMapKey: true } },
+  },
+}));
+jest.mock("expo-location", () => ({
+  getForegroundPermissionsAsync: async () => ({ granted: false }),
+  requestForegroundPermissionsAsync: async () => ({ granted: false }),
+}));

@@ -1,4 +1,3 @@
 export const MAX_PLACES = 25_000;
 export const MAX_STOPS_PER_TRIP = 2_000;
 export const MAX_DATA_BYTES = 50_000_000;
-export const MAX_SHARED_TEXT_LENGTH = 20_000;

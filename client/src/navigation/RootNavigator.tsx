@@ -7,8 +7,10 @@ import { createStackNavigator } from "@react-navigation/stack";
 import { Platform, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import AddPlaceScreen from "@/screens/addPlace/AddPlaceScreen";
+import EditPlaceScreen from "@/screens/addPlace/EditPlaceScreen";
 import TemplateScreen from "@/screens/packing/TemplateScreen";
 import TripPackingScreen from "@/screens/packing/TripPackingScreen";
+import PlaceDetailScreen from "@/screens/placeDetail/PlaceDetailScreen";
 import TripEditorScreen from "@/screens/tripEditor/TripEditorScreen";
 import { useTheme } from "@/ui/theme";
 import { linking } from "./linking";
@@ -41,6 +43,12 @@ export default function RootNavigator() {
         <Stack.Screen name="TripPacking" component={TripPackingScreen} />
 
         <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
+        <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
+        <Stack.Screen
+          name="PlaceDetail"
+          component={PlaceDetailScreen}
+          options={{ presentation: "transparentModal" }}
+        />
 
         <Stack.Screen name="TripEditor" component={TripEditorScreen} />
       </Stack.Navigator>

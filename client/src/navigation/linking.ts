@@ -21,6 +21,8 @@ export const linking: LinkingOptions<StackParams> = {
       },
 
       AddPlace: "places/new",
+      EditPlace: "places/:placeId/edit",
+      PlaceDetail: "places/:placeId",
 
       TripEditor: "trips/:tripId",
     },

@@ -13,7 +13,11 @@ export type StackParams = {
   PackingTemplate: { templateId: string };
   TripPacking: { tripId: string };
 
-  AddPlace: { mode?: "link" | "manual" } | undefined;
+  AddPlace:
+    | { mode?: "link" | "manual"; lat?: number; lng?: number }
+    | undefined;
+  EditPlace: { placeId: string };
+  PlaceDetail: { placeId: string };
 
   TripEditor: { tripId: string };
 };

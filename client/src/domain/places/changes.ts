@@ -1,4 +1,6 @@
 import { type Change, editRecords } from "@/domain/change";
+import type { Data } from "@/domain/data";
+import { mendReferences } from "@/domain/references";
 import type { Place } from "./schema";
 
 export type PlaceFields = Omit<
@@ -31,3 +33,35 @@ export const setVisited =
       visitedAt: isVisited ? (place.visitedAt ?? now) : undefined,
     })),
   });
+
+export const editPlaces =
+  (ids: readonly string[], fields: Partial<PlaceFields>): Change =>
+  (data, { now }) => ({
+    ...data,
+    places: editRecords(data.places, ids, now, () => fields),
+  });
+
+/** The trips that hold any of these places: on a day, as backup or as home. */
+export function tripsUsing(data: Data, placeIds: readonly string[]) {
+  const ids = new Set<string | undefined>(placeIds);
+  const tripIds = new Set(
+    data.tripStops
+      .filter(stop => ids.has(stop.placeId))
+      .map(stop => stop.tripId),
+  );
+  return data.trips.filter(
+    trip => tripIds.has(trip.id) || ids.has(trip.homePlaceId),
+  );
+}
+
+export const deletePlaces =
+  (placeIds: readonly string[]): Change =>
+  (data, { now }) => {
+    const ids = new Set(placeIds);
+    const tripIds = tripsUsing(data, placeIds).map(trip => trip.id);
+    return mendReferences({
+      ...data,
+      places: data.places.filter(place => !ids.has(place.id)),
+      trips: editRecords(data.trips, tripIds, now),
+    });
+  };

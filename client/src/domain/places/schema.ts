@@ -1,4 +1,5 @@
 import { latSchema, lngSchema } from "@saved-places/common/geo";
+import { MAX_SHARED_TEXT_LENGTH } from "@saved-places/common/wire/links";
 import * as z from "zod";
 import {
   idSchema,
@@ -6,7 +7,6 @@ import {
   nameSchema,
   textSchema,
 } from "@/domain/fields";
-import { MAX_SHARED_TEXT_LENGTH } from "@/domain/limits";
 
 export const MAX_PLACE_NAME_LENGTH = 120;
 export const MAX_NOTE_LENGTH = 2_000;

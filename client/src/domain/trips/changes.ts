@@ -1,5 +1,7 @@
 import { type Change, editRecords } from "@/domain/change";
-import { DEFAULT_DWELL_MINUTES, type Trip } from "./schema";
+import { mendReferences } from "@/domain/references";
+import { renumberStops } from "./positions";
+import { DEFAULT_DWELL_MINUTES, type Trip, type TripStop } from "./schema";
 
 export type TripFields = Pick<Trip, "name" | "dayCount" | "startDate">;
 
@@ -45,3 +47,50 @@ export const addStops =
       tripStops: [...data.tripStops, ...added],
     };
   };
+
+/** Fewer days move the stranded stops to the backup list, in order. */
+export const editTrip =
+  (id: string, fields: Partial<TripFields>): Change =>
+  (data, { now }) =>
+    mendReferences({
+      ...data,
+      trips: editRecords(data.trips, [id], now, () => fields),
+    });
+
+export const deleteTrip =
+  (id: string): Change =>
+  data =>
+    mendReferences({
+      ...data,
+      trips: data.trips.filter(trip => trip.id !== id),
+    });
+
+const changeStop =
+  (id: string, change: (stop: TripStop) => TripStop[]): Change =>
+  (data, { now }) => {
+    const stop = data.tripStops.find(each => each.id === id);
+    if (!stop) return data;
+    return {
+      ...data,
+      trips: editRecords(data.trips, [stop.tripId], now),
+      tripStops: renumberStops(
+        data.tripStops.flatMap(each => (each === stop ? change(stop) : each)),
+      ),
+    };
+  };
+
+/** Puts a stop at this position of a day or the backup list; by default last. */
+export const moveStop = (
+  id: string,
+  dayIndex: number | null,
+  position = Number.MAX_SAFE_INTEGER,
+) =>
+  changeStop(id, stop => {
+    const isLater = stop.dayIndex === dayIndex && stop.position < position;
+    return [{ ...stop, dayIndex, position: position + (isLater ? 0.5 : -0.5) }];
+  });
+
+export const setDwell = (id: string, dwellMinutes: number) =>
+  changeStop(id, stop => [{ ...stop, dwellMinutes }]);
+
+export const removeStop = (id: string) => changeStop(id, () => []);

@@ -1,68 +1,80 @@
-import { readLink } from "@saved-places/common/links";
+import { toPoint } from "@saved-places/common/coordinates";
+import type { LinkReading } from "@saved-places/common/wire/links";
 import { useState } from "react";
-import { BUILT_IN } from "@/domain/places/builtInCategories";
 import { addPlace } from "@/domain/places/changes";
-import { placeSchema } from "@/domain/places/schema";
-import { useCommit } from "@/hooks/useCommit";
+import { EMPTY_DRAFT, fitName } from "@/domain/places/draft";
 import type { ScreenProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
-import Button from "@/ui/components/Button";
-import Field from "@/ui/components/Field";
-import Page from "@/ui/components/Page";
-import PageBody from "@/ui/components/PageBody";
-import PageFooter from "@/ui/components/PageFooter";
-import PageHeader from "@/ui/components/PageHeader";
+import { findLocality } from "@/services/locality";
+import Segmented from "@/ui/components/Segmented";
+import LinkField from "./LinkField";
+import PlaceForm from "./PlaceForm";
+import { usePlaceDraft } from "./usePlaceDraft";
 
-const fieldsSchema = placeSchema.pick({ name: true, lat: true, lng: true });
+const MODES = [
+  { value: "link", label: "Paste link" },
+  { value: "manual", label: "Manual" },
+] as const;
 
 export default function AddPlaceScreen({
-  navigation,
-  route,
+  route: { params },
 }: ScreenProps<"AddPlace">) {
-  const commit = useCommit();
   const [id] = useState(newId);
-  const [name, setName] = useState("");
-  const [location, setLocation] = useState("");
-  const [linkError, setLinkError] = useState<string>();
-  const [lat, lng] = location.split(",").map(Number.parseFloat);
-  const fields = fieldsSchema.safeParse({ name: name.trim(), lat, lng }).data;
+  const [mode, setMode] = useState(
+    params?.mode === "manual" ? "manual" : "link",
+  );
+  const [link, setLink] = useState("");
+  /** The text whose place is in the form. */
+  const [readLink, setReadLink] = useState<string>();
+  const location = useState("");
+  const state = usePlaceDraft(
+    {
+      ...EMPTY_DRAFT,
+      point: toPoint(Number(params?.lat), Number(params?.lng)),
+    },
+    true,
+  );
 
-  async function read(text: string) {
-    const reading = await readLink(text);
-    setLinkError(
-      reading.type === "place" ? undefined : "Couldn't read this link",
-    );
-    if (reading.type !== "place") return;
-    setName(reading.name ?? "");
-    setLocation(`${reading.lat}, ${reading.lng}`);
-  }
-
-  function save() {
-    if (
-      fields &&
-      commit(addPlace(id, { ...fields, categoryId: BUILT_IN.other.id })).ok
-    )
-      navigation.goBack();
+  async function fill(reading: Exclude<LinkReading, { type: "unreadable" }>) {
+    if (readLink === link) return;
+    const point = reading.type === "place" ? reading : undefined;
+    // Google's points in mainland China are offset by hundreds of metres.
+    const isOffset =
+      point?.isFromGoogle && (await findLocality(point)).countryCode === "CN";
+    state.setPin(point, {
+      ...fitName(reading.name ?? ""),
+      address: reading.address,
+      sourceUrl: reading.url,
+      isPinMoved: undefined,
+      isPinApproximate: isOffset || undefined,
+    });
+    location[1](reading.type === "lookup" ? reading.query : "");
+    setReadLink(link);
   }
 
   return (
-    <Page>
-      <PageHeader title="Add Place" onBack={navigation.goBack} />
-      <PageBody>
-        {route.params?.mode !== "manual" && (
-          <Field label="Map link" onChangeText={read} error={linkError} />
-        )}
-        <Field label="Name" isRequired value={name} onChangeText={setName} />
-        <Field
-          label="Location"
-          isRequired
-          value={location}
-          onChangeText={setLocation}
+    <PlaceForm
+      title="Add Place"
+      placeId={id}
+      state={state}
+      location={location}
+      hidesFields={mode === "link" && readLink !== link}
+      toChange={fields => addPlace(id, fields)}
+    >
+      <Segmented
+        label="How to add"
+        options={MODES}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === "link" && (
+        <LinkField
+          text={link}
+          onType={setLink}
+          onRead={fill}
+          onManual={() => setMode("manual")}
         />
-      </PageBody>
-      <PageFooter>
-        <Button label="Save" disabled={!fields} onPress={save} />
-      </PageFooter>
-    </Page>
+      )}
+    </PlaceForm>
   );
 }

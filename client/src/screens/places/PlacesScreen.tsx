@@ -1,55 +1,131 @@
-import { useNavigation } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
-import { useAtomValue } from "jotai";
-import MapPin from "lucide-react-native/icons/map-pin";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { atom, useAtom, useAtomValue } from "jotai";
+import Check from "lucide-react-native/icons/check";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import MapIcon from "lucide-react-native/icons/map";
 import Plus from "lucide-react-native/icons/plus";
+import { useCallback, useState } from "react";
+import { BackHandler, Platform, StyleSheet } from "react-native";
+import { formatCount } from "@/domain/wording";
+import { useSelection } from "@/hooks/useSelection";
 import { placesAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
-import EmptyState from "@/ui/components/EmptyState";
 import IconButton from "@/ui/components/IconButton";
+import MenuSheet from "@/ui/components/MenuSheet";
 import Page from "@/ui/components/Page";
-import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
-import Row from "@/ui/components/Row";
+import { GUTTER, space } from "@/ui/tokens/spacing";
+import FilterChips from "./FilterChips";
+import FirstRun from "./FirstRun";
+import { orderAtom } from "./filters";
+import PlaceList from "./PlaceList";
+import PlaceSearch from "./PlaceSearch";
+import PlacesMap from "./PlacesMap";
+import SelectionBar from "./SelectionBar";
+
+const ORDERS = ["newest", "name", "city"] as const;
+const placeCountAtom = atom(get => get(placesAtom).length);
 
 export default function PlacesScreen() {
   const navigation = useNavigation();
-  const places = useAtomValue(placesAtom);
-  const add = (mode?: "link" | "manual") =>
-    navigation.navigate("AddPlace", { mode });
+  const count = useAtomValue(placeCountAtom);
+  const [order, setOrder] = useAtom(orderAtom);
+  const { selected, setSelected, toggle } = useSelection();
+  const [showsMap, setShowsMap] = useState(false);
+  const [showsMenu, setShowsMenu] = useState(false);
+  const backToList = useCallback(() => {
+    setSelected(undefined);
+    setShowsMap(false);
+    return true;
+  }, [setSelected]);
+
+  const takesBack =
+    Platform.OS === "android" && (showsMap || selected !== undefined);
+  useFocusEffect(
+    useCallback(
+      () =>
+        takesBack
+          ? BackHandler.addEventListener("hardwareBackPress", backToList).remove
+          : undefined,
+      [takesBack, backToList],
+    ),
+  );
+
+  if (showsMap) return <PlacesMap onShowList={backToList} />;
   return (
-    <Page isMuted={places.length === 0}>
-      <PageHeader title="Places">
-        <IconButton
-          icon={Plus}
-          tone="primary"
-          label="Add place"
-          onPress={() => add()}
-        />
-      </PageHeader>
-      {places.length === 0 ? (
-        <PageBody>
-          <EmptyState
-            icon={MapPin}
-            title="No places yet"
-            message="Keep everywhere you want to go in one list, on your phone. No account needed."
-          >
-            <Button label="Paste link" onPress={() => add("link")} />
-            <Button
-              label="Add manually"
-              tone="neutral"
-              onPress={() => add("manual")}
-            />
-          </EmptyState>
-        </PageBody>
+    <Page isMuted={count === 0}>
+      {selected ? (
+        <PageHeader title={`${formatCount(selected.length)} selected`}>
+          <Button
+            label="Done"
+            tone="neutral"
+            size="pill"
+            onPress={backToList}
+          />
+        </PageHeader>
       ) : (
-        <FlashList
-          data={places}
-          renderItem={({ item }) => (
-            <Row icon={MapPin} title={item.name} detail={item.city} />
+        <PageHeader
+          title="Places"
+          subtitle={count > 0 ? `${formatCount(count)} saved` : undefined}
+        >
+          {count > 0 && (
+            <IconButton
+              icon={Ellipsis}
+              label="Sort and select"
+              onPress={() => setShowsMenu(true)}
+            />
           )}
+          <Button
+            label="Map"
+            icon={MapIcon}
+            tone="neutral"
+            size="pill"
+            onPress={() => setShowsMap(true)}
+          />
+          <IconButton
+            icon={Plus}
+            tone="primary"
+            label="Add place"
+            onPress={() => navigation.navigate("AddPlace")}
+          />
+        </PageHeader>
+      )}
+      {count === 0 ? (
+        <FirstRun />
+      ) : (
+        <>
+          <PlaceSearch
+            placeholder="Search name, city or note"
+            style={styles.search}
+          />
+          <FilterChips />
+          <PlaceList selected={selected} onToggle={toggle} />
+        </>
+      )}
+      {selected && <SelectionBar placeIds={selected} onDone={backToList} />}
+      {showsMenu && (
+        <MenuSheet
+          title="Sort and select"
+          onClose={() => setShowsMenu(false)}
+          items={[
+            {
+              title: "Select places",
+              icon: ListChecks,
+              onPress: () => setSelected([]),
+            },
+            ...ORDERS.map(each => ({
+              title: `Sort by ${each}`,
+              ...(each === order && { icon: Check, tone: "accent" as const }),
+              onPress: () => setOrder(each),
+            })),
+          ]}
         />
       )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: GUTTER, marginBottom: space.sm },
+});

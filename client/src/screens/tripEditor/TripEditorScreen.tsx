@@ -1,26 +1,33 @@
-import { formatPoint } from "@saved-places/common/geo";
+import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Luggage from "lucide-react-native/icons/luggage";
 import { useState } from "react";
-import { addStops } from "@/domain/trips/changes";
-import { type PlannedDay, planTrip } from "@/domain/trips/plan";
-import { formatDuration, markEstimate } from "@/domain/wording";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import MapAppSheet from "@/components/MapAppSheet";
+import { deleteTrip, editTrip } from "@/domain/trips/changes";
+import { formatTripDates } from "@/domain/trips/dates";
+import { type MapApp, routeParts, routeUrl } from "@/domain/trips/mapLinks";
+import { planTrip } from "@/domain/trips/plan";
+import { MAX_DAY_COUNT } from "@/domain/trips/schema";
+import { counted } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
 import type { ScreenProps } from "@/navigation/routes";
-import { openUrl } from "@/services/openUrl";
+import { isOldApple, maxRoutePoints } from "@/services/mapApps";
 import { placesByIdAtom, stopsByTripAtom, tripsByIdAtom } from "@/store/atoms";
-import Badge from "@/ui/components/Badge";
-import Button from "@/ui/components/Button";
-import Card from "@/ui/components/Card";
+import IconButton from "@/ui/components/IconButton";
 import MenuSheet from "@/ui/components/MenuSheet";
 import Page from "@/ui/components/Page";
-import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
-import Row from "@/ui/components/Row";
+import DaySection from "./DaySection";
+import StopPicker from "./StopPicker";
+import StopSheet from "./StopSheet";
 
-const openRoute = ({ stops }: PlannedDay) =>
-  openUrl(
-    `https://www.google.com/maps/dir/${stops.map(({ place }) => formatPoint(place)).join("/")}`,
-  );
+type OpenSheet =
+  | { kind: "menu" }
+  | { kind: "add"; dayIndex: number | null }
+  | { kind: "route"; dayIndex?: number }
+  | { kind: "stop"; stopId: string };
 
 export default function TripEditorScreen({
   navigation,
@@ -28,69 +35,107 @@ export default function TripEditorScreen({
 }: ScreenProps<"TripEditor">) {
   const { tripId } = route.params;
   const commit = useCommit();
+  const { bottom } = useSafeAreaInsets();
   const trip = useAtomValue(tripsByIdAtom).get(tripId);
   const stops = useAtomValue(stopsByTripAtom).get(tripId) ?? [];
   const places = useAtomValue(placesByIdAtom);
-  const [addingTo, setAddingTo] = useState<number>();
-  const days = trip ? planTrip(trip, stops, places).days : [];
+  const [sheet, setSheet] = useState<OpenSheet>();
+  const close = () => setSheet(undefined);
+  if (!trip)
+    return (
+      <Page>
+        <PageHeader title="This trip was deleted" onBack={navigation.goBack} />
+      </Page>
+    );
+
+  const plan = planTrip(trip, stops, places);
+  const { name, dayCount } = trip;
+  const stranded = counted(plan.days.at(-1)?.stops.length ?? 0, "stop");
+  const setDays = (count: number, notice: string) =>
+    commit(editTrip(tripId, { dayCount: count }), { notice });
+  const targets = (app: MapApp, dayIndex?: number) =>
+    routeParts(plan, dayIndex, maxRoutePoints(app)).map(part => ({
+      url: routeUrl(app, part, isOldApple),
+      detail: `${part.places[0]?.name} to ${part.places.at(-1)?.name}`,
+    }));
+
+  function remove() {
+    navigation.goBack();
+    commit(deleteTrip(tripId), { notice: `Deleted ${name}` });
+  }
+
   return (
     <Page>
       <PageHeader
-        title={trip?.name ?? "Trip not found"}
+        title={name}
+        subtitle={formatTripDates(trip)}
         onBack={navigation.goBack}
+      >
+        <IconButton
+          icon={Luggage}
+          label="Packing list"
+          onPress={() => navigation.navigate("TripPacking", { tripId })}
+        />
+        <IconButton
+          icon={Ellipsis}
+          label="Trip menu"
+          onPress={() => setSheet({ kind: "menu" })}
+        />
+      </PageHeader>
+      <FlashList
+        data={[...plan.days.map(day => ({ day })), { day: undefined }]}
+        contentContainerStyle={{ paddingBottom: bottom }}
+        renderItem={({ item: { day } }) => (
+          <DaySection
+            plan={plan}
+            day={day}
+            onAdd={() =>
+              setSheet({ kind: "add", dayIndex: day?.dayIndex ?? null })
+            }
+            onRoute={() => setSheet({ kind: "route", dayIndex: day?.dayIndex })}
+            onStop={stopId => setSheet({ kind: "stop", stopId })}
+          />
+        )}
       />
-      <PageBody>
-        {days.map(day => (
-          <Card key={day.dayIndex}>
-            <Row
-              flush
-              title={`Day ${day.dayIndex + 1}`}
-              trailing={
-                <Badge
-                  size="large"
-                  label={markEstimate(
-                    formatDuration(day.totalSeconds),
-                    day.hasEstimate,
-                  )}
-                />
-              }
-            />
-            {day.stops.map(({ stop, place, arrival }) => (
-              <Row
-                key={stop.id}
-                flush
-                title={place.name}
-                detail={
-                  arrival &&
-                  markEstimate(
-                    formatDuration(arrival.seconds),
-                    arrival.isEstimate,
-                  )
-                }
-              />
-            ))}
-            <Button
-              label="Add stops"
-              tone="link"
-              onPress={() => setAddingTo(day.dayIndex)}
-            />
-            <Button
-              label="Open route"
-              tone="strong"
-              disabled={day.stops.length === 0}
-              onPress={() => openRoute(day)}
-            />
-          </Card>
-        ))}
-      </PageBody>
-      {addingTo !== undefined && (
+      {sheet?.kind === "add" && (
+        <StopPicker tripId={tripId} dayIndex={sheet.dayIndex} onClose={close} />
+      )}
+      {sheet?.kind === "stop" && (
+        <StopSheet plan={plan} stopId={sheet.stopId} onClose={close} />
+      )}
+      {sheet?.kind === "route" && (
+        <MapAppSheet
+          title="Open route"
+          targetsFor={app => targets(app, sheet.dayIndex)}
+          onClose={close}
+        />
+      )}
+      {sheet?.kind === "menu" && (
         <MenuSheet
-          title="Add stops"
-          onClose={() => setAddingTo(undefined)}
-          items={[...places.values()].map(place => ({
-            title: place.name,
-            onPress: () => commit(addStops(tripId, addingTo, [place.id])),
-          }))}
+          title={name}
+          onClose={close}
+          items={[
+            {
+              title: "Open whole trip",
+              disabled: stops.length === plan.backup.length,
+              onPress: () => setSheet({ kind: "route" }),
+            },
+            {
+              title: "Add a day",
+              disabled: dayCount === MAX_DAY_COUNT,
+              onPress: () => setDays(dayCount + 1, "Added a day"),
+            },
+            {
+              title: "Remove the last day",
+              disabled: dayCount === 1,
+              onPress: () =>
+                setDays(
+                  dayCount - 1,
+                  `Removed the day; ${stranded} moved to the backup list`,
+                ),
+            },
+            { title: "Delete trip", tone: "danger", onPress: remove },
+          ]}
         />
       )}
     </Page>

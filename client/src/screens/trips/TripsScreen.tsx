@@ -1,71 +1,71 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Plus from "lucide-react-native/icons/plus";
+import Route from "lucide-react-native/icons/route";
 import { useState } from "react";
-import { createTrip } from "@/domain/trips/changes";
-import { tripSchema } from "@/domain/trips/schema";
-import { useCommit } from "@/hooks/useCommit";
-import { newId } from "@/services/ids";
-import { tripsAtom } from "@/store/atoms";
+import NewTripSheet from "@/components/NewTripSheet";
+import { formatTripDates } from "@/domain/trips/dates";
+import type { Trip } from "@/domain/trips/schema";
+import { counted } from "@/domain/wording";
+import { stopsByTripAtom, tripsAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
-import Field from "@/ui/components/Field";
+import Card from "@/ui/components/Card";
+import EmptyState from "@/ui/components/EmptyState";
+import IconTile from "@/ui/components/IconTile";
 import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
 import Row from "@/ui/components/Row";
-import Sheet from "@/ui/components/Sheet";
 
 export default function TripsScreen() {
   const navigation = useNavigation();
-  const commit = useCommit();
   const trips = useAtomValue(tripsAtom);
-  const [typed, setTyped] = useState<string>();
-  const name = tripSchema.shape.name.safeParse(typed?.trim()).data;
+  const stopsByTrip = useAtomValue(stopsByTripAtom);
+  const [isCreating, setCreating] = useState(false);
   const open = (tripId: string) =>
     navigation.navigate("TripEditor", { tripId });
 
-  function create() {
-    const id = newId();
-    if (!name || !commit(createTrip(id, { name, dayCount: 1 })).ok) return;
-    setTyped(undefined);
-    open(id);
+  function describe(trip: Trip) {
+    const stops = stopsByTrip.get(trip.id) ?? [];
+    const ideas = stops.filter(stop => stop.dayIndex === null).length;
+    return `${formatTripDates(trip)}\n${counted(trip.dayCount, "day")} · ${counted(stops.length - ideas, "stop")} · ${ideas} backup`;
   }
 
   return (
     <Page>
-      <PageHeader title="Trips">
+      <PageHeader
+        title="Trips"
+        subtitle={trips.length > 0 ? counted(trips.length, "trip") : undefined}
+      >
         <Button
           label="New trip"
           icon={Plus}
           size="pill"
-          onPress={() => setTyped("")}
+          onPress={() => setCreating(true)}
         />
       </PageHeader>
       <PageBody>
+        {trips.length === 0 && (
+          <EmptyState
+            icon={Route}
+            title="Plan your first trip"
+            message="Tap New trip, then put your saved places in its days."
+          />
+        )}
         {trips.map(trip => (
-          <Row key={trip.id} title={trip.name} onPress={() => open(trip.id)} />
+          <Card key={trip.id} flush>
+            <Row
+              leading={<IconTile icon={CalendarDays} />}
+              title={trip.name}
+              detail={describe(trip)}
+              onPress={() => open(trip.id)}
+            />
+          </Card>
         ))}
       </PageBody>
-      {typed !== undefined && (
-        <Sheet
-          title="New trip"
-          onClose={() => setTyped(undefined)}
-          footer={
-            <Button
-              label="Create trip"
-              tone="strong"
-              disabled={!name}
-              onPress={create}
-            />
-          }
-        >
-          <Field
-            label="Name"
-            isRequired
-            value={typed}
-            onChangeText={setTyped}
-          />
-        </Sheet>
+      {isCreating && (
+        <NewTripSheet onCreated={open} onClose={() => setCreating(false)} />
       )}
     </Page>
   );

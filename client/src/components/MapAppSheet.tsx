@@ -1,0 +1,75 @@
+import { useAtomValue } from "jotai";
+import Navigation from "lucide-react-native/icons/navigation";
+import { useState } from "react";
+import { editSettings } from "@/domain/settings/changes";
+import type { MapApp } from "@/domain/trips/mapLinks";
+import { useCommit } from "@/hooks/useCommit";
+import { openUrl } from "@/services/openUrl";
+import { settingsAtom } from "@/store/atoms";
+import Row from "@/ui/components/Row";
+import Sheet from "@/ui/components/Sheet";
+import { showToast } from "@/ui/toast";
+
+const APP_NAMES: Record<MapApp, string> = {
+  google: "Google Maps",
+  apple: "Apple Maps",
+};
+
+interface Target {
+  url: string;
+  detail?: string;
+}
+
+interface Props {
+  title: string;
+  /** With more than one, the user picks which part to open. */
+  targetsFor: (app: MapApp) => Target[];
+  onClose: () => void;
+}
+
+const open = (url: string) =>
+  openUrl(url).catch(() => showToast("Couldn't open the map app."));
+
+export default function MapAppSheet({ title, targetsFor, onClose }: Props) {
+  const commit = useCommit();
+  const { lastMapApp } = useAtomValue(settingsAtom);
+  const [parts, setParts] = useState<Target[]>();
+  const apps: MapApp[] =
+    lastMapApp === "apple" ? ["apple", "google"] : ["google", "apple"];
+
+  function choose(app: MapApp) {
+    commit(editSettings({ lastMapApp: app }));
+    const targets = targetsFor(app);
+    if (targets.length > 1) return setParts(targets);
+    onClose();
+    for (const { url } of targets) void open(url);
+  }
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={parts && "This route opens in parts."}
+      onClose={onClose}
+    >
+      {parts
+        ? parts.map(({ url, detail }, index) => (
+            <Row
+              key={index}
+              flush
+              title={`Part ${index + 1}`}
+              detail={detail}
+              onPress={() => open(url)}
+            />
+          ))
+        : apps.map(app => (
+            <Row
+              key={app}
+              flush
+              icon={Navigation}
+              title={APP_NAMES[app]}
+              onPress={() => choose(app)}
+            />
+          ))}
+    </Sheet>
+  );
+}

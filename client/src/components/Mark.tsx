@@ -1,0 +1,37 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Star from "lucide-react-native/icons/star";
+import { StyleSheet } from "react-native";
+import Touchable from "@/ui/components/Touchable";
+import { useTheme } from "@/ui/theme";
+
+interface Props {
+  shape: "star" | "check";
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export default function Mark({ shape, label, isOn, onChange }: Props) {
+  const { colors } = useTheme();
+  const Glyph = shape === "star" ? Star : CircleCheck;
+  const onInk = shape === "star" ? colors.strong : colors.onStrong;
+  return (
+    <Touchable
+      shrinks
+      role="checkbox"
+      aria-label={label}
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.target}
+    >
+      <Glyph
+        size={isOn && shape === "check" ? 26 : 22}
+        strokeWidth={1.7}
+        color={isOn ? onInk : colors.outline}
+        fill={isOn ? colors.strong : "none"}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ target: { alignItems: "center" } });

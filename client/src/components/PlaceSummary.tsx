@@ -1,0 +1,32 @@
+import { StyleSheet, View } from "react-native";
+import type { Place } from "@/domain/places/schema";
+import { useCategoryLook } from "@/hooks/useCategoryLook";
+import IconTile from "@/ui/components/IconTile";
+import Text from "@/ui/components/Text";
+import { space } from "@/ui/tokens/spacing";
+
+interface Props {
+  place: Place;
+}
+
+export default function PlaceSummary({ place }: Props) {
+  const look = useCategoryLook()(place.categoryId);
+  return (
+    <View style={styles.row}>
+      <IconTile icon={look.icon} hue={look.hue} />
+      <View style={styles.words}>
+        <Text variant="subheading" numberOfLines={1}>
+          {place.name}
+        </Text>
+        <Text variant="meta" tone="secondary" numberOfLines={1}>
+          {[place.city, look.name].filter(Boolean).join(" · ")}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,114 @@
+import {
+  type LngLat,
+  Map as MapLibre,
+  ScaleControl,
+  setWorkerUrl,
+} from "maplibre-gl";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import { env } from "@/core/env";
+import { boundsOf, wrapLng } from "@/domain/places/viewport";
+import { useTheme } from "@/ui/theme";
+import BrowserMarker from "./BrowserMarker";
+import MapNotice from "./MapNotice";
+import { offlineStyle } from "./offlineStyle";
+import type { MapProps } from "./surface";
+
+const LONG_PRESS_MS = 550;
+
+setWorkerUrl(`${location.origin}/maplibre-gl-worker.mjs`);
+document.head.append(
+  Object.assign(document.createElement("link"), {
+    rel: "stylesheet",
+    href: "/maplibre-gl.css",
+  }),
+);
+
+const toPoint = ({ lat, lng }: LngLat) => ({ lat, lng: wrapLng(lng) });
+
+export default function BrowserMap({
+  focus,
+  markers,
+  isStill,
+  ...handlers
+}: MapProps) {
+  const theme = useTheme();
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibre | null>();
+  const latest = useEffectEvent(() => handlers);
+
+  useEffect(() => {
+    if (!container.current) return;
+    let created: MapLibre;
+    try {
+      created = new MapLibre({
+        container: container.current,
+        interactive: !isStill,
+        dragRotate: false,
+        maxPitch: 0,
+        attributionControl: env.mapStyleUrl ? { compact: true } : false,
+      });
+    } catch {
+      return setMap(null);
+    }
+    created.touchZoomRotate.disableRotation();
+    created.addControl(new ScaleControl({ maxWidth: 80 }));
+    created.on("moveend", () => {
+      const bounds = created.getBounds();
+      latest().onViewChange?.({
+        ...toPoint(bounds.getCenter()),
+        latSpan: bounds.getNorth() - bounds.getSouth(),
+        lngSpan: bounds.getEast() - bounds.getWest(),
+      });
+    });
+    created.on("click", event => latest().onPress?.(toPoint(event.lngLat)));
+
+    let hold: ReturnType<typeof setTimeout> | undefined;
+    for (const start of ["mousedown", "touchstart"] as const)
+      created.on(start, event => {
+        clearTimeout(hold);
+        if ("points" in event && event.points.length > 1) return;
+        hold = setTimeout(
+          () => latest().onLongPress?.(toPoint(event.lngLat)),
+          LONG_PRESS_MS,
+        );
+      });
+    for (const end of [
+      "mouseup",
+      "touchend",
+      "touchcancel",
+      "movestart",
+      "remove",
+    ] as const)
+      created.on(end, () => clearTimeout(hold));
+
+    setMap(created);
+    return () => created.remove();
+  }, [isStill]);
+
+  useEffect(
+    () =>
+      void map?.setStyle(env.mapStyleUrl ?? offlineStyle(theme), {
+        diff: false,
+      }),
+    [map, theme],
+  );
+  useEffect(
+    () => void map?.fitBounds(boundsOf(focus), { animate: false }),
+    [map, focus],
+  );
+
+  if (map === null)
+    return (
+      <MapNotice message="This browser can't draw maps. Search and typed coordinates still work." />
+    );
+  return (
+    <div ref={container} style={FILL}>
+      {map &&
+        markers.map(marker => (
+          <BrowserMarker key={marker.id} map={map} marker={marker} />
+        ))}
+    </div>
+  );
+}
+
+const FILL = { position: "absolute", inset: 0 } as const;

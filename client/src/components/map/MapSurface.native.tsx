@@ -1,0 +1,95 @@
+import Constants from "expo-constants";
+import { useEffect, useRef } from "react";
+import { Platform, StyleSheet } from "react-native";
+import MapView, { type LatLng as Coordinate, Marker } from "react-native-maps";
+import { useReducedMotion } from "react-native-reanimated";
+import type { Viewport } from "@/domain/places/viewport";
+import { durationMs } from "@/ui/tokens/motion";
+import MapNotice from "./MapNotice";
+import type { MapProps } from "./surface";
+
+const toCoordinate = ({ lat, lng }: { lat: number; lng: number }) => ({
+  latitude: lat,
+  longitude: lng,
+});
+const toPoint = ({ latitude, longitude }: Coordinate) => ({
+  lat: latitude,
+  lng: longitude,
+});
+const toRegion = (view: Viewport) => ({
+  ...toCoordinate(view),
+  latitudeDelta: view.latSpan,
+  longitudeDelta: view.lngSpan,
+});
+
+export default function MapSurface({
+  focus,
+  markers,
+  isStill,
+  onViewChange,
+  onPress,
+  onLongPress,
+}: MapProps) {
+  const map = useRef<MapView>(null);
+  const duration = useReducedMotion() || isStill ? 1 : durationMs.slow;
+  useEffect(
+    () => map.current?.animateToRegion(toRegion(focus), duration),
+    [focus, duration],
+  );
+
+  // Google's map crashes the app when it has no key.
+  if (
+    Platform.OS === "android" &&
+    !Constants.expoConfig?.extra?.hasAndroidMapKey
+  )
+    return (
+      <MapNotice message="This build has no Google Maps key, so it can't draw maps. Search and typed coordinates still work." />
+    );
+
+  return (
+    <MapView
+      ref={map}
+      style={StyleSheet.absoluteFill}
+      initialRegion={toRegion(focus)}
+      scrollEnabled={!isStill}
+      zoomEnabled={!isStill}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onRegionChangeComplete={region =>
+        onViewChange?.({
+          ...toPoint(region),
+          latSpan: region.latitudeDelta,
+          // Android's width is negative across the date line.
+          lngSpan:
+            region.longitudeDelta + (region.longitudeDelta < 0 ? 360 : 0),
+        })
+      }
+      onPress={({ nativeEvent }) => {
+        if (nativeEvent.action !== "marker-press")
+          onPress?.(toPoint(nativeEvent.coordinate));
+      }}
+      onLongPress={({ nativeEvent }) =>
+        onLongPress?.(toPoint(nativeEvent.coordinate))
+      }
+    >
+      {markers.map(marker => (
+        <Marker
+          key={marker.id}
+          accessibilityLabel={marker.label}
+          coordinate={toCoordinate(marker)}
+          anchor={{ x: 0.5, y: 0.5 }}
+          stopPropagation
+          draggable={marker.onDragEnd !== undefined}
+          onPress={marker.onPress}
+          onDragEnd={({ nativeEvent }) =>
+            marker.onDragEnd?.(toPoint(nativeEvent.coordinate))
+          }
+        >
+          {marker.view}
+        </Marker>
+      ))}
+    </MapView>
+  );
+}

@@ -1,0 +1,23 @@
+import type { LatLng } from "@saved-places/common/geo";
+import type { ReactNode } from "react";
+import type { Viewport } from "@/domain/places/viewport";
+
+export interface MapMarker extends LatLng {
+  /** Changes whenever `view` does, since phones draw a marker only once. */
+  id: string;
+  label: string;
+  view: ReactNode;
+  onPress?: () => void;
+  onDragEnd?: (point: LatLng) => void;
+}
+
+/** What every map in the app takes, on every platform. */
+export interface MapProps {
+  /** The map moves there each time this is a new object. */
+  focus: Viewport;
+  markers: readonly MapMarker[];
+  isStill?: boolean;
+  onViewChange?: (view: Viewport) => void;
+  onPress?: (point: LatLng) => void;
+  onLongPress?: (point: LatLng) => void;
+}

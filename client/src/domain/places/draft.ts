@@ -1,0 +1,63 @@
+import type { LatLng } from "@saved-places/common/geo";
+import { BUILT_IN } from "./builtInCategories";
+import type { PlaceFields } from "./changes";
+import { MAX_PLACE_NAME_LENGTH, placeSchema } from "./schema";
+
+/** A place as the form holds it, before it is checked. */
+export interface PlaceDraft extends Omit<PlaceFields, "lat" | "lng"> {
+  point?: LatLng;
+}
+export type DraftErrors = Partial<Record<"name" | "point" | "note", string>>;
+
+export const EMPTY_DRAFT: PlaceDraft = {
+  name: "",
+  categoryId: BUILT_IN.other.id,
+};
+
+const fieldsSchema = placeSchema.omit({
+  id: true,
+  isFavorite: true,
+  visitedAt: true,
+  createdAt: true,
+  updatedAt: true,
+});
+const JOINS_PREVIOUS = /\p{M}|\u200d|[\u{1f3fb}-\u{1f3ff}]/u;
+
+/** Cuts a name that is too long at a whole character; the note keeps it all. */
+export function fitName(name: string): Pick<PlaceDraft, "name" | "note"> {
+  const points = [...name];
+  if (points.length <= MAX_PLACE_NAME_LENGTH) return { name };
+  let end = MAX_PLACE_NAME_LENGTH;
+  while (
+    end > 1 &&
+    (JOINS_PREVIOUS.test(points[end] ?? "") || points[end - 1] === "\u200d")
+  )
+    end--;
+  return { name: points.slice(0, end).join(""), note: name };
+}
+
+export function checkDraft({ point, ...draft }: PlaceDraft): {
+  fields?: PlaceFields;
+  errors: DraftErrors;
+} {
+  const optional = (text?: string) => text?.trim() || undefined;
+  const parsed = fieldsSchema.safeParse({
+    ...draft,
+    ...point,
+    name: draft.name.trim(),
+    address: optional(draft.address),
+    city: optional(draft.city),
+    note: optional(draft.note),
+  });
+  const problem = (field: string) =>
+    parsed.error?.issues.find(issue => issue.path[0] === field)?.message;
+  return {
+    fields: parsed.data,
+    errors: {
+      name: problem("name"),
+      note: problem("note"),
+      point:
+        problem("lat") && "Choose an address, type coordinates or drop a pin.",
+    },
+  };
+}

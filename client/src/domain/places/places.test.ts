@@ -1,0 +1,102 @@
+import { expect, test } from "vitest";
+import {
+  aPlace,
+  aTrip,
+  dataWith,
+  manyPlaces,
+  nextId,
+  stopsAt,
+  THEN,
+} from "../../../test/sampleData";
+import { BUILT_IN } from "./builtInCategories";
+import { deleteCategory, nameCategory } from "./categoryChanges";
+import { deletePlaces, tripsUsing } from "./changes";
+import { clusterPlaces, MAX_MARKERS } from "./clusters";
+import { checkDraft, EMPTY_DRAFT, fitName } from "./draft";
+import { findDuplicate } from "./duplicates";
+import { filterPlaces, NO_FILTERS, sortPlaces } from "./search";
+import { around, fitPoints } from "./viewport";
+
+const context = { now: THEN, newId: nextId };
+
+test("a duplicate has the same name and is within 30 m", () => {
+  const cafe = aPlace({ name: "Café Nero" });
+  const north = (meters, name) =>
+    aPlace({ name, lat: cafe.lat + meters / 111_195 });
+  expect(findDuplicate([cafe], north(20, "cafe  NERO"))).toBe(cafe);
+  expect(findDuplicate([cafe], north(200, cafe.name))).toBeUndefined();
+  expect(findDuplicate([cafe], north(0, "The bar above"))).toBeUndefined();
+  expect(findDuplicate([cafe], cafe)).toBeUndefined();
+});
+
+test("search takes every word in any order, without accents", () => {
+  const places = [
+    aPlace({ name: "Mairie", city: "Bélâbre" }),
+    aPlace({ name: "Mairie" }),
+  ];
+  expect(
+    filterPlaces(places, { ...NO_FILTERS, query: "belabre mair" }),
+  ).toEqual([places[0]]);
+});
+
+test("by city, a place without one comes last", () => {
+  const places = [undefined, "Zug", "Évora"].map(city => aPlace({ city }));
+  expect(sortPlaces(places, "city").map(place => place.city)).toEqual([
+    "Évora",
+    "Zug",
+    undefined,
+  ]);
+});
+
+test("latitude and longitude 0 are a real place", () => {
+  const point = { lat: 0, lng: 0 };
+  expect(
+    checkDraft({ ...EMPTY_DRAFT, name: "Buoy", point }).fields,
+  ).toMatchObject(point);
+});
+
+test("a long name is cut at a whole character and kept in the note", () => {
+  const name = `${"a".repeat(119)}e\u0301 and more`;
+  expect(fitName(name)).toEqual({ name: "a".repeat(119), note: name });
+});
+
+test("pins at 179.99 and -179.99 fit one island", () => {
+  const places = [179.99, -179.99].map(lng => aPlace({ lat: -16.8, lng }));
+  const view = fitPoints(places);
+  expect(view.lngSpan).toBeLessThan(0.1);
+  expect(Math.abs(view.lng)).toBeCloseTo(180);
+  expect(clusterPlaces(places)(view)).toHaveLength(2);
+});
+
+test("no view of 10,000 places holds over 300 markers", () => {
+  const spotsIn = clusterPlaces(manyPlaces(10_000));
+  for (let span = 300; span > 0.001; span /= 1.7)
+    expect(
+      spotsIn(around({ lat: 35.01, lng: 135.77 }, span)).length,
+    ).toBeLessThanOrEqual(MAX_MARKERS);
+});
+
+test("a hotel used twice in one trip counts as 1 trip affected", () => {
+  const [hotel, sight] = manyPlaces(2);
+  const trip = aTrip({ homePlaceId: hotel.id });
+  const data = dataWith({
+    places: [hotel, sight],
+    trips: [trip],
+    tripStops: stopsAt(trip, 0, [hotel, sight, hotel]),
+  });
+  expect(tripsUsing(data, [hotel.id])).toEqual([trip]);
+  const after = deletePlaces([hotel.id])(data, context);
+  expect(after.tripStops).toMatchObject([{ placeId: sight.id, position: 0 }]);
+  expect(after.trips[0].homePlaceId).toBeUndefined();
+});
+
+test("a deleted category's places move to Other", () => {
+  const categoryId = nextId();
+  const data = nameCategory(categoryId, "Bars")(
+    dataWith({ places: [aPlace({ categoryId })] }),
+    context,
+  );
+  expect(deleteCategory(categoryId)(data, context).places[0].categoryId).toBe(
+    BUILT_IN.other.id,
+  );
+});

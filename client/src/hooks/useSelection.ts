@@ -1,0 +1,14 @@
+import { useCallback, useState } from "react";
+
+export const toggled = (ids: readonly string[], id: string) =>
+  ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id];
+
+/** Ids in the order they were picked, or undefined when none is being picked. */
+export function useSelection(initial?: readonly string[]) {
+  const [selected, setSelected] = useState(initial);
+  const toggle = useCallback(
+    (id: string) => setSelected(ids => toggled(ids ?? [], id)),
+    [],
+  );
+  return { selected, setSelected, toggle };
+}

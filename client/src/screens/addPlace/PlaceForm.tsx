@@ -1,0 +1,212 @@
+import {
+  type NavigationAction,
+  StackActions,
+  useNavigation,
+  usePreventRemove,
+} from "@react-navigation/native";
+import { distanceMeters } from "@saved-places/common/geo";
+import { useStore } from "jotai";
+import X from "lucide-react-native/icons/x";
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+} from "react";
+import type { Change } from "@/domain/change";
+import { BUILT_IN } from "@/domain/places/builtInCategories";
+import type { PlaceFields } from "@/domain/places/changes";
+import { checkDraft, type PlaceDraft } from "@/domain/places/draft";
+import { findDuplicate } from "@/domain/places/duplicates";
+import type { Place } from "@/domain/places/schema";
+import { formatDistance } from "@/domain/wording";
+import { useCommit } from "@/hooks/useCommit";
+import { categoriesByIdAtom, placesAtom } from "@/store/atoms";
+import Banner from "@/ui/components/Banner";
+import Button from "@/ui/components/Button";
+import ButtonRow from "@/ui/components/ButtonRow";
+import Dialog from "@/ui/components/Dialog";
+import Field from "@/ui/components/Field";
+import IconButton from "@/ui/components/IconButton";
+import Page from "@/ui/components/Page";
+import PageBody from "@/ui/components/PageBody";
+import PageFooter from "@/ui/components/PageFooter";
+import PageHeader from "@/ui/components/PageHeader";
+import CategoryPicker from "./CategoryPicker";
+import CountryField from "./CountryField";
+import LocationField from "./LocationField";
+import type { DraftState } from "./usePlaceDraft";
+
+interface Props {
+  title: string;
+  placeId: string;
+  state: DraftState;
+  /** What is typed in the Location field. */
+  location: [string, (text: string) => void];
+  toChange: (fields: PlaceFields) => Change;
+  hidesFields?: boolean;
+  /** Above the fields. */
+  children?: ReactNode;
+}
+
+export default function PlaceForm({
+  title,
+  placeId,
+  state,
+  location,
+  toChange,
+  hidesFields,
+  children,
+}: Props) {
+  const navigation = useNavigation();
+  const store = useStore();
+  const commit = useCommit();
+  const { draft, edit, isLocating } = state;
+  const { fields, errors } = checkDraft(draft);
+  const [showsErrors, setShowsErrors] = useState(false);
+  const [isSaving, setSaving] = useState(false);
+  const [warning, setWarning] = useState<{ about: PlaceDraft; twin: Place }>();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  const isDone = useRef(false);
+  const twin = warning?.about === draft ? warning.twin : undefined;
+
+  usePreventRemove(state.isEdited, ({ data }) =>
+    isDone.current ? navigation.dispatch(data.action) : setLeaving(data.action),
+  );
+
+  function leave(action: NavigationAction) {
+    if (isDone.current) return;
+    isDone.current = true;
+    navigation.dispatch(action);
+  }
+
+  function save() {
+    if (!fields) return setShowsErrors(true);
+    const found = twin
+      ? undefined
+      : findDuplicate(store.get(placesAtom), { id: placeId, ...fields });
+    if (found) return setWarning({ about: draft, twin: found });
+    const categoryId = store.get(categoriesByIdAtom).has(fields.categoryId)
+      ? fields.categoryId
+      : BUILT_IN.other.id;
+    if (commit(toChange({ ...fields, categoryId })).ok)
+      leave(StackActions.pop());
+  }
+
+  // Saving waits for the city and country, which may still be loading.
+  const saveNow = useEffectEvent(save);
+  useEffect(() => {
+    if (!isSaving || isLocating) return;
+    setSaving(false);
+    saveNow();
+  }, [isSaving, isLocating]);
+
+  const shown = showsErrors ? errors : {};
+  return (
+    <Page>
+      <PageHeader title={title}>
+        <IconButton icon={X} label="Close" onPress={navigation.goBack} />
+      </PageHeader>
+      <PageBody>
+        {children}
+        {!hidesFields && (
+          <>
+            <Field
+              label="Name"
+              isRequired
+              value={draft.name}
+              error={shown.name}
+              onChangeText={name => edit({ name })}
+            />
+            <LocationField
+              state={state}
+              typed={location[0]}
+              onType={location[1]}
+              error={shown.point}
+            />
+            <CategoryPicker
+              value={draft.categoryId}
+              onChange={categoryId => edit({ categoryId })}
+            />
+            <ButtonRow>
+              <Field
+                label="City"
+                value={draft.city ?? ""}
+                onChangeText={city => edit({ city })}
+              />
+              <CountryField
+                code={draft.countryCode}
+                onChange={countryCode => edit({ countryCode })}
+              />
+            </ButtonRow>
+            <Field
+              label="Address"
+              value={draft.address ?? ""}
+              onChangeText={address => edit({ address })}
+            />
+            <Field
+              label="Note"
+              multiline
+              placeholder="Why do you want to go?"
+              value={draft.note ?? ""}
+              error={errors.note}
+              onChangeText={note => edit({ note })}
+            />
+          </>
+        )}
+      </PageBody>
+      {twin && fields ? (
+        <PageFooter>
+          <Banner
+            hue="caution"
+            title="You may have saved this already"
+            message={`${twin.name} is ${formatDistance(distanceMeters(twin, fields))} from this pin.`}
+          />
+          <ButtonRow>
+            <Button label="Save anyway" tone="neutral" onPress={save} />
+            <Button
+              label="Open existing"
+              onPress={() =>
+                leave(StackActions.replace("PlaceDetail", { placeId: twin.id }))
+              }
+            />
+          </ButtonRow>
+        </PageFooter>
+      ) : (
+        !hidesFields && (
+          <PageFooter>
+            {showsErrors && !fields && (
+              <Banner
+                hue="danger"
+                title="Not saved yet: check the marked fields"
+              />
+            )}
+            <ButtonRow>
+              <Button
+                label="Cancel"
+                tone="neutral"
+                onPress={navigation.goBack}
+              />
+              <Button
+                label="Save"
+                isBusy={isSaving}
+                onPress={() => setSaving(true)}
+              />
+            </ButtonRow>
+          </PageFooter>
+        )
+      )}
+      {leaving && (
+        <Dialog
+          isDestructive
+          title="Discard your changes?"
+          cancelLabel="Keep editing"
+          confirmLabel="Discard"
+          onCancel={() => setLeaving(undefined)}
+          onConfirm={() => leave(leaving)}
+        />
+      )}
+    </Page>
+  );
+}

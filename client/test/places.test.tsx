@@ -1,0 +1,57 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import Constants from "expo-constants";
+import { Platform } from "react-native";
+import { BUILT_IN } from "../src/domain/places/builtInCategories";
+import { startApp, storedData, tap, typeInto } from "./phoneApp";
+import { aPlace } from "./sampleData";
+
+test("acceptance check 2: a name and a pin appear in the list and on the map", async () => {
+  await startApp();
+  await tap("Add manually");
+  await typeInto("Name", "Belém Tower");
+  await tap("Drop a pin");
+  const coordinate = { latitude: 38.6916, longitude: -9.216 };
+  fireEvent(screen.getByTestId("native-map"), "press", {
+    nativeEvent: { coordinate },
+  });
+  await tap("Use this pin");
+  await tap("Save");
+  expect(await screen.findByText("1 saved")).toBeOnTheScreen();
+  expect((await storedData()).places).toMatchObject([
+    { lat: 38.6916, lng: -9.216, countryCode: "PT" },
+  ]);
+  await tap("Map");
+  expect(screen.getByLabelText("Belém Tower")).toHaveProp(
+    "coordinate",
+    coordinate,
+  );
+});
+
+test("acceptance check 5: a category and a search leave only the matches", async () => {
+  const places = [
+    "Nishiki Market",
+    "Ramen Alley",
+    "Tea House",
+    "Market Gate",
+    "Castle",
+  ].map((name, index) =>
+    aPlace({
+      name,
+      categoryId: (index < 3 ? BUILT_IN.food : BUILT_IN.sights).id,
+    }),
+  );
+  await startApp({ places });
+  await tap("Food & drink", "checkbox");
+  await typeInto("Search places", "mark");
+  expect(screen.getAllByLabelText(/^Favorite: /)).toHaveLength(1);
+  expect(screen.getByText("Nishiki Market")).toBeOnTheScreen();
+});
+
+test("with no Google key, only Android leaves the map out, and says why", async () => {
+  Constants.expoConfig.extra.hasAndroidMapKey = false;
+  await startApp({ places: [aPlace()] });
+  await tap("Map");
+  const isAndroid = Platform.OS === "android";
+  expect(screen.queryByTestId("native-map") === null).toBe(isAndroid);
+  expect(screen.queryByText(/no Google Maps key/) !== null).toBe(isAndroid);
+});

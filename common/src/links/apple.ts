@@ -1,0 +1,22 @@
+import type { LinkReading } from "../wire/links";
+import { asName, describeTerm, LIST, NO_PLACE, readPoint } from "./describe";
+import type { Link } from "./link";
+
+export function readAppleLink({ path, param }: Link): LinkReading {
+  if (path.startsWith("/guides")) return LIST;
+  const destination = param("destination", "daddr");
+  if (destination) return describeTerm(destination);
+
+  const term = param("name", "q", "query");
+  const name = asName(term);
+  const address = asName(param("address"));
+  const pin =
+    readPoint(term) ??
+    readPoint(param("coordinate", "ll")) ??
+    readPoint(param("address"));
+  if (pin) return { type: "place", ...pin, name, address };
+
+  const query = [name, address].filter(Boolean).join(", ");
+  const near = readPoint(param("sll", "near", "center"));
+  return query ? { type: "lookup", query, name, address, near } : NO_PLACE;
+}

@@ -1,0 +1,50 @@
+import { parseCoordinates } from "../coordinates";
+import type { LatLng } from "../geo";
+import type { LinkReading } from "../wire/links";
+
+const PLACEHOLDER =
+  /^(?:dropped pin|marked location|(?:my|current) location|place_id:.*)$/i;
+const BAD_PAIR = /^[-+\d., ]+$/;
+const LABEL_LAST = /^([^(]+)\((.*)\)$/;
+
+export const NO_PLACE: LinkReading = { type: "unreadable", reason: "no-place" };
+export const LIST: LinkReading = { type: "unreadable", reason: "list" };
+
+export const readPoint = (text?: string) =>
+  text ? parseCoordinates(text.replace(/^loc: ?/i, "")) : undefined;
+
+export const asName = (text?: string) =>
+  text && !PLACEHOLDER.test(text) && !BAD_PAIR.test(text) && !readPoint(text)
+    ? text
+    : undefined;
+
+/** "Name, Street 4, Town" is a name and an address; "10, Street" is not. */
+function splitName(text: string): { name?: string; address?: string } {
+  const [name = "", ...rest] = text.split(", ");
+  return /^\d+$/.test(name) || rest.length === 0
+    ? { name: text }
+    : { name, address: rest.join(", ") };
+}
+
+/** Reads a search term: a point, a labelled point or words. */
+export function describeTerm(
+  term = "",
+  { pin, near }: { pin?: LatLng; near?: LatLng } = {},
+): LinkReading {
+  const [, beforeLabel, label] = LABEL_LAST.exec(term) ?? [];
+  const at = term.lastIndexOf("@");
+  for (const [pair, name] of [
+    [term, undefined],
+    [beforeLabel, label],
+    [term.slice(at + 1), term.slice(0, Math.max(0, at))],
+  ]) {
+    const point = readPoint(pair);
+    if (point)
+      return { type: "place", ...(pin ?? point), name: asName(name?.trim()) };
+  }
+  const query = asName(term);
+  if (pin) return { type: "place", ...pin, ...(query && splitName(query)) };
+  return query
+    ? { type: "lookup", query, ...splitName(query), near }
+    : NO_PLACE;
+}

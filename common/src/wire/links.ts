@@ -1,0 +1,38 @@
+import * as z from "zod";
+import { latLngSchema } from "../geo";
+
+export const MAX_SHARED_TEXT_LENGTH = 20_000;
+
+export const linkRequestSchema = z.object({
+  text: z.string().max(MAX_SHARED_TEXT_LENGTH),
+});
+
+const described = z.object({
+  name: z.string().optional(),
+  address: z.string().optional(),
+  /** The link as it stood in the text. */
+  url: z.string().optional(),
+  /** Google offsets its points in mainland China. */
+  isFromGoogle: z.boolean().optional(),
+});
+
+export const linkReadingSchema = z.discriminatedUnion("type", [
+  described.extend({ type: z.literal("place"), ...latLngSchema.shape }),
+  described.extend({
+    type: z.literal("lookup"),
+    query: z.string(),
+    near: latLngSchema.optional(),
+  }),
+  z.object({
+    type: z.literal("unreadable"),
+    reason: z.enum([
+      "not-a-map-link",
+      "no-place",
+      "list",
+      "offline",
+      "dead-link",
+      "too-long",
+    ]),
+  }),
+]);
+export type LinkReading = z.infer<typeof linkReadingSchema>;

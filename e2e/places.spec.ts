@@ -1,0 +1,98 @@
+import { BUILT_IN } from "../client/src/domain/places/builtInCategories";
+import { aPlace, aTrip, manyPlaces, stopsAt } from "../client/test/sampleData";
+import {
+  button,
+  expect,
+  field,
+  openApp,
+  storedData,
+  test,
+} from "./support/app";
+
+const places = [
+  "Nishiki Market",
+  "Ramen Alley",
+  "Tea House",
+  "Market Gate",
+  "Nijō Castle",
+].map((name, index) =>
+  aPlace({
+    name,
+    lat: 35 + index / 50,
+    categoryId: (index < 3 ? BUILT_IN.food : BUILT_IN.sights).id,
+  }),
+);
+const rows = page => page.getByRole("checkbox", { name: /^Favorite: / });
+
+test("acceptance check 5: a category and a search leave only the matches", async ({
+  page,
+}) => {
+  await openApp(page, { places });
+  await page.getByRole("checkbox", { name: "Food & drink" }).click();
+  await field(page, "Search places").fill("mark");
+  await expect(rows(page)).toHaveCount(1);
+  await expect(page.getByText("Nishiki Market")).toBeVisible();
+
+  await button(page, "Map").click();
+  await expect(button(page, "Nishiki Market")).toBeVisible();
+  await expect(page.locator(".maplibregl-marker")).toHaveCount(1);
+  await button(page, "List").click();
+  await page.getByRole("checkbox", { name: "Favorites" }).click();
+  await button(page, "Clear filters").click();
+  await expect(rows(page)).toHaveCount(5);
+});
+
+test("selected places go to a trip, and deleting them can be undone", async ({
+  page,
+}) => {
+  const trip = aTrip({ name: "Kyoto" });
+  await openApp(page, {
+    places,
+    trips: [trip],
+    tripStops: stopsAt(trip, 0, places),
+  });
+  await button(page, "Sort and select").click();
+  await button(page, "Select places").click();
+  await button(page, /^Tea House/).click();
+  await button(page, "Add to trip").click();
+  await button(page, /^Kyoto/).click();
+  await button(page, "Backup list").click();
+  await expect
+    .poll(async () => (await storedData(page)).tripStops)
+    .toHaveLength(6);
+  const { tripStops } = await storedData(page);
+
+  await button(page, "Delete selected").click();
+  await expect(page.getByText("This affects 1 trip")).toBeVisible();
+  await button(page, "Delete").click();
+  await expect(rows(page)).toHaveCount(4);
+  await button(page, "Undo").click();
+  await expect
+    .poll(() => storedData(page))
+    .toMatchObject({ places, tripStops });
+});
+
+test("5,000 places mount only the visible rows, and scroll on", async ({
+  page,
+}) => {
+  await openApp(page, { places: manyPlaces(5_000) });
+  await rows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3_000);
+    await expect(page.getByText(/ 48\d\d$/).first()).toBeVisible({
+      timeout: 300,
+    });
+  }).toPass({ intervals: [0] });
+  expect(await rows(page).count()).toBeLessThan(60);
+});
+
+test("the map shows the position once it is allowed", async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 35.01, longitude: 135.77 });
+  await openApp(page, { places });
+  await button(page, "Map").click();
+  await expect(page.getByRole("img", { name: "Your position" })).toBeVisible();
+});
