@@ -1,5 +1,9 @@
-import { decode } from "pluscodes";
+import * as plusCodes from "pluscodes";
 import { type LatLng, latLngSchema } from "./geo";
+
+// Node sees this CommonJS package only through its default export.
+const { decode } =
+  (plusCodes as { default?: typeof plusCodes }).default ?? plusCodes;
 
 const MAX_LENGTH = 80;
 const PLUS_CODE =

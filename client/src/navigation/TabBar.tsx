@@ -3,7 +3,7 @@ import Luggage from "lucide-react-native/icons/luggage";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Route from "lucide-react-native/icons/route";
 import Settings from "lucide-react-native/icons/settings";
-import { View } from "react-native";
+import { type GestureResponderEvent, View } from "react-native";
 import Text from "@/ui/components/Text";
 import Touchable from "@/ui/components/Touchable";
 import type { Icon } from "@/ui/icon";
@@ -17,6 +17,10 @@ const ICONS: Record<keyof TabParams, Icon> = {
   Packing: Luggage,
   Settings,
 };
+
+/** In a browser, a double click on a form's Save ends on the tab beneath it. */
+const isRepeatClick = (event?: GestureResponderEvent) =>
+  ((event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 0) > 1;
 
 export default function TabBar({
   state,
@@ -40,7 +44,7 @@ export default function TabBar({
             shrinks
             role="tab"
             aria-selected={isOn}
-            onPress={() => navigation.navigate(name)}
+            onPress={event => isRepeatClick(event) || navigation.navigate(name)}
             style={styles.tab}
           >
             <Glyph size={22} color={ink} />

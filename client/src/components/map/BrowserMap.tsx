@@ -7,6 +7,7 @@ import {
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { env } from "@/core/env";
 import { boundsOf, wrapLng } from "@/domain/places/viewport";
+import { loadTowns } from "@/services/locality";
 import { useTheme } from "@/ui/theme";
 import BrowserMarker from "./BrowserMarker";
 import MapNotice from "./MapNotice";
@@ -85,13 +86,18 @@ export default function BrowserMap({
     return () => created.remove();
   }, [isStill]);
 
-  useEffect(
-    () =>
-      void map?.setStyle(env.mapStyleUrl ?? offlineStyle(theme), {
-        diff: false,
-      }),
-    [map, theme],
-  );
+  useEffect(() => {
+    if (env.mapStyleUrl) return void map?.setStyle(env.mapStyleUrl);
+    let isWanted = true;
+    // Importing the towns here would put them in the first page load.
+    void loadTowns().then(list => {
+      if (isWanted)
+        map?.setStyle(offlineStyle(theme, list?.TOWNS ?? []), { diff: false });
+    });
+    return () => {
+      isWanted = false;
+    };
+  }, [map, theme]);
   useEffect(
     () => void map?.fitBounds(boundsOf(focus), { animate: false }),
     [map, focus],

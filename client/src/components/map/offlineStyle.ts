@@ -7,7 +7,7 @@ import type {
 import type { StyleSpecification } from "maplibre-gl";
 import { feature } from "topojson-client";
 import atlas from "world-atlas/countries-50m.json";
-import { TOWNS } from "@/services/locality/towns";
+import type { Town } from "@/services/locality/towns";
 import type { Theme } from "@/ui/theme";
 
 /** A ring that jumps across the date line would paint false land. */
@@ -41,24 +41,26 @@ const land: MultiPolygon = {
     .map(rings => rings.map(unwrap)),
 };
 
-const townsBetween = (least: number, most: number): FeatureCollection => ({
+/** Smaller towns appear as the map zooms in. */
+const TIERS = [
+  { minzoom: 1, least: 1e6, most: Infinity },
+  { minzoom: 5, least: 1e5, most: 1e6 },
+  { minzoom: 8, least: 0, most: 1e5 },
+];
+
+const labels = (towns: readonly Town[]): FeatureCollection => ({
   type: "FeatureCollection",
-  features: TOWNS.filter(
-    town => town.population >= least && town.population < most,
-  ).map(town => ({
+  features: towns.map(town => ({
     type: "Feature",
     properties: { name: town.name, rank: -town.population },
     geometry: { type: "Point", coordinates: [town.lng, town.lat] },
   })),
 });
-/** Smaller towns appear as the map zooms in. */
-const TIERS = [
-  { minzoom: 1, data: townsBetween(1e6, Infinity) },
-  { minzoom: 5, data: townsBetween(1e5, 1e6) },
-  { minzoom: 8, data: townsBetween(0, 1e5) },
-];
 
-export function offlineStyle({ colors, isDark }: Theme): StyleSpecification {
+export function offlineStyle(
+  { colors, isDark }: Theme,
+  towns: readonly Town[],
+): StyleSpecification {
   const ground = isDark ? colors.card : colors.field;
   const sea = isDark ? colors.hues.blue.tint : "#C9DFF2";
   return {
@@ -66,9 +68,16 @@ export function offlineStyle({ colors, isDark }: Theme): StyleSpecification {
     sources: {
       land: { type: "geojson", data: land, maxzoom: 8 },
       ...Object.fromEntries(
-        TIERS.map(({ minzoom, data }) => [
+        TIERS.map(({ minzoom, least, most }) => [
           `towns${minzoom}`,
-          { type: "geojson", data },
+          {
+            type: "geojson",
+            data: labels(
+              towns.filter(
+                town => town.population >= least && town.population < most,
+              ),
+            ),
+          },
         ]),
       ),
     },
