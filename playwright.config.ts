@@ -1,5 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { browserOptions } from "./scripts/browser";
+import { TOWN_DATA_DIR } from "./server/test/townData";
 
 const port = process.env.E2E_PORT ?? "8790";
 const baseURL = `http://127.0.0.1:${port}`;
@@ -20,7 +21,7 @@ export default defineConfig({
   webServer: {
     command: "node scripts/run.mjs scripts/start.ts",
     url: `${baseURL}/health`,
-    env: { PORT: port, HOST: "127.0.0.1" },
+    env: { PORT: port, HOST: "127.0.0.1", DATA_DIR: TOWN_DATA_DIR },
     timeout: 900_000,
   },
 });

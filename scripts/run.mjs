@@ -23,6 +23,7 @@ await whenStale(
 );
 
 const [entry = ""] = process.argv.splice(2, 1);
-const { register } = await import("tsx/esm/api");
-register();
+// The client's files count as CommonJS, and the rest as modules.
+(await import("tsx/cjs/api")).register();
+(await import("tsx/esm/api")).register();
 await import(pathToFileURL(entry).href);

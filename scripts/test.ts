@@ -1,13 +1,18 @@
 import { run } from "./shell";
+import { buildTownData } from "./townData";
 import { buildWeb } from "./webBuild";
 
 const steps: Record<string, () => unknown> = {
   lint: () => run("biome check --error-on-warnings"),
   types: () => run("tsc -p . && tsc -p client"),
-  unit: () => run("vitest run"),
+  unit: async () => {
+    await buildTownData();
+    run("vitest run");
+  },
   phones: () => run("jest", "client"),
   browser: async () => {
     await buildWeb();
+    await buildTownData();
     run("playwright test");
   },
 };

@@ -24,3 +24,12 @@ export function formatPoint({ lat, lng }: LatLng): string {
   const plain = (degrees: number) => String(Number(degrees.toFixed(6)));
   return `${plain(lat)},${plain(lng)}`;
 }
+
+export const pointTextSchema = z
+  .string()
+  .regex(/^-?\d+(\.\d+)?, ?-?\d+(\.\d+)?$/, "Write a point as lat,lng.")
+  .transform(text => {
+    const [lat, lng] = text.split(",").map(Number);
+    return { lat, lng };
+  })
+  .pipe(latLngSchema);

@@ -1,12 +1,55 @@
+import rateLimit from "@fastify/rate-limit";
+import swagger from "@fastify/swagger";
 import Fastify, { type FastifyInstance } from "fastify";
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from "fastify-type-provider-zod";
 import type { Config } from "./core/config";
+import { sendError } from "./core/errors";
+import { openEngines } from "./data/engines";
+import { geocodeRouter } from "./geocode/router";
 import { linksRouter } from "./links/router";
+import { routeRouter } from "./route/router";
 import { webRouter } from "./web/router";
 
-export async function createApp(config: Config): Promise<FastifyInstance> {
+const MAX_BODY_BYTES = 128_000;
+
+export async function createApp(
+  config: Config,
+  log: (line: string) => void = console.log,
+): Promise<FastifyInstance> {
+  const { engine, search, close } = await openEngines(config);
   // Fastify's own log would put a query beside the caller's address.
-  const app = Fastify({ logger: false });
+  const app = Fastify({
+    logger: false,
+    trustProxy: config.TRUST_PROXY,
+    bodyLimit: MAX_BODY_BYTES,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendError);
+  app.addHook("onClose", async () => close());
+  app.addHook("onResponse", async ({ method, routeOptions }, reply) =>
+    log(
+      `${method} ${routeOptions.url ?? "-"} ${reply.statusCode} ${reply.elapsedTime.toFixed(1)} ms`,
+    ),
+  );
+
+  if (config.RATE_LIMIT > 0)
+    await app.register(rateLimit, {
+      max: config.RATE_LIMIT,
+      timeWindow: 60_000,
+    });
+  await app.register(swagger, {
+    openapi: { info: { title: "Saved Places", version: "1" } },
+    transform: jsonSchemaTransform,
+  });
   app.get("/health", async () => ({ status: "ok" }));
+  app.get("/openapi.json", async () => app.swagger());
+  await app.register(geocodeRouter, { search });
+  await app.register(routeRouter, { engine });
   await app.register(linksRouter);
   if (config.WEB_DIR) await app.register(webRouter, { webDir: config.WEB_DIR });
   return app;

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { latLngSchema } from "../geo";
+import { latLngSchema, pointTextSchema } from "../geo";
 
 export const geocodeHitSchema = latLngSchema.extend({
   name: z.string(),
@@ -12,3 +12,10 @@ export const geocodeHitSchema = latLngSchema.extend({
 export type GeocodeHit = z.infer<typeof geocodeHitSchema>;
 
 export const geocodeAnswerSchema = z.array(geocodeHitSchema);
+
+export const MAX_QUERY_LENGTH = 300;
+
+export const geocodeQuerySchema = z.object({
+  q: z.string().trim().min(1).max(MAX_QUERY_LENGTH),
+  near: pointTextSchema.optional(),
+});

@@ -1,6 +1,9 @@
 import { type LinkFetch, readLink } from "@saved-places/common/links";
-import { linkRequestSchema } from "@saved-places/common/wire/links";
-import type { FastifyInstance } from "fastify";
+import {
+  linkReadingSchema,
+  linkRequestSchema,
+} from "@saved-places/common/wire/links";
+import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 
 const fetchHeaders: LinkFetch = async (url, init) => {
   const response = await fetch(url, init);
@@ -9,13 +12,12 @@ const fetchHeaders: LinkFetch = async (url, init) => {
 };
 
 /** Follows short links for browsers, which cannot read a redirect. */
-export async function linksRouter(app: FastifyInstance): Promise<void> {
-  app.post("/links", async (request, reply) => {
-    const body = linkRequestSchema.safeParse(request.body);
-    return body.success
-      ? readLink(body.data.text, fetchHeaders)
-      : reply
-          .code(400)
-          .send({ detail: `text: ${body.error.issues[0]?.message}` });
-  });
-}
+export const linksRouter: FastifyPluginAsyncZod = async app => {
+  app.post(
+    "/links",
+    {
+      schema: { body: linkRequestSchema, response: { 200: linkReadingSchema } },
+    },
+    ({ body }) => readLink(body.text, fetchHeaders),
+  );
+};
