@@ -1,8 +1,12 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Star from "lucide-react-native/icons/star";
+import { memo } from "react";
 import { StyleSheet } from "react-native";
 import Touchable from "@/ui/components/Touchable";
 import { useTheme } from "@/ui/theme";
+
+// A recycled row seldom changes its marks, and drawing them is costly.
+const GLYPHS = { star: memo(Star), check: memo(CircleCheck) };
 
 interface Props {
   shape: "star" | "check";
@@ -13,7 +17,7 @@ interface Props {
 
 export default function Mark({ shape, label, isOn, onChange }: Props) {
   const { colors } = useTheme();
-  const Glyph = shape === "star" ? Star : CircleCheck;
+  const Glyph = GLYPHS[shape];
   const onInk = shape === "star" ? colors.strong : colors.onStrong;
   return (
     <Touchable

@@ -61,7 +61,7 @@ export function offlineStyle(
   { colors, isDark }: Theme,
   towns: readonly Town[],
 ): StyleSpecification {
-  const ground = isDark ? colors.card : colors.field;
+  const ground = colors.field;
   const sea = isDark ? colors.hues.blue.tint : "#C9DFF2";
   return {
     version: 8,

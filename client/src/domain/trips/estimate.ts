@@ -1,7 +1,14 @@
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
-import type { RouteAnswer, TravelMode } from "@saved-places/common/wire/route";
+import {
+  type RouteAnswer,
+  type TravelMode,
+  WALKING_KM_PER_HOUR,
+} from "@saved-places/common/wire/route";
 
-const KM_PER_HOUR: Record<TravelMode, number> = { walk: 4.8, drive: 40 };
+const KM_PER_HOUR: Record<TravelMode, number> = {
+  walk: WALKING_KM_PER_HOUR,
+  drive: 40,
+};
 
 /** The straight-line figures that are shown as "≈". */
 export function estimateLeg(

@@ -13,6 +13,8 @@ import NoMatch from "./NoMatch";
 
 /** The list lays out every row that it is given, so it gets them in batches. */
 const BATCH = 50;
+/** Every mounted row is drawn again on each keystroke, so few wait unseen. */
+const DRAW_AHEAD = 75;
 
 interface Props {
   selected?: readonly string[];
@@ -63,6 +65,7 @@ export default function PlaceList({ selected, onToggle }: Props) {
             onEndReached={() =>
               setLimit(now => Math.min(now * 2, Math.max(now, places.length)))
             }
+            drawDistance={DRAW_AHEAD}
             onEndReachedThreshold={2}
             ItemSeparatorComponent={Separator}
             renderItem={({ item }) => (

@@ -1,5 +1,4 @@
 import { FlashList } from "@shopify/flash-list";
-import { useAtomValue } from "jotai";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Luggage from "lucide-react-native/icons/luggage";
 import { useState } from "react";
@@ -8,13 +7,12 @@ import MapAppSheet from "@/components/MapAppSheet";
 import { deleteTrip, editTrip } from "@/domain/trips/changes";
 import { formatTripDates } from "@/domain/trips/dates";
 import { type MapApp, routeParts, routeUrl } from "@/domain/trips/mapLinks";
-import { planTrip } from "@/domain/trips/plan";
 import { MAX_DAY_COUNT } from "@/domain/trips/schema";
 import { counted } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
+import { useTripPlan } from "@/hooks/useTripPlan";
 import type { ScreenProps } from "@/navigation/routes";
 import { isOldApple, maxRoutePoints } from "@/services/mapApps";
-import { placesByIdAtom, stopsByTripAtom, tripsByIdAtom } from "@/store/atoms";
 import IconButton from "@/ui/components/IconButton";
 import MenuSheet from "@/ui/components/MenuSheet";
 import Page from "@/ui/components/Page";
@@ -36,19 +34,17 @@ export default function TripEditorScreen({
   const { tripId } = route.params;
   const commit = useCommit();
   const { bottom } = useSafeAreaInsets();
-  const trip = useAtomValue(tripsByIdAtom).get(tripId);
-  const stops = useAtomValue(stopsByTripAtom).get(tripId) ?? [];
-  const places = useAtomValue(placesByIdAtom);
+  const plan = useTripPlan(tripId);
   const [sheet, setSheet] = useState<OpenSheet>();
   const close = () => setSheet(undefined);
-  if (!trip)
+  if (!plan)
     return (
       <Page>
         <PageHeader title="This trip was deleted" onBack={navigation.goBack} />
       </Page>
     );
 
-  const plan = planTrip(trip, stops, places);
+  const { trip } = plan;
   const { name, dayCount } = trip;
   const stranded = counted(plan.days.at(-1)?.stops.length ?? 0, "stop");
   const setDays = (count: number, notice: string) =>
@@ -117,7 +113,7 @@ export default function TripEditorScreen({
           items={[
             {
               title: "Open whole trip",
-              disabled: stops.length === plan.backup.length,
+              disabled: plan.days.every(day => day.stops.length === 0),
               onPress: () => setSheet({ kind: "route" }),
             },
             {

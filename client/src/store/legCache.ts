@@ -1,0 +1,54 @@
+import { formatPoint, type LatLng } from "@saved-places/common/geo";
+import {
+  type RouteAnswer,
+  routeAnswerSchema,
+  type TravelMode,
+} from "@saved-places/common/wire/route";
+import { atom } from "jotai";
+import * as z from "zod";
+import { device } from "./device";
+
+const KEY = "savedPlacesLegs";
+const LIFETIME_MS = 7 * 24 * 3600 * 1000;
+/** About 140,000 characters, which is the room that a browser has left. */
+const MAX_STORED_LEGS = 1_200;
+
+const entriesSchema = z.array(
+  z.tuple([z.string(), routeAnswerSchema.extend({ fetchedAt: z.number() })]),
+);
+type Entries = z.infer<typeof entriesSchema>;
+
+/** A leg's figures hold only for the same mode and the same two points. */
+export const legKey = (mode: TravelMode, from: LatLng, to: LatLng) =>
+  `${mode} ${formatPoint(from)} ${formatPoint(to)}`;
+
+export const isFresh = (leg?: { fetchedAt: number }) =>
+  leg !== undefined && Math.abs(Date.now() - leg.fetchedAt) < LIFETIME_MS;
+
+/** Undefined until it has been read. A cache that can't be read is empty. */
+export const legCacheAtom = atom<
+  ReadonlyMap<string, Entries[number][1]> | undefined
+>(undefined);
+legCacheAtom.onMount = set => {
+  void device.storage
+    .getItem(KEY)
+    .then(text => entriesSchema.parse(JSON.parse(text ?? "[]")))
+    .catch((): Entries => [])
+    .then(entries =>
+      set(known => known ?? new Map(entries.filter(([, leg]) => isFresh(leg)))),
+    );
+};
+
+export const rememberLegsAtom = atom(
+  null,
+  (get, set, legs: [string, RouteAnswer][]) => {
+    const cache = new Map(get(legCacheAtom));
+    for (const [key, { seconds, meters }] of legs)
+      cache.set(key, { seconds, meters, fetchedAt: Date.now() });
+    set(legCacheAtom, cache);
+    // Losing the cache only means asking again.
+    device.storage
+      .setItem(KEY, JSON.stringify([...cache].slice(-MAX_STORED_LEGS)))
+      .catch(() => {});
+  },
+);
