@@ -5,7 +5,6 @@ const TRANSFORMED = [
   "@expo",
   "@react-navigation",
   "standard-navigation",
-  "@sentry",
   "@shopify",
   "@gorhom",
   "lucide-react-native",

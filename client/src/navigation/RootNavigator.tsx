@@ -15,6 +15,7 @@ import TripEditorScreen from "@/screens/tripEditor/TripEditorScreen";
 import { useTheme } from "@/ui/theme";
 import { linking } from "./linking";
 import type { StackParams } from "./routes";
+import ScreenFrame from "./ScreenFrame";
 import Tabs from "./Tabs";
 
 const Stack = createStackNavigator<StackParams>();
@@ -30,6 +31,7 @@ export default function RootNavigator() {
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
     >
       <Stack.Navigator
+        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
         screenOptions={{
           headerShown: false,
           animation: isStill ? "none" : undefined,

@@ -4,6 +4,7 @@ import PlacesScreen from "@/screens/places/PlacesScreen";
 import SettingsScreen from "@/screens/settings/SettingsScreen";
 import TripsScreen from "@/screens/trips/TripsScreen";
 import type { TabParams } from "./routes";
+import ScreenFrame from "./ScreenFrame";
 import TabBar from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabParams>();
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export default function Tabs() {
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
       screenOptions={{ headerShown: false }}
       tabBar={props => <TabBar {...props} />}
     >

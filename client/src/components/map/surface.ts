@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import type { Viewport } from "@/domain/places/viewport";
 
 export interface MapMarker extends LatLng {
-  /** Changes whenever `view` does, since phones draw a marker only once. */
+  /** A new id makes a new marker, so it changes whenever `label` does. */
   id: string;
   label: string;
   view: ReactNode;

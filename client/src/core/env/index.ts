@@ -7,10 +7,8 @@ export const env = z
   .object({
     backendUrl: httpUrl,
     mapStyleUrl: httpUrl,
-    sentryDsn: httpUrl,
   })
   .parse({
     backendUrl: process.env.EXPO_PUBLIC_BACKEND_URL || undefined,
     mapStyleUrl: process.env.EXPO_PUBLIC_MAP_STYLE_URL || undefined,
-    sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN || undefined,
   });

@@ -1,7 +1,9 @@
-import type { LatLng } from "@saved-places/common/geo";
+import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import { useEffect, useState } from "react";
 import type { PlaceDraft } from "@/domain/places/draft";
 import { findLocality } from "@/services/locality";
+
+const NUDGE_METERS = 300;
 
 /** The form's values. City and country follow the pin until they are typed. */
 export function usePlaceDraft(initial: PlaceDraft, isNew: boolean) {
@@ -40,10 +42,14 @@ export function usePlaceDraft(initial: PlaceDraft, isNew: boolean) {
       setPending(point);
       setDraft(now => ({
         ...now,
-        city: undefined,
-        countryCode: undefined,
+        // A nudge keeps the city, which the user may once have corrected.
+        ...(!(
+          point &&
+          now.point &&
+          distanceMeters(point, now.point) < NUDGE_METERS
+        ) && { city: undefined, countryCode: undefined }),
         isPinApproximate: undefined,
-        isPinMoved: (now.sourceUrl && now.point && true) || undefined,
+        isPinMoved: now.sourceUrl && now.point ? true : now.isPinMoved,
         ...found,
         ...(isLocalityTyped && {
           city: now.city,
