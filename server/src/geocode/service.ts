@@ -9,6 +9,7 @@ export type Search = (
 ) => GeocodeHit[] | Promise<GeocodeHit[]>;
 
 export const MAX_HITS = 8;
+const SAME_SPOT_METERS = 150;
 const MAX_WORDS = 24;
 const LARGE_TOWN = 100_000;
 const HUGE_TOWN = 500_000;
@@ -123,8 +124,16 @@ export function searchIndex(
     }
   }
 
-  return [...found.values()]
-    .sort((a, b) => b.score - a.score)
-    .slice(0, MAX_HITS)
-    .map(({ row: { names, context, population, ...hit } }) => hit);
+  const hits: GeocodeHit[] = [];
+  for (const { row } of [...found.values()].sort((a, b) => b.score - a.score)) {
+    const { names, context, population, ...hit } = row;
+    // A square, its bus stop and its car park share a name and a spot.
+    const isListed = hits.some(
+      other =>
+        other.name === hit.name &&
+        distanceMeters(other, hit) < SAME_SPOT_METERS,
+    );
+    if (!isListed && hits.push(hit) === MAX_HITS) break;
+  }
+  return hits;
 }

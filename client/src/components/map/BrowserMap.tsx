@@ -117,4 +117,5 @@ export default function BrowserMap({
   );
 }
 
-const FILL = { position: "absolute", inset: 0 } as const;
+// Isolation keeps the scale and markers under the cards that float above.
+const FILL = { position: "absolute", inset: 0, isolation: "isolate" } as const;

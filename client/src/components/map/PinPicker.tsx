@@ -93,6 +93,7 @@ export default function PinPicker({
       <Card flush style={styles.search}>
         <SearchBox
           label="Go to a town"
+          boxStyle={styles.clear}
           placeholder="Go to a town"
           value={typed}
           onChangeText={setTyped}
@@ -113,5 +114,6 @@ export default function PinPicker({
 }
 
 const styles = StyleSheet.create({
+  clear: { backgroundColor: "transparent" },
   search: { margin: space.lg },
 });
