@@ -5,9 +5,6 @@ import { startApp, storedData, tap } from "./phoneApp";
 import { aTrip, manyPlaces, nextId, stopsAt } from "./sampleData";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
-jest.mock("expo-sharing", () => ({
-  shareAsync: jest.fn(),
-}));
 
 const places = manyPlaces(3);
 const trip = aTrip({ name: "Kyoto in spring" });

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 import App from "../App";
 import { loadedForm, storedForm } from "./memoryStorage";
 import { dataWith } from "./sampleData";
@@ -13,6 +14,23 @@ export async function startApp(parts = {}) {
   await AsyncStorage.multiSet([...(await storedForm(dataWith(parts)))]);
   render(<App />);
   await settle();
+}
+
+/** Kills the app and starts it again on what it had stored. */
+export async function restartApp() {
+  await settle();
+  screen.unmount();
+  render(<App />);
+  await settle();
+}
+
+const stateListeners = new Set();
+AppState.addEventListener = (_, listener) => {
+  stateListeners.add(listener);
+  return { remove: () => stateListeners.delete(listener) };
+};
+export function becomeActive() {
+  for (const listener of stateListeners) listener("active");
 }
 
 export async function tap(name, role = "button") {

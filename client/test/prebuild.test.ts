@@ -47,6 +47,37 @@ test("storage is raised and stays in the phones' backups; no key is invented", (
   );
 });
 
+test("both phones take shares, and may ask whether Google Maps is installed", () => {
+  const read = prebuild("");
+  expect(read(MANIFEST)).toMatch(
+    /action\.SEND"\/>[\s\S]{0,200}mimeType="text\/plain"/,
+  );
+  expect(read(MANIFEST)).toContain('android:scheme="savedplaces"');
+  expect(read(MANIFEST)).toMatch(
+    /<queries>\s*<intent>\s*<action[^>]*VIEW"\/>\s*<data android:scheme="google.navigation"/,
+  );
+  expect(read("android/app/src/main/res/values/strings.xml")).toMatch(
+    /share_into_scheme"[^>]*>savedplaces</,
+  );
+  const app = read("ios/SavedPlaces/Info.plist");
+  expect(app).toContain("<string>savedplaces</string>");
+  expect(app).toMatch(
+    /LSApplicationQueriesSchemes<\/key>\s*<array>\s*<string>comgooglemaps/,
+  );
+  const extension = "ios/expo-sharing-extension";
+  expect(read(`${extension}/Info.plist`)).toMatch(
+    /SupportsText[\s\S]*SupportsWebURLWithMaxCount/,
+  );
+  expect(read("ios/SavedPlaces.xcodeproj/project.pbxproj")).toContain(
+    "ShareIntoViewController.swift",
+  );
+  for (const file of [
+    "ios/SavedPlaces/SavedPlaces.entitlements",
+    `${extension}/expo-sharing-extension.entitlements`,
+  ])
+    expect(read(file)).toContain("group.app.savedplaces.planner");
+});
+
 test("Android's map key reaches the manifest", () => {
   expect(prebuild("a-test-key")(MANIFEST)).toContain(
     `"${KEY_ENTRY}" android:value="a-test-key"`,

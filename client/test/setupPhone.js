@@ -50,7 +50,7 @@ jest.mock("react-native-maps", () => {
     }
   }
   const Marker = props => createElement(View, { accessible: true, ...props });
-  return { __esModule: true, default: MapView, Marker };
+  return { __esModule: true, default: MapView, Marker, Polyline: View };
 });
 jest.mock("expo-constants", () => ({
   __esModule: true,
@@ -61,4 +61,23 @@ jest.mock("expo-constants", () => ({
 jest.mock("expo-location", () => ({
   getForegroundPermissionsAsync: async () => ({ granted: false }),
   requestForegroundPermissionsAsync: async () => ({ granted: false }),
+}));
+
+jest.mock("expo-network", () => ({
+  addNetworkStateListener: jest.fn(() => ({ remove() {} })),
+}));
+jest.mock("expo-sharing", () => ({
+  shareAsync: jest.fn(),
+  getSharedPayloads: jest.fn(() => []),
+  clearSharedPayloads: jest.fn(),
+}));
+jest.mock("expo-linking", () => ({
+  getInitialURL: jest.fn(async () => null),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+  canOpenURL: jest.fn(async () => true),
+  openURL: jest.fn(async () => true),
+}));
+// No test may reach a real address.
+jest.mock("expo/fetch", () => ({
+  fetch: jest.fn(() => Promise.reject(new Error("Offline"))),
 }));

@@ -2,7 +2,7 @@ import * as plusCodes from "pluscodes";
 import { type LatLng, latLngSchema } from "./geo";
 
 // Node sees this CommonJS package only through its default export.
-const { decode } =
+const { decode, expand } =
   (plusCodes as { default?: typeof plusCodes }).default ?? plusCodes;
 
 const MAX_LENGTH = 80;
@@ -63,3 +63,9 @@ export function parseCoordinates(typed: string): LatLng | undefined {
     both.find(angle => !angle.isLat)?.value,
   );
 }
+
+/** The point of a short plus code, such as "V75V+8Q", close to `near`. */
+export const locateShortCode = (code: string, near: LatLng) =>
+  parseCoordinates(
+    expand(code, { latitude: near.lat, longitude: near.lng }) ?? "",
+  );

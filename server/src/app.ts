@@ -14,7 +14,8 @@ import { linksRouter } from "./links/router";
 import { routeRouter } from "./route/router";
 import { webRouter } from "./web/router";
 
-const MAX_BODY_BYTES = 128_000;
+/** The longest shared text, percent-encoded in `/add?text=`. */
+const MAX_REQUEST_BYTES = 200_000;
 
 export async function createApp(
   config: Config,
@@ -25,7 +26,8 @@ export async function createApp(
   const app = Fastify({
     logger: false,
     trustProxy: config.TRUST_PROXY,
-    bodyLimit: MAX_BODY_BYTES,
+    bodyLimit: MAX_REQUEST_BYTES,
+    http: { maxHeaderSize: MAX_REQUEST_BYTES },
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);

@@ -2,6 +2,7 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { Platform, StyleSheet } from "react-native";
@@ -17,6 +18,7 @@ import { linking } from "./linking";
 import type { StackParams } from "./routes";
 import ScreenFrame from "./ScreenFrame";
 import Tabs from "./Tabs";
+import { useShareInbox } from "./useShareInbox";
 
 const Stack = createStackNavigator<StackParams>();
 
@@ -24,8 +26,13 @@ export default function RootNavigator() {
   const { isDark, colors } = useTheme();
   const isStill = useReducedMotion() || Platform.OS === "web";
   const base = isDark ? DarkTheme : DefaultTheme;
+  const navigator = useNavigationContainerRef<StackParams>();
+  const showNextShare = useShareInbox(navigator);
   return (
     <NavigationContainer
+      ref={navigator}
+      onReady={showNextShare}
+      onStateChange={showNextShare}
       linking={linking}
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}

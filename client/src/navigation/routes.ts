@@ -14,7 +14,12 @@ export type StackParams = {
   TripPacking: { tripId: string };
 
   AddPlace:
-    | { mode?: "link" | "manual"; lat?: number; lng?: number }
+    | {
+        mode?: "link" | "manual";
+        lat?: number;
+        lng?: number;
+        keptLinkId?: string;
+      }
     | undefined;
   EditPlace: { placeId: string };
   PlaceDetail: { placeId: string };

@@ -1,9 +1,15 @@
 import type { LinkReading } from "../wire/links";
-import { asName, describeTerm, LIST, NO_PLACE, readPoint } from "./describe";
+import {
+  asName,
+  describeTerm,
+  readPoint,
+  unreadable,
+  viewHint,
+} from "./describe";
 import type { Link } from "./link";
 
 export function readAppleLink({ path, param }: Link): LinkReading {
-  if (path.startsWith("/guides")) return LIST;
+  if (path.startsWith("/guides")) return unreadable("list");
   const destination = param("destination", "daddr");
   if (destination) return describeTerm(destination);
 
@@ -17,6 +23,8 @@ export function readAppleLink({ path, param }: Link): LinkReading {
   if (pin) return { type: "place", ...pin, name, address };
 
   const query = [name, address].filter(Boolean).join(", ");
-  const near = readPoint(param("sll", "near", "center"));
-  return query ? { type: "lookup", query, name, address, near } : NO_PLACE;
+  const hint = viewHint(readPoint(param("sll", "near", "center")));
+  return query
+    ? { type: "lookup", query, name, address, ...hint }
+    : describeTerm("", hint);
 }

@@ -1,14 +1,23 @@
 import { parseCoordinates } from "../coordinates";
 import type { LatLng } from "../geo";
-import type { LinkReading } from "../wire/links";
+import type { LinkReading, UnreadableReason } from "../wire/links";
 
 const PLACEHOLDER =
   /^(?:dropped pin|marked location|(?:my|current) location|place_id:.*)$/i;
 const BAD_PAIR = /^[-+\d., ]+$/;
 const LABEL_LAST = /^([^(]+)\((.*)\)$/;
 
-export const NO_PLACE: LinkReading = { type: "unreadable", reason: "no-place" };
-export const LIST: LinkReading = { type: "unreadable", reason: "list" };
+export const unreadable = (reason: UnreadableReason): LinkReading => ({
+  type: "unreadable",
+  reason,
+});
+
+export interface Hint {
+  near?: LatLng;
+  isNearAView?: boolean;
+}
+export const viewHint = (near?: LatLng): Hint =>
+  near ? { near, isNearAView: true } : {};
 
 export const readPoint = (text?: string) =>
   text ? parseCoordinates(text.replace(/^loc: ?/i, "")) : undefined;
@@ -29,7 +38,7 @@ function splitName(text: string): { name?: string; address?: string } {
 /** Reads a search term: a point, a labelled point or words. */
 export function describeTerm(
   term = "",
-  { pin, near }: { pin?: LatLng; near?: LatLng } = {},
+  { pin, ...hint }: { pin?: LatLng } & Hint = {},
 ): LinkReading {
   const [, beforeLabel, label] = LABEL_LAST.exec(term) ?? [];
   const at = term.lastIndexOf("@");
@@ -45,6 +54,6 @@ export function describeTerm(
   const query = asName(term);
   if (pin) return { type: "place", ...pin, ...(query && splitName(query)) };
   return query
-    ? { type: "lookup", query, ...splitName(query), near }
-    : NO_PLACE;
+    ? { type: "lookup", query, ...splitName(query), ...hint }
+    : { ...unreadable("no-place"), ...hint };
 }

@@ -1,9 +1,11 @@
 import { toPoint } from "../coordinates";
 import type { LinkReading } from "../wire/links";
-import { describeTerm, LIST, NO_PLACE, readPoint } from "./describe";
+import { describeTerm, readPoint, unreadable, viewHint } from "./describe";
+import { locateFeature } from "./featureId";
 import { decodePart, type Link } from "./link";
 
 const PIN = /!3d(-?[\d.]+)!4d(-?[\d.]+)/g;
+const FEATURE = /!1s(0x[^!]*)/g;
 const ROUTE_POINT = /!1d(-?[\d.]+)!2d(-?[\d.]+)/g;
 
 /** Earlier pins in a link are what was searched for before. */
@@ -32,10 +34,10 @@ export function readGoogleLink({ host, path, param }: Link): LinkReading {
   if (segments[0] === "search")
     return param("kgmid")
       ? describeTerm(param("q"))
-      : { type: "unreadable", reason: "not-a-map-link" };
+      : unreadable("not-a-map-link");
   if (segments[0] === "maps") segments.shift();
   else if (host.includes("google.") && !host.startsWith("maps."))
-    return { type: "unreadable", reason: "not-a-map-link" };
+    return unreadable("not-a-map-link");
 
   const [kind, ...rest] = segments;
   const data =
@@ -48,23 +50,27 @@ export function readGoogleLink({ host, path, param }: Link): LinkReading {
     ?.slice(1)
     .split(",", 2)
     .join();
-  const near = readPoint(camera ?? param("sll", "ll", "center"));
+  const view = readPoint(camera || param("sll", "ll", "center", "viewpoint"));
 
   const destination = param("destination", "daddr")?.split(" to:").pop();
   if (destination) return describeTerm(destination);
   if (kind === "dir") {
     const stops = end < 0 && terms.at(-1) === "" ? terms.slice(0, -1) : terms;
-    if (stops.length < 2) return NO_PLACE;
+    if (stops.length < 2) return unreadable("no-place");
     const last = stops.at(-1);
     return describeTerm(last, {
       pin: readPoint(last) ? undefined : destinationPin(data, stops.length),
     });
   }
   const term = kind === "place" || kind === "search" ? terms[0] : undefined;
+  const near = locateFeature(
+    [...data.matchAll(FEATURE)].pop()?.[1] ??
+      param("ftid", "query_place_id", "q"),
+  );
   const reading = describeTerm(term || param("q", "query"), {
     pin: lastPin(data),
-    near,
+    ...(near ? { near } : viewHint(view)),
   });
   const isList = kind === "placelists" || kind === "d" || data.includes("!11m");
-  return reading.type === "unreadable" && isList ? LIST : reading;
+  return reading.type === "unreadable" && isList ? unreadable("list") : reading;
 }

@@ -1,6 +1,12 @@
 import { type LinkReading, MAX_SHARED_TEXT_LENGTH } from "../wire/links";
 import { readAppleLink } from "./apple";
-import { asName, describeTerm, readPoint } from "./describe";
+import {
+  asName,
+  describeTerm,
+  readPoint,
+  unreadable,
+  viewHint,
+} from "./describe";
 import { findLinks } from "./findLinks";
 import { readGoogleLink } from "./google";
 import { decodePart, type Link, parseLink } from "./link";
@@ -13,12 +19,6 @@ export type LinkFetch = (
   init: { redirect: "manual"; credentials: "omit"; signal: AbortSignal },
 ) => Promise<{ status: number; headers: { get(name: string): string | null } }>;
 
-type Reason = Extract<LinkReading, { type: "unreadable" }>["reason"];
-const unreadable = (reason: Reason): LinkReading => ({
-  type: "unreadable",
-  reason,
-});
-
 function readGeoUri({ host, param }: Link): LinkReading {
   const point = readPoint(
     decodePart(host).split(";", 1)[0]?.split(",", 2).join(),
@@ -26,9 +26,10 @@ function readGeoUri({ host, param }: Link): LinkReading {
   const term = param("q");
   // Beside a search, the point is only where to look, and 0,0 is nowhere.
   if (term)
-    return describeTerm(term, {
-      near: point?.lat || point?.lng ? point : undefined,
-    });
+    return describeTerm(
+      term,
+      viewHint(point?.lat || point?.lng ? point : undefined),
+    );
   return describeTerm("", { pin: point });
 }
 
@@ -65,47 +66,81 @@ async function follow(
         },
       );
       const location = headers.get("location");
+      // A busy or failing server is worth another try; a 404 is not.
+      if (status === 429 || status >= 500) return unreadable("offline");
       if (status < 300 || status > 399 || !location) break;
       link = parseLink(
         /^\/(?!\/)/.test(location) ? `https://${host}${location}` : location,
       );
-    } else if (family === "google") {
-      const reading = readGoogleLink(link);
-      return reading.type === "unreadable"
-        ? reading
-        : { ...reading, isFromGoogle: true };
-    } else return family === "apple" ? readAppleLink(link) : readGeoUri(link);
+    } else if (family === "google")
+      return { ...readGoogleLink(link), isFromGoogle: true };
+    else return family === "apple" ? readAppleLink(link) : readGeoUri(link);
   }
   return unreadable("dead-link");
 }
 
-/** Reads the first map link in pasted or shared text. It never rejects. */
-export async function readLink(
+/** Adds the name and address that were shared above the link. */
+function withLines(
+  reading: LinkReading,
+  [first, ...rest]: string[],
+): LinkReading {
+  const name = asName(first);
+  if (!name) return reading;
+  const address = rest.join(", ") || undefined;
+  // A link with only an id can still be looked up by that name.
+  if (reading.type === "unreadable" && reading.reason === "no-place") {
+    const { reason, ...known } = reading;
+    return {
+      ...known,
+      type: "lookup",
+      query: [name, ...rest].join(", "),
+      name,
+      address,
+    };
+  }
+  // The line shows where the name ends, which the link's commas may not.
+  if (
+    reading.type === "lookup" &&
+    [" ", ","].some(gap => reading.query.startsWith(name + gap))
+  ) {
+    const after = reading.query.slice(name.length).replace(/^[, ]+/, "");
+    return { ...reading, name, address: after, query: `${name}, ${after}` };
+  }
+  const isTheirs = (reading.name ?? name) === name;
+  return isTheirs
+    ? { ...reading, name, address: reading.address ?? address }
+    : reading;
+}
+
+/** Reads the first map link in a text, with `resolve` saying where it leads. */
+export async function readShare(
   text: string,
-  fetch: LinkFetch,
+  resolve: (link: Link) => Promise<LinkReading>,
 ): Promise<LinkReading> {
   if (text.length > MAX_SHARED_TEXT_LENGTH) return unreadable("too-long");
-  const { links, lines } = findLinks(text);
-  const [link] = links;
-  if (!link) return unreadable("not-a-map-link");
+  const [first] = findLinks(text);
+  if (first)
+    return withLines(
+      { ...(await resolve(first.link)), url: first.link.text },
+      first.lines,
+    );
+  const near = readPoint(text.trim());
+  return near ? describeTerm("", { near }) : unreadable("not-a-map-link");
+}
 
+export async function resolveLink(
+  link: Link,
+  fetch: LinkFetch,
+): Promise<LinkReading> {
   const timeout = new AbortController();
   const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
   const reading = await follow(link, fetch, timeout.signal).catch(() =>
     unreadable("offline"),
   );
   clearTimeout(timer);
-  const name = asName(lines[0]);
-  if (reading.type !== "unreadable")
-    return { ...reading, name: reading.name ?? name, url: link.text };
-  // A link with only an id still has the name that was shared beside it.
-  if (reading.reason !== "no-place" || !name) return reading;
-  const address = lines.slice(1).join(", ") || undefined;
-  return {
-    type: "lookup",
-    query: lines.join(", "),
-    name,
-    address,
-    url: link.text,
-  };
+  return reading;
 }
+
+/** Reads the first map link in pasted or shared text. It never rejects. */
+export const readLink = (text: string, fetch: LinkFetch) =>
+  readShare(text, link => resolveLink(link, fetch));

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { distanceMeters } from "../geo";
 import { linkReadingSchema } from "../wire/links";
+import { joinShare, splitShare } from "./findLinks";
 import cases from "./fixtures/cases.json";
 import { readLink } from "./index";
 
@@ -60,4 +61,61 @@ test("mangled links and long text always get an answer", async () => {
     ),
     { numRuns: 400 },
   );
+});
+
+const read = text => readLink(text, answering());
+const EIFFEL_TOWER = { lat: 48.85837, lng: 2.29448 };
+
+test.each([
+  "https://www.google.com/maps/place/Tour+Eiffel/data=!4m2!3m1!1s0x47e66e2964e34e2d:0x8ddca9ee380ef7e0",
+  "https://maps.google.com?q=Tour+Eiffel&ftid=0x47e66e2964e34e2d:0x8ddca9ee380ef7e0",
+  "https://www.google.com/maps/search/?api=1&query=Tour+Eiffel&query_place_id=ChIJLU7jZClu5kcR4PcOOO6p3I0",
+  "Tour Eiffel\nhttps://www.google.com/maps/place//data=!4m2!3m1!1s0x47e66e2964e34e2d:0x1",
+])("an id is a hint and never a pin: %s", async text => {
+  const reading = await read(text);
+  expect(reading).toMatchObject({ type: "lookup", name: "Tour Eiffel" });
+  expect(reading.isNearAView).toBeUndefined();
+  expect(distanceMeters(reading.near, EIFFEL_TOWER)).toBeLessThan(8_000);
+});
+
+test.each([
+  "https://www.google.com/maps/@48.85837,2.29448,15z",
+  "https://www.google.com/maps/@?api=1&map_action=pano&viewpoint=48.85837,2.29448",
+  "https://maps.google.com/?ll=48.85837,2.29448",
+  "https://maps.apple.com/frame?center=48.85837,2.29448",
+  " 48.85837, 2.29448\n",
+])("a view or a bare pair is only a hint: %s", async text => {
+  expect(await read(text)).toMatchObject({
+    type: "unreadable",
+    near: EIFFEL_TOWER,
+  });
+});
+
+test("the shared line says where a name ends", async () => {
+  expect(
+    await read(
+      "Tea, Tea\nhttps://www.google.com/maps/place/Tea,+Tea+4+High+St,+Bath/",
+    ),
+  ).toMatchObject({
+    name: "Tea, Tea",
+    address: "4 High St, Bath",
+  });
+});
+
+test("a dead short link keeps the name beside it", async () => {
+  expect(await read("Café Nero\nhttps://maps.app.goo.gl/gone")).toMatchObject({
+    reason: "dead-link",
+    name: "Café Nero",
+  });
+});
+
+test("several links keep their own names, and a repeat is read once", () => {
+  const [a, b] = ["https://maps.apple/p/a", "https://maps.apple/p/b"];
+  expect(splitShare(`One\n${a} (nice)\nTwo\n${b}\n${a}`)).toEqual([
+    `One\n${a}`,
+    `Two\n${b}`,
+  ]);
+  expect(splitShare(`${a}\nOne\n${b}\nTwo`)).toEqual([a, b]);
+  expect(splitShare("geo:1,2 geo:3,4")).toEqual(["geo:1,2", "geo:3,4"]);
+  expect(joinShare([a, "One", a])).toBe(`One\n${a}`);
 });

@@ -16,14 +16,17 @@ const described = z.object({
   isFromGoogle: z.boolean().optional(),
 });
 
+const hinted = described.extend({
+  /** Roughly where to look. It is never the place's exact point. */
+  near: latLngSchema.optional(),
+  /** `near` is only where the sender's map stood, perhaps a town away. */
+  isNearAView: z.boolean().optional(),
+});
+
 export const linkReadingSchema = z.discriminatedUnion("type", [
   described.extend({ type: z.literal("place"), ...latLngSchema.shape }),
-  described.extend({
-    type: z.literal("lookup"),
-    query: z.string(),
-    near: latLngSchema.optional(),
-  }),
-  z.object({
+  hinted.extend({ type: z.literal("lookup"), query: z.string() }),
+  hinted.extend({
     type: z.literal("unreadable"),
     reason: z.enum([
       "not-a-map-link",
@@ -36,3 +39,8 @@ export const linkReadingSchema = z.discriminatedUnion("type", [
   }),
 ]);
 export type LinkReading = z.infer<typeof linkReadingSchema>;
+
+export type UnreadableReason = Extract<
+  LinkReading,
+  { type: "unreadable" }
+>["reason"];

@@ -13,6 +13,7 @@ import BrowserMarker from "./BrowserMarker";
 import MapNotice from "./MapNotice";
 import { offlineStyle } from "./offlineStyle";
 import type { MapProps } from "./surface";
+import { useBrowserLines } from "./useBrowserLines";
 
 const LONG_PRESS_MS = 550;
 
@@ -29,6 +30,7 @@ const toPoint = ({ lat, lng }: LngLat) => ({ lat, lng: wrapLng(lng) });
 export default function BrowserMap({
   focus,
   markers,
+  lines,
   isStill,
   ...handlers
 }: MapProps) {
@@ -102,6 +104,8 @@ export default function BrowserMap({
     () => void map?.fitBounds(boundsOf(focus), { animate: false }),
     [map, focus],
   );
+
+  useBrowserLines(map, lines);
 
   if (map === null)
     return (

@@ -1,7 +1,11 @@
 import Constants from "expo-constants";
 import { useEffect, useRef } from "react";
 import { Platform, StyleSheet } from "react-native";
-import MapView, { type LatLng as Coordinate, Marker } from "react-native-maps";
+import MapView, {
+  type LatLng as Coordinate,
+  Marker,
+  Polyline,
+} from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
 import type { Viewport } from "@/domain/places/viewport";
 import { durationMs } from "@/ui/tokens/motion";
@@ -25,6 +29,7 @@ const toRegion = (view: Viewport) => ({
 export default function MapSurface({
   focus,
   markers,
+  lines,
   isStill,
   onViewChange,
   onPress,
@@ -74,6 +79,15 @@ export default function MapSurface({
         onLongPress?.(toPoint(nativeEvent.coordinate))
       }
     >
+      {lines?.map(({ points, color }, index) => (
+        <Polyline
+          key={index}
+          coordinates={points.map(toCoordinate)}
+          strokeColor={color}
+          strokeWidth={2}
+          lineDashPattern={[8, 6]}
+        />
+      ))}
       {markers.map(marker => (
         <Marker
           key={marker.id}

@@ -1,26 +1,78 @@
-import type { LatLng } from "@saved-places/common/geo";
+import {
+  distanceMeters,
+  type LatLng,
+  RADIANS_PER_DEGREE,
+} from "@saved-places/common/geo";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { around } from "@/domain/places/viewport";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
+import Disc from "@/ui/components/Disc";
+import { useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import MapSurface from "./MapSurface";
 import Pin from "./Pin";
 
+const DOUBT_DEGREES = 0.002;
+const IN_SIGHT_METERS = 1_000;
+const RING_STEPS = 48;
+
+export const letterAt = (index: number) => String.fromCharCode(65 + index);
+
+const ringAround = ({ lat, lng }: LatLng) =>
+  Array.from({ length: RING_STEPS + 1 }, (_, step) => {
+    const angle = (2 * Math.PI * step) / RING_STEPS;
+    return {
+      lat: lat + DOUBT_DEGREES * Math.sin(angle),
+      lng:
+        lng +
+        (DOUBT_DEGREES * Math.cos(angle)) / Math.cos(lat * RADIANS_PER_DEGREE),
+    };
+  });
+
 interface Props {
   point: LatLng;
   categoryId: string;
+  isApproximate?: boolean;
+  /** Lettered in order, where they are in sight and apart from the pin. */
+  others?: readonly LatLng[];
 }
 
-export default function MiniMap({ point: { lat, lng }, categoryId }: Props) {
+export default function MiniMap({
+  point: { lat, lng },
+  categoryId,
+  isApproximate,
+  others = [],
+}: Props) {
+  const { colors } = useTheme();
   const look = useCategoryLook()(categoryId);
   const focus = useMemo(() => around({ lat, lng }), [lat, lng]);
+  const color = colors.hues.caution.ink;
+  const lines = useMemo(
+    () => (isApproximate ? [{ points: ringAround(focus), color }] : []),
+    [isApproximate, focus, color],
+  );
+  const lettered = others.flatMap((other, index) => {
+    const meters = distanceMeters(other, focus);
+    const label = letterAt(index);
+    return meters > 0 && meters < IN_SIGHT_METERS
+      ? {
+          id: label,
+          lat: other.lat,
+          lng: other.lng,
+          label: `Match ${label}`,
+          view: <Disc label={label} color={colors.strong} />,
+        }
+      : [];
+  });
   return (
     <View style={styles.frame}>
       <MapSurface
         isStill
         focus={focus}
+        lines={lines}
         markers={[
+          ...lettered,
           {
             id: categoryId,
             lat,
@@ -36,7 +88,7 @@ export default function MiniMap({ point: { lat, lng }, categoryId }: Props) {
 
 const styles = StyleSheet.create({
   frame: {
-    height: 140,
+    height: 168,
     borderRadius: radius.small,
     overflow: "hidden",
     pointerEvents: "none",

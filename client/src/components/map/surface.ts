@@ -11,11 +11,18 @@ export interface MapMarker extends LatLng {
   onDragEnd?: (point: LatLng) => void;
 }
 
+/** A dashed line. */
+export interface MapLine {
+  points: readonly LatLng[];
+  color: string;
+}
+
 /** What every map in the app takes, on every platform. */
 export interface MapProps {
   /** The map moves there each time this is a new object. */
   focus: Viewport;
   markers: readonly MapMarker[];
+  lines?: readonly MapLine[];
   isStill?: boolean;
   onViewChange?: (view: Viewport) => void;
   onPress?: (point: LatLng) => void;

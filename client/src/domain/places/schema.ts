@@ -47,6 +47,8 @@ export type Category = z.infer<typeof categorySchema>;
 export const keptLinkSchema = z.object({
   id: idSchema,
   text: textSchema(MAX_SHARED_TEXT_LENGTH).min(1),
+  /** It has just arrived, and opens by itself. Otherwise it waits on Places. */
+  isNew: z.boolean().optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema.optional(),
 });

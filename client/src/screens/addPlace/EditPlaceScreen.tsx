@@ -1,5 +1,4 @@
 import { useAtomValue } from "jotai";
-import { useState } from "react";
 import { editPlaces } from "@/domain/places/changes";
 import { EMPTY_DRAFT } from "@/domain/places/draft";
 import type { ScreenProps } from "@/navigation/routes";
@@ -16,14 +15,13 @@ export default function EditPlaceScreen({ route }: ScreenProps<"EditPlace">) {
       : EMPTY_DRAFT,
     false,
   );
-  const location = useState("");
+
   return (
     <PlaceForm
       title={place ? "Edit Place" : "This place was deleted"}
       hidesFields={!place}
       placeId={placeId}
       state={state}
-      location={location}
       toChange={fields => editPlaces([placeId], fields)}
     />
   );

@@ -16,35 +16,33 @@ import {
 } from "react";
 import type { Change } from "@/domain/change";
 import { BUILT_IN } from "@/domain/places/builtInCategories";
-import type { PlaceFields } from "@/domain/places/changes";
+import type { PlaceFields as Fields } from "@/domain/places/changes";
 import { checkDraft, type PlaceDraft } from "@/domain/places/draft";
 import { findDuplicate } from "@/domain/places/duplicates";
 import type { Place } from "@/domain/places/schema";
 import { formatDistance } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
+import type { SharedPlace } from "@/services/links/findSharedPlace";
 import { categoriesByIdAtom, placesAtom } from "@/store/atoms";
 import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";
 import Dialog from "@/ui/components/Dialog";
-import Field from "@/ui/components/Field";
 import IconButton from "@/ui/components/IconButton";
 import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
 import PageFooter from "@/ui/components/PageFooter";
 import PageHeader from "@/ui/components/PageHeader";
-import CategoryPicker from "./CategoryPicker";
-import CountryField from "./CountryField";
-import LocationField from "./LocationField";
+import PlaceFields from "./PlaceFields";
 import type { DraftState } from "./usePlaceDraft";
 
 interface Props {
   title: string;
   placeId: string;
   state: DraftState;
-  /** What is typed in the Location field. */
-  location: [string, (text: string) => void];
-  toChange: (fields: PlaceFields) => Change;
+  shared?: SharedPlace;
+  cancelLabel?: string;
+  toChange: (fields: Fields) => Change;
   hidesFields?: boolean;
   /** Above the fields. */
   children?: ReactNode;
@@ -54,7 +52,8 @@ export default function PlaceForm({
   title,
   placeId,
   state,
-  location,
+  shared,
+  cancelLabel = "Cancel",
   toChange,
   hidesFields,
   children,
@@ -62,7 +61,7 @@ export default function PlaceForm({
   const navigation = useNavigation();
   const store = useStore();
   const commit = useCommit();
-  const { draft, edit, isLocating } = state;
+  const { draft, isLocating } = state;
   const { fields, errors } = checkDraft(draft);
   const [showsErrors, setShowsErrors] = useState(false);
   const [isSaving, setSaving] = useState(false);
@@ -102,7 +101,6 @@ export default function PlaceForm({
     saveNow();
   }, [isSaving, isLocating]);
 
-  const shown = showsErrors ? errors : {};
   return (
     <Page>
       <PageHeader title={title}>
@@ -111,49 +109,11 @@ export default function PlaceForm({
       <PageBody>
         {children}
         {!hidesFields && (
-          <>
-            <Field
-              label="Name"
-              isRequired
-              value={draft.name}
-              error={shown.name}
-              onChangeText={name => edit({ name })}
-            />
-            <LocationField
-              state={state}
-              typed={location[0]}
-              onType={location[1]}
-              error={shown.point}
-            />
-            <CategoryPicker
-              value={draft.categoryId}
-              onChange={categoryId => edit({ categoryId })}
-            />
-            <ButtonRow>
-              <Field
-                label="City"
-                value={draft.city ?? ""}
-                onChangeText={city => edit({ city })}
-              />
-              <CountryField
-                code={draft.countryCode}
-                onChange={countryCode => edit({ countryCode })}
-              />
-            </ButtonRow>
-            <Field
-              label="Address"
-              value={draft.address ?? ""}
-              onChangeText={address => edit({ address })}
-            />
-            <Field
-              label="Note"
-              multiline
-              placeholder="Why do you want to go?"
-              value={draft.note ?? ""}
-              error={errors.note}
-              onChangeText={note => edit({ note })}
-            />
-          </>
+          <PlaceFields
+            state={state}
+            shared={shared}
+            errors={showsErrors ? errors : { note: errors.note }}
+          />
         )}
       </PageBody>
       {twin && fields ? (
@@ -184,7 +144,7 @@ export default function PlaceForm({
             )}
             <ButtonRow>
               <Button
-                label="Cancel"
+                label={cancelLabel}
                 tone="neutral"
                 onPress={navigation.goBack}
               />

@@ -1,17 +1,21 @@
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { useEffect, useState } from "react";
-import type { PlaceDraft } from "@/domain/places/draft";
+import { BUILT_IN } from "@/domain/places/builtInCategories";
+import { fitName, type PlaceDraft } from "@/domain/places/draft";
+import { suggestCategory } from "@/domain/places/suggestCategory";
+import type { SharedPlace } from "@/services/links/findSharedPlace";
 import { findLocality } from "@/services/locality";
 
 const NUDGE_METERS = 300;
 
-/** The form's values. City and country follow the pin until they are typed. */
+/** The form's values. City, country and category follow the pin until chosen. */
 export function usePlaceDraft(initial: PlaceDraft, isNew: boolean) {
-  const [start] = useState(initial);
   const [draft, setDraft] = useState(initial);
   /** The pin whose city and country are still to be looked up. */
   const [pending, setPending] = useState(isNew ? initial.point : undefined);
-  const [isLocalityTyped, setLocalityTyped] = useState(false);
+  /** The fields that the user has set, as opposed to a link or a look-up. */
+  const [touched, setTouched] = useState<Partial<PlaceDraft>>();
 
   useEffect(() => {
     if (!pending) return;
@@ -30,33 +34,70 @@ export function usePlaceDraft(initial: PlaceDraft, isNew: boolean) {
     };
   }, [pending]);
 
-  return {
-    draft,
-    isEdited: draft !== start,
-    isLocating: pending !== undefined,
-    edit(patch: Partial<PlaceDraft>) {
-      if ("city" in patch || "countryCode" in patch) setLocalityTyped(true);
-      setDraft(now => ({ ...now, ...patch }));
-    },
-    setPin(point: LatLng | undefined, found: Partial<PlaceDraft> = {}) {
-      setPending(point);
-      setDraft(now => ({
+  function place(point: LatLng | undefined, found: Partial<PlaceDraft>) {
+    const isLocalityTyped =
+      touched && ("city" in touched || "countryCode" in touched);
+    setPending(point);
+    setDraft(now => {
+      // A nudge keeps the city, which the user may once have corrected.
+      const isNudge =
+        point && now.point && distanceMeters(point, now.point) < NUDGE_METERS;
+      const leavesLink = now.sourceUrl && now.point && !now.isPinApproximate;
+      return {
         ...now,
-        // A nudge keeps the city, which the user may once have corrected.
-        ...(!(
-          point &&
-          now.point &&
-          distanceMeters(point, now.point) < NUDGE_METERS
-        ) && { city: undefined, countryCode: undefined }),
+        ...(!isNudge && { city: undefined, countryCode: undefined }),
         isPinApproximate: undefined,
-        isPinMoved: now.sourceUrl && now.point ? true : now.isPinMoved,
+        isPinMoved: leavesLink ? true : now.isPinMoved,
         ...found,
         ...(isLocalityTyped && {
           city: now.city,
           countryCode: now.countryCode,
         }),
         point: point && { lat: point.lat, lng: point.lng },
-      }));
+      };
+    });
+  }
+
+  function setPin(point: LatLng | undefined, found: Partial<PlaceDraft> = {}) {
+    setTouched(now => now ?? {});
+    place(point, found);
+  }
+
+  const describe = (hit?: GeocodeHit) => ({
+    address: hit?.address,
+    city: hit?.city,
+    countryCode: hit?.countryCode,
+    ...(isNew &&
+      !touched?.categoryId && {
+        categoryId: hit ? suggestCategory(hit.kind) : BUILT_IN.other.id,
+      }),
+  });
+
+  return {
+    draft,
+    isEdited: touched !== undefined,
+    isLocating: pending !== undefined,
+    setPin,
+    edit(patch: Partial<PlaceDraft>) {
+      setTouched(now => ({ ...now, ...patch }));
+      setDraft(now => ({ ...now, ...patch }));
+    },
+    chooseMatch(hit: GeocodeHit) {
+      setPin(hit, {
+        ...describe(hit),
+        name: draft.name || fitName(hit.name).name,
+      });
+    },
+    prefill({ name, address, url, point, best, isApproximate }: SharedPlace) {
+      place(point, {
+        ...describe(best),
+        ...fitName(name ?? touched?.name ?? ""),
+        ...(touched?.note && { note: touched.note }),
+        address: address ?? best?.address,
+        sourceUrl: url,
+        isPinMoved: undefined,
+        isPinApproximate: isApproximate || undefined,
+      });
     },
   };
 }

@@ -114,7 +114,11 @@ export default function PlaceDetailScreen({
                 message="Edit the place to move or confirm it."
               />
             )}
-            <MiniMap point={place} categoryId={place.categoryId} />
+            <MiniMap
+              point={place}
+              categoryId={place.categoryId}
+              isApproximate={place.isPinApproximate}
+            />
             <ButtonRow>
               <OpenPlaceButton place={place} />
               <Button

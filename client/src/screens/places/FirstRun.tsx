@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import Pin from "@/components/map/Pin";
 import { BUILT_IN } from "@/domain/places/builtInCategories";
@@ -73,6 +73,12 @@ export default function FirstRun() {
             tone="neutral"
             onPress={() => navigation.navigate("AddPlace", { mode: "manual" })}
           />
+          {Platform.OS !== "web" && (
+            <Text variant="meta" tone="secondary" centered>
+              Or tap Share in Google Maps or Apple Maps, and choose Saved
+              Places.
+            </Text>
+          )}
         </View>
       </Card>
     </PageBody>

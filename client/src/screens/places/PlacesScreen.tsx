@@ -19,6 +19,7 @@ import { GUTTER, space } from "@/ui/tokens/spacing";
 import FilterChips from "./FilterChips";
 import FirstRun from "./FirstRun";
 import { orderAtom } from "./filters";
+import KeptLinks from "./KeptLinks";
 import PlaceList from "./PlaceList";
 import PlaceSearch from "./PlaceSearch";
 import PlacesMap from "./PlacesMap";
@@ -91,6 +92,7 @@ export default function PlacesScreen() {
           />
         </PageHeader>
       )}
+      <KeptLinks />
       {count === 0 ? (
         <FirstRun />
       ) : (

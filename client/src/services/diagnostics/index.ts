@@ -1,5 +1,11 @@
+import type { Family } from "@saved-places/common/links/link";
 export type FaultCode =
-  "storage-read" | "storage-write" | "backend-answer" | "file-save";
+  | "storage-read"
+  | "storage-write"
+  | "backend-answer"
+  | "file-save"
+  | "share-read"
+  | `link-${Family}`;
 
 export interface Diagnostics {
   capture(error: unknown, code?: FaultCode): void;

@@ -2,26 +2,31 @@ import { formatPoint, type LatLng } from "@saved-places/common/geo";
 import {
   type GeocodeHit,
   geocodeAnswerSchema,
+  MAX_QUERY_LENGTH,
 } from "@saved-places/common/wire/geocode";
 import { askBackend, backendUrl } from "@/services/backend";
 import { searchFixtures } from "./fixtures";
 
 export interface Geocoder {
-  /** Best match first. Empty when offline, refused or out of time. */
-  search(query: string, near?: LatLng): Promise<GeocodeHit[]>;
+  /** Best match first. No hits when offline, refused or out of time. */
+  search(
+    query: string,
+    near?: LatLng,
+  ): Promise<{ hits: GeocodeHit[]; hasFailed?: boolean }>;
 }
 
-export const backendGeocoder: Geocoder = {
-  async search(q, near) {
+const backendGeocoder: Geocoder = {
+  async search(query, near) {
+    const q = query.slice(0, MAX_QUERY_LENGTH);
     const answer = await askBackend("/geocode", geocodeAnswerSchema, {
       query: near ? { q, near: formatPoint(near) } : { q },
     });
-    return answer.ok ? answer.value : [];
+    return answer.ok ? { hits: answer.value } : { hits: [], hasFailed: true };
   },
 };
 
-export const localGeocoder: Geocoder = {
-  search: async query => searchFixtures(query),
+const localGeocoder: Geocoder = {
+  search: async query => ({ hits: searchFixtures(query) }),
 };
 
 export const geocoder = backendUrl ? backendGeocoder : localGeocoder;

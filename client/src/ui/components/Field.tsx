@@ -113,7 +113,7 @@ const useStyles = themedStyles(({ colors }) => ({
     // Safari zooms the page in on anything smaller.
     fontSize: typeScale.bodyLarge.fontSize,
   },
-  oneLine: { minHeight: 46 },
+  oneLine: { minHeight: 46, maxHeight: 120 },
   multiline: {
     minHeight: 88,
     paddingVertical: space.md,

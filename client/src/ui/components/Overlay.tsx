@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { type ReactNode, use } from "react";
 import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { CoveredContext } from "@/ui/covered";
 
 export interface OverlayProps {
   label: string;
@@ -10,6 +11,8 @@ export interface OverlayProps {
 }
 
 export default function Overlay({ label, onClose, children }: OverlayProps) {
+  // A share can open a screen over this one. The sheet comes back after it.
+  if (use(CoveredContext)) return null;
   return (
     <Modal
       transparent

@@ -22,6 +22,8 @@ interface Props {
   tone?: HueName;
   onPress?: () => void;
   disabled?: boolean;
+  /** Makes it one of a group of options. */
+  isChosen?: boolean;
   /** Without side padding, as in a sheet. */
   flush?: boolean;
 }
@@ -35,6 +37,7 @@ export default function Row({
   tone,
   onPress,
   disabled,
+  isChosen,
   flush,
 }: Props) {
   const { colors } = useTheme();
@@ -62,7 +65,13 @@ export default function Row({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} disabled={disabled} style={style}>
+    <Touchable
+      role={isChosen === undefined ? "button" : "radio"}
+      aria-checked={isChosen}
+      onPress={onPress}
+      disabled={disabled}
+      style={style}
+    >
       {content}
     </Touchable>
   ) : (

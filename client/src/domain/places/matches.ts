@@ -1,0 +1,90 @@
+import { foldText } from "@saved-places/common/fold";
+import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
+
+/** Of 24 real feature ids, 21 lay within 800 m of their place. */
+const HINT_REACH_METERS = 1_000;
+/** A map's camera has stood up to 28 km from the place. */
+const VIEW_REACH_METERS = 30_000;
+const SAME_SPOT_METERS = 120;
+
+/** What a link says of a place that it gives no point for. */
+export interface Sought {
+  query: string;
+  name?: string;
+  address?: string;
+  near?: LatLng;
+  isNearAView?: boolean;
+}
+
+const wordsOf = (text = ""): string[] =>
+  foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
+const isWithin = (part: string[], whole: string[]) =>
+  part.length > 0 && part.every(word => whole.includes(word));
+const isSame = (a: string[], b: string[]) => isWithin(a, b) && isWithin(b, a);
+
+/** 2 for the place by name, 1 for its street address, 0 for anything else. */
+function certainty(hit: GeocodeHit, sought: Sought): number {
+  const { near, isNearAView, address } = sought;
+  const meters = near ? distanceMeters(near, hit) : 0;
+  const isWide = isNearAView || hit.kind === "town";
+  if (meters > (isWide ? VIEW_REACH_METERS : HINT_REACH_METERS)) return 0;
+
+  const shared = wordsOf(sought.query);
+  const name = wordsOf(sought.name);
+  const theirName = wordsOf(hit.name);
+  const isNamesake = isSame(theirName, name);
+  // A café named after its town has a house number; the town has none.
+  if (hit.kind === "town")
+    return isNamesake && !/(?:^|\D)\d{1,3}(?!\d)/.test(address ?? "") ? 2 : 0;
+  // With no hint, only the town tells one High Street from another.
+  if (!near && address && !isWithin(wordsOf(hit.city), shared)) return 0;
+  if (hit.kind === "street") return isNamesake ? 2 : 0;
+  if (hit.kind === "address") return isWithin(theirName, shared) ? 1 : 0;
+
+  const [firstLine = ""] = hit.address.split(",");
+  const door = /\d/.test(firstLine) ? wordsOf(firstLine) : [];
+  if (isWithin(door, shared)) return isNamesake ? 2 : 1;
+  const isOnTheSpot = near && !isNearAView && meters <= SAME_SPOT_METERS;
+  // Another branch of a chain has the same name at another address.
+  if (address && door.length > 0 && !isOnTheSpot) return 0;
+  return isNamesake || (isOnTheSpot && isWithin(theirName, name)) ? 2 : 0;
+}
+
+/** The hits to offer, and the one that is the place if that is beyond doubt. */
+export function judgeMatches(
+  hits: readonly GeocodeHit[],
+  sought: Sought,
+): { matches: GeocodeHit[]; best?: GeocodeHit } {
+  const { near, isNearAView } = sought;
+  const ranked = hits
+    .filter(
+      (hit, index) =>
+        index ===
+        hits.findIndex(
+          other => other.name === hit.name && distanceMeters(other, hit) < 1,
+        ),
+    )
+    .map(hit => ({
+      hit,
+      score: certainty(hit, sought),
+      meters: near ? distanceMeters(near, hit) : 0,
+    }))
+    .sort((a, b) => b.score - a.score || a.meters - b.meters);
+  const [first] = ranked;
+  const isUndoubted =
+    first &&
+    first.score > 0 &&
+    ranked.every(
+      ({ hit, score, meters }) =>
+        score < first.score ||
+        distanceMeters(hit, first.hit) <= SAME_SPOT_METERS ||
+        (!isNearAView &&
+          first.meters <= SAME_SPOT_METERS &&
+          meters > 3 * first.meters),
+    );
+  return {
+    matches: ranked.map(({ hit }) => hit),
+    best: isUndoubted ? first.hit : undefined,
+  };
+}

@@ -1,0 +1,45 @@
+import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
+import { StyleSheet, View } from "react-native";
+import { letterAt } from "@/components/map/MiniMap";
+import { formatDistance } from "@/domain/wording";
+import Card from "@/ui/components/Card";
+import ChoiceRow from "@/ui/components/ChoiceRow";
+import Disc from "@/ui/components/Disc";
+import Text from "@/ui/components/Text";
+import { space } from "@/ui/tokens/spacing";
+
+interface Props {
+  matches: readonly GeocodeHit[];
+  /** Where the link said to look. */
+  hint?: LatLng;
+  pin?: LatLng;
+  onChoose: (hit: GeocodeHit) => void;
+}
+
+export default function MatchList({ matches, hint, pin, onChoose }: Props) {
+  return (
+    <View style={styles.list}>
+      <Text variant="label">Is it one of these?</Text>
+      <Card flush role="radiogroup" aria-label="Matches">
+        {matches.map((hit, index) => (
+          <ChoiceRow
+            key={index}
+            leading={<Disc label={letterAt(index)} />}
+            title={hit.name}
+            detail={[
+              hit.address,
+              hint && formatDistance(distanceMeters(hint, hit)),
+            ]
+              .filter(Boolean)
+              .join(" · ")}
+            isOn={hit.lat === pin?.lat && hit.lng === pin.lng}
+            onPress={() => onChoose(hit)}
+          />
+        ))}
+      </Card>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ list: { gap: space.sm } });
