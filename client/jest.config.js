@@ -13,6 +13,7 @@ const TRANSFORMED = [
   "supercluster",
   "kdbush",
   "@rapideditor",
+  "@sentry",
 ];
 
 const project = platform => {

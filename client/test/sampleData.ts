@@ -1,6 +1,7 @@
 import { type Data, EMPTY_DATA } from "../src/domain/data";
 import { BUILT_IN_CATEGORIES } from "../src/domain/places/builtInCategories";
 import type { Place } from "../src/domain/places/schema";
+import { seededRandom } from "../src/domain/planning/seededRandom";
 import type { Trip, TripStop } from "../src/domain/trips/schema";
 
 export const THEN = "2026-11-02T09:00:00.000Z";
@@ -9,16 +10,7 @@ let lastId = 0;
 export const nextId = () =>
   `5a3b1e00-0000-4000-8000-${String(++lastId).padStart(12, "0")}`;
 
-/** A repeatable stand-in for Math.random. */
-export function seededRandom(seed: number): () => number {
-  let state = seed;
-  return () => {
-    state = (state + 0x6d2b79f5) | 0;
-    let mixed = Math.imul(state ^ (state >>> 15), state | 1);
-    mixed ^= mixed + Math.imul(mixed ^ (mixed >>> 7), mixed | 61);
-    return ((mixed ^ (mixed >>> 14)) >>> 0) / 2 ** 32;
-  };
-}
+export { seededRandom };
 
 export const aPlace = (fields: Partial<Place> = {}): Place => ({
   id: nextId(),

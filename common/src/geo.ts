@@ -19,6 +19,26 @@ export function distanceMeters(from: LatLng, to: LatLng): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, halfChord));
 }
 
+export type Vector = readonly [x: number, y: number, z: number];
+
+/** In metres from the Earth's centre, where the date line is nothing special. */
+export function toVector({ lat, lng }: LatLng): Vector {
+  const ring = EARTH_RADIUS_METERS * Math.cos(lat * RADIANS_PER_DEGREE);
+  return [
+    ring * Math.cos(lng * RADIANS_PER_DEGREE),
+    ring * Math.sin(lng * RADIANS_PER_DEGREE),
+    EARTH_RADIUS_METERS * Math.sin(lat * RADIANS_PER_DEGREE),
+  ];
+}
+
+/** Through the Earth: it ranks distances as `distanceMeters` does, far faster. */
+export function chordMeters(a: Vector, b: Vector): number {
+  const x = a[0] - b[0];
+  const y = a[1] - b[1];
+  const z = a[2] - b[2];
+  return Math.sqrt(x * x + y * y + z * z);
+}
+
 /** "LAT,LNG" to about 10 cm, and never in exponent form. */
 export function formatPoint({ lat, lng }: LatLng): string {
   const plain = (degrees: number) => String(Number(degrees.toFixed(6)));

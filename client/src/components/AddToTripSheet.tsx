@@ -2,9 +2,9 @@ import { useAtomValue } from "jotai";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { View } from "react-native";
-import { addStops } from "@/domain/trips/changes";
 import { formatDay, formatTripDates, listName } from "@/domain/trips/dates";
 import type { Trip } from "@/domain/trips/schema";
+import { addStops } from "@/domain/trips/stopChanges";
 import { useCommit } from "@/hooks/useCommit";
 import { tripsAtom } from "@/store/atoms";
 import MenuSheet from "@/ui/components/MenuSheet";
@@ -27,7 +27,7 @@ export default function AddToTripSheet({ placeIds, onClose }: Props) {
       <NewTripSheet
         placeIds={placeIds}
         onClose={onClose}
-        onCreated={() => showToast("Added to day 1 of the new trip")}
+        onCreated={() => showToast("Added to the new trip")}
       />
     );
   if (trip)

@@ -23,7 +23,7 @@ interface Target {
 interface Props {
   title: string;
   /** With more than one, the user picks which part to open. */
-  targetsFor: (app: MapApp) => Target[];
+  targetsFor: (app: MapApp) => Target[] | Promise<Target[]>;
   onClose: () => void;
 }
 
@@ -37,9 +37,9 @@ export default function MapAppSheet({ title, targetsFor, onClose }: Props) {
   const apps: MapApp[] =
     lastMapApp === "apple" ? ["apple", "google"] : ["google", "apple"];
 
-  function choose(app: MapApp) {
+  async function choose(app: MapApp) {
     commit(editSettings({ lastMapApp: app }));
-    const targets = targetsFor(app);
+    const targets = await targetsFor(app);
     if (targets.length > 1) return setParts(targets);
     onClose();
     for (const { url } of targets) void open(url);

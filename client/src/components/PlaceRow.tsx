@@ -11,6 +11,7 @@ export const PLACE_TEXT_INSET = 72;
 
 interface Props {
   place: Place;
+  remark?: string;
   /** Set only while places are being selected. */
   isSelected?: boolean;
   onPress: (id: string) => void;
@@ -19,6 +20,7 @@ interface Props {
 
 export default memo(function PlaceRow({
   place,
+  remark,
   isSelected,
   onPress,
   onLongPress,
@@ -30,7 +32,7 @@ export default memo(function PlaceRow({
         onLongPress={onLongPress && (() => onLongPress(place.id))}
         style={styles.target}
       >
-        <PlaceSummary place={place} />
+        <PlaceSummary place={place} remark={remark} />
       </Touchable>
       {isSelected === undefined ? (
         <PlaceMarks place={place} />

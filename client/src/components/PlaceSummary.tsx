@@ -7,9 +7,11 @@ import { space } from "@/ui/tokens/spacing";
 
 interface Props {
   place: Place;
+  /** Leads the second line. */
+  remark?: string;
 }
 
-export default function PlaceSummary({ place }: Props) {
+export default function PlaceSummary({ place, remark }: Props) {
   const look = useCategoryLook()(place.categoryId);
   return (
     <View style={styles.row}>
@@ -19,7 +21,7 @@ export default function PlaceSummary({ place }: Props) {
           {place.name}
         </Text>
         <Text variant="meta" tone="secondary" numberOfLines={1}>
-          {[place.city, look.name].filter(Boolean).join(" · ")}
+          {[remark, place.city, look.name].filter(Boolean).join(" · ")}
         </Text>
       </View>
     </View>

@@ -24,3 +24,17 @@ export function formatDistance(meters: number): string {
 
 export const markEstimate = (figure: string, isEstimate: boolean) =>
   isEstimate ? `≈ ${figure}` : figure;
+
+const JOINS_PREVIOUS = /\p{M}|\u200d|[\u{1f3fb}-\u{1f3ff}]/u;
+
+/** At most `maxLength` code points, ending on a whole character. */
+export function cutText(text: string, maxLength: number): string {
+  const points = [...text];
+  let end = maxLength;
+  while (
+    end > 1 &&
+    (JOINS_PREVIOUS.test(points[end] ?? "") || points[end - 1] === "\u200d")
+  )
+    end--;
+  return points.slice(0, end).join("");
+}

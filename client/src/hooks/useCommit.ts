@@ -8,6 +8,7 @@ import { showToast } from "@/ui/toast";
 interface Options extends CommitOptions {
   /** Says what was done in a toast that offers Undo. */
   notice?: string;
+  onUndo?: () => void;
 }
 
 function showRefusal(result: CommitResult): CommitResult {
@@ -19,14 +20,22 @@ function showRefusal(result: CommitResult): CommitResult {
 export function useCommit() {
   const store = useAtomValue(dataStoreAtom);
   return useCallback(
-    (change: Change, { notice, ...options }: Options = {}) => {
+    (
+      change: Change,
+      { notice, onUndo, ...options }: Options = {},
+    ): CommitResult => {
       const result = showRefusal(store.commit(change, options));
-      if (result.ok && notice)
-        showToast(notice, {
-          label: "Undo",
-          onPress: () => showRefusal(result.undo()),
-        });
-      return result;
+      if (!result.ok) return result;
+      let undone: CommitResult | undefined;
+      // The toast and a menu may both offer it, and it must happen only once.
+      const undo = () => {
+        if (undone?.ok) return undone;
+        undone = showRefusal(result.undo());
+        if (undone.ok) onUndo?.();
+        return undone;
+      };
+      if (notice) showToast(notice, { label: "Undo", onPress: undo });
+      return { ok: true, undo };
     },
     [store],
   );

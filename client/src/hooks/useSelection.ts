@@ -4,8 +4,8 @@ export const toggled = (ids: readonly string[], id: string) =>
   ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id];
 
 /** Ids in the order they were picked, or undefined when none is being picked. */
-export function useSelection(initial?: readonly string[]) {
-  const [selected, setSelected] = useState(initial);
+export function useSelection() {
+  const [selected, setSelected] = useState<readonly string[]>();
   const toggle = useCallback(
     (id: string) => setSelected(ids => toggled(ids ?? [], id)),
     [],

@@ -1,69 +1,57 @@
-import type { RouteAnswer } from "@saved-places/common/wire/route";
-import { useAtomValue, useSetAtom } from "jotai";
-import { useEffect, useMemo, useRef, useState } from "react";
-import { countedLegs, planTrip, type TripPlan } from "@/domain/trips/plan";
-import { router } from "@/services/router";
+import { useIsFocused } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import { useEffect, useMemo } from "react";
+import { planTrip, type TripPlan } from "@/domain/trips/plan";
+import { onSecondChance } from "@/services/onSecondChance";
 import { placesByIdAtom, stopsByTripAtom, tripsByIdAtom } from "@/store/atoms";
-import {
-  isFresh,
-  legCacheAtom,
-  legKey,
-  rememberLegsAtom,
-} from "@/store/legCache";
+import { legCacheAtom, roadTimesAtom } from "@/store/legCache";
+import { estimatedLegs, useLegQueue } from "./useLegQueue";
 
-const AT_ONCE = 4;
-/** How long a leg with no road time waits before it is asked for again. */
-const RETRY_MS = 60_000;
-
-/** A trip's plan. Estimates show at once, and road times replace them. */
+/** A trip's plan, with the road times that are known and estimates elsewhere. */
 export function useTripPlan(tripId: string): TripPlan | undefined {
   const trip = useAtomValue(tripsByIdAtom).get(tripId);
   const stops = useAtomValue(stopsByTripAtom).get(tripId);
   const places = useAtomValue(placesByIdAtom);
-  const cache = useAtomValue(legCacheAtom);
-  const remember = useSetAtom(rememberLegsAtom);
-  const askedAt = useRef(new Map<string, number>());
-  const [isAsking, setAsking] = useState(false);
-
-  const plan = useMemo(
-    () =>
-      trip &&
-      planTrip(trip, stops ?? [], places, (...leg) => {
-        const known = cache?.get(legKey(...leg));
-        return isFresh(known) ? known : undefined;
-      }),
-    [trip, stops, places, cache],
+  const roadTimes = useAtomValue(roadTimesAtom);
+  return useMemo(
+    () => trip && planTrip(trip, stops ?? [], places, roadTimes),
+    [trip, stops, places, roadTimes],
   );
+}
+
+/** Asks for the road times that a plan lacks, outwards from the day in view. */
+export function useRoadTimes(
+  { days }: TripPlan,
+  dayInView: number,
+  isPaused = false,
+) {
+  const queue = useLegQueue();
+  const hasCache = useAtomValue(legCacheAtom) !== undefined;
+  const isActive = useIsFocused() && hasCache && !isPaused;
 
   useEffect(() => {
-    if (!plan || !cache || isAsking) return;
-    const requests: Promise<[string, RouteAnswer][]>[] = [];
-    for (const leg of plan.days.flatMap(day => [
-      day.transfer,
-      ...countedLegs(day),
-    ])) {
-      if (
-        !leg?.isEstimate ||
-        leg.mode === "typed" ||
-        requests.length === AT_ONCE
-      )
-        continue;
-      const key = legKey(leg.mode, leg.from, leg.to);
-      if (Date.now() - (askedAt.current.get(key) ?? 0) < RETRY_MS) continue;
-      askedAt.current.set(key, Date.now());
-      requests.push(
-        router
-          .route(leg.mode, leg.from, leg.to)
-          .then(answer => (answer.isEstimate ? [] : [[key, answer]])),
-      );
-    }
-    if (requests.length === 0) return;
-    setAsking(true);
-    void Promise.all(requests).then(answers => {
-      if (answers.flat().length > 0) remember(answers.flat());
-      setAsking(false);
-    });
-  }, [plan, cache, isAsking, remember]);
+    if (!isActive) return;
+    const stop = onSecondChance(queue.resume);
+    return () => {
+      stop();
+      void queue.want([]);
+    };
+  }, [queue, isActive]);
 
-  return plan;
+  useEffect(() => {
+    if (!isActive) return;
+    // The days below are on screen too, so they come before those above.
+    const remoteness = (dayIndex: number) =>
+      Math.abs(dayIndex - dayInView - 0.49);
+    const timer = setTimeout(() =>
+      queue.want(
+        estimatedLegs(
+          [...days].sort(
+            (a, b) => remoteness(a.dayIndex) - remoteness(b.dayIndex),
+          ),
+        ),
+      ),
+    );
+    return () => clearTimeout(timer);
+  }, [queue, days, dayInView, isActive]);
 }

@@ -12,7 +12,9 @@ import EditPlaceScreen from "@/screens/addPlace/EditPlaceScreen";
 import TemplateScreen from "@/screens/packing/TemplateScreen";
 import TripPackingScreen from "@/screens/packing/TripPackingScreen";
 import PlaceDetailScreen from "@/screens/placeDetail/PlaceDetailScreen";
+import SuggestionsScreen from "@/screens/suggestions/SuggestionsScreen";
 import TripEditorScreen from "@/screens/tripEditor/TripEditorScreen";
+import TripMapScreen from "@/screens/tripMap/TripMapScreen";
 import { useTheme } from "@/ui/theme";
 import { linking } from "./linking";
 import type { StackParams } from "./routes";
@@ -60,6 +62,8 @@ export default function RootNavigator() {
         />
 
         <Stack.Screen name="TripEditor" component={TripEditorScreen} />
+        <Stack.Screen name="TripMap" component={TripMapScreen} />
+        <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -25,6 +25,8 @@ export const linking: LinkingOptions<StackParams> = {
       PlaceDetail: "places/:placeId",
 
       TripEditor: "trips/:tripId",
+      TripMap: { path: "trips/:tripId/map", parse: { dayIndex: Number } },
+      Suggestions: "suggestions",
     },
   },
 };

@@ -25,6 +25,8 @@ export type StackParams = {
   PlaceDetail: { placeId: string };
 
   TripEditor: { tripId: string };
+  TripMap: { tripId: string; dayIndex?: number };
+  Suggestions: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<

@@ -1,3 +1,4 @@
+import { canOpenURL } from "expo-linking";
 import { Platform } from "react-native";
 import { MAX_PART_POINTS, type MapApp } from "@/domain/trips/mapLinks";
 
@@ -8,13 +9,15 @@ const [major = 0, minor = 0] = String(Platform.Version).split(".").map(Number);
 export const isOldApple =
   Platform.OS === "ios" && (major < 18 || (major === 18 && minor < 4));
 
-/**
- * How many points one route may hold. On a phone, Google's address may open in
- * the browser, which drops all but three waypoints.
- */
-export function maxRoutePoints(app: MapApp): number {
+async function opensGoogleInFull(): Promise<boolean> {
+  if (Platform.OS === "web") return !/Mobi|Android/.test(navigator.userAgent);
+  return canOpenURL(
+    Platform.OS === "ios" ? "comgooglemaps://" : "google.navigation:q=0,0",
+  ).catch(() => false);
+}
+
+/** Without Google's app, a phone's browser drops all but three waypoints. */
+export async function maxRoutePoints(app: MapApp): Promise<number> {
   if (app === "apple") return isOldApple ? 2 : MAX_PART_POINTS;
-  const isDesktop =
-    Platform.OS === "web" && !/Mobi|Android/.test(navigator.userAgent);
-  return isDesktop ? MAX_PART_POINTS : PHONE_BROWSER_POINTS;
+  return (await opensGoogleInFull()) ? MAX_PART_POINTS : PHONE_BROWSER_POINTS;
 }

@@ -6,6 +6,7 @@ import {
 } from "@saved-places/common/wire/route";
 import { atom } from "jotai";
 import * as z from "zod";
+import type { RoadTimes } from "@/domain/trips/plan";
 import { device } from "./device";
 
 const KEY = "savedPlacesLegs";
@@ -18,11 +19,18 @@ const entriesSchema = z.array(
 );
 type Entries = z.infer<typeof entriesSchema>;
 
+const pointTexts = new WeakMap<LatLng, string>();
+function pointText(point: LatLng) {
+  const text = pointTexts.get(point) ?? formatPoint(point);
+  pointTexts.set(point, text);
+  return text;
+}
+
 /** A leg's figures hold only for the same mode and the same two points. */
 export const legKey = (mode: TravelMode, from: LatLng, to: LatLng) =>
-  `${mode} ${formatPoint(from)} ${formatPoint(to)}`;
+  `${mode} ${pointText(from)} ${pointText(to)}`;
 
-export const isFresh = (leg?: { fetchedAt: number }) =>
+const isFresh = (leg?: { fetchedAt: number }) =>
   leg !== undefined && Math.abs(Date.now() - leg.fetchedAt) < LIFETIME_MS;
 
 /** Undefined until it has been read. A cache that can't be read is empty. */
@@ -39,12 +47,23 @@ legCacheAtom.onMount = set => {
     );
 };
 
+export const roadTimesAtom = atom((get): RoadTimes => {
+  const cache = get(legCacheAtom);
+  return (mode, from, to) => {
+    const known = cache?.size ? cache.get(legKey(mode, from, to)) : undefined;
+    return isFresh(known) ? known : undefined;
+  };
+});
+
 export const rememberLegsAtom = atom(
   null,
   (get, set, legs: [string, RouteAnswer][]) => {
     const cache = new Map(get(legCacheAtom));
-    for (const [key, { seconds, meters }] of legs)
+    for (const [key, { seconds, meters }] of legs) {
+      // The newest go last, since the oldest are dropped from storage.
+      cache.delete(key);
       cache.set(key, { seconds, meters, fetchedAt: Date.now() });
+    }
     set(legCacheAtom, cache);
     // Losing the cache only means asking again.
     device.storage

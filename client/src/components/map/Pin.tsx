@@ -9,10 +9,12 @@ import { TOUCH_TARGET } from "@/ui/tokens/spacing";
 interface Props {
   look?: CategoryLook;
   count?: number;
+  /** A stop's number, in place of its icon. */
+  number?: number;
   isChosen?: boolean;
 }
 
-export default function Pin({ look, count, isChosen }: Props) {
+export default function Pin({ look, count, number, isChosen }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -21,7 +23,17 @@ export default function Pin({ look, count, isChosen }: Props) {
         <View
           style={[styles.body, styles.pill, { backgroundColor: look.pinColor }]}
         >
-          <look.icon size={16} color={colors.onPrimary} />
+          {number ? (
+            <Text
+              variant="label"
+              color={colors.onPrimary}
+              maxFontSizeMultiplier={1.2}
+            >
+              {number}
+            </Text>
+          ) : (
+            <look.icon size={16} color={colors.onPrimary} />
+          )}
         </View>
       ) : (
         <View style={[styles.body, count ? styles.cluster : styles.position]}>

@@ -1,4 +1,5 @@
 import type { LatLng } from "@saved-places/common/geo";
+import { cutText } from "@/domain/wording";
 import { BUILT_IN } from "./builtInCategories";
 import type { PlaceFields } from "./changes";
 import { MAX_PLACE_NAME_LENGTH, placeSchema } from "./schema";
@@ -21,19 +22,11 @@ const fieldsSchema = placeSchema.omit({
   createdAt: true,
   updatedAt: true,
 });
-const JOINS_PREVIOUS = /\p{M}|\u200d|[\u{1f3fb}-\u{1f3ff}]/u;
 
-/** Cuts a name that is too long at a whole character; the note keeps it all. */
-export function fitName(name: string): Pick<PlaceDraft, "name" | "note"> {
-  const points = [...name];
-  if (points.length <= MAX_PLACE_NAME_LENGTH) return { name };
-  let end = MAX_PLACE_NAME_LENGTH;
-  while (
-    end > 1 &&
-    (JOINS_PREVIOUS.test(points[end] ?? "") || points[end - 1] === "\u200d")
-  )
-    end--;
-  return { name: points.slice(0, end).join(""), note: name };
+/** Cuts a name that is too long; the note keeps it all. */
+export function fitName(full: string): Pick<PlaceDraft, "name" | "note"> {
+  const name = cutText(full, MAX_PLACE_NAME_LENGTH);
+  return name === full ? { name } : { name, note: full };
 }
 
 export function checkDraft({ point, ...draft }: PlaceDraft): {

@@ -1,22 +1,39 @@
 import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import type { Trip } from "./schema";
 
 /** Noon, so that no clock change can move the day. */
-const dateOfDay = (startDate: string, dayIndex: number) =>
+export const dateOfDay = (startDate: string, dayIndex: number) =>
   addDays(parseISO(`${startDate}T12:00`), dayIndex);
 
 /** "Fri 16 Jul", or nothing for an undated trip. */
-export const formatDay = ({ startDate }: Trip, dayIndex: number) =>
-  startDate && format(dateOfDay(startDate, dayIndex), "EEE d MMM");
+export const formatDay = (
+  { startDate }: Pick<Trip, "startDate">,
+  dayIndex: number,
+  pattern = "EEE d MMM",
+) => startDate && format(dateOfDay(startDate, dayIndex), pattern);
 
+/** "22–25 Apr 2027", with only as much said twice as differs. */
 export function formatTripDates({ startDate, dayCount }: Trip): string {
   if (!startDate) return "No dates yet";
-  const [first, last] = [0, dayCount - 1].map(day =>
-    format(dateOfDay(startDate, day), "d MMM yyyy"),
-  );
-  return first === last ? `${first}` : `${first} – ${last}`;
+  const first = dateOfDay(startDate, 0);
+  const last = dateOfDay(startDate, dayCount - 1);
+  const end = format(last, "d MMM yyyy");
+  if (dayCount === 1) return end;
+  if (first.getFullYear() !== last.getFullYear())
+    return `${format(first, "d MMM yyyy")} – ${end}`;
+  return first.getMonth() === last.getMonth()
+    ? `${first.getDate()}–${end}`
+    : `${format(first, "d MMM")} – ${end}`;
+}
+
+/** The day that a trip under way has reached, by the device's calendar. */
+export function dayUnderWay({ startDate, dayCount, status }: Trip, now: Date) {
+  if (!startDate || status === "done") return undefined;
+  const dayIndex = differenceInCalendarDays(now, dateOfDay(startDate, 0));
+  return dayIndex >= 0 && dayIndex < dayCount ? dayIndex : undefined;
 }
 
 export const listName = (dayIndex: number | null) =>

@@ -35,7 +35,11 @@ export interface PlannedStop {
 export interface PlannedDay {
   dayIndex: number;
   stops: PlannedStop[];
-  /** From the last stop before this day, or from home. Not in the total. */
+  /** The last stop before this day, or home. */
+  start?: Place;
+  /** Home, on the last day that has stops. */
+  end?: Place;
+  /** From `start` to the first stop. It is not in the total. */
   transfer?: Leg;
   returnHome?: Leg;
   totalSeconds: number;
@@ -49,6 +53,7 @@ export interface TripPlan {
   home?: Place;
   days: PlannedDay[];
   backup: PlannedStop[];
+  roadTimes?: RoadTimes;
 }
 
 interface LegRequest {
@@ -105,6 +110,55 @@ function totals(day: Pick<PlannedDay, "stops" | "returnHome">) {
   return sums;
 }
 
+/** Every leg that a day shows. */
+export const shownLegs = (day: PlannedDay) =>
+  day.transfer ? [day.transfer, ...countedLegs(day)] : countedLegs(day);
+
+export const secondsWithTransfer = (day: PlannedDay) =>
+  day.totalSeconds + (day.transfer?.seconds ?? 0);
+
+/** The stop at which the traveler sleeps after these. */
+export function hotelOf(stops: readonly PlannedStop[] = []) {
+  const last = stops.at(-1);
+  return last?.stop.isOvernight ? last : undefined;
+}
+
+export const stopsOf = (plan: TripPlan, dayIndex: number | null) =>
+  dayIndex === null ? plan.backup : (plan.days[dayIndex]?.stops ?? []);
+
+/** What a day would come to with these stops, in this order. */
+export function planDay(
+  { trip, roadTimes }: Pick<TripPlan, "trip" | "roadTimes">,
+  { dayIndex, start, end }: Pick<PlannedDay, "dayIndex" | "start" | "end">,
+  entries: readonly PlannedStop[],
+): PlannedDay {
+  const leg = (request: LegRequest) =>
+    resolveLeg(trip.travelMode, request, roadTimes);
+  const link = (from?: Place, to?: Place, choice?: LegChoice) =>
+    from && to && from.id !== to.id
+      ? leg({ from, to, choice, isLink: true })
+      : undefined;
+  const stops = entries.map(({ stop, place }, index) => {
+    const from = entries[index - 1]?.place;
+    return {
+      stop,
+      place,
+      arrival: from && leg({ from, to: place, choice: stop.arrivalLeg }),
+    };
+  });
+  const transfer = link(start, stops[0]?.place, stops[0]?.stop.arrivalLeg);
+  const returnHome = link(stops.at(-1)?.place, end, trip.returnLeg);
+  return {
+    dayIndex,
+    start,
+    end,
+    stops,
+    transfer,
+    returnHome,
+    ...totals({ stops, returnHome }),
+  };
+}
+
 /** Lays a trip's stops out as days, with their legs, transfers and totals. */
 export function planTrip(
   trip: Trip,
@@ -118,36 +172,22 @@ export function planTrip(
       const place = placesById.get(stop.placeId);
       return place ? [{ stop, place }] : [];
     });
-  const leg = (request: LegRequest) =>
-    resolveLeg(trip.travelMode, request, roadTimes);
-  const link = (from?: Place, to?: Place, choice?: LegChoice) =>
-    from && to && from.id !== to.id
-      ? leg({ from, to, choice, isLink: true })
-      : undefined;
-
   const home =
     trip.isRoundTrip && trip.homePlaceId
       ? placesById.get(trip.homePlaceId)
       : undefined;
   const lastDayIndex = Math.max(...[...lists.keys()].map(day => day ?? -1));
 
-  let previous = home;
+  let start = home;
   const days = Array.from({ length: trip.dayCount }, (_, dayIndex) => {
-    const stops = listAt(dayIndex);
-    const [first] = stops;
-    const transfer = link(previous, first?.place, first?.stop.arrivalLeg);
-    for (const entry of stops) {
-      const choice = entry.stop.arrivalLeg;
-      if (previous && entry !== first)
-        entry.arrival = leg({ from: previous, to: entry.place, choice });
-      previous = entry.place;
-    }
-    const returnHome =
-      dayIndex === lastDayIndex
-        ? link(previous, home, trip.returnLeg)
-        : undefined;
-    const day = { dayIndex, stops, transfer, returnHome };
-    return { ...day, ...totals(day) };
+    const end = dayIndex === lastDayIndex ? home : undefined;
+    const day = planDay(
+      { trip, roadTimes },
+      { dayIndex, start, end },
+      listAt(dayIndex),
+    );
+    start = day.stops.at(-1)?.place ?? start;
+    return day;
   });
-  return { trip, home, days, backup: listAt(null) };
+  return { trip, home, days, backup: listAt(null), roadTimes };
 }

@@ -7,6 +7,7 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import MiniMap from "@/components/map/MiniMap";
 import PinPicker from "@/components/map/PinPicker";
 import Button from "@/ui/components/Button";
+import IconButton from "@/ui/components/IconButton";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
 import type { DraftState } from "./usePlaceDraft";
@@ -42,20 +43,29 @@ export default function PinField({
               others={matches}
             />
             <View style={styles.actions}>
-              <Button
-                label="Move pin"
-                icon={Move}
-                tone="floating"
-                size="pill"
-                onPress={pick}
-              />
-              {isPinApproximate && (
+              {isPinApproximate ? (
+                <>
+                  <IconButton
+                    label="Move pin"
+                    icon={Move}
+                    tone="floating"
+                    onPress={pick}
+                  />
+                  <Button
+                    label="Confirm pin"
+                    icon={Check}
+                    tone="floating"
+                    size="pill"
+                    onPress={confirm}
+                  />
+                </>
+              ) : (
                 <Button
-                  label="Confirm pin"
-                  icon={Check}
+                  label="Move pin"
+                  icon={Move}
                   tone="floating"
                   size="pill"
-                  onPress={confirm}
+                  onPress={pick}
                 />
               )}
             </View>
@@ -95,7 +105,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     right: space.sm,
     bottom: space.sm,
-    flexDirection: "row",
+    alignItems: "flex-end",
     gap: space.sm,
   },
 });

@@ -27,7 +27,7 @@ import { categoriesByIdAtom, placesAtom } from "@/store/atoms";
 import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";
-import Dialog from "@/ui/components/Dialog";
+import DiscardDialog from "@/ui/components/DiscardDialog";
 import IconButton from "@/ui/components/IconButton";
 import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
@@ -158,13 +158,9 @@ export default function PlaceForm({
         )
       )}
       {leaving && (
-        <Dialog
-          isDestructive
-          title="Discard your changes?"
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
-          onCancel={() => setLeaving(undefined)}
-          onConfirm={() => leave(leaving)}
+        <DiscardDialog
+          onKeep={() => setLeaving(undefined)}
+          onDiscard={() => leave(leaving)}
         />
       )}
     </Page>

@@ -1,18 +1,17 @@
 import { useNavigation } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useAtomValue, useStore } from "jotai";
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import PlaceRow, { PLACE_TEXT_INSET } from "@/components/PlaceRow";
 import type { Place } from "@/domain/places/schema";
+import { useBatches } from "@/hooks/useBatches";
 import Card from "@/ui/components/Card";
 import Divider from "@/ui/components/Divider";
 import { GUTTER, space } from "@/ui/tokens/spacing";
 import { filtersAtom, orderAtom, shownPlacesAtom } from "./filters";
 import NoMatch from "./NoMatch";
 
-/** The list lays out every row that it is given, so it gets them in batches. */
-const BATCH = 50;
 /** Every mounted row is drawn again on each keystroke, so few wait unseen. */
 const DRAW_AHEAD = 75;
 
@@ -28,7 +27,7 @@ export default function PlaceList({ selected, onToggle }: Props) {
   const store = useStore();
   const list = useRef<FlashListRef<Place>>(null);
   const places = useAtomValue(shownPlacesAtom);
-  const [limit, setLimit] = useState(BATCH);
+  const { batch, more, reset } = useBatches(places);
   const open = useCallback(
     (placeId: string) => navigation.navigate("PlaceDetail", { placeId }),
     [navigation],
@@ -36,7 +35,7 @@ export default function PlaceList({ selected, onToggle }: Props) {
 
   useEffect(() => {
     const restart = () => {
-      setLimit(BATCH);
+      reset();
       list.current?.scrollToOffset({ offset: 0, animated: false });
     };
     const stops = [
@@ -46,7 +45,7 @@ export default function PlaceList({ selected, onToggle }: Props) {
     return () => {
       for (const stop of stops) stop();
     };
-  }, [store]);
+  }, [store, reset]);
 
   return (
     <View style={styles.frame}>
@@ -56,15 +55,13 @@ export default function PlaceList({ selected, onToggle }: Props) {
         <Card flush style={styles.card}>
           <FlashList
             ref={list}
-            data={places.slice(0, limit)}
+            data={batch}
             extraData={selected}
             keyExtractor={place => place.id}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={() =>
-              setLimit(now => Math.min(now * 2, Math.max(now, places.length)))
-            }
+            onEndReached={more}
             drawDistance={DRAW_AHEAD}
             onEndReachedThreshold={2}
             ItemSeparatorComponent={Separator}

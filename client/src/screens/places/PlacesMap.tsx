@@ -7,6 +7,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Scan from "lucide-react-native/icons/scan";
 import { useEffect, useMemo, useState } from "react";
 import { View } from "react-native";
+import FilterChips from "@/components/FilterChips";
 import { lastViewAtom } from "@/components/map/lastView";
 import MapSurface from "@/components/map/MapSurface";
 import Pin from "@/components/map/Pin";
@@ -27,8 +28,7 @@ import { themedStyles } from "@/ui/theme";
 import { showToast } from "@/ui/toast";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
-import FilterChips from "./FilterChips";
-import { shownPlacesAtom } from "./filters";
+import { filtersAtom, shownPlacesAtom } from "./filters";
 import NoMatch from "./NoMatch";
 import PinCard from "./PinCard";
 import PlaceSearch from "./PlaceSearch";
@@ -147,7 +147,7 @@ export default function PlacesMap({ onShowList }: Props) {
           onPress={() => navigation.navigate("AddPlace")}
         />
       </View>
-      <FilterChips />
+      <FilterChips filtersAtom={filtersAtom} />
       <View style={styles.side}>
         <IconButton
           icon={LocateFixed}

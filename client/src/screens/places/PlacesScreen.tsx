@@ -7,6 +7,7 @@ import MapIcon from "lucide-react-native/icons/map";
 import Plus from "lucide-react-native/icons/plus";
 import { useCallback, useState } from "react";
 import { BackHandler, Platform, StyleSheet } from "react-native";
+import FilterChips from "@/components/FilterChips";
 import { formatCount } from "@/domain/wording";
 import { useSelection } from "@/hooks/useSelection";
 import { placesAtom } from "@/store/atoms";
@@ -16,9 +17,8 @@ import MenuSheet from "@/ui/components/MenuSheet";
 import Page from "@/ui/components/Page";
 import PageHeader from "@/ui/components/PageHeader";
 import { GUTTER, space } from "@/ui/tokens/spacing";
-import FilterChips from "./FilterChips";
 import FirstRun from "./FirstRun";
-import { orderAtom } from "./filters";
+import { filtersAtom, orderAtom } from "./filters";
 import KeptLinks from "./KeptLinks";
 import PlaceList from "./PlaceList";
 import PlaceSearch from "./PlaceSearch";
@@ -101,7 +101,7 @@ export default function PlacesScreen() {
             placeholder="Search name, city or note"
             style={styles.search}
           />
-          <FilterChips />
+          <FilterChips filtersAtom={filtersAtom} />
           <PlaceList selected={selected} onToggle={toggle} />
         </>
       )}

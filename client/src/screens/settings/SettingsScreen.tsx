@@ -1,10 +1,9 @@
 import Constants from "expo-constants";
 import { useAtomValue } from "jotai";
-import Car from "lucide-react-native/icons/car";
 import Clock from "lucide-react-native/icons/clock";
-import Footprints from "lucide-react-native/icons/footprints";
 import Route from "lucide-react-native/icons/route";
 import { StyleSheet, View } from "react-native";
+import TravelModeField from "@/components/TravelModeField";
 import { editSettings } from "@/domain/settings/changes";
 import {
   MAX_DAILY_LIMIT_HOURS,
@@ -18,16 +17,10 @@ import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
 import Row, { ROW_TEXT_INSET } from "@/ui/components/Row";
-import Segmented from "@/ui/components/Segmented";
 import Stepper from "@/ui/components/Stepper";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
 import DataCard from "./DataCard";
-
-const MODES = [
-  { value: "walk", label: "Walk", icon: Footprints },
-  { value: "drive", label: "Drive", icon: Car },
-] as const;
 
 export default function SettingsScreen() {
   const commit = useCommit();
@@ -42,9 +35,8 @@ export default function SettingsScreen() {
         <Card flush>
           <Row icon={Route} title="Default travel mode" />
           <View style={styles.modes}>
-            <Segmented
+            <TravelModeField
               label="Default travel mode"
-              options={MODES}
               value={settings.defaultMode}
               onChange={defaultMode => commit(editSettings({ defaultMode }))}
             />

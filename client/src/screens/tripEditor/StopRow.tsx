@@ -1,49 +1,67 @@
 import { StyleSheet, View } from "react-native";
+import Mark from "@/components/Mark";
+import { setVisited } from "@/domain/places/changes";
 import type { PlannedStop } from "@/domain/trips/plan";
 import { formatDuration } from "@/domain/wording";
-import { useCategoryLook } from "@/hooks/useCategoryLook";
-import Row from "@/ui/components/Row";
-import Text from "@/ui/components/Text";
-import { useTheme } from "@/ui/theme";
-import { radius } from "@/ui/tokens/radii";
-import LegRow from "./LegRow";
+import Touchable from "@/ui/components/Touchable";
+import DragHandle from "./DragHandle";
+import { useEditor } from "./editor";
+import StopSummary from "./StopSummary";
+import { stopMoves } from "./stopMoves";
+import type { DragHandlers } from "./useStopDrag";
 
 interface Props {
   entry: PlannedStop;
-  onPress: (stopId: string) => void;
+  handlers: DragHandlers;
 }
 
-export default function StopRow({
-  entry: { stop, place, arrival },
-  onPress,
-}: Props) {
-  const { hue } = useCategoryLook()(place.categoryId);
-  const { colors } = useTheme();
+export default function StopRow({ entry, handlers }: Props) {
+  const editor = useEditor();
+  const { stop, place } = entry;
+  const moves = stopMoves(editor, entry);
+  const isNight = stop.isOvernight && stop.dayIndex !== null;
+  const canTick =
+    !isNight && stop.dayIndex !== null && stop.dayIndex <= (editor.today ?? -1);
+  const detail = [
+    isNight && "Sleep here",
+    (!isNight || stop.dwellMinutes > 0) &&
+      `Stay ${formatDuration(stop.dwellMinutes * 60)}`,
+    place.visitedAt && !isNight && "Visited",
+    stop.dayIndex === null && place.city,
+  ]
+    .filter(Boolean)
+    .join(" · ");
   return (
-    <>
-      {arrival && <LegRow leg={arrival} />}
-      <Row
-        title={place.name}
-        detail={`Stay ${formatDuration(stop.dwellMinutes * 60)}`}
-        onPress={() => onPress(stop.id)}
-        leading={
-          <View style={[styles.disc, { backgroundColor: hue.ink }]}>
-            <Text variant="captionStrong" color={colors.onStrong}>
-              {stop.position + 1}
-            </Text>
-          </View>
+    <View style={styles.row}>
+      <Touchable
+        style={styles.target}
+        onPress={() => editor.show({ kind: "stop", stopId: stop.id })}
+        accessibilityActions={moves.map(({ name, label }) => ({ name, label }))}
+        onAccessibilityAction={({ nativeEvent }) =>
+          moves.find(({ name }) => name === nativeEvent.actionName)?.run()
         }
-      />
-    </>
+      >
+        <StopSummary entry={entry} detail={detail} />
+      </Touchable>
+      {canTick && (
+        <Mark
+          shape="check"
+          label={`Visited: ${place.name}`}
+          isOn={!!place.visitedAt}
+          onChange={isOn =>
+            editor.edit(
+              setVisited([place.id], isOn),
+              `${place.name} is ${isOn ? "" : "not "}visited`,
+            )
+          }
+        />
+      )}
+      <DragHandle stopId={stop.id} handlers={handlers} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  disc: {
-    minWidth: 28,
-    minHeight: 28,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.pill,
-  },
+  row: { flexDirection: "row", alignItems: "center" },
+  target: { flex: 1 },
 });

@@ -1,87 +1,101 @@
-import { View } from "react-native";
-import type { Change } from "@/domain/change";
-import { moveStop, removeStop, setDwell } from "@/domain/trips/changes";
+import { useNavigation } from "@react-navigation/native";
+import Archive from "lucide-react-native/icons/archive";
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Bed from "lucide-react-native/icons/bed";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import MapPin from "lucide-react-native/icons/map-pin";
+import Trash from "lucide-react-native/icons/trash";
+import { useState } from "react";
 import { listName } from "@/domain/trips/dates";
-import type { TripPlan } from "@/domain/trips/plan";
+import type { PlannedStop } from "@/domain/trips/plan";
 import { MAX_DWELL_MINUTES } from "@/domain/trips/schema";
+import { editStop, removeStop } from "@/domain/trips/stopChanges";
 import { formatDuration } from "@/domain/wording";
-import { useCommit } from "@/hooks/useCommit";
-import Row from "@/ui/components/Row";
-import Sheet from "@/ui/components/Sheet";
-import Stepper from "@/ui/components/Stepper";
+import MenuSheet, { type MenuItem } from "@/ui/components/MenuSheet";
+import NumberField, { readWhole } from "@/ui/components/NumberField";
+import { showToast } from "@/ui/toast";
+import { useEditor } from "./editor";
+import { stopMoves } from "./stopMoves";
 
-const DWELL_STEP_MINUTES = 15;
+const STAY = { min: 0, max: MAX_DWELL_MINUTES, step: 15 };
+const MOVE_ICONS = {
+  up: ArrowUp,
+  down: ArrowDown,
+  day: CalendarDays,
+  backup: Archive,
+};
 
 interface Props {
-  plan: TripPlan;
-  stopId: string;
-  onClose: () => void;
+  entry: PlannedStop;
 }
 
-export default function StopSheet({ plan, stopId, onClose }: Props) {
-  const commit = useCommit();
-  const isIt = (entry: { stop: { id: string } }) => entry.stop.id === stopId;
-  const list =
-    plan.days.find(day => day.stops.some(isIt))?.stops ?? plan.backup;
-  const entry = list.find(isIt);
-  if (!entry) return null;
-  const { dayIndex, position, dwellMinutes } = entry.stop;
+export default function StopSheet({ entry }: Props) {
+  const navigation = useNavigation();
+  const editor = useEditor();
+  const { edit, show } = editor;
+  const { stop, place } = entry;
+  const { dayIndex } = stop;
+  const [text, setText] = useState(String(stop.dwellMinutes));
+  const minutes = readWhole(text, STAY);
+  const stay = formatDuration((minutes ?? stop.dwellMinutes) * 60);
 
-  const action = (title: string, change: Change, verb = "Moved") => ({
-    title,
-    flush: true,
-    trailing: null,
-    onPress() {
-      onClose();
-      commit(change, { notice: `${verb} ${entry.place.name}` });
-    },
-  });
+  /** However the sheet is left, the stay is saved, as one change. */
+  function close() {
+    show();
+    if (minutes === undefined)
+      showToast(
+        `The stay is still ${stay}; it can be up to ${STAY.max} minutes.`,
+      );
+    else if (minutes !== stop.dwellMinutes)
+      edit(
+        editStop(stop, { dwellMinutes: minutes }),
+        `Stay ${stay} at ${place.name}`,
+      );
+  }
 
+  const sleep: MenuItem[] =
+    dayIndex === null
+      ? []
+      : [
+          {
+            title: "Sleep here",
+            icon: Bed,
+            onPress: () => show({ kind: "sleep", dayIndex, place }),
+          },
+        ];
   return (
-    <Sheet
-      title={entry.place.name}
-      subtitle={listName(dayIndex)}
-      onClose={onClose}
+    <MenuSheet
+      title={place.name}
+      subtitle={`${listName(dayIndex)} · Stay ${stay}`}
+      onClose={close}
+      items={[
+        ...stopMoves(editor, entry).map(({ name, label, run }) => ({
+          title: label,
+          icon: MOVE_ICONS[name],
+          onPress: run,
+        })),
+        ...sleep,
+        {
+          title: "Place details",
+          icon: MapPin,
+          onPress: () =>
+            navigation.navigate("PlaceDetail", { placeId: place.id }),
+        },
+        {
+          title: "Remove from trip",
+          icon: Trash,
+          tone: "danger",
+          onPress: () => edit(removeStop(stop), `Removed ${place.name}`),
+        },
+      ]}
     >
-      <View>
-        <Row
-          flush
-          title="Stay"
-          trailing={
-            <Stepper
-              label="stay"
-              value={dwellMinutes}
-              min={0}
-              max={MAX_DWELL_MINUTES}
-              step={DWELL_STEP_MINUTES}
-              format={minutes => formatDuration(minutes * 60)}
-              onChange={minutes => commit(setDwell(stopId, minutes))}
-            />
-          }
-        />
-        {position > 0 && (
-          <Row
-            {...action("Move up", moveStop(stopId, dayIndex, position - 1))}
-          />
-        )}
-        {position < list.length - 1 && (
-          <Row
-            {...action("Move down", moveStop(stopId, dayIndex, position + 1))}
-          />
-        )}
-        <Row
-          tone="danger"
-          {...action("Remove from trip", removeStop(stopId), "Removed")}
-        />
-        {[null, ...plan.days.keys()]
-          .filter(other => other !== dayIndex)
-          .map(other => (
-            <Row
-              key={String(other)}
-              {...action(`Move to ${listName(other)}`, moveStop(stopId, other))}
-            />
-          ))}
-      </View>
-    </Sheet>
+      <NumberField
+        label="Stay in minutes"
+        {...STAY}
+        text={text}
+        onChangeText={setText}
+      />
+    </MenuSheet>
   );
 }

@@ -1,22 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Plus from "lucide-react-native/icons/plus";
 import Route from "lucide-react-native/icons/route";
 import { useState } from "react";
 import NewTripSheet from "@/components/NewTripSheet";
-import { formatTripDates } from "@/domain/trips/dates";
 import type { Trip } from "@/domain/trips/schema";
 import { counted } from "@/domain/wording";
 import { stopsByTripAtom, tripsAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
-import Card from "@/ui/components/Card";
+import CardList from "@/ui/components/CardList";
 import EmptyState from "@/ui/components/EmptyState";
-import IconTile from "@/ui/components/IconTile";
 import Page from "@/ui/components/Page";
-import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
-import Row from "@/ui/components/Row";
+import SuggestionsRow from "./SuggestionsRow";
+import TripCard from "./TripCard";
+
+/** Dated trips by date, then the undated, then those that are done. */
+const rank = ({ status, startDate = "9", createdAt }: Trip) =>
+  `${Number(status === "done")} ${startDate} ${createdAt}`;
+const soonestFirst = (a: Trip, b: Trip) =>
+  rank(a) < rank(b) ? -1 : Number(rank(a) > rank(b));
 
 export default function TripsScreen() {
   const navigation = useNavigation();
@@ -25,12 +28,6 @@ export default function TripsScreen() {
   const [isCreating, setCreating] = useState(false);
   const open = (tripId: string) =>
     navigation.navigate("TripEditor", { tripId });
-
-  function describe(trip: Trip) {
-    const stops = stopsByTrip.get(trip.id) ?? [];
-    const ideas = stops.filter(stop => stop.dayIndex === null).length;
-    return `${formatTripDates(trip)}\n${counted(trip.dayCount, "day")} · ${counted(stops.length - ideas, "stop")} · ${ideas} backup`;
-  }
 
   return (
     <Page>
@@ -45,25 +42,24 @@ export default function TripsScreen() {
           onPress={() => setCreating(true)}
         />
       </PageHeader>
-      <PageBody>
-        {trips.length === 0 && (
+      <CardList
+        items={[...trips].sort(soonestFirst)}
+        header={<SuggestionsRow />}
+        empty={
           <EmptyState
             icon={Route}
             title="Plan your first trip"
             message="Tap New trip, then put your saved places in its days."
           />
+        }
+        renderCard={trip => (
+          <TripCard
+            trip={trip}
+            stops={stopsByTrip.get(trip.id) ?? []}
+            onPress={() => open(trip.id)}
+          />
         )}
-        {trips.map(trip => (
-          <Card key={trip.id} flush>
-            <Row
-              leading={<IconTile icon={CalendarDays} />}
-              title={trip.name}
-              detail={describe(trip)}
-              onPress={() => open(trip.id)}
-            />
-          </Card>
-        ))}
-      </PageBody>
+      />
       {isCreating && (
         <NewTripSheet onCreated={open} onClose={() => setCreating(false)} />
       )}

@@ -24,6 +24,7 @@ export default function Badge({
         variant={size === "small" ? "tag" : "label"}
         color={ink}
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
       >
         {label}
       </Text>

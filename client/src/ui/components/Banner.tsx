@@ -12,6 +12,8 @@ interface Props {
   title: string;
   message?: string;
   icon?: Icon;
+  /** Not announced, as in a list where it is drawn afresh on scrolling. */
+  isQuiet?: boolean;
   trailing?: ReactNode;
   /** Actions, under the text. */
   children?: ReactNode;
@@ -22,13 +24,15 @@ export default function Banner({
   title,
   message,
   icon: Glyph,
+  isQuiet,
   trailing,
   children,
 }: Props) {
   const { ink, tint } = useTheme().colors.hues[hue];
+  const role = hue === "danger" || hue === "caution" ? "alert" : "status";
   return (
     <View
-      role={hue === "danger" || hue === "caution" ? "alert" : "status"}
+      role={isQuiet ? undefined : role}
       style={[
         styles.banner,
         { backgroundColor: tint, borderColor: `${ink}33` },

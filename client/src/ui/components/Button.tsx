@@ -11,6 +11,13 @@ import { type ControlTone, useControlTone } from "./controlTones";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
+const VARIANTS = {
+  large: "subheading",
+  medium: "bodyStrong",
+  small: "label",
+  pill: "bodyStrong",
+} as const;
+
 interface Props {
   label: string;
   onPress: () => void;
@@ -18,7 +25,7 @@ interface Props {
   spokenLabel?: string;
   icon?: Icon;
   tone?: ControlTone;
-  size?: "large" | "medium" | "pill";
+  size?: "large" | "medium" | "small" | "pill";
   disabled?: boolean;
   isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -54,14 +61,9 @@ export default function Button({
       {isBusy ? (
         <ActivityIndicator color={ink} aria-hidden />
       ) : (
-        Glyph && <Glyph size={18} color={ink} />
+        Glyph && <Glyph size={size === "small" ? 15 : 18} color={ink} />
       )}
-      <Text
-        centered
-        variant={size === "large" ? "subheading" : "bodyStrong"}
-        color={ink}
-        style={styles.label}
-      >
+      <Text centered variant={VARIANTS[size]} color={ink} style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -81,6 +83,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
   },
   medium: { borderRadius: radius.small, paddingHorizontal: space.md },
+  small: { borderRadius: radius.small, paddingHorizontal: space.md, gap: 6 },
   pill: { borderRadius: radius.pill, paddingHorizontal: space.lg },
   flush: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },

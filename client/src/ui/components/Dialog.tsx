@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { Animated, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
+import Animated from "react-native-reanimated";
 import { themedStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";

@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 import type { Icon } from "@/ui/icon";
 import type { HueName } from "@/ui/tokens/colors";
@@ -19,11 +20,14 @@ interface Props {
   items: readonly MenuItem[];
   /** Also called just before the chosen item's `onPress`. */
   onClose: () => void;
+  /** Above the items. */
+  children?: ReactNode;
 }
 
-export default function MenuSheet({ items, ...sheet }: Props) {
+export default function MenuSheet({ items, children, ...sheet }: Props) {
   return (
     <Sheet {...sheet}>
+      {children}
       <View>
         {items.map((item, index) => (
           <Row

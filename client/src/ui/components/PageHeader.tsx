@@ -1,14 +1,19 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTheme } from "@/ui/theme";
 import { GUTTER, space } from "@/ui/tokens/spacing";
 import IconButton from "./IconButton";
 import Text from "./Text";
+import Touchable from "./Touchable";
 
 interface Props {
   title: string;
   subtitle?: string;
   onBack?: () => void;
+  /** Makes the title a button, with this as the end of its spoken name. */
+  titleAction?: { label: string; onPress: () => void };
   /** Actions, at the right. */
   children?: ReactNode;
 }
@@ -17,24 +22,49 @@ export default function PageHeader({
   title,
   subtitle,
   onBack,
+  titleAction,
   children,
 }: Props) {
+  const { colors } = useTheme();
+  const titles = (
+    <>
+      <Text role="heading" variant="title" numberOfLines={1}>
+        {title}
+      </Text>
+      {subtitle ? (
+        <View style={styles.row}>
+          <Text
+            variant="label"
+            tone="secondary"
+            numberOfLines={1}
+            style={styles.subtitle}
+          >
+            {subtitle}
+          </Text>
+          {titleAction && (
+            <ChevronDown size={15} color={colors.textSecondary} />
+          )}
+        </View>
+      ) : null}
+    </>
+  );
   return (
     <View style={[styles.header, onBack && styles.withBack]}>
       {onBack && (
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       )}
-      <View style={styles.titles}>
-        <Text role="heading" variant="title" numberOfLines={1}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="label" tone="secondary" numberOfLines={1}>
-            {subtitle}
-          </Text>
-        ) : null}
-      </View>
-      <View style={styles.actions}>{children}</View>
+      {titleAction ? (
+        <Touchable
+          aria-label={`${title}, ${subtitle}, ${titleAction.label}`}
+          onPress={titleAction.onPress}
+          style={styles.titles}
+        >
+          {titles}
+        </Touchable>
+      ) : (
+        <View style={styles.titles}>{titles}</View>
+      )}
+      <View style={[styles.row, !onBack && styles.spaced]}>{children}</View>
     </View>
   );
 }
@@ -47,7 +77,9 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
     paddingHorizontal: GUTTER,
   },
-  withBack: { paddingLeft: space.sm },
+  withBack: { paddingLeft: space.sm, paddingRight: space.md },
   titles: { flex: 1 },
-  actions: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  subtitle: { flexShrink: 1, marginRight: space.xs },
+  row: { flexDirection: "row", alignItems: "center" },
+  spaced: { gap: space.sm },
 });

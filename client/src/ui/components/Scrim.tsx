@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
-import { Animated, Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated, { type SharedValue } from "react-native-reanimated";
 import { themedStyles } from "@/ui/theme";
 
 interface Props {
-  opacity: Animated.Value;
+  opacity: SharedValue<number>;
   align: "center" | "flex-end";
   onPress: () => void;
   children: ReactNode;

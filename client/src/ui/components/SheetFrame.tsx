@@ -1,6 +1,10 @@
-import { type ReactNode, useMemo, useState } from "react";
-import { Animated, View } from "react-native";
+import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
@@ -31,26 +35,24 @@ export default function SheetFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const entrance = useEntrance();
-  const [drag] = useState(() => new Animated.Value(0));
-  const translateY = useMemo(
-    () =>
-      Animated.add(
-        drag,
-        entrance.interpolate({
-          inputRange: [0, 1],
-          outputRange: [ENTRANCE_RISE, 0],
-        }),
-      ),
-    [drag, entrance],
-  );
+  const drag = useSharedValue(0);
+  const motion = useAnimatedStyle(() => ({
+    transform: [
+      { translateY: drag.value + (1 - entrance.value) * ENTRANCE_RISE },
+    ],
+  }));
   const pan = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(space.sm)
-    .onUpdate(({ translationY }) => drag.setValue(Math.max(0, translationY)))
+    .onUpdate(({ translationY }) => {
+      drag.value = Math.max(0, translationY);
+    })
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED) onClose();
     })
-    .onFinalize(() => drag.setValue(0));
+    .onFinalize(() => {
+      drag.value = 0;
+    });
 
   return (
     <Scrim opacity={entrance} align="flex-end" onPress={onClose}>
@@ -61,8 +63,8 @@ export default function SheetFrame({
           {
             marginTop: insets.top + space.xxl,
             paddingBottom: Math.max(insets.bottom, space.lg),
-            transform: [{ translateY }],
           },
+          motion,
         ]}
       >
         <GestureDetector gesture={pan}>

@@ -1,24 +1,31 @@
-import { atom, useAtomValue, useSetAtom } from "jotai";
+import { atom, type PrimitiveAtom, useAtomValue, useSetAtom } from "jotai";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Star from "lucide-react-native/icons/star";
-import { memo } from "react";
+import { memo, useMemo } from "react";
 import type { PlaceFilters } from "@/domain/places/search";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { toggled } from "@/hooks/useSelection";
 import { categoriesAtom } from "@/store/atoms";
 import Chip from "@/ui/components/Chip";
 import ChipRow from "@/ui/components/ChipRow";
-import { filtersAtom } from "./filters";
 
-// One atom each, so that typing a search does not draw the chips again.
-const isFavoriteAtom = atom(get => get(filtersAtom).isFavorite);
-const isVisitedAtom = atom(get => get(filtersAtom).isVisited);
-const categoryIdsAtom = atom(get => get(filtersAtom).categoryIds);
+interface Props {
+  filtersAtom: PrimitiveAtom<PlaceFilters>;
+}
 
-export default memo(function FilterChips() {
-  const isFavorite = useAtomValue(isFavoriteAtom);
-  const isVisited = useAtomValue(isVisitedAtom);
-  const categoryIds = useAtomValue(categoryIdsAtom);
+/** It reads each filter apart, so that typing a search does not draw it again. */
+export default memo(function FilterChips({ filtersAtom }: Props) {
+  const parts = useMemo(
+    () => ({
+      isFavorite: atom(get => get(filtersAtom).isFavorite),
+      isVisited: atom(get => get(filtersAtom).isVisited),
+      categoryIds: atom(get => get(filtersAtom).categoryIds),
+    }),
+    [filtersAtom],
+  );
+  const isFavorite = useAtomValue(parts.isFavorite);
+  const isVisited = useAtomValue(parts.isVisited);
+  const categoryIds = useAtomValue(parts.categoryIds);
   const categories = useAtomValue(categoriesAtom);
   const lookOf = useCategoryLook();
   const setFilters = useSetAtom(filtersAtom);

@@ -1,0 +1,26 @@
+import { routeParts, routeUrl } from "@/domain/trips/mapLinks";
+import type { TripPlan } from "@/domain/trips/plan";
+import { isOldApple, maxRoutePoints } from "@/services/mapApps";
+import MapAppSheet from "./MapAppSheet";
+
+interface Props {
+  plan: TripPlan;
+  /** Without one, the whole trip. */
+  dayIndex?: number;
+  onClose: () => void;
+}
+
+export default function RouteSheet({ plan, dayIndex, onClose }: Props) {
+  return (
+    <MapAppSheet
+      title={dayIndex === undefined ? "Open whole trip" : "Open route"}
+      onClose={onClose}
+      targetsFor={async app =>
+        routeParts(plan, dayIndex, await maxRoutePoints(app)).map(part => ({
+          url: routeUrl(app, part, isOldApple),
+          detail: `${part.places[0]?.name} to ${part.places.at(-1)?.name}`,
+        }))
+      }
+    />
+  );
+}

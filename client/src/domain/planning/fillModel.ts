@@ -1,0 +1,131 @@
+import { chordMeters, toVector, type Vector } from "@saved-places/common/geo";
+import type { Place } from "@/domain/places/schema";
+import { type Leg, resolveLeg, type TripPlan } from "@/domain/trips/plan";
+import {
+  DEFAULT_DWELL_MINUTES,
+  type LegChoice,
+  type TripStop,
+} from "@/domain/trips/schema";
+
+/** Only the town part of a leg is padded; the estimate is slow for motorways. */
+const PADDED_SECONDS = 2_400;
+const UNPADDED_FROM_SECONDS = 7_200;
+/** In a walking trip, or zigzagging by car would beat walking next door. */
+const LEAST_DRIVE_SECONDS = 1_200;
+/** Added to any way that would undo a train or flight that the user typed. */
+const BROKEN_TIE_METERS = 1e12;
+
+/** A stop, an idea or home, as Fill days sees it. */
+export interface Visit {
+  id: number;
+  place: Place;
+  at: Vector;
+  stop?: TripStop;
+  isIdea: boolean;
+  staySeconds: number;
+  choice?: LegChoice;
+  /** What it follows now, and the leg from there, if it is scheduled. */
+  follows?: Visit;
+  leg?: Leg;
+}
+
+export interface Hop {
+  seconds: number;
+  walkedMeters: number;
+  /** To be marked as driven, being too far to walk. */
+  isFar: boolean;
+}
+
+/** The distance that the plan is judged by. An open end costs nothing. */
+export function span(from: Visit | undefined, to: Visit | undefined): number {
+  if (!from || !to) return 0;
+  const isTieBroken = to.leg?.mode === "typed" && to.follows !== from;
+  return isTieBroken ? BROKEN_TIE_METERS : chordMeters(from.at, to.at);
+}
+
+export const detour = (
+  from: Visit | undefined,
+  via: Visit,
+  to: Visit | undefined,
+) => span(from, via) + span(via, to) - span(from, to);
+
+/** `padding` is how much longer than its estimate a real road may turn out. */
+export function modelTrip(plan: TripPlan, limitHours: number, padding: number) {
+  const { trip, home, roadTimes } = plan;
+  const limitSeconds = limitHours * 3600;
+  let count = 0;
+  const visit = (
+    place: Place,
+    stop?: TripStop,
+    rest?: Partial<Visit>,
+  ): Visit => ({
+    id: count++,
+    place,
+    at: toVector(place),
+    stop,
+    isIdea: stop?.dayIndex === null,
+    staySeconds: (stop?.dwellMinutes ?? 0) * 60,
+    choice: stop?.arrivalLeg,
+    ...rest,
+  });
+
+  const start = home && visit(home);
+  let follows = start;
+  const fixed = plan.days.map(day =>
+    day.stops.map(({ place, stop, arrival }) => {
+      follows = visit(place, stop, { follows, leg: arrival ?? day.transfer });
+      return follows;
+    }),
+  );
+  const returnHome = plan.days.find(day => day.returnHome)?.returnHome;
+  const end =
+    home &&
+    visit(home, undefined, {
+      follows,
+      leg: returnHome,
+      choice: trip.returnLeg,
+    });
+  const ideas = plan.backup.map(({ place, stop }) => visit(place, stop));
+
+  const hops = new Map<number, Hop>();
+  function hop(from: Visit, to: Visit): Hop {
+    const key = from.id * count + to.id;
+    const known = hops.get(key);
+    if (known) return known;
+    const kept = to.follows === from ? to.leg : undefined;
+    const leg =
+      kept ??
+      resolveLeg(
+        trip.travelMode,
+        { from: from.place, to: to.place, choice: to.choice, isLink: true },
+        roadTimes,
+      );
+    const extra =
+      leg.isEstimate && leg.seconds < UNPADDED_FROM_SECONDS ? padding - 1 : 0;
+    const isChosen = to.choice?.fromPlaceId === from.place.id;
+    const isFar =
+      !kept && !isChosen && trip.travelMode === "walk" && leg.mode === "drive";
+    const seconds = leg.seconds + extra * Math.min(leg.seconds, PADDED_SECONDS);
+    const found = {
+      seconds: isFar ? Math.max(seconds, LEAST_DRIVE_SECONDS) : seconds,
+      walkedMeters: leg.mode === "walk" ? leg.meters * (1 + extra) : 0,
+      isFar,
+    };
+    hops.set(key, found);
+    return found;
+  }
+
+  /** A transfer or return that leaves no time for one stop is a flight, really. */
+  function linkSeconds(from?: Visit, to?: Visit): number {
+    const seconds = from && to ? hop(from, to).seconds : 0;
+    return seconds + DEFAULT_DWELL_MINUTES * 60 > limitSeconds ? 0 : seconds;
+  }
+
+  return { fixed, ideas, start, end, limitSeconds, hop, linkSeconds };
+}
+export type FillModel = ReturnType<typeof modelTrip>;
+
+export const endsAtHotel = (day: readonly Visit[]) => {
+  const last = day[day.length - 1];
+  return last !== undefined && !last.isIdea && last.stop?.isOvernight === true;
+};

@@ -1,0 +1,29 @@
+import { type createStore, useStore } from "jotai";
+import { type PlannedDay, shownLegs } from "@/domain/trips/plan";
+import { createLegQueue, type WantedLeg } from "@/services/legQueue";
+import { router } from "@/services/router";
+import { legKey, rememberLegsAtom } from "@/store/legCache";
+
+const queues = new WeakMap<
+  ReturnType<typeof createStore>,
+  ReturnType<typeof createLegQueue>
+>();
+
+/** The app's one queue, so that all screens share its limit and its back-off. */
+export function useLegQueue() {
+  const store = useStore();
+  const queue =
+    queues.get(store) ??
+    createLegQueue(router, answers => store.set(rememberLegsAtom, answers));
+  queues.set(store, queue);
+  return queue;
+}
+
+export const estimatedLegs = (days: readonly PlannedDay[]): WantedLeg[] =>
+  days
+    .flatMap(shownLegs)
+    .flatMap(({ mode, from, to, isEstimate }) =>
+      isEstimate && mode !== "typed"
+        ? { key: legKey(mode, from, to), mode, from, to }
+        : [],
+    );

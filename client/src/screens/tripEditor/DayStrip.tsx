@@ -1,0 +1,145 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { useEffect, useRef } from "react";
+import { FlatList, useWindowDimensions, View } from "react-native";
+import { formatDay, listName } from "@/domain/trips/dates";
+import type { PlannedDay } from "@/domain/trips/plan";
+import { dayWarnings } from "@/domain/trips/warnings";
+import { counted } from "@/domain/wording";
+import { useControlTone } from "@/ui/components/controlTones";
+import Text from "@/ui/components/Text";
+import Touchable from "@/ui/components/Touchable";
+import { themedStyles, useTheme } from "@/ui/theme";
+import { radius } from "@/ui/tokens/radii";
+import { COLUMN_WIDTH, GUTTER, space } from "@/ui/tokens/spacing";
+import { useEditor } from "./editor";
+
+const CELL_WIDTH = 74;
+const MOST_FONT_SCALE = 1.3;
+
+interface Props {
+  inView: number | null;
+  onJump: (list: number | null) => void;
+}
+
+export default function DayStrip({ inView, onJump }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const chosen = useControlTone("primary");
+  const { plan, limitHours, today } = useEditor();
+  const { width, fontScale } = useWindowDimensions();
+  const strip = useRef<FlatList<PlannedDay>>(null);
+  const count = plan.days.length;
+  const least = CELL_WIDTH * Math.min(fontScale, MOST_FONT_SCALE);
+  const room = Math.min(width, COLUMN_WIDTH) - 2 * GUTTER - least - space.sm;
+  const cellWidth = Math.max(least, room / Math.max(3, count));
+  const shown = Math.min(inView ?? count, count - 1);
+
+  useEffect(
+    () =>
+      strip.current?.scrollToOffset({
+        offset: Math.max(0, (shown + 0.5) * cellWidth - room / 2),
+        animated: false,
+      }),
+    [shown, cellWidth, room],
+  );
+
+  function cell(day: PlannedDay | undefined) {
+    const list = day?.dayIndex ?? null;
+    const isOn = list === inView;
+    const isOver = day && dayWarnings(day, limitHours).length > 0;
+    const date =
+      day &&
+      (list === today ? "Today" : formatDay(plan.trip, day.dayIndex, "EEE d"));
+    const above =
+      date ??
+      (day
+        ? counted(day.stops.length, "stop")
+        : counted(plan.backup.length, "idea"));
+    const name = day ? listName(list) : "Backup";
+    return (
+      <Touchable
+        shrinks
+        aria-label={`${above} ${name}${isOver ? ", has a warning" : ""}`}
+        aria-current={isOn}
+        onPress={() => onJump(list)}
+        style={[
+          styles.cell,
+          { width: day ? cellWidth : least },
+          isOn && chosen.fill,
+        ]}
+      >
+        <Text
+          variant="caption"
+          tone="secondary"
+          color={isOn ? chosen.ink : undefined}
+          numberOfLines={1}
+          maxFontSizeMultiplier={MOST_FONT_SCALE}
+        >
+          {above}
+        </Text>
+        <View style={styles.name}>
+          <Text
+            variant="bodyStrong"
+            color={isOn ? chosen.ink : undefined}
+            maxFontSizeMultiplier={MOST_FONT_SCALE}
+          >
+            {name}
+          </Text>
+          {isOver && (
+            <TriangleAlert
+              size={13}
+              color={isOn ? chosen.ink : colors.hues.danger.ink}
+            />
+          )}
+        </View>
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={styles.strip}>
+      <FlatList
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        data={plan.days}
+        extraData={cell}
+        keyExtractor={day => String(day.dayIndex)}
+        initialNumToRender={5}
+        windowSize={3}
+        getItemLayout={(_, index) => ({
+          index,
+          length: cellWidth,
+          offset: index * cellWidth,
+        })}
+        renderItem={({ item }) => cell(item)}
+      />
+      <View style={styles.rule} />
+      {cell(undefined)}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  strip: {
+    flexDirection: "row",
+    paddingHorizontal: GUTTER,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.page,
+  },
+  cell: {
+    minHeight: 48,
+    marginBottom: space.md,
+    alignItems: "center",
+    borderRadius: radius.small,
+  },
+  name: { flexDirection: "row", alignItems: "center", gap: 3 },
+  rule: {
+    width: 1,
+    height: 28,
+    margin: 3,
+    marginTop: 10,
+    backgroundColor: colors.divider,
+  },
+}));

@@ -1,0 +1,63 @@
+import Navigation from "lucide-react-native/icons/navigation";
+import { View } from "react-native";
+import { listName } from "@/domain/trips/dates";
+import { stopsOf } from "@/domain/trips/plan";
+import Button from "@/ui/components/Button";
+import { themedStyles } from "@/ui/theme";
+import { space } from "@/ui/tokens/spacing";
+import { useEditor } from "./editor";
+
+interface Props {
+  dayIndex: number | null;
+}
+
+export default function ListFooter({ dayIndex }: Props) {
+  const styles = useStyles();
+  const { plan, show, optimize, busyWith } = useEditor();
+  const count = stopsOf(plan, dayIndex).length;
+  return (
+    <View style={styles.row}>
+      <Button
+        label="Add stops"
+        spokenLabel={`Add stops to ${listName(dayIndex)}`}
+        tone="link"
+        size="small"
+        onPress={() => show({ kind: "add", dayIndex })}
+      />
+      {dayIndex !== null && (
+        <>
+          <Button
+            label="Optimize order"
+            tone="link"
+            size="small"
+            disabled={count < 2}
+            isBusy={busyWith === dayIndex}
+            onPress={() => optimize(dayIndex)}
+          />
+          <Button
+            label="Open route"
+            icon={Navigation}
+            tone="strong"
+            size="small"
+            disabled={count === 0}
+            onPress={() => show({ kind: "route", dayIndex })}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: space.sm,
+    padding: space.sm,
+    paddingLeft: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+}));

@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { useAtomValue } from "jotai";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Luggage from "lucide-react-native/icons/luggage";
+import MapIcon from "lucide-react-native/icons/map";
+import { useState } from "react";
+import { dayUnderWay, formatDay } from "@/domain/trips/dates";
+import type { TripPlan } from "@/domain/trips/plan";
+import { counted } from "@/domain/wording";
+import { useRoadTimes } from "@/hooks/useTripPlan";
+import { settingsAtom } from "@/store/atoms";
+import IconButton from "@/ui/components/IconButton";
+import Page from "@/ui/components/Page";
+import PageHeader from "@/ui/components/PageHeader";
+import EditorSheet from "./EditorSheet";
+import { EditorContext, type OpenSheet } from "./editor";
+import TripList from "./TripList";
+import { useEditHistory } from "./useEditHistory";
+import { usePlanningTools } from "./usePlanningTools";
+import { usePosition } from "./usePosition";
+
+interface Props {
+  plan: TripPlan;
+}
+
+export default function TripEditor({ plan }: Props) {
+  const navigation = useNavigation();
+  const { trip } = plan;
+  const tripId = trip.id;
+  const limitHours = useAtomValue(settingsAtom).dailyLimitHours;
+  const today = dayUnderWay(trip, new Date());
+  const [sheet, show] = useState<OpenSheet>();
+  const [inView, setInView] = useState<number | null>(today ?? 0);
+  const history = useEditHistory();
+  const tools = usePlanningTools(plan, history.edit);
+  const whereabouts = usePosition(today);
+  useRoadTimes(plan, inView ?? trip.dayCount, tools.busyWith === "fill");
+
+  const start = trip.startDate ? `From ${formatDay(trip, 0)}` : "No dates yet";
+  return (
+    <EditorContext
+      value={{
+        plan,
+        limitHours,
+        today,
+        show,
+        ...history,
+        ...tools,
+        ...whereabouts,
+      }}
+    >
+      <Page>
+        <PageHeader
+          title={trip.name}
+          subtitle={`${start} · ${counted(trip.dayCount, "day")}`}
+          onBack={navigation.goBack}
+          titleAction={{
+            label: "edit trip",
+            onPress: () => show({ kind: "details" }),
+          }}
+        >
+          <IconButton
+            icon={MapIcon}
+            label="Trip map"
+            onPress={() =>
+              navigation.navigate(
+                "TripMap",
+                inView === null ? { tripId } : { tripId, dayIndex: inView },
+              )
+            }
+          />
+          <IconButton
+            icon={Luggage}
+            label="Packing list"
+            onPress={() => navigation.navigate("TripPacking", { tripId })}
+          />
+          <IconButton
+            icon={Ellipsis}
+            label="Trip menu"
+            onPress={() => show({ kind: "menu" })}
+          />
+        </PageHeader>
+        <TripList inView={inView} onInView={setInView} />
+        {sheet && <EditorSheet sheet={sheet} />}
+      </Page>
+    </EditorContext>
+  );
+}

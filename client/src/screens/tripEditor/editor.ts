@@ -1,0 +1,43 @@
+import { createContext, use } from "react";
+import type { Change } from "@/domain/change";
+import type { Place } from "@/domain/places/schema";
+import type { TripPlan } from "@/domain/trips/plan";
+import type { LegAt } from "@/domain/trips/remedies";
+
+export type OpenSheet =
+  | { kind: "menu" | "details" | "home" }
+  | { kind: "day"; dayIndex: number }
+  | { kind: "add"; dayIndex: number | null }
+  | { kind: "route"; dayIndex?: number }
+  | { kind: "sleep"; dayIndex: number; place?: Place }
+  | { kind: "stop" | "move"; stopId: string }
+  | ({ kind: "leg" } & LegAt);
+
+/** What every part of the editor reads and can do. */
+export interface Editor {
+  plan: TripPlan;
+  limitHours: number;
+  /** The day that the trip has reached, if it is under way. */
+  today?: number;
+  /** Commits a change that can be undone, and says what it did. */
+  edit: (change: Change, notice: string) => void;
+  lastEdit?: { notice: string; undo: () => void };
+  /** With no sheet, it closes the open one. */
+  show: (sheet?: OpenSheet) => void;
+  /** The day being optimized, or "fill". */
+  busyWith?: number | "fill";
+  optimize: (dayIndex: number) => void;
+  fill: () => void;
+  /** The day that shows the way from the user's position. */
+  locatedDay?: number;
+  locate: (dayIndex: number) => void;
+  position?: { lat: number; lng: number };
+}
+
+export const EditorContext = createContext<Editor | undefined>(undefined);
+
+export function useEditor(): Editor {
+  const editor = use(EditorContext);
+  if (!editor) throw new Error("This belongs inside the Trip Editor.");
+  return editor;
+}

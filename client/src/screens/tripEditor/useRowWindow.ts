@@ -1,0 +1,106 @@
+import { useLayoutEffect, useMemo, useRef, useState } from "react";
+import {
+  type LayoutChangeEvent,
+  type ScrollView,
+  useWindowDimensions,
+} from "react-native";
+import { layOutRows, sectionAt } from "./rowLayout";
+import { type Row, sizeKey, USUAL_HEIGHTS } from "./rows";
+
+/** Rows this far out of view are drawn, and the window moves in steps. */
+const OVERSCAN = 700;
+const STEP = 200;
+/** A section counts as in view once it is this near the top. */
+const READING_LINE = 90;
+/** Rows are measured just after a jump, so it is held in place that long. */
+const HOLD_MS = 400;
+/** Lets the last rows scroll clear of a toast. */
+export const FOOT = 180;
+
+const heightOf = (event: LayoutChangeEvent) => event.nativeEvent.layout.height;
+
+/**
+ * Places rows at known offsets and says which to draw. A list library recycles
+ * its cells, and would take the dragged handle from under the finger.
+ */
+export function useRowWindow(
+  rows: readonly Row[],
+  onInView: (list: number | null) => void,
+  firstList?: number,
+) {
+  const scroller = useRef<ScrollView>(null);
+  const windowHeight = useWindowDimensions().height;
+  const [measured, setMeasured] = useState<ReadonlyMap<string, number>>(
+    new Map(),
+  );
+  /** The whole scroll view, the bar that scrolls away, and the strip that stays. */
+  const [frame, setFrame] = useState({
+    whole: windowHeight,
+    bar: 48,
+    strip: 61,
+  });
+  const layout = useMemo(() => layOutRows(rows, measured), [rows, measured]);
+  const topOf = (list?: number | null) =>
+    layout.sections.find(section => section.list === list)?.top ?? 0;
+  const [windowTop, setWindowTop] = useState(() => topOf(firstList));
+  const top = useRef(-frame.bar);
+  const jump = useRef<{ list: number | null; until: number }>(
+    firstList
+      ? { list: firstList, until: performance.now() + 2 * HOLD_MS }
+      : undefined,
+  );
+  const height = frame.whole - frame.strip;
+
+  function noteTop(next: number) {
+    top.current = next;
+    setWindowTop(Math.round(next / STEP) * STEP);
+    if (performance.now() < (jump.current?.until ?? 0)) return;
+    const isAtEnd = next > 0 && next + height >= layout.height + FOOT - 1;
+    onInView(
+      isAtEnd ? null : (sectionAt(layout, next + READING_LINE)?.list ?? null),
+    );
+  }
+
+  function scrollTo(wanted: number) {
+    const next = Math.max(
+      -frame.bar,
+      Math.min(wanted, layout.height + FOOT - height),
+    );
+    scroller.current?.scrollTo({ y: next + frame.bar, animated: false });
+    noteTop(next);
+  }
+
+  const holdJump = () => {
+    if (jump.current && performance.now() < jump.current.until)
+      scrollTo(jump.current.list === 0 ? -frame.bar : topOf(jump.current.list));
+  };
+  // biome-ignore lint/correctness/useExhaustiveDependencies: only a change of offsets can move a held jump
+  useLayoutEffect(holdJump, [measured, frame]);
+
+  return {
+    scroller,
+    layout,
+    stripHeight: frame.strip,
+    drawn: { top: windowTop - OVERSCAN, bottom: windowTop + height + OVERSCAN },
+    viewport: () => ({ top: top.current, height }),
+    scrollTo,
+    onScrolled: (y: number) => noteTop(y - frame.bar),
+    jumpTo(list: number | null) {
+      jump.current = { list, until: performance.now() + HOLD_MS };
+      onInView(list);
+      holdJump();
+    },
+    measureFrame: (part: keyof typeof frame) => (event: LayoutChangeEvent) => {
+      const size = heightOf(event);
+      if (size === 0 || size === frame[part]) return;
+      if (part === "bar") top.current += frame.bar - size;
+      setFrame(now => ({ ...now, [part]: size }));
+    },
+    measureRow: (row: Row) => (event: LayoutChangeEvent) => {
+      const size = heightOf(event);
+      const known = measured.get(sizeKey(row)) ?? USUAL_HEIGHTS[row.kind];
+      if (size > 0 && Math.abs(size - known) >= 1)
+        setMeasured(now => new Map(now).set(sizeKey(row), size));
+    },
+  };
+}

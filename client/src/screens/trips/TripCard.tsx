@@ -1,0 +1,87 @@
+import Calendar from "lucide-react-native/icons/calendar";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Repeat from "lucide-react-native/icons/repeat";
+import { View } from "react-native";
+import { STATUS_NAMES } from "@/components/TripForm";
+import { dayUnderWay, formatTripDates } from "@/domain/trips/dates";
+import type { Trip, TripStop } from "@/domain/trips/schema";
+import { formatCount } from "@/domain/wording";
+import Badge from "@/ui/components/Badge";
+import Card from "@/ui/components/Card";
+import IconTile from "@/ui/components/IconTile";
+import Text from "@/ui/components/Text";
+import Touchable from "@/ui/components/Touchable";
+import { themedStyles } from "@/ui/theme";
+import { radius } from "@/ui/tokens/radii";
+import { space } from "@/ui/tokens/spacing";
+
+const STATUS_HUES = {
+  draft: "neutral",
+  planned: "accent",
+  done: "green",
+} as const;
+
+interface Props {
+  trip: Trip;
+  stops: readonly TripStop[];
+  onPress: () => void;
+}
+
+export default function TripCard({ trip, stops, onPress }: Props) {
+  const styles = useStyles();
+  const { name, startDate, isRoundTrip, status, dayCount } = trip;
+  const ideas = stops.filter(stop => stop.dayIndex === null).length;
+  const scheduled = stops.length - ideas;
+  const isUnderWay = dayUnderWay(trip, new Date()) !== undefined;
+  const figures = [
+    [dayCount, dayCount === 1 ? "day" : "days"],
+    [scheduled, scheduled === 1 ? "stop" : "stops"],
+    [ideas, "backup"],
+  ] as const;
+  return (
+    <Touchable onPress={onPress}>
+      <Card>
+        <View style={styles.row}>
+          <IconTile
+            icon={isRoundTrip ? Repeat : startDate ? CalendarDays : Calendar}
+            hue={startDate ? "accent" : "grey"}
+          />
+          <View style={styles.fill}>
+            <Text variant="subheading" numberOfLines={2}>
+              {name}
+            </Text>
+            <Text variant="meta" tone="secondary">
+              {formatTripDates(trip)}
+              {isRoundTrip && " · Round trip"}
+            </Text>
+          </View>
+          <Badge
+            label={isUnderWay ? "Under way" : STATUS_NAMES[status]}
+            hue={isUnderWay ? "water" : STATUS_HUES[status]}
+          />
+        </View>
+        <View style={styles.figures}>
+          {figures.map(([count, noun], index) => (
+            <View key={noun} style={[styles.fill, index > 0 && styles.ruled]}>
+              <Text variant="meta" tone="secondary" centered>
+                <Text variant="bodyStrong">{formatCount(count)}</Text> {noun}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: "row", alignItems: "center", gap: space.md },
+  fill: { flex: 1 },
+  figures: {
+    flexDirection: "row",
+    paddingVertical: 6,
+    borderRadius: radius.control,
+    backgroundColor: colors.field,
+  },
+  ruled: { borderLeftWidth: 1, borderLeftColor: colors.divider },
+}));

@@ -1,0 +1,1 @@
+export function feel(_kind: "lift" | "tick"): void {}
