@@ -1,9 +1,6 @@
 import { defineConfig } from "@playwright/test";
 import { browserOptions } from "./scripts/browser";
-import { TOWN_DATA_DIR } from "./server/test/townData";
-
-const port = process.env.E2E_PORT ?? "8790";
-const baseURL = `http://127.0.0.1:${port}`;
+import { APP_URL as baseURL } from "./scripts/testPorts";
 
 export default defineConfig({
   testDir: "e2e",
@@ -19,9 +16,9 @@ export default defineConfig({
     launchOptions: browserOptions(),
   },
   webServer: {
-    command: "node scripts/run.mjs scripts/start.ts",
+    command: "node scripts/run.mjs scripts/testServer.ts",
     url: `${baseURL}/health`,
-    env: { PORT: port, HOST: "127.0.0.1", DATA_DIR: TOWN_DATA_DIR },
+
     timeout: 900_000,
   },
 });

@@ -3,6 +3,7 @@ import { Provider } from "jotai";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import ErrorBoundary from "@/navigation/ErrorBoundary";
 import RootNavigator from "@/navigation/RootNavigator";
 import StartupGate from "@/screens/startup/StartupGate";
 import AppColumn from "@/ui/components/AppColumn";
@@ -17,7 +18,9 @@ export default function App() {
             <StatusBar style="auto" />
             <AppColumn>
               <StartupGate>
-                <RootNavigator />
+                <ErrorBoundary>
+                  <RootNavigator />
+                </ErrorBoundary>
               </StartupGate>
               <ToastHost />
             </AppColumn>

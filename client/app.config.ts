@@ -8,6 +8,8 @@ export default ({ config }: ConfigContext): ConfigContext["config"] => {
     plugins: [
       ...(config.plugins ?? []),
       ["react-native-maps", { androidGoogleMapsApiKey }],
+      // It makes release builds upload source maps, and fail if they cannot.
+      ...(process.env.SENTRY_AUTH_TOKEN ? ["@sentry/react-native/expo"] : []),
     ],
     extra: {
       ...config.extra,

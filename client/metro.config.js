@@ -1,6 +1,11 @@
-const { getDefaultConfig } = require("expo/metro-config");
+const { getSentryExpoConfig } = require("@sentry/react-native/metro");
 
-const config = getDefaultConfig(__dirname);
+// Expo's defaults, plus the debug ids that match a stack to its source map.
+const config = getSentryExpoConfig(__dirname, {
+  includeWebReplay: false,
+  injectReleaseForWeb: false,
+  enableSourceContextInDevelopment: false,
+});
 
 // Settings are inlined into transformed files, so they must key the cache.
 config.cacheVersion = JSON.stringify(

@@ -15,7 +15,7 @@ await whenStale(
     console.log("Installing packages...");
     const { packageManager } = JSON.parse(readFileSync("package.json", "utf8"));
     const { status } = spawnSync(
-      `npx --yes ${packageManager} install --frozen-lockfile --prod=false --config.confirmModulesPurge=false`,
+      `npx --yes ${packageManager} install --frozen-lockfile --prod=false --ignore-scripts --config.confirmModulesPurge=false`,
       { stdio: "inherit", shell: true },
     );
     if (status !== 0) process.exit(status ?? 1);

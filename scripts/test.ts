@@ -10,14 +10,11 @@ const steps: Record<string, () => unknown> = {
     run("vitest run");
   },
   phones: () => run("jest", "client"),
-  browser: async () => {
-    await buildWeb();
-    await buildTownData();
-    run("playwright test");
-  },
+  browser: () => run("playwright test"),
 };
 const onRequest: typeof steps = {
   build: () => buildWeb(),
+  package: () => run("tsx scripts/tryPackage.ts"),
   bundles: () =>
     run(
       "expo export --platform ios --platform android --output-dir ../dist/phones",

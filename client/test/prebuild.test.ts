@@ -1,16 +1,16 @@
 import { execFileSync } from "node:child_process";
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from "node:fs";
 import { join, resolve } from "node:path";
-import { expect, onTestFinished, test } from "vitest";
+import { afterAll, expect, test } from "vitest";
 
 const KEY_ENTRY = "com.google.android.geo.API_KEY";
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";
 
 /** Prebuilds a copy, since prebuild also edits package.json. */
-function prebuild(key) {
+function prebuild(settings = {}) {
   mkdirSync(".cache", { recursive: true });
   const cwd = mkdtempSync(resolve(".cache/prebuild-"));
-  onTestFinished(() => rmSync(cwd, { recursive: true }));
+  afterAll(() => rmSync(cwd, { recursive: true }));
   for (const name of [
     "app.json",
     "app.config.ts",
@@ -24,7 +24,9 @@ function prebuild(key) {
     CI: "1",
     EXPO_OFFLINE: "1",
     EXPO_NO_TELEMETRY: "1",
-    GOOGLE_MAPS_ANDROID_KEY: key,
+    GOOGLE_MAPS_ANDROID_KEY: "",
+    SENTRY_AUTH_TOKEN: "",
+    ...settings,
   };
   execFileSync(
     resolve("node_modules/.bin/expo"),
@@ -34,8 +36,13 @@ function prebuild(key) {
   return file => readFileSync(join(cwd, file), "utf8");
 }
 
+const read = prebuild();
+const readConfigured = prebuild({
+  GOOGLE_MAPS_ANDROID_KEY: "a-test-key",
+  SENTRY_AUTH_TOKEN: "a-test-token",
+});
+
 test("storage is raised and stays in the phones' backups; no key is invented", () => {
-  const read = prebuild("");
   expect(read("android/gradle.properties")).toContain(
     "AsyncStorage_db_size_in_MB=150",
   );
@@ -48,7 +55,6 @@ test("storage is raised and stays in the phones' backups; no key is invented", (
 });
 
 test("both phones take shares, and may ask whether Google Maps is installed", () => {
-  const read = prebuild("");
   expect(read(MANIFEST)).toMatch(
     /action\.SEND"\/>[\s\S]{0,200}mimeType="text\/plain"/,
   );
@@ -79,7 +85,56 @@ test("both phones take shares, and may ask whether Google Maps is installed", ()
 });
 
 test("Android's map key reaches the manifest", () => {
-  expect(prebuild("a-test-key")(MANIFEST)).toContain(
+  expect(readConfigured(MANIFEST)).toContain(
     `"${KEY_ENTRY}" android:value="a-test-key"`,
   );
+});
+
+test("only a build that is given a Sentry token uploads source maps", () => {
+  for (const file of [
+    "android/app/build.gradle",
+    "ios/SavedPlaces.xcodeproj/project.pbxproj",
+  ]) {
+    expect(read(file)).not.toContain("sentry");
+    expect(readConfigured(file)).toContain("@sentry/react-native");
+  }
+});
+
+test("the privacy manifest links diagnostics, not location, and tracks nothing", () => {
+  const manifest = read("ios/SavedPlaces/PrivacyInfo.xcprivacy").replace(
+    /\s/g,
+    "",
+  );
+  const linked = [
+    ...manifest.matchAll(
+      /DataType(\w+)<\/string><key>NSPrivacyCollectedDataTypeLinked<\/key><(\w+)/g,
+    ),
+  ];
+  expect(
+    Object.fromEntries(linked.map(([, kind, value]) => [kind, value])),
+  ).toEqual({
+    CrashData: "true",
+    OtherDiagnosticData: "true",
+    UserID: "true",
+    PreciseLocation: "false",
+  });
+  expect(manifest).toContain("NSPrivacyTracking</key><false");
+  expect(manifest).not.toContain("Tracking</key><true");
+});
+
+test("no permission is asked for that the app does not use", () => {
+  const asked = [
+    ...read(MANIFEST).matchAll(
+      /<uses-permission android:name="android.permission.(\w+)"(?![^>]*"remove")/g,
+    ),
+  ];
+  expect(asked.map(([, name]) => name).sort()).toEqual([
+    "ACCESS_COARSE_LOCATION",
+    "ACCESS_FINE_LOCATION",
+    "INTERNET",
+    "VIBRATE",
+  ]);
+  expect(
+    read("ios/SavedPlaces/Info.plist").match(/NS\w+UsageDescription/g),
+  ).toEqual(["NSLocationWhenInUseUsageDescription"]);
 });

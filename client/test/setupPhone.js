@@ -37,6 +37,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 jest.mock("expo-crypto", () => ({
   ...jest.requireActual("expo-crypto"),
+  digestStringAsync: async (_, text) =>
+    require("node:crypto").createHash("sha256").update(text).digest("hex"),
   getRandomValues: bytes => require("node:crypto").randomFillSync(bytes),
 }));
 jest.mock("expo-font", () => ({ useFonts: () => [true, null] }));
@@ -55,7 +57,11 @@ jest.mock("react-native-maps", () => {
 jest.mock("expo-constants", () => ({
   __esModule: true,
   default: {
-    expoConfig: { scheme: "savedplaces", extra: { hasAndroidMapKey: true } },
+    expoConfig: {
+      version: "1.0.0",
+      scheme: "savedplaces",
+      extra: { hasAndroidMapKey: true },
+    },
   },
 }));
 jest.mock("expo-location", () => ({

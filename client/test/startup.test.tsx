@@ -21,3 +21,12 @@ test("a failing read is shown, writes nothing, and can be tried again", async ()
   expect(await screen.findByText("No places yet")).toBeOnTheScreen();
   expect(AsyncStorage.setItem).not.toHaveBeenCalled();
 });
+
+test("with no address for reports or sign-in, Settings says so", async () => {
+  await startApp();
+  await tap("Settings", "tab");
+  expect(screen.getByText(/no address for error reports/)).toBeOnTheScreen();
+  await tap(/^Sign in$/);
+  await tap("Sign in with Google");
+  expect(await screen.findByText(/Google is not set up/)).toBeOnTheScreen();
+});

@@ -8,7 +8,9 @@ export const isLoopback = (url: URL) => url.hostname === "127.0.0.1";
 
 /** Nothing may leave this machine, and an uncaught error fails the test. */
 export const test = base.extend({
-  context: async ({ context }, use) => {
+  /** For the tests that cause errors on purpose. */
+  allowsErrors: [false, { option: true }],
+  context: async ({ context, allowsErrors }, use) => {
     const errors: Error[] = [];
     context.on("weberror", failure => errors.push(failure.error()));
     await context.route(
@@ -16,7 +18,7 @@ export const test = base.extend({
       route => route.fulfill({ body: "Outside the app" }),
     );
     await use(context);
-    expect(errors).toEqual([]);
+    if (!allowsErrors) expect(errors).toEqual([]);
   },
 });
 

@@ -6,6 +6,7 @@ import {
   serializerCompiler,
   validatorCompiler,
 } from "fastify-type-provider-zod";
+import { authRouter } from "./auth/router";
 import type { Config } from "./core/config";
 import { sendError } from "./core/errors";
 import { openEngines } from "./data/engines";
@@ -53,6 +54,7 @@ export async function createApp(
   await app.register(geocodeRouter, { search });
   await app.register(routeRouter, { engine });
   await app.register(linksRouter);
+  await app.register(authRouter, { config });
   if (config.WEB_DIR) await app.register(webRouter, { webDir: config.WEB_DIR });
   return app;
 }

@@ -12,9 +12,12 @@ import EditPlaceScreen from "@/screens/addPlace/EditPlaceScreen";
 import TemplateScreen from "@/screens/packing/TemplateScreen";
 import TripPackingScreen from "@/screens/packing/TripPackingScreen";
 import PlaceDetailScreen from "@/screens/placeDetail/PlaceDetailScreen";
+import ReportsScreen from "@/screens/settings/ReportsScreen";
+import SignInScreen from "@/screens/signIn/SignInScreen";
 import SuggestionsScreen from "@/screens/suggestions/SuggestionsScreen";
 import TripEditorScreen from "@/screens/tripEditor/TripEditorScreen";
 import TripMapScreen from "@/screens/tripMap/TripMapScreen";
+import { diagnostics } from "@/services/diagnostics";
 import { useTheme } from "@/ui/theme";
 import { linking } from "./linking";
 import type { StackParams } from "./routes";
@@ -30,17 +33,30 @@ export default function RootNavigator() {
   const base = isDark ? DarkTheme : DefaultTheme;
   const navigator = useNavigationContainerRef<StackParams>();
   const showNextShare = useShareInbox(navigator);
+
+  function onScreenChange() {
+    const message = navigator.getCurrentRoute()?.name;
+    if (message) diagnostics.note({ category: "screen", message });
+    showNextShare();
+  }
+
   return (
     <NavigationContainer
       ref={navigator}
-      onReady={showNextShare}
-      onStateChange={showNextShare}
+      onReady={onScreenChange}
+      onStateChange={onScreenChange}
       linking={linking}
       documentTitle={{ enabled: false }}
       theme={{ ...base, colors: { ...base.colors, background: colors.page } }}
     >
       <Stack.Navigator
-        screenLayout={({ children }) => <ScreenFrame>{children}</ScreenFrame>}
+        screenLayout={({ children, navigation, route }) => (
+          <ScreenFrame
+            onBack={route.name === "Tabs" ? undefined : navigation.goBack}
+          >
+            {children}
+          </ScreenFrame>
+        )}
         screenOptions={{
           headerShown: false,
           animation: isStill ? "none" : undefined,
@@ -64,6 +80,8 @@ export default function RootNavigator() {
         <Stack.Screen name="TripEditor" component={TripEditorScreen} />
         <Stack.Screen name="TripMap" component={TripMapScreen} />
         <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="Reports" component={ReportsScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -27,6 +27,9 @@ export const linking: LinkingOptions<StackParams> = {
       TripEditor: "trips/:tripId",
       TripMap: { path: "trips/:tripId/map", parse: { dayIndex: Number } },
       Suggestions: "suggestions",
+
+      SignIn: "settings/sign-in",
+      Reports: "settings/reports",
     },
   },
 };

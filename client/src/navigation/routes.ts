@@ -27,6 +27,9 @@ export type StackParams = {
   TripEditor: { tripId: string };
   TripMap: { tripId: string; dayIndex?: number };
   Suggestions: undefined;
+
+  SignIn: undefined;
+  Reports: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<

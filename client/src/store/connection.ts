@@ -6,6 +6,7 @@ import { type DataStore, openDataStore } from "./dataStore";
 import { device } from "./device";
 import { KEY_PREFIX } from "./persistence/keys";
 import { NewerFormatError } from "./persistence/storedValue";
+import { followChange, reportFailedLoad } from "./reporting";
 
 export type Connection =
   | { status: "loading" | "unreadable" | "newer" }
@@ -15,13 +16,17 @@ export const connectionAtom = atom<Connection>({ status: "loading" });
 export const hasUnsavedChangesAtom = atom(false);
 
 /** Loads the stored data into the atoms, and starts writing through. */
-export const connectAtom = atom(null, async (_get, set) => {
+export const connectAtom = atom(null, async (get, set) => {
   set(connectionAtom, { status: "loading" });
   try {
     const store = await openDataStore({
       device,
       newId,
-      onData: data => set(dataAtom, data),
+      onData: data => {
+        followChange(get(dataAtom), data);
+        set(dataAtom, data);
+      },
+      onDamage: () => diagnostics.capture(new Error(), "storage-damage"),
       onSaved: failure => {
         set(hasUnsavedChangesAtom, failure !== undefined);
         if (failure) diagnostics.capture(failure.error, "storage-write");
@@ -30,7 +35,7 @@ export const connectAtom = atom(null, async (_get, set) => {
     set(connectionAtom, { status: "ready", store });
   } catch (error) {
     const isNewer = error instanceof NewerFormatError;
-    if (!isNewer) diagnostics.capture(error, "storage-read");
+    if (!isNewer) void reportFailedLoad(device.storage, error);
     set(connectionAtom, { status: isNewer ? "newer" : "unreadable" });
   }
 });

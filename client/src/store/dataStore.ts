@@ -30,6 +30,8 @@ export interface DataStoreOptions {
   device: Device;
   newId: () => string;
   onData: (data: Data) => void;
+  /** Called if loading had to set stored text aside. */
+  onDamage?: () => void;
   /** Called after each attempt to save, with the error if it failed. */
   onSaved: (failure?: { error: unknown }) => void;
 }
@@ -39,6 +41,7 @@ export async function openDataStore({
   device: { storage, capacityChars, sharing },
   newId,
   onData,
+  onDamage,
   onSaved,
 }: DataStoreOptions): Promise<DataStore> {
   let saved = await loadData(storage, newId);
@@ -116,6 +119,7 @@ export async function openDataStore({
 
   const stopListening = sharing?.onOutsideWrite(flush);
   onData(current.data);
+  if (saved.mended.includes("setAside")) onDamage?.();
   return {
     commit,
     flush,

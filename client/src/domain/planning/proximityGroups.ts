@@ -89,9 +89,32 @@ export function* proximityGroups<Item extends LatLng>(
       0
     )
       yield;
-  const root = new Box(points);
-  // A box is paired with itself to link the points inside it.
-  const pairs: [Box<Item>, Box<Item>][] = [[root, root]];
+  // Points within reach of each other share a cube of the grid, or touch by one.
+  const side = Math.ceil((2 * EARTH_RADIUS_METERS) / reach) + 2;
+  const cube = (meters: number) =>
+    Math.floor((meters + EARTH_RADIUS_METERS) / reach);
+  const cubes = new Map<number, Box<Item>>();
+  for (const [key, members] of groupInto(
+    points,
+    ({ at }) => (cube(at[0]) * side + cube(at[1])) * side + cube(at[2]),
+  ))
+    if (cubes.set(key, new Box(members)).size % 512 === 0) yield;
+  const steps = [-1, 0, 1];
+  const offsets = steps
+    .flatMap(x => steps.flatMap(y => steps.map(z => (x * side + y) * side + z)))
+    .filter(offset => offset > 0);
+
+  // A box is paired with itself to link the points inside it, which comes first.
+  const pairs: [Box<Item>, Box<Item>][] = [];
+  for (const [key, box] of cubes) {
+    for (let index = 0; index < offsets.length; index++) {
+      const other = cubes.get(key + (offsets[index] as number));
+      if (other) pairs.push([box, other]);
+    }
+    if (key % 512 === 0) yield;
+  }
+  for (const box of cubes.values())
+    if (box.points.length > 1) pairs.push([box, box]);
 
   function link(a: Box<Item>, b: Box<Item>) {
     const [first, second] = [a.points[0], b.points[0]];

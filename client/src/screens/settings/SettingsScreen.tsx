@@ -21,6 +21,7 @@ import Stepper from "@/ui/components/Stepper";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
 import DataCard from "./DataCard";
+import PrivacyCard from "./PrivacyCard";
 
 export default function SettingsScreen() {
   const commit = useCommit();
@@ -69,6 +70,15 @@ export default function SettingsScreen() {
           Your data
         </Text>
         <DataCard />
+        <Text
+          role="heading"
+          variant="label"
+          tone="secondary"
+          style={styles.section}
+        >
+          Account and privacy
+        </Text>
+        <PrivacyCard />
         <Text
           variant="caption"
           tone="secondary"

@@ -1,32 +1,31 @@
-import type { Family } from "@saved-places/common/links/link";
-export type FaultCode =
-  | "storage-read"
-  | "storage-write"
-  | "backend-answer"
-  | "file-save"
-  | "share-read"
-  | `link-${Family}`;
+import { env } from "@/core/env";
+import {
+  createDiagnostics,
+  createLocalDiagnostics,
+  type Diagnostics,
+} from "./diagnostics";
+import { sentReports } from "./sentReports";
 
-export interface Diagnostics {
-  capture(error: unknown, code?: FaultCode): void;
-  setUser(id: string | null): void;
-}
-
-const KEPT_CALLS = 50;
-
-/** Records calls in memory and sends nothing. */
-export function createLocalDiagnostics() {
-  const local = {
-    userId: null as string | null,
-    captured: [] as { error: unknown; code?: FaultCode }[],
-    capture(error: unknown, code?: FaultCode) {
-      local.captured = [...local.captured, { error, code }].slice(-KEPT_CALLS);
-    },
-    setUser(id: string | null) {
-      local.userId = id;
-    },
+function createSentryDiagnostics(dsn: string): Diagnostics {
+  let sender:
+    | Promise<ReturnType<typeof import("./sentry").startSentry> | undefined>
+    | undefined;
+  /** The SDK is not even loaded until diagnostics are on. */
+  const open = () => {
+    sender ??= import("./sentry")
+      .then(({ startSentry }) => startSentry(dsn, sentReports.add))
+      .catch(() => {
+        sender = undefined;
+        return undefined;
+      });
+    return sender;
   };
-  return local;
+  return createDiagnostics({
+    open,
+    send: async (error, fault) => (await open())?.(error, fault),
+  });
 }
 
-export const diagnostics: Diagnostics = createLocalDiagnostics();
+export const diagnostics = env.sentryDsn
+  ? createSentryDiagnostics(env.sentryDsn)
+  : createLocalDiagnostics();

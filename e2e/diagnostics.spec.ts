@@ -1,0 +1,226 @@
+import { DEFAULT_SETTINGS } from "../client/src/domain/settings/schema";
+import { aPlace } from "../client/test/sampleData";
+import { tripOf } from "../client/test/sampleTrips";
+import { signIn } from "./support/account";
+import { button, expect, field, openApp, openTab } from "./support/app";
+import { test } from "./support/reports";
+
+// They share one port for reports.
+test.describe.configure({ mode: "default" });
+test.use({ allowsErrors: true });
+
+const MARKERS = /zqmark|20\.0(?:123|141)|47\.6543|8\.7654/i;
+/** It even has lines that look like those of a stack. */
+const MESSAGE =
+  "zqmark 20.0123\n    at zqmark (https://zqmark.example/zqmark.js:1:2)\nzqmark@47.6543,8.7654";
+const ON = { ...DEFAULT_SETTINGS, diagnosticsOn: true };
+const toggle = page =>
+  page.getByRole("switch", { name: "Diagnostics" }).click();
+const throwLater = page =>
+  page.evaluate(
+    message =>
+      new Promise(done => {
+        setTimeout(() => {
+          setTimeout(done);
+          throw new TypeError(message);
+        });
+      }),
+    MESSAGE,
+  );
+
+/** Makes a built-in throw, until the function that it gives is called. */
+async function sabotage(page, owner, method) {
+  const mend = await page.evaluateHandle(
+    ([path, name, message]) => {
+      const target = path
+        .split(".")
+        .reduce((object, key) => object[key], globalThis);
+      const real = target[name];
+      target[name] = () => {
+        throw new RangeError(message);
+      };
+      return () => {
+        target[name] = real;
+      };
+    },
+    [owner, method, MESSAGE],
+  );
+  return () => mend.evaluate(run => run());
+}
+
+test("every kind of failure is reported with the user id, and nothing that was planted", async ({
+  page,
+  context,
+  sentry,
+}) => {
+  const reported = code => expect.poll(sentry.codes).toContain(code);
+  const asked = [];
+  context.on("request", async request => {
+    if (/\/(geocode|route|matrix|links)/.test(request.url()))
+      asked.push(
+        request.url() +
+          request.postData() +
+          JSON.stringify(await request.allHeaders().catch(() => "")),
+      );
+  });
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 47.6543, longitude: 8.7654 });
+  const places = [20.0123, 20.0141].map(lat =>
+    aPlace({
+      name: "Zqmark café",
+      note: "zqmark",
+      address: "Zqmark 1",
+      lat,
+      lng: 20.005,
+    }),
+  );
+  await openApp(page, tripOf([places], { name: "Zqmark trip" }), "/settings");
+  const { userId, token } = await signIn(page);
+  await toggle(page);
+
+  await openTab(page, "Places");
+  await field(page, "Search places").fill("zqmark");
+  await button(page, "Add place").click();
+  await field(page, "Map link").fill(
+    "https://maps.apple.com/place?place-id=zqmark",
+  );
+  await reported("link-apple");
+  await page.route("/links", route =>
+    route.fulfill({ json: { type: "zqmark" } }),
+  );
+  await field(page, "Map link").fill("https://maps.app.goo.gl/zqmark");
+  await reported("backend-answer");
+  await button(page, "Add manually").click();
+  await field(page, "Name").fill("Zqmark bar");
+  await field(page, "Location").fill("zqmark street");
+  await page.getByText(/^No match/).waitFor();
+  await field(page, "Location").fill("20.0123, 20.0141");
+  let mend = await sabotage(page, "Storage.prototype", "setItem");
+  await button(page, "Save").click();
+  await reported("storage-write");
+  await mend();
+  await expect(page.getByText("Your latest changes are not saved")).toHaveCount(
+    0,
+  );
+
+  await openTab(page, "Trips");
+  mend = await sabotage(page, "Math", "asin");
+  await button(page, /^Zqmark trip/).click();
+  await expect(page.getByText("This screen ran into a problem")).toBeVisible();
+  await mend();
+  const download = page.waitForEvent("download");
+  await button(page, "Export data").click();
+  await download;
+  await button(page, "Try again").click();
+  await button(page, "Optimize order").click();
+  await button(page, "Day 1 menu").click();
+  await button(page, /^Time from you/).click();
+  await page.getByText(/from you to Zqmark/).waitFor();
+  await throwLater(page);
+  await page.evaluate(message => void Promise.reject({ message }), MESSAGE);
+  for (const code of ["render", "uncaught", "unhandled-rejection"])
+    await reported(code);
+
+  await page.evaluate(() =>
+    localStorage.setItem("savedPlaces.keptLinks", '{"zqmark'),
+  );
+  await page.reload();
+  await reported("storage-damage");
+  await page.addInitScript(message => {
+    const real = Storage.prototype.getItem;
+    Storage.prototype.getItem = function (key) {
+      if (key === "savedPlaces.places") throw new Error(message);
+      return real.call(this, key);
+    };
+  }, MESSAGE);
+  await page.goto("/add?text=zqmark");
+  await reported("storage-read");
+
+  expect(sentry.wire).not.toMatch(MARKERS);
+  expect(sentry.wire).not.toContain(token);
+  expect(sentry.events.map(event => event.user)).toEqual(
+    sentry.events.map(() => ({ id: userId })),
+  );
+  const render = sentry.events.find(event => event.tags.code === "render");
+  expect(render).toMatchObject({
+    release: "saved-places@1.0.0",
+    tags: { os: "web" },
+    exception: { values: [{ type: "RangeError" }] },
+  });
+  const { filename, lineno } =
+    render.exception.values[0].stacktrace.frames.at(-1);
+  expect(lineno).toBeGreaterThan(0);
+  expect(render.debug_meta.images).toContainEqual({
+    type: "sourcemap",
+    code_file: filename,
+    debug_id: expect.any(String),
+  });
+  expect(render.breadcrumbs.map(step => step.message)).toEqual(
+    expect.arrayContaining(["AddPlace", "add places", "Trips"]),
+  );
+  for (const path of ["geocode", "route", "matrix", "links"])
+    expect(asked.join()).toContain(`/${path}`);
+  for (const secret of [userId, token, "47.6543", "cookie", "authorization"])
+    expect(asked.join()).not.toContain(secret);
+});
+
+test("nothing is loaded, sent or kept while off; repeats are capped; the id ends at sign-out", async ({
+  page,
+  sentry,
+}) => {
+  const loaded = [];
+  page.on("request", request => loaded.push(request.url()));
+  await page.goto("/trips");
+  await openTab(page, "Settings");
+  await throwLater(page);
+  await signIn(page);
+  expect(loaded.join()).not.toContain("sentry");
+  await toggle(page);
+  for (let count = 0; count < 10; count++) await throwLater(page);
+  await expect.poll(sentry.codes).toHaveLength(3);
+  await button(page, "Sign out").click();
+  await toggle(page);
+  await openTab(page, "Packing");
+  await throwLater(page);
+  await openTab(page, "Settings");
+  await toggle(page);
+  await button(page, "See what is sent").click();
+  await button(page, "Send a test report").click();
+  await expect
+    .poll(sentry.codes)
+    .toEqual(["uncaught", "uncaught", "uncaught", "test"]);
+  const sent = sentry.events.at(-1);
+  expect(sent.user).toBeUndefined();
+  expect(sentry.wire).not.toMatch(/Trips|Packing/);
+  expect(JSON.parse(await page.getByText(/"event_id"/).innerText())).toEqual(
+    sent,
+  );
+});
+
+test("reports made offline, or while Sentry hangs or limits, delay nothing and are dropped", async ({
+  page,
+  context,
+  sentry,
+}) => {
+  const send = async () => button(page, "Send a test report").click();
+  await openApp(page, { settings: ON }, "/settings/reports");
+  sentry.answer = () => {};
+  await send();
+  await expect.poll(sentry.codes).toHaveLength(1);
+  await context.setOffline(true);
+  const failed = page.waitForEvent("requestfailed");
+  await send();
+  await failed;
+  await context.setOffline(false);
+  sentry.answer = response => response.writeHead(429).end();
+  const limited = page.waitForResponse(/envelope/);
+  await send();
+  await limited;
+  await send();
+  await expect(button(page, /^Error: test/)).toHaveCount(4);
+  await button(page, "Back").click();
+  await expect(page.getByText("No places yet")).toBeVisible();
+  await page.reload();
+  await page.getByText("No places yet").waitFor();
+  expect(sentry.codes()).toHaveLength(2);
+});

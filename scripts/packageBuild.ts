@@ -1,0 +1,20 @@
+import { rmSync } from "node:fs";
+import { build } from "esbuild";
+import { dependencies, optionalDependencies } from "../package.json";
+import { buildWeb } from "./webBuild";
+
+const SERVER_DIR = "dist/server";
+
+await buildWeb();
+rmSync(SERVER_DIR, { recursive: true, force: true });
+await build({
+  entryPoints: ["server/src/main.ts"],
+  outdir: SERVER_DIR,
+  bundle: true,
+  // So that --help and the data command do not load the server.
+  splitting: true,
+  platform: "node",
+  format: "esm",
+  target: "node20",
+  external: Object.keys({ ...dependencies, ...optionalDependencies }),
+});
