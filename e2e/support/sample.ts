@@ -1,6 +1,7 @@
 import { readFileSync } from "node:fs";
 import { readExportFile } from "../../client/src/domain/backup/readFile";
 
-export const sample = readExportFile(
-  readFileSync("samples/traveler.json", "utf8"),
-).data;
+const reading = readExportFile(readFileSync("samples/traveler.json", "utf8"));
+if (!reading.ok) throw new Error(reading.reason);
+
+export const sample = reading.data;

@@ -1,0 +1,85 @@
+import { nextId, THEN } from "../../client/test/sampleData";
+import { button, field } from "./app";
+import { sample } from "./sample";
+
+const LONG =
+  "Το πολύ μακρύ όνομα 清水寺の舞台 متحف الفن الإسلامي Llanfairpwllgwyngyllgogerychwyrndrobwll";
+const [trip, roundTrip] = sample.trips;
+const firstStop = sample.tripStops.find(
+  stop => stop.tripId === trip.id && stop.dayIndex === 0 && stop.position === 0,
+);
+
+/** The sample, with long and non-Latin names, warnings, a kept link and an account. */
+export const awkward = {
+  ...sample,
+  places: sample.places.map((place, at) =>
+    at % 3 === 0 || place.id === firstStop.placeId
+      ? { ...place, name: `${place.name} ${LONG}`.slice(0, 120) }
+      : place,
+  ),
+  trips: sample.trips.map(each =>
+    each === trip ? { ...trip, name: LONG.slice(0, 80) } : each,
+  ),
+  keptLinks: [
+    {
+      id: nextId(),
+      text: "https://maps.apple.com/?ll=1,2&q=Well",
+      createdAt: THEN,
+    },
+  ],
+  settings: {
+    ...sample.settings,
+    dailyLimitHours: 6,
+    userId: "0123456789abcdef0123456789abcdef",
+    displayName: LONG,
+  },
+};
+
+const editor = `/trips/${trip.id}`;
+const share = text => `/add?text=${encodeURIComponent(text)}`;
+
+/** Every screen and sheet: its address, and the buttons that lead on from there. */
+export const SCREENS = {
+  places: ["/"],
+  keptLinks: ["/", /^1 kept link/],
+  placesMap: ["/", "Map"],
+  placeDetail: [`/places/${firstStop.placeId}`],
+  addToTrip: [`/places/${firstStop.placeId}`, "Add to trip"],
+  pasteLink: ["/places/new"],
+  manual: ["/places/new?mode=manual", "Save"],
+  dropPin: ["/places/new?mode=manual", "Drop a pin"],
+  trips: ["/trips"],
+  newTrip: ["/trips", "New trip", /change start date$/],
+  suggestions: ["/suggestions"],
+  editor: [editor],
+  roundTrip: [`/trips/${roundTrip.id}`],
+  backupList: [editor, /Backup$/],
+  tripMenu: [editor, "Trip menu"],
+  stop: [editor, /Stay \d/],
+  leg: [editor, /^Walk/],
+  picker: [editor, "Add stops to Day 1"],
+  route: [editor, "Open whole trip"],
+  tripMap: [editor, "Trip map"],
+  tripPacking: [`${editor}/packing`],
+  packing: ["/packing"],
+  template: [`/packing/${sample.packingTemplates[0].id}`],
+  settings: ["/settings"],
+  signIn: ["/settings/sign-in"],
+  reports: ["/settings/reports"],
+  sharedIn: [share("https://maps.apple.com/?ll=38.7,-9.1&q=Arco")],
+  matches: [
+    share("https://www.google.com/maps/search/Quillon/@20.001,20.009,15z"),
+  ],
+  unreadable: [share("https://example.com/page")],
+};
+
+export async function visit(page, [path, ...buttons]) {
+  await page.goto(path);
+  for (const name of buttons) await button(page, name).first().click();
+  await page
+    .getByRole("heading")
+    .or(field(page, "Search places"))
+    .last()
+    .waitFor();
+  await page.waitForLoadState("networkidle");
+}
