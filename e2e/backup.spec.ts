@@ -1,4 +1,6 @@
+import { tripOf } from "../client/test/sampleTrips";
 import { button, expect, storedData, test } from "./support/app";
+import { named, openTrip, storedPlan } from "./support/trips";
 
 async function importFile(page, file) {
   const chooser = page.waitForEvent("filechooser");
@@ -47,4 +49,38 @@ test("a cut-short file changes nothing and names the cause", async ({
   });
   await expect(page.getByRole("alert")).toContainText("cut short");
   expect(await page.evaluate(() => localStorage.length)).toBe(0);
+});
+
+test("two phones that both changed one trip merge without losing a stop", async ({
+  page,
+  browser,
+  baseURL,
+}) => {
+  const data = tripOf([named("AB")], {}, [], named("XY", 1));
+  const other = await browser.newPage({
+    baseURL,
+    viewport: page.viewportSize(),
+  });
+  for (const [phone, name] of [
+    [page, "X"],
+    [other, "Y"],
+  ]) {
+    await openTrip(phone, data);
+    await button(phone, "Add stops to Day 1").click();
+    await button(phone, new RegExp(`^Stop ${name}`)).click();
+    await button(phone, "Add 1 stop").click();
+    await storedPlan(phone).toBe(`AB${name}|`);
+    await phone.goto("/settings");
+  }
+  const download = other.waitForEvent("download");
+  await button(other, /^Export data/).click();
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, /^Import file/).click();
+  await (await chooser).setFiles(await (await download).path());
+  await expect(
+    page.getByText("The file's plan replaces yours for: A trip."),
+  ).toBeVisible();
+  await button(page, "Merge").click();
+  await storedPlan(page).toBe("ABY|X");
+  await other.close();
 });

@@ -96,3 +96,16 @@ test("the map shows the position once it is allowed", async ({
   await button(page, "Map").click();
   await expect(page.getByRole("img", { name: "Your position" })).toBeVisible();
 });
+
+test("a map that could not load offline appears when the connection returns", async ({
+  page,
+  context,
+}) => {
+  await page.goto("/");
+  await button(page, "Map").waitFor();
+  await context.setOffline(true);
+  await button(page, "Map").click();
+  await expect(page.getByText(/The map couldn't load/)).toBeVisible();
+  await context.setOffline(false);
+  await expect(page.locator(".maplibregl-canvas")).toBeVisible();
+});

@@ -1,9 +1,4 @@
-import {
-  copyFileSync,
-  readdirSync,
-  readFileSync,
-  writeFileSync,
-} from "node:fs";
+import { cpSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 import { run } from "./shell";
@@ -25,7 +20,7 @@ function filesUnder(folder: string, skip?: RegExp): string[] {
 
 function compress(file: string): void {
   const bytes = readFileSync(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
   writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
   writeFileSync(`${file}.gz`, gzipSync(bytes));
 }
@@ -46,8 +41,15 @@ export async function buildWeb(outDir = WEB_DIR): Promise<void> {
     console.log("Building the browser app...");
     run(`expo export --platform web --output-dir ../${outDir}`, "client");
     // Metro does not bundle the map's worker, and its styles load with it.
+    // Under a versioned name, a browser keeps them and has them offline.
+    const { version } = JSON.parse(
+      readFileSync("node_modules/maplibre-gl/package.json", "utf8"),
+    );
     for (const file of ["maplibre-gl-worker.mjs", "maplibre-gl.css"])
-      copyFileSync(`node_modules/maplibre-gl/dist/${file}`, join(outDir, file));
+      cpSync(
+        `node_modules/maplibre-gl/dist/${file}`,
+        join(outDir, `maplibre-${version}`, file),
+      );
     for (const file of filesUnder(outDir))
       if (COMPRESSIBLE.test(file)) compress(file);
   });

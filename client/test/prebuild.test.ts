@@ -65,6 +65,11 @@ test("both phones take shares, and may ask whether Google Maps is installed", ()
   expect(read("android/app/src/main/res/values/strings.xml")).toMatch(
     /share_into_scheme"[^>]*>savedplaces</,
   );
+  expect(
+    read("android/app/src/main/java/app/savedplaces/planner/MainActivity.kt"),
+  ).toMatch(
+    /onCreate\(savedInstanceState: Bundle\?\)[\s\S]*LAUNCHED_FROM_HISTORY[\s\S]*super\.onCreate/,
+  );
   const app = read("ios/SavedPlaces/Info.plist");
   expect(app).toContain("<string>savedplaces</string>");
   expect(app).toMatch(

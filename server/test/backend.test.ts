@@ -25,7 +25,7 @@ describe("/geocode", () => {
       { countryCode: "US", address: expect.stringContaining("Texas") },
     ],
     ["sao paulo", { name: "São Paulo" }],
-    ["Lissabon", { name: "Lisbon" }],
+    ["Lissabon", { name: "Lisbon", alias: "lissabon" }],
     ["Barcelo", { name: "Barcelona" }],
     ["heathrow airport", { kind: "airport" }],
     [

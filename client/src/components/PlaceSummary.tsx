@@ -17,7 +17,7 @@ export default function PlaceSummary({ place, remark }: Props) {
     <View style={styles.row}>
       <IconTile icon={look.icon} hue={look.hue} />
       <View style={styles.words}>
-        <Text variant="subheading" numberOfLines={1}>
+        <Text variant="subheading" numberOfLines={2}>
           {place.name}
         </Text>
         <Text variant="meta" tone="secondary" numberOfLines={1}>

@@ -14,7 +14,10 @@ export async function findPosition(
       ? requestForegroundPermissionsAsync()
       : getForegroundPermissionsAsync());
     if (!permission.granted) return undefined;
-    const { coords } = await getCurrentPositionAsync();
+    const { coords } = await getCurrentPositionAsync({
+      // Android would otherwise ask to turn location on, unprompted.
+      mayShowUserSettingsDialog: mayAsk,
+    });
     return { lat: coords.latitude, lng: coords.longitude };
   } catch {
     return undefined;

@@ -6,6 +6,8 @@ export const geocodeHitSchema = latLngSchema.extend({
   address: z.string(),
   countryCode: z.string().length(2).optional(),
   city: z.string().optional(),
+  /** Its other name, such as the English one, if that is what was asked for. */
+  alias: z.string().optional(),
   /** "town", "street", "address", or an OpenStreetMap value like "museum". */
   kind: z.string(),
 });

@@ -133,7 +133,10 @@ export function searchIndex(
         other.name === hit.name &&
         distanceMeters(other, hit) < SAME_SPOT_METERS,
     );
-    if (!isListed && hits.push(hit) === MAX_HITS) break;
+    const alias = names
+      .split("|")
+      .find((name, rank) => rank > 0 && name === parts[0]?.join(" "));
+    if (!isListed && hits.push({ ...hit, alias }) === MAX_HITS) break;
   }
   return hits;
 }

@@ -2,7 +2,7 @@ import { resolve } from "node:path";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 
-const HASHED_NAME = /[.-][0-9a-f]{32}\./;
+const VERSIONED_NAME = /[.-][0-9a-f]{32}\.|^\/maplibre-\d/;
 
 /** Serves the browser build, with its page at every address that it routes. */
 export async function webRouter(
@@ -16,7 +16,7 @@ export async function webRouter(
   });
   app.addHook("onSend", async (request, reply) => {
     const [path = ""] = request.url.split("?");
-    const isFixed = reply.statusCode === 200 && HASHED_NAME.test(path);
+    const isFixed = reply.statusCode === 200 && VERSIONED_NAME.test(path);
     reply.headers({
       "cache-control": isFixed ? "max-age=31536000, immutable" : "no-cache",
       "referrer-policy": "no-referrer",

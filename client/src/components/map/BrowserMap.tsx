@@ -1,5 +1,6 @@
 import {
-  type LngLat,
+  getVersion,
+  LngLat,
   Map as MapLibre,
   ScaleControl,
   setWorkerUrl,
@@ -16,12 +17,17 @@ import type { MapProps } from "./surface";
 import { useBrowserLines } from "./useBrowserLines";
 
 const LONG_PRESS_MS = 550;
+const MAX_LAT = 85;
+const MIN_ZOOM = -0.7;
+const MAX_ZOOM = 20;
 
-setWorkerUrl(`${location.origin}/maplibre-gl-worker.mjs`);
+const FILES = `${location.origin}/maplibre-${getVersion()}`;
+
+setWorkerUrl(`${FILES}/maplibre-gl-worker.mjs`);
 document.head.append(
   Object.assign(document.createElement("link"), {
     rel: "stylesheet",
-    href: "/maplibre-gl.css",
+    href: `${FILES}/maplibre-gl.css`,
   }),
 );
 
@@ -48,6 +54,11 @@ export default function BrowserMap({
         interactive: !isStill,
         dragRotate: false,
         maxPitch: 0,
+        // By default the world must fill the height, too close to fit two continents.
+        transformConstrain: ({ lng, lat }, zoom) => ({
+          center: new LngLat(lng, Math.max(-MAX_LAT, Math.min(MAX_LAT, lat))),
+          zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, zoom)),
+        }),
         attributionControl: env.mapStyleUrl ? { compact: true } : false,
       });
     } catch {

@@ -14,6 +14,7 @@ export default function BrowserMarker({ map, marker }: Props) {
   const [handle] = useState(() => {
     const element = document.createElement(onPress ? "button" : "div");
     element.style.cssText = "padding:0;border:0;background:none;cursor:pointer";
+    if (marker.isRaised) element.style.zIndex = "1";
     element.setAttribute("role", onPress ? "button" : "img");
     element.setAttribute("aria-label", label);
     return new Marker({

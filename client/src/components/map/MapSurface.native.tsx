@@ -95,6 +95,7 @@ export default function MapSurface({
           coordinate={toCoordinate(marker)}
           anchor={{ x: 0.5, y: 0.5 }}
           stopPropagation
+          zIndex={marker.isRaised ? 1 : 0}
           draggable={marker.onDragEnd !== undefined}
           onPress={marker.onPress}
           onDragEnd={({ nativeEvent }) =>

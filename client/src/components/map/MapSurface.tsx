@@ -1,20 +1,33 @@
-import { lazy, Suspense } from "react";
+import { type ComponentType, useEffect, useState } from "react";
+import { onSecondChance } from "@/services/onSecondChance";
 import MapNotice from "./MapNotice";
 import type { MapProps } from "./surface";
 
-const UNAVAILABLE =
-  "The map couldn't load. Search and typed coordinates still work.";
+let loaded: { default: ComponentType<MapProps> } | undefined;
 
-const BrowserMap = lazy(() =>
-  import("./BrowserMap").catch(() => ({
-    default: (_: MapProps) => <MapNotice message={UNAVAILABLE} />,
-  })),
-);
-
+/** The engine is large, so it loads on first use, and again if that failed. */
 export default function MapSurface(props: MapProps) {
-  return (
-    <Suspense fallback={<MapNotice message="Loading the map…" />}>
-      <BrowserMap {...props} />
-    </Suspense>
+  const [engine, setEngine] = useState<typeof loaded | "failed">(loaded);
+  useEffect(() => {
+    if (loaded) return setEngine(loaded);
+    const load = () =>
+      import("./BrowserMap").then(
+        module => {
+          loaded = module;
+          setEngine(module);
+        },
+        () => setEngine("failed"),
+      );
+    void load();
+    return onSecondChance(load);
+  }, []);
+  if (engine === "failed")
+    return (
+      <MapNotice message="The map couldn't load. Search and typed coordinates still work." />
+    );
+  return engine ? (
+    <engine.default {...props} />
+  ) : (
+    <MapNotice message="Loading the map…" />
   );
 }

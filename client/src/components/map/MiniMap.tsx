@@ -66,7 +66,7 @@ export default function MiniMap({
       : [];
   });
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, isApproximate && styles.tall]}>
       <MapSurface
         isStill
         focus={focus}
@@ -93,4 +93,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     pointerEvents: "none",
   },
+  tall: { height: 208 },
 });

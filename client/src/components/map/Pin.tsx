@@ -5,45 +5,52 @@ import { themedStyles, useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { TOUCH_TARGET } from "@/ui/tokens/spacing";
 
-/** A place, a cluster, or with neither the user's own position. */
-interface Props {
-  look?: CategoryLook;
-  count?: number;
-  /** A stop's number, in place of its icon. */
-  number?: number;
-  isChosen?: boolean;
-}
+type Props = { isChosen?: boolean } & (
+  | {
+      look: Pick<
+        CategoryLook,
+        "icon" | "pinColor"
+      > /** A stop's, in place of the icon. */;
+      number?: number;
+    }
+  | { count: number }
+  | { dot: "position" | "idea" }
+);
 
-export default function Pin({ look, count, number, isChosen }: Props) {
+export default function Pin(props: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   return (
-    <View style={[styles.target, isChosen && styles.ring]}>
-      {look ? (
+    <View style={[styles.target, props.isChosen && styles.ring]}>
+      {"look" in props && (
         <View
-          style={[styles.body, styles.pill, { backgroundColor: look.pinColor }]}
+          style={[
+            styles.body,
+            styles.pill,
+            { backgroundColor: props.look.pinColor },
+          ]}
         >
-          {number ? (
+          {props.number ? (
             <Text
               variant="label"
               color={colors.onPrimary}
               maxFontSizeMultiplier={1.2}
             >
-              {number}
+              {props.number}
             </Text>
           ) : (
-            <look.icon size={16} color={colors.onPrimary} />
-          )}
-        </View>
-      ) : (
-        <View style={[styles.body, count ? styles.cluster : styles.position]}>
-          {count && (
-            <Text variant="label" color={colors.onStrong}>
-              {count}
-            </Text>
+            <props.look.icon size={16} color={colors.onPrimary} />
           )}
         </View>
       )}
+      {"count" in props && (
+        <View style={[styles.body, styles.cluster]}>
+          <Text variant="label" color={colors.onStrong}>
+            {props.count}
+          </Text>
+        </View>
+      )}
+      {"dot" in props && <View style={[styles.body, styles[props.dot]]} />}
     </View>
   );
 }
@@ -75,4 +82,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.strong,
   },
   position: { width: 18, height: 18, backgroundColor: colors.primary },
+  idea: { width: 18, height: 18, backgroundColor: colors.outline },
 }));

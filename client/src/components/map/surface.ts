@@ -7,6 +7,8 @@ export interface MapMarker extends LatLng {
   id: string;
   label: string;
   view: ReactNode;
+  /** Drawn over the others. */
+  isRaised?: boolean;
   onPress?: () => void;
   onDragEnd?: (point: LatLng) => void;
 }

@@ -22,6 +22,12 @@ const door = hit("High Street 4", 300, { kind: "address" });
 test.each([
   ["a namesake near the hint", HINTED, [hit("Cafe Nero", 600)], 0],
   ["a namesake far from the hint", HINTED, [hit("Café Nero", 3_000)], -1],
+  [
+    "its name in another language",
+    HINTED,
+    [hit("Caffè Scuro", 600, { alias: "cafe nero" })],
+    0,
+  ],
   ["only the town", HINTED, [hit("Bath", 10, { kind: "town" })], -1],
   ["only the street", HINTED, [hit("High Street", 10, { kind: "street" })], -1],
   ["the street address", HINTED, [door], 0],

@@ -7,6 +7,12 @@ const HINT_REACH_METERS = 1_000;
 /** A map's camera has stood up to 28 km from the place. */
 const VIEW_REACH_METERS = 30_000;
 const SAME_SPOT_METERS = 120;
+const AREAS =
+  "town city village hamlet suburb quarter neighbourhood locality street".split(
+    " ",
+  );
+/** Longer numbers are postcodes. */
+const HOUSE_NUMBER = /(?:^|\D)\d{1,3}(?!\d)/;
 
 /** What a link says of a place that it gives no point for. */
 export interface Sought {
@@ -33,10 +39,11 @@ function certainty(hit: GeocodeHit, sought: Sought): number {
   const shared = wordsOf(sought.query);
   const name = wordsOf(sought.name);
   const theirName = wordsOf(hit.name);
-  const isNamesake = isSame(theirName, name);
-  // A café named after its town has a house number; the town has none.
-  if (hit.kind === "town")
-    return isNamesake && !/(?:^|\D)\d{1,3}(?!\d)/.test(address ?? "") ? 2 : 0;
+  const isNamesake =
+    isSame(theirName, name) || isSame(wordsOf(hit.alias), name);
+  // A café named after its town or street has a house number; they have none.
+  if (AREAS.includes(hit.kind) && HOUSE_NUMBER.test(address ?? "")) return 0;
+  if (hit.kind === "town") return isNamesake ? 2 : 0;
   // With no hint, only the town tells one High Street from another.
   if (!near && address && !isWithin(wordsOf(hit.city), shared)) return 0;
   if (hit.kind === "street") return isNamesake ? 2 : 0;

@@ -133,6 +133,32 @@ test("each hotel's days take that city's ideas, and a typed train stays", () => 
   ).toEqual([true, true, false, false]);
 });
 
+test("a train typed from hotel to hotel ends at the day's first idea instead", () => {
+  const [west, east] = [placeAt(0), placeAt(400)];
+  let data = tripOf(
+    [[], []],
+    {},
+    [...town(400, 12), ...town(0, 12)],
+    [west, east],
+  );
+  const [{ id }] = data.trips;
+  for (const [day, hotel] of [west, east].entries())
+    data = sleepAt(id, hotel.id, day, 1)(data, context);
+  data = chooseLeg(id, data.tripStops.at(-1), {
+    fromPlaceId: west.id,
+    minutes: 135,
+  })(data, context);
+  const [, day] = planOf(filled(data)).days;
+  expect(day.transfer).toMatchObject({
+    from: west,
+    mode: "typed",
+    seconds: 135 * 60,
+  });
+  expect(day.stops).toHaveLength(8);
+  expect(day.stops.at(-1).place).toBe(east);
+  expect(dayWarnings(day, 10)).toEqual([]);
+});
+
 test("favorites go first when not all fit", () => {
   const favorites = town(10, 4, { isFavorite: true });
   const plan = planOf(filled(tripOf([[]], {}, [...town(0, 20), ...favorites])));

@@ -55,9 +55,20 @@ function* refine(
 ): Job<void> {
   const random = seededRandom(ideas.length);
   const placed = new Set(ideasIn(schedule.days.flat()));
-  function* placeRest(candidates: Visit[]): Job<void> {
-    for (const idea of candidates) {
-      if (!placed.has(idea) && schedule.insert(idea)) placed.add(idea);
+
+  /** Tries what is left: favorites first, then the nearest to the plan so far. */
+  function* placeRest(): Job<void> {
+    const planned = schedule.days.flat();
+    const rest: { idea: Visit; rank: number }[] = [];
+    for (const idea of ideas) {
+      if (placed.has(idea)) continue;
+      let meters = Number.MAX_SAFE_INTEGER;
+      for (const visit of planned)
+        meters = Math.min(meters, chordMeters(idea.at, visit.at));
+      yield void rest.push({ idea, rank: meters - worth(idea) });
+    }
+    for (const { idea } of rest.sort((a, b) => a.rank - b.rank)) {
+      if (schedule.insert(idea)) placed.add(idea);
       yield;
     }
   }
@@ -93,30 +104,34 @@ function* refine(
     for (const idea of back) placed.add(idea);
   }
 
-  const favorites = ideas.filter(idea => idea.place.isFavorite);
-  yield* placeRest([...favorites, ...picked]);
-  for (let round = 0; round < Math.min(ROUNDS, 10 * picked.length); round++)
-    yield* rework(picked[Math.floor(random() * picked.length)] as Visit);
+  yield* placeRest();
+  const seeds = [...new Set([...picked, ...placed])];
+  for (let round = 0; round < Math.min(ROUNDS, 10 * seeds.length); round++)
+    yield* rework(seeds[Math.floor(random() * seeds.length)] as Visit);
   for (const idea of picked)
     if (idea.place.isFavorite && !placed.has(idea)) yield* rework(idea);
-  yield* placeRest([...favorites, ...ideas]);
+  yield* placeRest();
 }
 
-function describe({ hop, fixed }: FillModel, days: Visit[][]): Filling {
+function describe({ hop, fixed, start }: FillModel, days: Visit[][]): Filling {
   const patches = new Map<string, StopPatch>();
   const filledDays = [...days.keys()].filter(
     day => days[day]?.length !== fixed[day]?.length,
   );
-  for (const dayIndex of filledDays)
-    days[dayIndex]?.forEach((visit, position, list) => {
-      const from = list[position - 1];
-      const driven = from &&
-        hop(from, visit).isFar && {
-          arrivalLeg: { fromPlaceId: from.place.id, mode: "drive" as const },
-        };
-      if (visit.stop)
-        patches.set(visit.stop.id, { dayIndex, position, ...driven });
-    });
+  let from = start;
+  for (const [dayIndex, list] of days.entries())
+    for (const [position, visit] of list.entries()) {
+      const choice = from && hop(from, visit).choice;
+      // A long transfer is driven anyway.
+      const isNeeded = choice && (position > 0 || "minutes" in choice);
+      if (visit.stop && filledDays.includes(dayIndex))
+        patches.set(visit.stop.id, {
+          dayIndex,
+          position,
+          ...(isNeeded && { arrivalLeg: choice }),
+        });
+      from = visit;
+    }
   return { patches, filledDays, placedCount: ideasIn(days.flat()).length };
 }
 

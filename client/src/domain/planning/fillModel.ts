@@ -13,7 +13,8 @@ const UNPADDED_FROM_SECONDS = 7_200;
 /** In a walking trip, or zigzagging by car would beat walking next door. */
 const LEAST_DRIVE_SECONDS = 1_200;
 /** Added to any way that would undo a train or flight that the user typed. */
-const BROKEN_TIE_METERS = 1e12;
+export const BROKEN_TIE_METERS = 1e12;
+const HOTEL_TOWN_METERS = 30_000;
 
 /** A stop, an idea or home, as Fill days sees it. */
 export interface Visit {
@@ -32,14 +33,31 @@ export interface Visit {
 export interface Hop {
   seconds: number;
   walkedMeters: number;
-  /** To be marked as driven, being too far to walk. */
-  isFar: boolean;
+  /** To be kept on the arriving stop: a drive, or a train that is carried over. */
+  choice?: LegChoice;
+}
+
+/**
+ * A train typed from one hotel to the next would leave its day empty, so ideas
+ * in the new hotel's town may come between. The train then ends at the first.
+ */
+export function mayTakeTrainOf(hotel: Visit, idea: Visit): boolean {
+  const { stop, leg, at } = hotel;
+  if (leg?.mode !== "typed" || !stop?.isOvernight || stop.position > 0)
+    return false;
+  return (
+    idea.isIdea &&
+    chordMeters(idea.at, at) <= Math.min(HOTEL_TOWN_METERS, leg.meters / 4)
+  );
 }
 
 /** The distance that the plan is judged by. An open end costs nothing. */
 export function span(from: Visit | undefined, to: Visit | undefined): number {
   if (!from || !to) return 0;
-  const isTieBroken = to.leg?.mode === "typed" && to.follows !== from;
+  const isTieBroken =
+    to.leg?.mode === "typed" &&
+    to.follows !== from &&
+    !mayTakeTrainOf(to, from);
   return isTieBroken ? BROKEN_TIE_METERS : chordMeters(from.at, to.at);
 }
 
@@ -85,14 +103,20 @@ export function modelTrip(plan: TripPlan, limitHours: number, padding: number) {
       leg: returnHome,
       choice: trip.returnLeg,
     });
-  const ideas = plan.backup.map(({ place, stop }) => visit(place, stop));
+  // A night that lost its day is not a sight to fit in.
+  const ideas = plan.backup
+    .filter(({ stop }) => !stop.isOvernight)
+    .map(({ place, stop }) => visit(place, stop));
 
+  const successors = new Map(fixed.flat().map(each => [each.follows, each]));
   const hops = new Map<number, Hop>();
   function hop(from: Visit, to: Visit): Hop {
     const key = from.id * count + to.id;
     const known = hops.get(key);
     if (known) return known;
-    const kept = to.follows === from ? to.leg : undefined;
+    const next = successors.get(from);
+    const carried = next && mayTakeTrainOf(next, to) ? next : undefined;
+    const kept = to.follows === from ? to.leg : carried?.leg;
     const leg =
       kept ??
       resolveLeg(
@@ -106,10 +130,12 @@ export function modelTrip(plan: TripPlan, limitHours: number, padding: number) {
     const isFar =
       !kept && !isChosen && trip.travelMode === "walk" && leg.mode === "drive";
     const seconds = leg.seconds + extra * Math.min(leg.seconds, PADDED_SECONDS);
-    const found = {
+    const found: Hop = {
       seconds: isFar ? Math.max(seconds, LEAST_DRIVE_SECONDS) : seconds,
       walkedMeters: leg.mode === "walk" ? leg.meters * (1 + extra) : 0,
-      isFar,
+      choice: isFar
+        ? { fromPlaceId: from.place.id, mode: "drive" }
+        : carried?.choice,
     };
     hops.set(key, found);
     return found;
@@ -125,7 +151,5 @@ export function modelTrip(plan: TripPlan, limitHours: number, padding: number) {
 }
 export type FillModel = ReturnType<typeof modelTrip>;
 
-export const endsAtHotel = (day: readonly Visit[]) => {
-  const last = day[day.length - 1];
-  return last !== undefined && !last.isIdea && last.stop?.isOvernight === true;
-};
+export const endsAtHotel = (day: readonly Visit[]) =>
+  day[day.length - 1]?.stop?.isOvernight === true;

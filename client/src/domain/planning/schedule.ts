@@ -1,8 +1,10 @@
 import { MAX_WALKING_METERS_PER_DAY } from "@/domain/trips/plan";
 import {
+  BROKEN_TIE_METERS,
   detour,
   endsAtHotel,
   type FillModel,
+  mayTakeTrainOf,
   span,
   type Visit,
 } from "./fillModel";
@@ -11,7 +13,6 @@ import {
 export const TRANSFER_WEIGHT = 0.8;
 /** An idea is tried in full only on the days where its detour is least. */
 const TRIED_DAYS = 4;
-const BROKEN_METERS = 1e11;
 
 export interface Load {
   seconds: number;
@@ -78,8 +79,16 @@ export class Schedule {
       walked += hop(previous, end).walkedMeters;
       meters += span(previous, end);
     }
+    const hotel = this.model.fixed[day]?.[0];
+    const missesTrain =
+      hotel?.leg?.mode === "typed" &&
+      (this.before(day) !== hotel.follows ||
+        list
+          .slice(0, list.indexOf(hotel))
+          .some(idea => !mayTakeTrainOf(hotel, idea)));
+    if (missesTrain) meters += BROKEN_TIE_METERS;
     const excess =
-      meters > BROKEN_METERS
+      meters > BROKEN_TIE_METERS / 2
         ? meters
         : Math.max(0, seconds - limitSeconds) +
           Math.max(0, walked - MAX_WALKING_METERS_PER_DAY);

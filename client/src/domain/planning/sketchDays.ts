@@ -1,5 +1,6 @@
 import { chordMeters } from "@saved-places/common/geo";
 import {
+  BROKEN_TIE_METERS,
   detour,
   endsAtHotel,
   type FillModel,
@@ -122,6 +123,7 @@ function* threadPath(
     const [gap] = gaps
       .filter(({ room }) => room >= seconds)
       .map(each => ({ each, meters: detour(each.from, idea, each.to) }))
+      .filter(({ meters }) => meters < BROKEN_TIE_METERS / 2)
       .sort((a, b) => a.meters - b.meters)
       .map(({ each }) => each);
     if (gap) gap.room -= seconds;

@@ -115,6 +115,7 @@ export default function AddPlaceScreen({
     <PlaceForm
       title="Add Place"
       placeId={id}
+      announcesSave={kept !== undefined}
       state={state}
       shared={isFilled ? filled : undefined}
       hidesFields={mode === "link" && !isFilled}

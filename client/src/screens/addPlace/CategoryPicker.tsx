@@ -33,6 +33,9 @@ export default function CategoryPicker({ value, onChange }: Props) {
     name: string;
     error?: string;
   }>();
+  // The chosen one leads the row, to be in sight, but a tap does not shuffle it.
+  const [leadId, setLeadId] = useState<string>();
+  const leads = ({ id }: { id: string }) => Number(id === (leadId ?? value));
   const own = categories.find(
     category => category.id === value && !category.isBuiltIn,
   );
@@ -60,19 +63,24 @@ export default function CategoryPicker({ value, onChange }: Props) {
 
   return (
     <View style={{ gap: space.sm }}>
-      <Text variant="label">Category: {lookOf(value).name}</Text>
+      <Text variant="label">Category</Text>
       <ChipRow bleeds>
-        {categories.map(({ id, name }) => (
-          <Chip
-            key={id}
-            kind="choice"
-            label={name}
-            icon={lookOf(id).icon}
-            iconColor={lookOf(id).hue.ink}
-            isOn={id === value}
-            onPress={() => onChange(id)}
-          />
-        ))}
+        {[...categories]
+          .sort((a, b) => leads(b) - leads(a))
+          .map(({ id, name }) => (
+            <Chip
+              key={id}
+              kind="choice"
+              label={name}
+              icon={lookOf(id).icon}
+              iconColor={lookOf(id).hue.ink}
+              isOn={id === value}
+              onPress={() => {
+                setLeadId(leadId ?? value);
+                onChange(id);
+              }}
+            />
+          ))}
         <Chip
           kind="choice"
           role="button"

@@ -24,7 +24,7 @@ export default function LinkField({ text, onType }: Props) {
       <SearchBox
         label="Map link"
         hidesLabel={false}
-        placeholder="From Google Maps or Apple Maps"
+        placeholder="Google or Apple Maps"
         multiline
         numberOfLines={1}
         inputMode="url"

@@ -33,6 +33,7 @@ import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
 import PageFooter from "@/ui/components/PageFooter";
 import PageHeader from "@/ui/components/PageHeader";
+import { showToast } from "@/ui/toast";
 import PlaceFields from "./PlaceFields";
 import type { DraftState } from "./usePlaceDraft";
 
@@ -42,6 +43,8 @@ interface Props {
   state: DraftState;
   shared?: SharedPlace;
   cancelLabel?: string;
+  /** For a share, which may close onto a screen that does not show the place. */
+  announcesSave?: boolean;
   toChange: (fields: Fields) => Change;
   hidesFields?: boolean;
   /** Above the fields. */
@@ -54,6 +57,7 @@ export default function PlaceForm({
   state,
   shared,
   cancelLabel = "Cancel",
+  announcesSave,
   toChange,
   hidesFields,
   children,
@@ -89,8 +93,9 @@ export default function PlaceForm({
     const categoryId = store.get(categoriesByIdAtom).has(fields.categoryId)
       ? fields.categoryId
       : BUILT_IN.other.id;
-    if (commit(toChange({ ...fields, categoryId })).ok)
-      leave(StackActions.pop());
+    if (!commit(toChange({ ...fields, categoryId })).ok) return;
+    leave(StackActions.pop());
+    if (announcesSave) showToast(`Saved ${fields.name}`);
   }
 
   // Saving waits for the city and country, which may still be loading.

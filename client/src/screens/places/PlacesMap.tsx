@@ -110,7 +110,7 @@ export default function PlacesMap({ onShowList }: Props) {
       id: "you",
       ...position,
       label: "Your position",
-      view: <Pin />,
+      view: <Pin dot="position" />,
     });
 
   return (

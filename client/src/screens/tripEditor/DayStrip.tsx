@@ -61,6 +61,7 @@ export default function DayStrip({ inView, onJump }: Props) {
         shrinks
         aria-label={`${above} ${name}${isOver ? ", has a warning" : ""}`}
         aria-current={isOn}
+        accessibilityState={{ selected: isOn }}
         onPress={() => onJump(list)}
         style={[
           styles.cell,

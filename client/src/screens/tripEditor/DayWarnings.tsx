@@ -48,5 +48,5 @@ export default function DayWarnings({ day }: Props) {
 const styles = StyleSheet.create({
   list: { gap: space.sm, paddingBottom: space.md },
   remedies: { flexDirection: "row", gap: space.sm, paddingBottom: space.xs },
-  remedy: { flex: 1 },
+  remedy: { flex: 1, paddingHorizontal: "5%" },
 });

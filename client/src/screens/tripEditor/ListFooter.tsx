@@ -22,6 +22,7 @@ export default function ListFooter({ dayIndex }: Props) {
         spokenLabel={`Add stops to ${listName(dayIndex)}`}
         tone="link"
         size="small"
+        style={styles.add}
         onPress={() => show({ kind: "add", dayIndex })}
       />
       {dayIndex !== null && (
@@ -31,6 +32,7 @@ export default function ListFooter({ dayIndex }: Props) {
             tone="link"
             size="small"
             disabled={count < 2}
+            style={styles.grows}
             isBusy={busyWith === dayIndex}
             onPress={() => optimize(dayIndex)}
           />
@@ -40,6 +42,7 @@ export default function ListFooter({ dayIndex }: Props) {
             tone="strong"
             size="small"
             disabled={count === 0}
+            style={styles.grows}
             onPress={() => show({ kind: "route", dayIndex })}
           />
         </>
@@ -54,10 +57,12 @@ const useStyles = themedStyles(({ colors }) => ({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    columnGap: space.sm,
+    columnGap: space.md,
     padding: space.sm,
     paddingLeft: space.lg,
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  add: { flexGrow: 1, justifyContent: "flex-start" },
+  grows: { flexGrow: 1 },
 }));

@@ -99,7 +99,9 @@ export default function PlacePicker({
       .join(" · ");
   }
 
-  const fresh = onPickMany ? places.filter(({ id }) => !used.has(id)) : [];
+  const fresh = onPickMany
+    ? places.filter(({ id }) => !used.has(id) && id !== plan.home?.id)
+    : [];
   return (
     <Sheet
       holdsList

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import Mark from "@/components/Mark";
 import { setVisited } from "@/domain/places/changes";
-import type { PlannedStop } from "@/domain/trips/plan";
+import { hotelOf, type PlannedStop } from "@/domain/trips/plan";
 import { formatDuration } from "@/domain/wording";
 import Touchable from "@/ui/components/Touchable";
 import DragHandle from "./DragHandle";
@@ -19,7 +19,8 @@ export default function StopRow({ entry, handlers }: Props) {
   const editor = useEditor();
   const { stop, place } = entry;
   const moves = stopMoves(editor, entry);
-  const isNight = stop.isOvernight && stop.dayIndex !== null;
+  const isNight =
+    entry === hotelOf(editor.plan.days[stop.dayIndex ?? -1]?.stops);
   const canTick =
     !isNight && stop.dayIndex !== null && stop.dayIndex <= (editor.today ?? -1);
   const detail = [

@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { useMemo } from "react";
+import { useEffect, useEffectEvent, useMemo } from "react";
 import { ScrollView, View } from "react-native";
 import { waterAdvice } from "@/domain/trips/water";
 import Card from "@/ui/components/Card";
@@ -29,7 +29,7 @@ interface Props {
 export default function TripList({ inView, onInView }: Props) {
   const styles = useStyles();
   const editor = useEditor();
-  const { plan, limitHours, today, locatedDay } = editor;
+  const { plan, limitHours, today, locatedDay, filled } = editor;
   const isAdviceClosed = useAtomValue(closedAdviceAtom).includes(plan.trip.id);
   const rows = useMemo(
     () =>
@@ -48,6 +48,8 @@ export default function TripList({ inView, onInView }: Props) {
     onDrop: (entry, slot) =>
       moveStop(editor, entry, slot.dayIndex, slot.position),
   });
+  const jumpTo = useEffectEvent(list.jumpTo);
+  useEffect(() => filled && jumpTo(filled.dayIndex), [filled]);
   const draggedId = drag?.entry.stop.id;
   const isDrawn = ({ top, bottom }: Span) =>
     bottom > drawn.top && top < drawn.bottom;

@@ -28,6 +28,8 @@ export interface Editor {
   busyWith?: number | "fill";
   optimize: (dayIndex: number) => void;
   fill: () => void;
+  /** The first day that Fill days last changed. The list jumps there. */
+  filled?: { dayIndex: number };
   /** The day that shows the way from the user's position. */
   locatedDay?: number;
   locate: (dayIndex: number) => void;

@@ -61,10 +61,11 @@ async function askMatrix(
 export function usePlanningTools(
   plan: TripPlan,
   edit: Editor["edit"],
-): Pick<Editor, "busyWith" | "optimize" | "fill"> {
+): Pick<Editor, "busyWith" | "optimize" | "fill" | "filled"> {
   const store = useStore();
   const fillDays = useDayFiller();
   const [busyWith, setBusyWith] = useState<Editor["busyWith"]>();
+  const [filled, setFilled] = useState<Editor["filled"]>();
   const { trip } = plan;
 
   async function run<Result>(
@@ -122,6 +123,7 @@ export function usePlanningTools(
           return showToast(
             "Nothing more fits. Add a day, or shorten some stays.",
           );
+        setFilled({ dayIndex: filling.filledDays[0] ?? 0 });
         const left = plan.backup.length - filling.placedCount;
         edit(
           editStops(trip.id, filling.patches),
@@ -130,5 +132,5 @@ export function usePlanningTools(
       },
     );
 
-  return { busyWith, optimize, fill };
+  return { busyWith, optimize, fill, filled };
 }

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useLayoutEffect, useMemo, useRef, useState } from "react";
 import {
   type LayoutChangeEvent,
   type ScrollView,
@@ -76,6 +76,15 @@ export function useRowWindow(
   };
   // biome-ignore lint/correctness/useExhaustiveDependencies: only a change of offsets can move a held jump
   useLayoutEffect(holdJump, [measured, frame]);
+
+  // biome-ignore lint/correctness/useExhaustiveDependencies: rows that come or go can put another day in view
+  useEffect(
+    () =>
+      noteTop(
+        Math.min(top.current, Math.max(0, layout.height + FOOT - height)),
+      ),
+    [rows.length],
+  );
 
   return {
     scroller,

@@ -22,6 +22,9 @@ import { themedStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { GUTTER, space } from "@/ui/tokens/spacing";
 
+/** Roughly, which is enough to bring the chosen day's chip into sight. */
+const CHIP_WIDTH = 74;
+
 /** Each stop, and how long after the day's start it is reached. */
 function timed({ stops }: PlannedDay) {
   let seconds = 0;
@@ -51,6 +54,7 @@ export default function DayPanel({ plan, day, onDay, onStop }: Props) {
   const paddingBottom = useSafeAreaInsets().bottom;
   const { dailyLimitHours } = useAtomValue(settingsAtom);
   const [isRouting, setRouting] = useState(false);
+  const [firstDay] = useState(day?.dayIndex ?? 0);
   const stops = day ? timed(day) : plan.days.flatMap(timed);
   const title = day
     ? [listName(day.dayIndex), formatDay(plan.trip, day.dayIndex)]
@@ -80,7 +84,7 @@ export default function DayPanel({ plan, day, onDay, onStop }: Props) {
           onPress={() => setRouting(true)}
         />
       </View>
-      <ChipRow>
+      <ChipRow startX={firstDay * CHIP_WIDTH}>
         <Chip
           role="radio"
           label="All"
@@ -107,7 +111,7 @@ export default function DayPanel({ plan, day, onDay, onStop }: Props) {
           <Row
             flush
             title="No stops yet"
-            detail="Tap a grey pin to add an idea from the backup list."
+            detail="Tap a grey dot to add an idea from the backup list."
           />
         }
         renderItem={({ item: { entry, when } }) => {

@@ -1,5 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import House from "lucide-react-native/icons/house";
 import Route from "lucide-react-native/icons/route";
 import Scan from "lucide-react-native/icons/scan";
 import { useMemo, useState } from "react";
@@ -7,6 +8,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import MapSurface from "@/components/map/MapSurface";
 import Pin from "@/components/map/Pin";
+import type { MapMarker } from "@/components/map/surface";
 import { useFocus } from "@/components/map/useFocus";
 import { fitPoints, type Viewport } from "@/domain/places/viewport";
 import { listName } from "@/domain/trips/dates";
@@ -17,6 +19,7 @@ import { useRoadTimes } from "@/hooks/useTripPlan";
 import IconButton from "@/ui/components/IconButton";
 import Text from "@/ui/components/Text";
 import { themedStyles, useTheme } from "@/ui/theme";
+import { lightColors } from "@/ui/tokens/colors";
 import { radius } from "@/ui/tokens/radii";
 import { space, TOUCH_TARGET } from "@/ui/tokens/spacing";
 import DayPanel from "./DayPanel";
@@ -32,6 +35,10 @@ const DAY_HUES = [
   "violet",
   "amber",
 ] as const;
+const hueOfDay = (dayIndex: number) =>
+  DAY_HUES[dayIndex % DAY_HUES.length] ?? "charcoal";
+
+const HOME_LOOK = { icon: House, pinColor: lightColors.strong };
 
 interface Props {
   plan: TripPlan;
@@ -42,8 +49,7 @@ export default function TripMap({ plan, firstDay }: Props) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const { colors } = useTheme();
-  const { hues } = colors;
+  const { hues } = useTheme().colors;
   const lookOf = useCategoryLook();
   const [dayIndex, setDayIndex] = useState(firstDay);
   const [showsLines, setShowsLines] = useState(true);
@@ -68,7 +74,7 @@ export default function TripMap({ plan, firstDay }: Props) {
     () =>
       days
         .map(({ transfer, stops, returnHome }, index) => ({
-          color: hues[DAY_HUES[index % DAY_HUES.length] ?? "charcoal"].ink,
+          color: hues[hueOfDay(index)].ink,
           points: [
             transfer?.from,
             ...stops.map(({ place }) => place),
@@ -90,7 +96,7 @@ export default function TripMap({ plan, firstDay }: Props) {
     )
       .slice(0, MOST_PINS)
       .map(({ item }) => item);
-  const markers = [
+  const markers: MapMarker[] = [
     ...pinned(plan.backup),
     ...pinned(days.flatMap(each => each.stops)),
   ].map(({ entry, ...point }) => {
@@ -100,15 +106,19 @@ export default function TripMap({ plan, firstDay }: Props) {
       ? `${listName(stop.dayIndex)}, stop ${number}: ${place.name}`
       : `Idea: ${place.name}`;
     const look = lookOf(place.categoryId);
+    // Among all days, a pin takes the colour of its day's line.
+    const pinColor = day
+      ? look.pinColor
+      : lightColors.hues[hueOfDay(stop.dayIndex ?? 0)].ink;
     return {
       ...point,
-      id: `${stop.id}/${place.categoryId}/${label}`,
+      id: `${stop.id}/${pinColor}/${label}`,
       label,
-      view: (
-        <Pin
-          look={number ? look : { ...look, pinColor: colors.outline }}
-          number={number}
-        />
+      isRaised: number !== undefined,
+      view: number ? (
+        <Pin look={{ ...look, pinColor }} number={number} />
+      ) : (
+        <Pin dot="idea" />
       ),
       onPress: () =>
         number
@@ -116,6 +126,17 @@ export default function TripMap({ plan, firstDay }: Props) {
           : setIdea(entry),
     };
   });
+
+  if (plan.home) {
+    const { id, lat, lng, name } = plan.home;
+    markers.push({
+      id,
+      lat,
+      lng,
+      label: `Home: ${name}`,
+      view: <Pin look={HOME_LOOK} />,
+    });
+  }
 
   return (
     <View style={styles.page}>

@@ -63,8 +63,11 @@ async function locate(reading: LinkReading): Promise<SharedPlace> {
   const { reason, near, url = "" } = reading;
   if (near) return { point: near, isApproximate: true };
   const family = parseLink(url)?.family;
-  if (family && (reason === "no-place" || reason === "dead-link"))
-    diagnostics.capture(new Error(), `link-${family}`);
+  // A short link that leads to an unknown host may be a new form of link.
+  const isStrange =
+    reason === "no-place" ||
+    (family === "short" && reason !== "offline" && reason !== "list");
+  if (family && isStrange) diagnostics.capture(new Error(), `link-${family}`);
   return { failure: reason, isOffline: reason === "offline" };
 }
 

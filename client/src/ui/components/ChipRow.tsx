@@ -1,16 +1,25 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { GUTTER, space } from "@/ui/tokens/spacing";
 
 interface Props {
   /** Runs to the screen's edges from inside a padded page. */
   bleeds?: boolean;
+  /** How far it starts scrolled. */
+  startX?: number;
   children: ReactNode;
 }
 
-export default function ChipRow({ bleeds, children }: Props) {
+export default function ChipRow({ bleeds, startX, children }: Props) {
+  const row = useRef<ScrollView>(null);
   return (
     <ScrollView
+      ref={row}
+      onContentSizeChange={
+        startX
+          ? () => row.current?.scrollTo({ x: startX, animated: false })
+          : undefined
+      }
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -48,7 +48,7 @@ export default function Row({
     <>
       {Glyph ? <Glyph size={20} color={ink} /> : leading}
       <View style={styles.text}>
-        <Text variant="bodyStrong" color={ink}>
+        <Text variant="bodyStrong" color={ink} numberOfLines={3}>
           {title}
         </Text>
         {detail ? (

@@ -33,7 +33,7 @@ export default function Sheet({
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="meta" tone="secondary">
+          <Text variant="meta" tone="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

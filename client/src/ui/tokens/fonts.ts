@@ -1,4 +1,4 @@
-import poppins from "@expo-google-fonts/poppins/600SemiBold/Poppins_600SemiBold.ttf";
+import poppins from "@fontsource/poppins/files/poppins-latin-600-normal.woff2";
 import regular from "pretendard-std/dist/web/static/woff2/PretendardStd-Regular.woff2";
 import semibold from "pretendard-std/dist/web/static/woff2/PretendardStd-SemiBold.woff2";
 
