@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 import { addPlace, setFavorite } from "@/domain/places/changes";
 import { mendReferences } from "@/domain/references";
-import { addStops } from "@/domain/trips/changes";
+import { addStops } from "@/domain/trips/stopChanges";
 import { androidStorage, launch } from "../../test/androidStorage";
 import { loadedForm } from "../../test/memoryStorage";
 import {
