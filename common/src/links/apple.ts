@@ -3,6 +3,7 @@ import {
   asName,
   describeTerm,
   readPoint,
+  unlessNowhere,
   unreadable,
   viewHint,
 } from "./describe";
@@ -16,9 +17,10 @@ export function readAppleLink({ path, param }: Link): LinkReading {
   const term = param("name", "q", "query");
   const name = asName(term);
   const address = asName(param("address"));
+  const given = readPoint(param("coordinate", "ll"));
   const pin =
     readPoint(term) ??
-    readPoint(param("coordinate", "ll")) ??
+    (name ? unlessNowhere(given) : given) ??
     readPoint(param("address"));
   if (pin) return { type: "place", ...pin, name, address };
 

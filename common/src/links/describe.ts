@@ -4,7 +4,7 @@ import type { LinkReading, UnreadableReason } from "../wire/links";
 
 const PLACEHOLDER =
   /^(?:dropped pin|marked location|(?:my|current) location|place_id:.*)$/i;
-const BAD_PAIR = /^[-+\d., ]+$/;
+const BAD_PAIR = /^[-+\d ]*[.,][-+\d., ]*$/;
 const LABEL_LAST = /^([^(]+)\((.*)\)$/;
 
 export const unreadable = (reason: UnreadableReason): LinkReading => ({
@@ -19,8 +19,15 @@ export interface Hint {
 export const viewHint = (near?: LatLng): Hint =>
   near ? { near, isNearAView: true } : {};
 
-export const readPoint = (text?: string) =>
-  text ? parseCoordinates(text.replace(/^loc: ?/i, "")) : undefined;
+/** A link's point has a comma, decimals, degrees or a plus; "7/11" is a shop. */
+export const readPoint = (text = "") =>
+  /[.,°+]/.test(text)
+    ? parseCoordinates(text.replace(/^loc: ?/i, ""))
+    : undefined;
+
+/** Beside a name, 0,0 is what an app writes when it has no point. */
+export const unlessNowhere = (point?: LatLng) =>
+  point?.lat || point?.lng ? point : undefined;
 
 export const asName = (text?: string) =>
   text && !PLACEHOLDER.test(text) && !BAD_PAIR.test(text) && !readPoint(text)

@@ -1,9 +1,10 @@
 import { type Link, parseLink } from "./link";
 
-const WORD = /[^\s<>\u200b-\u200f\u202a-\u202e\u2066-\u2069。、：「」]+/g;
+const WORD = /[^\s<>\u200b-\u200f\u202a-\u202e\u2066-\u2069。、，！：「」]+/g;
 const SCHEME =
   /https?:\/\/|\bgeo:|comgooglemaps:|google\.navigation:|\bmaps:\/\//i;
-const BARE_HOST = /^(?:www|maps|google|goo|share|g)\./i;
+const BARE_HOST = /^[(["'“*（]*(?=(?:www|maps|google|goo|share|g)\.)/i;
+const MARKDOWN_JOINT = /\]\((?=https?:)/gi;
 const CARD = /^\s*BEGIN:VCARD/i;
 
 export interface SharedLink {
@@ -18,20 +19,23 @@ function trimEnd(word: string): string {
   let end = word.length;
   for (; end > 0; end--) {
     const last = word.charAt(end - 1);
-    if (last === ")" ? unopened-- <= 0 : !`.,;!?"'”]`.includes(last)) break;
+    if (last === ")" ? unopened-- <= 0 : !`.,;!?"'”]*`.includes(last)) break;
   }
   return word.slice(0, end);
 }
 
+/** A line that ends in a colon introduces the link, and does not name it. */
 const tidyLines = (lines: string[]) =>
-  lines.map(line => line.trim()).filter(line => line && !SCHEME.test(line));
+  lines
+    .map(line => line.trim())
+    .filter(line => /[^:：]$/.test(line) && !SCHEME.test(line));
 
 /** Each distinct map link in shared text, in order. */
 export function findLinks(shared: string): SharedLink[] {
   const isCard = CARD.test(shared);
   const text = isCard
     ? shared.replace(/\r?\n[ \t]/g, "").replace(/\\([,;])/g, "$1")
-    : shared.trim();
+    : shared.trim().replace(MARKDOWN_JOINT, "] (");
   const cardName = isCard
     ? (/^FN:(.*)$/m.exec(text)?.slice(1) ?? [])
     : undefined;
@@ -40,7 +44,7 @@ export function findLinks(shared: string): SharedLink[] {
   const found = new Map<string, SharedLink>();
   let previousEnd = 0;
   for (const { 0: word, index } of text.matchAll(isOneGeoUri ? /.+/g : WORD)) {
-    const start = BARE_HOST.test(word) ? 0 : word.search(SCHEME);
+    const start = BARE_HOST.exec(word)?.[0].length ?? word.search(SCHEME);
     const link = start >= 0 && parseLink(trimEnd(word.slice(start)));
     if (!link) continue;
     // Only whole lines name a place; words beside a link are a sentence.

@@ -1,32 +1,18 @@
-import { toPoint } from "../coordinates";
 import type { LinkReading } from "../wire/links";
 import { describeTerm, readPoint, unreadable, viewHint } from "./describe";
 import { locateFeature } from "./featureId";
+import { routeStopIn, selectedIn } from "./googleData";
 import { decodePart, type Link } from "./link";
 
-const PIN = /!3d(-?[\d.]+)!4d(-?[\d.]+)/g;
-const FEATURE = /!1s(0x[^!]*)/g;
-const ROUTE_POINT = /!1d(-?[\d.]+)!2d(-?[\d.]+)/g;
-
-/** Earlier pins in a link are what was searched for before. */
-function lastPin(data: string) {
-  const pin = [...data.matchAll(PIN)].pop();
-  return pin && toPoint(Number(pin[1]), Number(pin[2]));
-}
-
-/** A route's data has a group for each stop; an earlier one's is not the end. */
-function destinationPin(data: string, stopCount: number) {
-  const tokens = data.split("!");
-  const groups: string[] = [];
-  for (let at = 0; at < tokens.length; at++) {
-    const size = /^1m(\d+)$/.exec(tokens[at] ?? "")?.[1];
-    if (size === undefined) continue;
-    groups.push(`!${tokens.slice(at + 1, at + 1 + Number(size)).join("!")}`);
-    at += Number(size);
-  }
-  const group = groups[stopCount - 1] ?? "";
-  const [point] = group.matchAll(ROUTE_POINT);
-  return point ? toPoint(Number(point[2]), Number(point[1])) : lastPin(group);
+/** A route's place is its destination. Older links put a stop in quotes. */
+function readRoute(stops: string[], data: string): LinkReading {
+  if (stops.length < 2) return unreadable("no-place");
+  const last = stops.at(-1)?.replace(/^'(.*)'$/, "$1");
+  const { pin, featureId } = routeStopIn(data, stops.length - 1);
+  return describeTerm(last, {
+    pin: readPoint(last) ?? pin,
+    near: locateFeature(featureId),
+  });
 }
 
 export function readGoogleLink({ host, path, param }: Link): LinkReading {
@@ -38,6 +24,7 @@ export function readGoogleLink({ host, path, param }: Link): LinkReading {
   if (segments[0] === "maps") segments.shift();
   else if (host.includes("google.") && !host.startsWith("maps."))
     return unreadable("not-a-map-link");
+  if (segments[0] === "preview") segments.shift();
 
   const [kind, ...rest] = segments;
   const data =
@@ -53,22 +40,20 @@ export function readGoogleLink({ host, path, param }: Link): LinkReading {
   const view = readPoint(camera || param("sll", "ll", "center", "viewpoint"));
 
   const destination = param("destination", "daddr")?.split(" to:").pop();
-  if (destination) return describeTerm(destination);
-  if (kind === "dir") {
-    const stops = end < 0 && terms.at(-1) === "" ? terms.slice(0, -1) : terms;
-    if (stops.length < 2) return unreadable("no-place");
-    const last = stops.at(-1);
-    return describeTerm(last, {
-      pin: readPoint(last) ? undefined : destinationPin(data, stops.length),
-    });
+  if (destination) {
+    const id = param("destination_place_id", "ftid")?.split(";").pop();
+    return describeTerm(destination, { near: locateFeature(id) });
   }
+  if (kind === "dir")
+    return readRoute(
+      end < 0 && terms.at(-1) === "" ? terms.slice(0, -1) : terms,
+      data,
+    );
   const term = kind === "place" || kind === "search" ? terms[0] : undefined;
-  const near = locateFeature(
-    [...data.matchAll(FEATURE)].pop()?.[1] ??
-      param("ftid", "query_place_id", "q"),
-  );
+  const { pin, featureId } = selectedIn(data);
+  const near = locateFeature(featureId ?? param("ftid", "query_place_id", "q"));
   const reading = describeTerm(term || param("q", "query"), {
-    pin: lastPin(data),
+    pin,
     ...(near ? { near } : viewHint(view)),
   });
   const isList = kind === "placelists" || kind === "d" || data.includes("!11m");

@@ -4,6 +4,7 @@ import {
   asName,
   describeTerm,
   readPoint,
+  unlessNowhere,
   unreadable,
   viewHint,
 } from "./describe";
@@ -24,12 +25,8 @@ function readGeoUri({ host, param }: Link): LinkReading {
     decodePart(host).split(";", 1)[0]?.split(",", 2).join(),
   );
   const term = param("q");
-  // Beside a search, the point is only where to look, and 0,0 is nowhere.
-  if (term)
-    return describeTerm(
-      term,
-      viewHint(point?.lat || point?.lng ? point : undefined),
-    );
+  // Beside a search, the point is only where to look.
+  if (term) return describeTerm(term, viewHint(unlessNowhere(point)));
   return describeTerm("", { pin: point });
 }
 
@@ -128,18 +125,19 @@ export async function readShare(
   return near ? describeTerm("", { near }) : unreadable("not-a-map-link");
 }
 
-export async function resolveLink(
-  link: Link,
-  fetch: LinkFetch,
-): Promise<LinkReading> {
-  const timeout = new AbortController();
-  const timer = setTimeout(() => timeout.abort(), TIMEOUT_MS);
-  const reading = await follow(link, fetch, timeout.signal).catch(() =>
-    unreadable("offline"),
-  );
-  clearTimeout(timer);
-  return reading;
-}
+/** It answers in time even if `fetch` ignores its signal. */
+export const resolveLink = (link: Link, fetch: LinkFetch) =>
+  new Promise<LinkReading>(answer => {
+    const timeout = new AbortController();
+    const giveUp = () => {
+      timeout.abort();
+      answer(unreadable("offline"));
+    };
+    const timer = setTimeout(giveUp, TIMEOUT_MS);
+    void follow(link, fetch, timeout.signal)
+      .finally(() => clearTimeout(timer))
+      .then(answer, giveUp);
+  });
 
 /** Reads the first map link in pasted or shared text. It never rejects. */
 export const readLink = (text: string, fetch: LinkFetch) =>

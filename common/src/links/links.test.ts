@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { distanceMeters } from "../geo";
 import { linkReadingSchema } from "../wire/links";
 import { joinShare, splitShare } from "./findLinks";
@@ -70,6 +70,8 @@ test.each([
   "https://www.google.com/maps/place/Tour+Eiffel/data=!4m2!3m1!1s0x47e66e2964e34e2d:0x8ddca9ee380ef7e0",
   "https://maps.google.com?q=Tour+Eiffel&ftid=0x47e66e2964e34e2d:0x8ddca9ee380ef7e0",
   "https://www.google.com/maps/search/?api=1&query=Tour+Eiffel&query_place_id=ChIJLU7jZClu5kcR4PcOOO6p3I0",
+  "https://maps.google.com/?saddr=1,2&daddr=Tour+Eiffel&ftid=0x1:0x2;0x47e66e2964e34e2d:0x1",
+  "https://www.google.com/maps/dir/?api=1&destination=Tour+Eiffel&destination_place_id=ChIJLU7jZClu5kcR4PcOOO6p3I0",
   "Tour Eiffel\nhttps://www.google.com/maps/place//data=!4m2!3m1!1s0x47e66e2964e34e2d:0x1",
 ])("an id is a hint and never a pin: %s", async text => {
   const reading = await read(text);
@@ -118,4 +120,53 @@ test("several links keep their own names, and a repeat is read once", () => {
   expect(splitShare(`${a}\nOne\n${b}\nTwo`)).toEqual([a, b]);
   expect(splitShare("geo:1,2 geo:3,4")).toEqual(["geo:1,2", "geo:3,4"]);
   expect(joinShare([a, "One", a])).toBe(`One\n${a}`);
+});
+
+const MAPS = "https://www.google.com/maps";
+const SEARCHED = "!1m6!3m5!1s0x1:0x2!2sEarlier!8m2!3d10.5!4d20.5";
+const stop = (lat, lng) => `!1m5!1m1!1s0x1:0x2!2m2!1d${lng}!2d${lat}`;
+
+test.each([
+  [
+    `${MAPS}/dir/A/B/data=!4m20${SEARCHED}!4m12${stop(1.5, 2.5)}${stop(3.5, 4.5)}`,
+    "B",
+  ],
+  [`${MAPS}/dir//B/data=!4m15${SEARCHED}!4m7!1m0${stop(3.5, 4.5)}`, "B"],
+  [`${MAPS}/dir/''/''/@1,2,3z/data=!4m8!4m7!1m0${stop(3.5, 4.5)}`, undefined],
+  [`${MAPS}/dir/''/'3.5,4.5'/@1,2,3z`, undefined],
+  [`${MAPS}/preview/place/B/data=!4m5!3m4!1s0x1:0x2!8m2!3d3.5!4d4.5`, "B"],
+  [`${MAPS}/place/1919/data=!4m5!3m4!1s0x1:0x2!8m2!3d35E-1!4d45.0E-1`, "1919"],
+  ["geo:35.0E-1,4.5", undefined],
+  ["https://maps.apple.com/?q=7/11&ll=3.5,4.5", "7/11"],
+  ["https://maps.apple.com/place?name=20+20&coordinate=3.5,4.5", "20 20"],
+  [`[${MAPS}?q=3.5,4.5](${MAPS}?q=3.5,4.5)`, undefined],
+  [`*${MAPS}?q=3.5,4.5*`, undefined],
+  [`${MAPS}?q=3.5,4.5，谢谢`, undefined],
+  ["Meet here:\n(maps.google.com/?q=3.5,4.5)", undefined],
+])("%s is at 3.5,4.5", async (text, name) => {
+  const { type, lat, lng, name: found } = await read(text);
+  expect([type, lat, lng, found]).toEqual(["place", 3.5, 4.5, name]);
+});
+
+test.each([
+  [`${MAPS}/place/B/data=!4m9${SEARCHED}!3m1!1s0x3:0x4`, "B"],
+  [`${MAPS}/search/hotels/data=!4m7${SEARCHED}`, "hotels"],
+  [`${MAPS}?q=7+11`, "7 11"],
+  [`${MAPS}/place/24%2F7/data=!4m2!3m1!1s0x1:0x2`, "24/7"],
+  ["https://maps.apple.com/?ll=0,0&q=Louvre", "Louvre"],
+])("%s gives no point of its own", async (text, query) => {
+  expect(await read(text)).toMatchObject({ type: "lookup", query });
+});
+
+test("a short link that never answers is given up after 8 s", async () => {
+  vi.useFakeTimers();
+  const fetch = vi.fn(() => new Promise(() => {}));
+  const answered = vi.fn();
+  readLink("https://maps.app.goo.gl/slow", fetch).then(answered);
+  await vi.advanceTimersByTimeAsync(7_999);
+  expect(answered).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(1);
+  vi.useRealTimers();
+  expect(answered.mock.lastCall[0].reason).toBe("offline");
+  expect(fetch.mock.lastCall[1].signal.aborted).toBe(true);
 });
