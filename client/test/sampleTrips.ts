@@ -1,4 +1,3 @@
-import { distanceMeters } from "@saved-places/common/geo";
 import type { Data } from "../src/domain/data";
 import { indexById } from "../src/domain/grouping";
 import type { Place } from "../src/domain/places/schema";
@@ -76,19 +75,4 @@ export function clusteredPlaces(
     const off = () => (random() + random() - 1) * width;
     return placeAt(north + off(), east + off(), { name: `Place ${index + 1}` });
   });
-}
-
-export const pathMeters = (places: Place[]) =>
-  places.reduce(
-    (sum, place, at) => sum + distanceMeters(places[at - 1] ?? place, place),
-    0,
-  );
-
-export function nearestNeighbourTour([first, ...left]: Place[]): Place[] {
-  const tour = first ? [first] : [];
-  for (let here = first; here && left.length > 0; here = tour.at(-1)) {
-    const meters = left.map(place => distanceMeters(here, place));
-    tour.push(...left.splice(meters.indexOf(Math.min(...meters)), 1));
-  }
-  return tour;
 }

@@ -5,12 +5,11 @@ import {
   context,
   emptyDays,
   filled,
-  nearestNeighbourTour,
-  pathMeters,
   placeAt,
   planOf,
   tripOf,
 } from "../../../test/sampleTrips";
+import { travelRatios } from "../../../test/travelRatios";
 import { secondsWithTransfer } from "../trips/plan";
 import { chooseLeg, sleepAt } from "../trips/stopChanges";
 import { dayWarnings } from "../trips/warnings";
@@ -186,18 +185,14 @@ test("a far-off home does not empty the plan", () => {
 test.each(["walk", "drive"])(
   "%s: travel is at least a tenth less than a nearest-neighbour tour",
   travelMode => {
-    const ratios = [30, 60, 120, 300].flatMap(count =>
-      [1, 2, 3].map(seed => {
-        const places = clusteredPlaces(count, 1_000 * seed + count);
-        const path = planOf(
-          filled(
-            tripOf(emptyDays(Math.ceil(count * 0.15)), { travelMode }, places),
-          ),
-        ).days.flatMap(day => placesOf(day.stops));
-        expect(path).toHaveLength(count);
-        return pathMeters(path) / pathMeters(nearestNeighbourTour(places));
-      }),
+    const { meters, seconds, scheduled } = travelRatios(
+      [30, 60, 120, 300].flatMap(count =>
+        [1, 2, 3].map(seed => clusteredPlaces(count, 1_000 * seed + count)),
+      ),
+      travelMode,
     );
-    expect(ratios.reduce((a, b) => a + b) / ratios.length).toBeLessThan(0.9);
+    expect(scheduled).toBeCloseTo(1, 9);
+    expect(meters).toBeLessThan(0.9);
+    expect(seconds).toBeLessThan(0.9);
   },
 );

@@ -1,7 +1,7 @@
 import { chordMeters } from "@saved-places/common/geo";
 import type { TripPlan } from "@/domain/trips/plan";
 import type { StopPatch } from "@/domain/trips/stopChanges";
-import { detour, type FillModel, modelTrip, type Visit } from "./fillModel";
+import { type FillModel, modelTrip, type Visit } from "./fillModel";
 import type { Job } from "./job";
 import { Schedule } from "./schedule";
 import { seededRandom } from "./seededRandom";
@@ -27,7 +27,7 @@ const ideasIn = (list: readonly Visit[] = []) =>
   list.filter(visit => visit.isIdea);
 
 /** Takes ideas out until no day is over, others before favorites. */
-function* trim(schedule: Schedule): Job<void> {
+function* trim({ detour }: FillModel, schedule: Schedule): Job<void> {
   for (;;) {
     const day = schedule.days.findIndex((_, index) => schedule.isOver(index));
     if (day < 0) return;
@@ -149,10 +149,10 @@ export function* fillDays(
   const typicalMeters = picks.map(pick => pick.meters).sort((a, b) => a - b)[
     Math.floor(picks.length / 2)
   ];
-  // Evening out the days is worth about one typical leg for each hour squared.
+  // Evening out the days is worth half a typical leg for each hour squared.
   const schedule = new Schedule(
     model,
-    Math.max(LEAST_TYPICAL_METERS, typicalMeters ?? 0),
+    Math.max(LEAST_TYPICAL_METERS, typicalMeters ?? 0) / 2,
   );
   for (const [day, list] of (yield* sketchDays(
     model,
@@ -160,7 +160,7 @@ export function* fillDays(
     picks,
   )).entries())
     yield void schedule.set(day, list);
-  yield* trim(schedule);
+  yield* trim(model, schedule);
   yield* refine(
     schedule,
     model.ideas,

@@ -1,6 +1,11 @@
 import { chordMeters, toVector, type Vector } from "@saved-places/common/geo";
 import type { Place } from "@/domain/places/schema";
-import { type Leg, resolveLeg, type TripPlan } from "@/domain/trips/plan";
+import {
+  type Leg,
+  MAX_DEFAULT_WALK_METERS,
+  resolveLeg,
+  type TripPlan,
+} from "@/domain/trips/plan";
 import {
   DEFAULT_DWELL_MINUTES,
   type LegChoice,
@@ -10,8 +15,10 @@ import {
 /** Only the town part of a leg is padded; the estimate is slow for motorways. */
 const PADDED_SECONDS = 2_400;
 const UNPADDED_FROM_SECONDS = 7_200;
-/** In a walking trip, or zigzagging by car would beat walking next door. */
-const LEAST_DRIVE_SECONDS = 1_200;
+/** In a walking trip, with the wait for a car. Less would make zigzags pay. */
+const LEAST_DRIVE_SECONDS = 1_800;
+/** What a driven metre counts there, so that outliers are reached by car. */
+const DRIVEN_SHARE = 0.7;
 /** Added to any way that would undo a train or flight that the user typed. */
 export const BROKEN_TIE_METERS = 1e12;
 const HOTEL_TOWN_METERS = 30_000;
@@ -50,22 +57,6 @@ export function mayTakeTrainOf(hotel: Visit, idea: Visit): boolean {
     chordMeters(idea.at, at) <= Math.min(HOTEL_TOWN_METERS, leg.meters / 4)
   );
 }
-
-/** The distance that the plan is judged by. An open end costs nothing. */
-export function span(from: Visit | undefined, to: Visit | undefined): number {
-  if (!from || !to) return 0;
-  const isTieBroken =
-    to.leg?.mode === "typed" &&
-    to.follows !== from &&
-    !mayTakeTrainOf(to, from);
-  return isTieBroken ? BROKEN_TIE_METERS : chordMeters(from.at, to.at);
-}
-
-export const detour = (
-  from: Visit | undefined,
-  via: Visit,
-  to: Visit | undefined,
-) => span(from, via) + span(via, to) - span(from, to);
 
 /** `padding` is how much longer than its estimate a real road may turn out. */
 export function modelTrip(plan: TripPlan, limitHours: number, padding: number) {
@@ -147,7 +138,35 @@ export function modelTrip(plan: TripPlan, limitHours: number, padding: number) {
     return seconds + DEFAULT_DWELL_MINUTES * 60 > limitSeconds ? 0 : seconds;
   }
 
-  return { fixed, ideas, start, end, limitSeconds, hop, linkSeconds };
+  const farShare = trip.travelMode === "walk" ? DRIVEN_SHARE : 1;
+
+  /** The distance that the plan is judged by. An open end costs nothing. */
+  function span(from?: Visit, to?: Visit): number {
+    if (!from || !to) return 0;
+    if (
+      to.leg?.mode === "typed" &&
+      to.follows !== from &&
+      !mayTakeTrainOf(to, from)
+    )
+      return BROKEN_TIE_METERS;
+    const meters = chordMeters(from.at, to.at);
+    return meters > MAX_DEFAULT_WALK_METERS ? meters * farShare : meters;
+  }
+
+  const detour = (from: Visit | undefined, via: Visit, to?: Visit) =>
+    span(from, via) + span(via, to) - span(from, to);
+
+  return {
+    fixed,
+    ideas,
+    start,
+    end,
+    limitSeconds,
+    hop,
+    linkSeconds,
+    span,
+    detour,
+  };
 }
 export type FillModel = ReturnType<typeof modelTrip>;
 

@@ -1,11 +1,9 @@
 import { MAX_WALKING_METERS_PER_DAY } from "@/domain/trips/plan";
 import {
   BROKEN_TIE_METERS,
-  detour,
   endsAtHotel,
   type FillModel,
   mayTakeTrainOf,
-  span,
   type Visit,
 } from "./fillModel";
 
@@ -52,7 +50,7 @@ export class Schedule {
     this.metersPerSquareHour * (seconds / 3600) ** 2;
 
   private measure(day: number): Load {
-    const { hop, linkSeconds, end, limitSeconds } = this.model;
+    const { hop, linkSeconds, span, end, limitSeconds } = this.model;
     const list = this.days[day] ?? [];
     let previous = this.before(day);
     let seconds = linkSeconds(previous, list[0]);
@@ -127,7 +125,7 @@ export class Schedule {
       at <= last;
       at++
     ) {
-      const added = detour(previous, idea, list[at] ?? after);
+      const added = this.model.detour(previous, idea, list[at] ?? after);
       if (added < least) {
         least = added;
         best = at;

@@ -1,10 +1,8 @@
 import { chordMeters } from "@saved-places/common/geo";
 import {
   BROKEN_TIE_METERS,
-  detour,
   endsAtHotel,
   type FillModel,
-  span,
   type Visit,
 } from "./fillModel";
 import type { Job } from "./job";
@@ -122,7 +120,7 @@ function* threadPath(
   for (const { idea, seconds } of picks) {
     const [gap] = gaps
       .filter(({ room }) => room >= seconds)
-      .map(each => ({ each, meters: detour(each.from, idea, each.to) }))
+      .map(each => ({ each, meters: model.detour(each.from, idea, each.to) }))
       .filter(({ meters }) => meters < BROKEN_TIE_METERS / 2)
       .sort((a, b) => a.meters - b.meters)
       .map(({ each }) => each);
@@ -135,7 +133,7 @@ function* threadPath(
     const points = [...ideas, from, to];
     const order = yield* findOrder(
       points.length,
-      (a, b) => span(points[a], points[b]),
+      (a, b) => model.span(points[a], points[b]),
       { first: ideas.length, last: ideas.length + 1 },
     );
     path.push(...order.flatMap(point => ideas[point] ?? []), ...stops);
@@ -149,7 +147,7 @@ export function* sketchDays(
   schedule: Schedule,
   picks: Pick[],
 ): Job<Visit[][]> {
-  const { fixed, start, end, limitSeconds, hop, linkSeconds } = model;
+  const { fixed, start, end, limitSeconds, hop, linkSeconds, span } = model;
   const path = yield* threadPath(model, schedule, picks);
   const arrivals = path.map((visit, at) =>
     at > 0 ? hop(path[at - 1] as Visit, visit).seconds : 0,

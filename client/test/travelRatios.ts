@@ -1,0 +1,45 @@
+import { distanceMeters } from "@saved-places/common/geo";
+import type { TravelMode } from "@saved-places/common/wire/route";
+import type { Place } from "../src/domain/places/schema";
+import { resolveLeg } from "../src/domain/trips/plan";
+import { emptyDays, filled, planOf, tripOf } from "./sampleTrips";
+
+function nearestNeighbourTour([first, ...left]: Place[]): Place[] {
+  const tour = first ? [first] : [];
+  for (let here = first; here && left.length > 0; here = tour.at(-1)) {
+    const meters = left.map(place => distanceMeters(here, place));
+    tour.push(...left.splice(meters.indexOf(Math.min(...meters)), 1));
+  }
+  return tour;
+}
+
+/**
+ * Fill days against a nearest-neighbour tour of the places that it scheduled,
+ * as mean ratios. Both count transfers and drive their legs over 3 km.
+ */
+export function travelRatios(collections: Place[][], travelMode: TravelMode) {
+  const travel = (path: Place[], unit: "meters" | "seconds") =>
+    path.reduce(
+      (sum, to, at) =>
+        sum +
+        resolveLeg(travelMode, { from: path[at - 1] ?? to, to, isLink: true })[
+          unit
+        ],
+      0,
+    );
+  const means = { meters: 0, seconds: 0, scheduled: 0 };
+  for (const places of collections) {
+    const days = emptyDays(Math.ceil(places.length * 0.15));
+    const ours = planOf(
+      filled(tripOf(days, { travelMode }, places)),
+    ).days.flatMap(day => day.stops.map(({ place }) => place));
+    const theirs = nearestNeighbourTour(
+      places.filter(place => ours.includes(place)),
+    );
+    for (const unit of ["meters", "seconds"] as const)
+      means[unit] +=
+        travel(ours, unit) / travel(theirs, unit) / collections.length;
+    means.scheduled += ours.length / places.length / collections.length;
+  }
+  return means;
+}
