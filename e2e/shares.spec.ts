@@ -87,7 +87,7 @@ test("Google's points in mainland China, and bare views, are approximate until c
 test("a short plus code is placed by its town", async ({ page }) => {
   await share(
     page,
-    "https://www.google.com/maps/place/Tower,+V75V%2B8Q+Paris,+France",
+    "https://www.google.com/maps/place/Tower,+V75V%2B8Q+Paris,+France/@46,2,6z",
   );
   await button(page, "Save").click();
   await stored(page, "places").toMatchObject([
@@ -97,6 +97,16 @@ test("a short plus code is placed by its town", async ({ page }) => {
       lng: expect.closeTo(2.2944, 3),
     },
   ]);
+});
+
+test("a short plus code in a town with namesakes is approximate", async ({
+  page,
+}) => {
+  await share(
+    page,
+    "https://www.google.com/maps/place/Barn,+V75V%2B8Q+Springfield",
+  );
+  await expect(page.getByText("This pin is approximate")).toBeVisible();
 });
 
 test("Paste reads the clipboard, and goes through several links in turn", async ({

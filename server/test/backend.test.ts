@@ -38,6 +38,7 @@ describe("/geocode", () => {
       "Café Zéphyrine, Quillon Street 4, 50667 Testhaven, Nowhere",
       { kind: "cafe" },
     ],
+    ["Le Café Zéphyrine de Testhaven, 50667 Testhaven", { kind: "cafe" }],
     ["Unknown Bar, Quillon Street 4, Testhaven", { kind: "address" }],
   ])("%s", async (q, first) => {
     expect((await get("/geocode", { q })).json()[0]).toMatchObject(first);

@@ -1,6 +1,7 @@
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type { IndexRow, PlaceIndex } from "./repository";
+import { findSharedAddress } from "./sharedAddress";
 import { wordsOf } from "./words";
 
 export type Search = (
@@ -96,33 +97,9 @@ export function searchIndex(
     candidates.push(...index.named(words.slice(0, length)));
   for (const row of candidates) offer(row, fit(row, words));
 
-  // A shared address has words that we lack, such as a postcode, so its name or
-  // else its street only has to be in the town that it gives.
-  for (
-    let at = 0;
-    found.size === 0 && at < Math.min(3, parts.length - 1);
-    at++
-  ) {
-    const later = parts.slice(at + 1).flat();
-    const name = parts[at] ?? [];
-    const withNumber = /^\d/.test(later[0] ?? "")
-      ? index.named([...name, later[0] ?? ""])
-      : [];
-    for (const row of [...withNumber, ...index.named(name)]) {
-      const city = wordsOf(row.city ?? "");
-      if (
-        row.kind !== "town" &&
-        city.length > 0 &&
-        city.every(word => later.includes(word))
-      )
-        offer(
-          row,
-          1 +
-            later.filter(word => ` ${row.context} `.includes(` ${word} `))
-              .length,
-        );
-    }
-  }
+  if (found.size === 0)
+    for (const { row, quality } of findSharedAddress(index, parts))
+      offer(row, quality);
 
   const hits: GeocodeHit[] = [];
   for (const { row } of [...found.values()].sort((a, b) => b.score - a.score)) {

@@ -59,6 +59,23 @@ test.each([
     [hit("Café Nero", -500), hit("Café Nero", 30)],
     1,
   ],
+  ...[
+    ["4 High St", "High Street 4", 0],
+    ["4 Bd du Lac", "Boulevard du Lac 4", 0],
+    ["Landstr. 4", "Landstrasse 4", 0],
+    ["4 High St", "High Street 41", -1],
+    ["4 High St", "Low Street 4", -1],
+    ["4 High St", "Stall 4", -1],
+  ].map(([shared, mapped, index]) => [
+    `a namesake at ${mapped}, shared as ${shared}`,
+    {
+      ...NAMED,
+      query: `Café Nero, ${shared}, Bath`,
+      address: `${shared}, Bath`,
+    },
+    [hit("Café Nero", 400, { address: `${mapped}, Bath` })],
+    index,
+  ]),
   ["a longer name", HINTED, [hit("Café Nero Car Park", 40)], -1],
   [
     "no hint, and another town",

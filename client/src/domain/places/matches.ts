@@ -11,6 +11,10 @@ const AREAS =
   "town city village hamlet suburb quarter neighbourhood locality street".split(
     " ",
   );
+/** The short forms that are not simply the start of their word. */
+const STREET_TYPES = ["bd", "blvd", "rd", "ln", "rte", "hwy", "avda"];
+/** A street of one word has to keep this much of it. */
+const LEAST_STEM = 5;
 /** Longer numbers are postcodes. */
 const HOUSE_NUMBER = /(?:^|\D)\d{1,3}(?!\d)/;
 
@@ -28,6 +32,22 @@ const wordsOf = (text = ""): string[] =>
 const isWithin = (part: string[], whole: string[]) =>
   part.length > 0 && part.every(word => whole.includes(word));
 const isSame = (a: string[], b: string[]) => isWithin(a, b) && isWithin(b, a);
+
+/** Map apps shorten a street's type, as in "4 High St" and "Landstr. 4". */
+function isShortened(door: string[], shared: string[]) {
+  const [odd, ...others] = door.filter(word => !shared.includes(word));
+  return (
+    odd !== undefined &&
+    others.length === 0 &&
+    !/\d/.test(odd) &&
+    shared.some(
+      word =>
+        word.length >= (door.length > 2 ? 2 : LEAST_STEM) &&
+        (odd.startsWith(word) ||
+          (word[0] === odd[0] && STREET_TYPES.includes(word))),
+    )
+  );
+}
 
 /** 2 for the place by name, 1 for its street address, 0 for anything else. */
 function certainty(hit: GeocodeHit, sought: Sought): number {
@@ -52,6 +72,7 @@ function certainty(hit: GeocodeHit, sought: Sought): number {
   const [firstLine = ""] = hit.address.split(",");
   const door = /\d/.test(firstLine) ? wordsOf(firstLine) : [];
   if (isWithin(door, shared)) return isNamesake ? 2 : 1;
+  if (isNamesake && isShortened(door, wordsOf(address))) return 2;
   const isOnTheSpot = near && !isNearAView && meters <= SAME_SPOT_METERS;
   // Another branch of a chain has the same name at another address.
   if (address && door.length > 0 && !isOnTheSpot) return 0;

@@ -32,11 +32,27 @@ export interface SharedPlace {
 }
 
 /** Where streets have no names, Google's address is a plus code and a town. */
-async function locateCode({ query, near }: Sought) {
+async function locateCode({
+  query,
+  near,
+  isNearAView,
+}: Sought): Promise<SharedPlace | undefined> {
   const [, code, town] = SHORT_CODE.exec(query) ?? [];
   if (!code || !town) return undefined;
-  const reference = near ?? (await geocoder.search(town)).hits[0];
-  return reference && locateShortCode(code, reference);
+  // A short code repeats every degree, so a view or a namesake can misplace it.
+  const references =
+    near && !isNearAView ? [near] : (await geocoder.search(town, near)).hits;
+  const [point, ...others] = references.map(each =>
+    locateShortCode(code, each),
+  );
+  return (
+    point && {
+      point,
+      isApproximate: others.some(
+        other => other?.lat !== point.lat || other.lng !== point.lng,
+      ),
+    }
+  );
 }
 
 async function lookUp(sought: Sought): Promise<SharedPlace> {
@@ -47,7 +63,7 @@ async function lookUp(sought: Sought): Promise<SharedPlace> {
     locateCode(sought),
     ...[...queries].map(text => geocoder.search(text, near)),
   ]);
-  if (coded) return { point: coded };
+  if (coded) return coded;
   const { matches, best } = judgeMatches(
     answers.flatMap(({ hits }) => hits),
     sought,
