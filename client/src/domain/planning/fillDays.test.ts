@@ -158,6 +158,29 @@ test("a train typed from hotel to hotel ends at the day's first idea instead", (
   expect(dayWarnings(day, 10)).toEqual([]);
 });
 
+test("a free last day stays near its hotel, however many ideas another city has left", () => {
+  const [west, east] = [placeAt(0), placeAt(300)];
+  const spread = Array.from({ length: 16 }, (_, at) =>
+    placeAt(300.5 + (at % 4) * 0.5, Math.floor(at / 4) * 0.5),
+  );
+  let data = tripOf(
+    emptyDays(3),
+    {},
+    [...town(0, 60), ...spread],
+    [west, east],
+  );
+  const [{ id }] = data.trips;
+  for (const [day, hotel] of [west, east].entries())
+    data = sleepAt(id, hotel.id, day, 1)(data, context);
+  data = chooseLeg(id, data.tripStops.at(-1), {
+    fromPlaceId: west.id,
+    minutes: 100,
+  })(data, context);
+  const last = placesOf(planOf(filled(data)).days[2].stops);
+  expect(last.length).toBeGreaterThan(6);
+  expect(spread).toEqual(expect.arrayContaining(last));
+});
+
 test("favorites go first when not all fit", () => {
   const favorites = town(10, 4, { isFavorite: true });
   const plan = planOf(filled(tripOf([[]], {}, [...town(0, 20), ...favorites])));

@@ -1,7 +1,12 @@
 import { chordMeters } from "@saved-places/common/geo";
 import type { TripPlan } from "@/domain/trips/plan";
 import type { StopPatch } from "@/domain/trips/stopChanges";
-import { type FillModel, modelTrip, type Visit } from "./fillModel";
+import {
+  type FillModel,
+  modelTrip,
+  TOWN_METERS,
+  type Visit,
+} from "./fillModel";
 import type { Job } from "./job";
 import { Schedule } from "./schedule";
 import { seededRandom } from "./seededRandom";
@@ -67,10 +72,15 @@ function* refine(
         meters = Math.min(meters, chordMeters(idea.at, visit.at));
       yield void rest.push({ idea, rank: meters - worth(idea) });
     }
-    for (const { idea } of rest.sort((a, b) => a.rank - b.rank)) {
-      if (schedule.insert(idea)) placed.add(idea);
-      yield;
-    }
+    rest.sort((a, b) => a.rank - b.rank);
+    // A free day goes to what is close by, before it is spent on a long drive.
+    for (const reach of [TOWN_METERS, Infinity])
+      for (const { idea } of rest) {
+        if (placed.has(idea)) continue;
+        if (schedule.insert(idea, idea.place.isFavorite ? Infinity : reach))
+          placed.add(idea);
+        yield;
+      }
   }
 
   function* rework(seed: Visit): Job<void> {

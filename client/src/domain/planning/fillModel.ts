@@ -21,6 +21,7 @@ const LEAST_DRIVE_SECONDS = 1_800;
 const DRIVEN_SHARE = 0.7;
 /** Added to any way that would undo a train or flight that the user typed. */
 export const BROKEN_TIE_METERS = 1e12;
+export const TOWN_METERS = 20_000;
 const HOTEL_TOWN_METERS = 30_000;
 
 /** A stop, an idea or home, as Fill days sees it. */

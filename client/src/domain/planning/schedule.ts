@@ -139,12 +139,13 @@ export class Schedule {
   }
 
   /** Puts an idea where it costs least, and says whether it fitted anywhere. */
-  insert(idea: Visit): boolean {
+  insert(idea: Visit, mostDetour = Infinity): boolean {
     const spots: { day: number; cost: number; list: Visit[] }[] = [];
     this.loads.forEach(({ seconds }, day) => {
       const longer = seconds + idea.staySeconds;
       if (longer > this.model.limitSeconds) return;
       const { meters, list } = this.cheapestSpot(day, idea);
+      if (meters > mostDetour) return;
       spots.push({
         day,
         list,

@@ -3,13 +3,13 @@ import {
   BROKEN_TIE_METERS,
   endsAtHotel,
   type FillModel,
+  TOWN_METERS,
   type Visit,
 } from "./fillModel";
 import type { Job } from "./job";
 import { type Schedule, TRANSFER_WEIGHT } from "./schedule";
 import { findOrder } from "./shortestOrder";
 
-const TOWN_METERS = 20_000;
 const SEED_SAMPLES = 24;
 /** A path is about this much longer than the shortest links between its points. */
 const PATH_FACTOR = 1.15;
@@ -118,12 +118,16 @@ function* threadPath(
     });
   });
   for (const { idea, seconds } of picks) {
-    const [gap] = gaps
-      .filter(({ room }) => room >= seconds)
-      .map(each => ({ each, meters: model.detour(each.from, idea, each.to) }))
+    const ranked = gaps
+      .map(gap => ({ gap, meters: model.detour(gap.from, idea, gap.to) }))
       .filter(({ meters }) => meters < BROKEN_TIE_METERS / 2)
-      .sort((a, b) => a.meters - b.meters)
-      .map(({ each }) => each);
+      .sort((a, b) => a.meters - b.meters);
+    // What overflows one town's days must not take over another town's.
+    const reach = (ranked[0]?.meters ?? 0) + TOWN_METERS;
+    const { gap } =
+      ranked.find(
+        ({ gap, meters }) => gap.room >= seconds && meters <= reach,
+      ) ?? {};
     if (gap) gap.room -= seconds;
     gap?.ideas.push(idea);
     yield;
