@@ -58,7 +58,10 @@ try {
       readdirSync(scratch).find(name => name.endsWith(".tgz")) ?? "",
     ),
   );
-  const { files, bin } = install("from-git", `git+${pathToFileURL(".")}`);
+  const { files, bin } = install(
+    "from-git",
+    `git+${pathToFileURL(join(scratch, "clone"))}`,
+  );
   const unhashed = (names: typeof files) =>
     names.map(name => String(name).replace(/[0-9a-f]{32}/, "")).sort();
   assert.deepEqual(unhashed(files), unhashed(packed.files));
