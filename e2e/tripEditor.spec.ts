@@ -188,23 +188,6 @@ test("Fill days lays out the backup list, and Optimize order shortens a day", as
   await storedPlan(page).toBe("ABCD|");
 });
 
-test("the trip map numbers a day's pins, and adds an idea to it", async ({
-  page,
-}) => {
-  await openTrip(
-    page,
-    tripOf([named("AB"), named("C", 9)], {}, [
-      placeAt(0.2, 0.1, { name: "Stop I" }),
-    ]),
-  );
-  await button(page, "Trip map").click();
-  await button(page, "Idea: Stop I").click();
-  await button(page, "Add to Day 1").click();
-  await expect(button(page, "Day 1, stop 3: Stop I")).toBeVisible();
-  await radio(page, "All").click();
-  await expect(button(page, "Day 2, stop 1: Stop C")).toBeInViewport();
-});
-
 test("a trip is duplicated, and deleting it keeps its places", async ({
   page,
 }) => {

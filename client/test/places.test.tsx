@@ -47,6 +47,22 @@ test("acceptance check 5: a category and a search leave only the matches", async
   expect(screen.getByText("Nishiki Market")).toBeOnTheScreen();
 });
 
+test("a search shows its pin even if the map never reports its move", async () => {
+  await startApp({
+    places: [aPlace(), aPlace({ name: "Far", lat: -30, lng: -70 })],
+  });
+  await tap("Map");
+  fireEvent(screen.getByTestId("native-map"), "regionChangeComplete", {
+    latitude: 35,
+    longitude: 135.76,
+    latitudeDelta: 0.1,
+    longitudeDelta: 0.1,
+  });
+  expect(screen.queryByLabelText("Far")).toBeNull();
+  await typeInto("Search places", "far");
+  expect(screen.getByLabelText("Far")).toBeOnTheScreen();
+});
+
 test("with no Google key, only Android leaves the map out, and says why", async () => {
   Constants.expoConfig.extra.hasAndroidMapKey = false;
   await startApp({ places: [aPlace()] });

@@ -2,19 +2,18 @@ import {
   getVersion,
   LngLat,
   Map as MapLibre,
+  prewarm,
   ScaleControl,
   setWorkerUrl,
 } from "maplibre-gl";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { env } from "@/core/env";
 import { boundsOf, wrapLng } from "@/domain/places/viewport";
-import { loadTowns } from "@/services/locality";
-import { useTheme } from "@/ui/theme";
 import BrowserMarker from "./BrowserMarker";
 import MapNotice from "./MapNotice";
-import { offlineStyle } from "./offlineStyle";
 import type { MapProps } from "./surface";
 import { useBrowserLines } from "./useBrowserLines";
+import { useMapStyle } from "./useMapStyle";
 
 const LONG_PRESS_MS = 550;
 const MAX_LAT = 85;
@@ -24,6 +23,8 @@ const MAX_ZOOM = 20;
 const FILES = `${location.origin}/maplibre-${getVersion()}`;
 
 setWorkerUrl(`${FILES}/maplibre-gl-worker.mjs`);
+// The worker then outlives each map, so the next one needs no connection.
+prewarm();
 document.head.append(
   Object.assign(document.createElement("link"), {
     rel: "stylesheet",
@@ -40,7 +41,6 @@ export default function BrowserMap({
   isStill,
   ...handlers
 }: MapProps) {
-  const theme = useTheme();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre | null>();
   const latest = useEffectEvent(() => handlers);
@@ -99,18 +99,7 @@ export default function BrowserMap({
     return () => created.remove();
   }, [isStill]);
 
-  useEffect(() => {
-    if (env.mapStyleUrl) return void map?.setStyle(env.mapStyleUrl);
-    let isWanted = true;
-    // Importing the towns here would put them in the first page load.
-    void loadTowns().then(list => {
-      if (isWanted)
-        map?.setStyle(offlineStyle(theme, list?.TOWNS ?? []), { diff: false });
-    });
-    return () => {
-      isWanted = false;
-    };
-  }, [map, theme]);
+  useMapStyle(map);
   useEffect(
     () => void map?.fitBounds(boundsOf(focus), { animate: false }),
     [map, focus],

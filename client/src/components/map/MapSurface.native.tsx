@@ -1,5 +1,5 @@
 import Constants from "expo-constants";
-import { useEffect, useRef } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { Platform, StyleSheet } from "react-native";
 import MapView, {
   type LatLng as Coordinate,
@@ -37,10 +37,12 @@ export default function MapSurface({
 }: MapProps) {
   const map = useRef<MapView>(null);
   const duration = useReducedMotion() || isStill ? 1 : durationMs.slow;
-  useEffect(
-    () => map.current?.animateToRegion(toRegion(focus), duration),
-    [focus, duration],
-  );
+  // iOS drops the event of a move that it does not animate, or has not drawn.
+  const assumeView = useEffectEvent(() => onViewChange?.(focus));
+  useEffect(() => {
+    assumeView();
+    map.current?.animateToRegion(toRegion(focus), duration);
+  }, [focus, duration]);
 
   // Google's map crashes the app when it has no key.
   if (

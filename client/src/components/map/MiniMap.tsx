@@ -15,6 +15,9 @@ import Pin from "./Pin";
 
 const DOUBT_DEGREES = 0.002;
 const IN_SIGHT_METERS = 1_000;
+const LEAST_SIGHT_METERS = 250;
+/** In degrees: that far on either side, and room for a letter. */
+const SPAN_PER_METER = 2.4e-5;
 const RING_STEPS = 48;
 
 export const letterAt = (index: number) => String.fromCharCode(65 + index);
@@ -46,14 +49,22 @@ export default function MiniMap({
 }: Props) {
   const { colors } = useTheme();
   const look = useCategoryLook()(categoryId);
-  const focus = useMemo(() => around({ lat, lng }), [lat, lng]);
+  const gaps = others.map(other => distanceMeters(other, { lat, lng }));
+  const reach = Math.max(
+    LEAST_SIGHT_METERS,
+    ...gaps.filter(meters => meters < IN_SIGHT_METERS),
+  );
+  const focus = useMemo(
+    () => around({ lat, lng }, reach * SPAN_PER_METER),
+    [lat, lng, reach],
+  );
   const color = colors.hues.caution.ink;
   const lines = useMemo(
     () => (isApproximate ? [{ points: ringAround(focus), color }] : []),
     [isApproximate, focus, color],
   );
   const lettered = others.flatMap((other, index) => {
-    const meters = distanceMeters(other, focus);
+    const meters = gaps[index] ?? 0;
     const label = letterAt(index);
     return meters > 0 && meters < IN_SIGHT_METERS
       ? {

@@ -7,11 +7,9 @@ import { TOUCH_TARGET } from "@/ui/tokens/spacing";
 
 type Props = { isChosen?: boolean } & (
   | {
-      look: Pick<
-        CategoryLook,
-        "icon" | "pinColor"
-      > /** A stop's, in place of the icon. */;
-      number?: number;
+      look: Pick<CategoryLook, "icon" | "pinColor">;
+      /** A stop's, in place of the icon. */
+      number?: string;
     }
   | { count: number }
   | { dot: "position" | "idea" }
@@ -74,7 +72,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 2,
     borderColor: colors.onPrimary,
   },
-  pill: { width: 46, height: 32 },
+  pill: { minWidth: 46, height: 32, paddingHorizontal: 6 },
   cluster: {
     minWidth: 42,
     height: 42,

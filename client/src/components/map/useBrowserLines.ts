@@ -1,18 +1,10 @@
 import type { FeatureCollection } from "geojson";
 import type { GeoJSONSource, Map as MapLibre } from "maplibre-gl";
 import { useEffect } from "react";
+import { unwrapLine } from "./mapShapes";
 import type { MapLine } from "./surface";
 
 const ID = "lines";
-
-/** Keeps a line that crosses the date line from going round the world. */
-function unwrapped({ points }: MapLine) {
-  let previous = points[0]?.lng ?? 0;
-  return points.map(({ lat, lng }) => {
-    previous = lng + 360 * Math.round((previous - lng) / 360);
-    return [previous, lat];
-  });
-}
 
 /** Draws the lines, and again after each change of style, which wipes them. */
 export function useBrowserLines(
@@ -26,7 +18,12 @@ export function useBrowserLines(
       features: lines.map(line => ({
         type: "Feature",
         properties: { color: line.color },
-        geometry: { type: "LineString", coordinates: unwrapped(line) },
+        geometry: {
+          type: "LineString",
+          coordinates: unwrapLine(
+            line.points.map(({ lat, lng }) => [lng, lat]),
+          ),
+        },
       })),
     };
     void map.getSource<GeoJSONSource>(ID)?.setData(data);

@@ -106,7 +106,7 @@ export default function TripMap({ plan, firstDay }: Props) {
       ? `${listName(stop.dayIndex)}, stop ${number}: ${place.name}`
       : `Idea: ${place.name}`;
     const look = lookOf(place.categoryId);
-    // Among all days, a pin takes the colour of its day's line.
+    // Among all days, a pin takes its day's colour, and names it: "2-3".
     const pinColor = day
       ? look.pinColor
       : lightColors.hues[hueOfDay(stop.dayIndex ?? 0)].ink;
@@ -116,7 +116,10 @@ export default function TripMap({ plan, firstDay }: Props) {
       label,
       isRaised: number !== undefined,
       view: number ? (
-        <Pin look={{ ...look, pinColor }} number={number} />
+        <Pin
+          look={{ ...look, pinColor }}
+          number={day ? `${number}` : `${(stop.dayIndex ?? 0) + 1}-${number}`}
+        />
       ) : (
         <Pin dot="idea" />
       ),

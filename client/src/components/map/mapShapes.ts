@@ -1,0 +1,78 @@
+import type {
+  FeatureCollection,
+  MultiPolygon,
+  Polygon,
+  Position,
+} from "geojson";
+import type { LngLatBounds } from "maplibre-gl";
+import { feature } from "topojson-client";
+import atlas from "world-atlas/countries-50m.json";
+import type { Town } from "@/services/locality/towns";
+
+const MOST_LABELS = 40;
+
+/** The same meridian, on the copy of the world that is closest to `near`. */
+const lngNear = (lng: number, near: number) =>
+  lng + 360 * Math.round((near - lng) / 360);
+
+/** Keeps a line that crosses the date line from going round the world. */
+export function unwrapLine(line: readonly Position[]): Position[] {
+  let previous = line[0]?.[0] ?? 0;
+  return line.map(([lng = 0, lat = 0]) => {
+    previous = lngNear(lng, previous);
+    return [previous, lat];
+  });
+}
+
+function unwrapRing(ring: Position[]): Position[] {
+  const points = unwrapLine(ring);
+  const [start = 0, startLat = 0] = points[0] ?? [];
+  const [end = 0] = points.at(-1) ?? [];
+  // Antarctica goes round the world, so it closes over the pole.
+  return Math.abs(end - start) > 180
+    ? [...points, [end, -90], [start, -90], [start, startLat]]
+    : points;
+}
+
+export function landShape(): MultiPolygon {
+  const topology = atlas as unknown as Parameters<typeof feature>[0];
+  const { features } = feature(
+    topology,
+    "countries",
+  ) as unknown as FeatureCollection<Polygon | MultiPolygon>;
+  return {
+    type: "MultiPolygon",
+    coordinates: features
+      .flatMap(({ geometry }) =>
+        geometry.type === "Polygon"
+          ? [geometry.coordinates]
+          : geometry.coordinates,
+      )
+      .map(rings => rings.map(unwrapRing)),
+  };
+}
+
+/** The first of these towns that lie in view. */
+export function townLabels(
+  towns: readonly Town[],
+  view: LngLatBounds,
+): FeatureCollection {
+  const middle = view.getCenter().lng;
+  const [south, north] = [view.getSouth(), view.getNorth()];
+  return {
+    type: "FeatureCollection",
+    features: towns
+      .filter(
+        ({ lat, lng }) =>
+          lat > south &&
+          lat < north &&
+          view.contains([lngNear(lng, middle), lat]),
+      )
+      .slice(0, MOST_LABELS)
+      .map(({ name, lat, lng }, rank) => ({
+        type: "Feature",
+        properties: { name, rank },
+        geometry: { type: "Point", coordinates: [lng, lat] },
+      })),
+  };
+}
