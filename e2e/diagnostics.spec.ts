@@ -145,6 +145,7 @@ test("every kind of failure is reported with the user id, and nothing that was p
   expect(render).toMatchObject({
     release: "saved-places@1.0.0",
     tags: { os: "web" },
+    sdk: { settings: { infer_ip: "never" } },
     exception: { values: [{ type: "RangeError" }] },
   });
   const { filename, lineno } =

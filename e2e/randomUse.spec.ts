@@ -1,5 +1,5 @@
 import { writeExportFile } from "../client/src/domain/backup/exportFile";
-import { readExportFile } from "../client/src/domain/backup/readFile";
+import { readWholeFile } from "../client/test/readWholeFile";
 import { seededRandom, THEN } from "../client/test/sampleData";
 import { expect, openApp, storedData, test } from "./support/app";
 import { sample } from "./support/sample";
@@ -82,7 +82,7 @@ test("1,000 random taps, edits, drags and reloads end with no error and a sound 
   const stored = await storedData(page);
   expect(stored.setAside).toEqual([]);
   expect(stored.tripStops).not.toEqual(sample.tripStops);
-  expect(readExportFile(writeExportFile(stored, THEN))).toMatchObject({
+  expect(readWholeFile(writeExportFile(stored, THEN))).toMatchObject({
     ok: true,
   });
 });

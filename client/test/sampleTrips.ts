@@ -1,8 +1,8 @@
 import type { Data } from "../src/domain/data";
 import { indexById } from "../src/domain/grouping";
+import { finish } from "../src/domain/job";
 import type { Place } from "../src/domain/places/schema";
 import { fillDays } from "../src/domain/planning/fillDays";
-import { finish } from "../src/domain/planning/job";
 import { planTrip } from "../src/domain/trips/plan";
 import type { Trip } from "../src/domain/trips/schema";
 import { editStops } from "../src/domain/trips/stopChanges";

@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
-import { readExportFile } from "../../client/src/domain/backup/readFile";
+import { readWholeFile } from "../../client/test/readWholeFile";
 
-const reading = readExportFile(readFileSync("samples/traveler.json", "utf8"));
+const reading = readWholeFile(readFileSync("samples/traveler.json", "utf8"));
 if (!reading.ok) throw new Error(reading.reason);
 
 export const sample = reading.data;

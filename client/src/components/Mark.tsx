@@ -1,3 +1,4 @@
+import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Star from "lucide-react-native/icons/star";
 import { memo } from "react";
@@ -6,10 +7,14 @@ import Touchable from "@/ui/components/Touchable";
 import { useTheme } from "@/ui/theme";
 
 // A recycled row seldom changes its marks, and drawing them is costly.
-const GLYPHS = { star: memo(Star), check: memo(CircleCheck) };
+const GLYPHS = {
+  star: memo(Star),
+  check: memo(CircleCheck),
+  ring: memo(Circle),
+};
 
 interface Props {
-  shape: "star" | "check";
+  shape: keyof typeof GLYPHS;
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;

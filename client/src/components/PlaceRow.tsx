@@ -38,7 +38,7 @@ export default memo(function PlaceRow({
         <PlaceMarks place={place} />
       ) : (
         <Mark
-          shape="check"
+          shape={isSelected ? "check" : "ring"}
           label={`Select ${place.name}`}
           isOn={isSelected}
           onChange={() => onPress(place.id)}

@@ -3,6 +3,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { EMPTY_DATA } from "@/domain/data";
 import { mendReferences } from "@/domain/references";
+import { readWholeFile } from "../../../test/readWholeFile";
 import {
   aTrip,
   dataWith,
@@ -12,7 +13,6 @@ import {
 } from "../../../test/sampleData";
 import { mergeData, replaceData } from "./combine";
 import { writeExportFile } from "./exportFile";
-import { readExportFile } from "./readFile";
 
 const sample = readFileSync("samples/traveler.json", "utf8");
 const edited = edit => {
@@ -24,7 +24,7 @@ const edited = edit => {
 test("the format 1 sample imports with every field intact", () => {
   const file = JSON.parse(sample);
   const again = writeExportFile(
-    replaceData(EMPTY_DATA, readExportFile(sample).data),
+    replaceData(EMPTY_DATA, readWholeFile(sample).data),
     file.exportedAt,
   );
   expect(JSON.parse(again)).toEqual(file);
@@ -44,7 +44,7 @@ test.each([
     "2026-11-02t09:00:00.000000z",
   ].map(spelling => [spelling, sample.replaceAll(THEN, spelling)]),
 ])("a file with %s reads the same", (_, text) => {
-  expect(readExportFile(text)).toEqual(readExportFile(sample));
+  expect(readWholeFile(text)).toEqual(readWholeFile(sample));
 });
 
 test.each([
@@ -63,7 +63,7 @@ test.each([
     "past the end",
   ],
 ])("a bad file is refused with its cause (%#)", (text, cause) => {
-  expect(readExportFile(text).reason).toContain(cause);
+  expect(readWholeFile(text).reason).toContain(cause);
 });
 
 const places = manyPlaces(6);
@@ -112,7 +112,7 @@ test("export then Replace restores any state exactly", () => {
   fc.assert(
     fc.property(phone, phone, (old, other) => {
       expect(
-        replaceData(other, readExportFile(writeExportFile(old, THEN)).data),
+        replaceData(other, readWholeFile(writeExportFile(old, THEN)).data),
       ).toEqual(old);
     }),
   );
@@ -143,4 +143,15 @@ test("the newer trip decides the plan, and the other's stops go to its backup li
     moved,
     { ...first, dayIndex: null, position: 0 },
   ]);
+});
+
+test("a large file is checked in steps, which say how far it is", () => {
+  const places = manyPlaces(2_500);
+  const steps = [];
+  const { data } = readWholeFile(
+    writeExportFile(dataWith({ places }), THEN),
+    step => void steps.push(step),
+  );
+  expect(steps).toEqual(["Place 1,000 of 2,500", "Place 2,000 of 2,500"]);
+  expect(data.places).toEqual(places);
 });

@@ -7,6 +7,7 @@ import {
   LIST_SCHEMAS,
 } from "@/domain/data";
 import { indexById } from "@/domain/grouping";
+import type { Job } from "@/domain/job";
 import { MAX_DATA_BYTES, MAX_PLACES } from "@/domain/limits";
 import { withBuiltIns } from "@/domain/places/builtInCategories";
 import { settingsSchema } from "@/domain/settings/schema";
@@ -34,6 +35,9 @@ export const FILE_LIST_NAMES = Object.keys(FILE_LISTS) as FileList[];
 const INSTANT_FIELDS = new Set(["createdAt", "updatedAt", "visitedAt"]);
 const STORED_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 const LOCAL_TIME = /^[^T ]+([T ][\d:.,]+)?$/;
+
+const PROGRESS_STEP = 1_000;
+type OnProgress = (reached: string) => void;
 
 class Refusal extends Error {}
 
@@ -92,7 +96,11 @@ function parseRecord<Value>(
   return refuse(kind, index, raw, `has a bad ${field}. ${issue?.message}`);
 }
 
-function readList(file: Record<string, unknown>, name: FileList) {
+function* readList(
+  file: Record<string, unknown>,
+  name: FileList,
+  onProgress?: OnProgress,
+): Job<object[]> {
   const raws = file[name] ?? (name === "keptLinks" ? [] : undefined);
   if (!Array.isArray(raws))
     throw new Refusal(`This file has no "${name}" list.`);
@@ -101,7 +109,12 @@ function readList(file: Record<string, unknown>, name: FileList) {
       `This file has over ${formatCount(MAX_PLACES)} places, which is more than the app can keep.`,
     );
   const ids = new Set<string>();
-  return raws.map((raw, index) => {
+  const records: object[] = [];
+  for (const [index, raw] of raws.entries()) {
+    if (index % PROGRESS_STEP === 0 && index > 0)
+      yield onProgress?.(
+        `${FILE_LISTS[name]} ${formatCount(index)} of ${formatCount(raws.length)}`,
+      );
     const record = parseRecord<{ id: string }>(
       LIST_SCHEMAS[name],
       raw,
@@ -116,8 +129,9 @@ function readList(file: Record<string, unknown>, name: FileList) {
         "has the same id as an earlier one.",
       );
     ids.add(record.id);
-    return record;
-  });
+    records.push(record);
+  }
+  return records;
 }
 
 function checkReferences(data: Data) {
@@ -178,7 +192,10 @@ function parseFile(text: string): Record<string, unknown> {
 }
 
 /** Checks a whole export file, and gives its data or the first problem. */
-export function readExportFile(text: string): FileReading {
+export function* readExportFile(
+  text: string,
+  onProgress?: OnProgress,
+): Job<FileReading> {
   try {
     const file = parseFile(text);
     const [rawSettings] = [file.settings].flat();
@@ -190,11 +207,10 @@ export function readExportFile(text: string): FileReading {
     );
     const read: Data = {
       ...EMPTY_DATA,
-      ...Object.fromEntries(
-        FILE_LIST_NAMES.map(name => [name, readList(file, name)]),
-      ),
       settings: { defaultMode, dailyLimitHours, diagnosticsOn: false },
     };
+    for (const name of FILE_LIST_NAMES)
+      Object.assign(read, { [name]: yield* readList(file, name, onProgress) });
     const data = { ...read, categories: withBuiltIns(read.categories) };
     checkReferences(data);
     return {

@@ -1,4 +1,5 @@
 import { chordMeters } from "@saved-places/common/geo";
+import type { Job } from "@/domain/job";
 import type { TripPlan } from "@/domain/trips/plan";
 import type { StopPatch } from "@/domain/trips/stopChanges";
 import {
@@ -7,7 +8,6 @@ import {
   TOWN_METERS,
   type Visit,
 } from "./fillModel";
-import type { Job } from "./job";
 import { Schedule } from "./schedule";
 import { seededRandom } from "./seededRandom";
 import { pickIdeas, sketchDays } from "./sketchDays";

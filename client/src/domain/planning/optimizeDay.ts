@@ -1,3 +1,4 @@
+import type { Job } from "@/domain/job";
 import type { Place } from "@/domain/places/schema";
 import {
   hotelOf,
@@ -9,7 +10,6 @@ import {
   secondsWithTransfer,
   type TripPlan,
 } from "@/domain/trips/plan";
-import type { Job } from "./job";
 import { findOrder } from "./shortestOrder";
 
 export const MAX_OPTIMIZED_STOPS = 300;

@@ -6,7 +6,7 @@ import {
   type Vector,
 } from "@saved-places/common/geo";
 import { groupInto } from "@/domain/grouping";
-import type { Job } from "./job";
+import type { Job } from "@/domain/job";
 
 interface Point<Item> {
   item: Item;

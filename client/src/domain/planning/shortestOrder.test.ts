@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { finish } from "@/domain/job";
 import { context, placeAt, planOf, tripOf } from "../../../test/sampleTrips";
 import { sleepAt } from "../trips/stopChanges";
 import { exactLoop } from "./exactLoop";
-import { finish } from "./job";
 import { optimizeDay } from "./optimizeDay";
 import { seededRandom } from "./seededRandom";
 import { shortestOrder } from "./shortestOrder";

@@ -1,5 +1,5 @@
+import { finish, type Job } from "@/domain/job";
 import { exactLoop } from "./exactLoop";
-import { finish, type Job } from "./job";
 import { shortLoop } from "./shortLoop";
 
 const MOST_EXACT = 12;

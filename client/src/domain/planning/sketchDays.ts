@@ -1,4 +1,5 @@
 import { chordMeters } from "@saved-places/common/geo";
+import type { Job } from "@/domain/job";
 import {
   BROKEN_TIE_METERS,
   endsAtHotel,
@@ -6,7 +7,6 @@ import {
   TOWN_METERS,
   type Visit,
 } from "./fillModel";
-import type { Job } from "./job";
 import { type Schedule, TRANSFER_WEIGHT } from "./schedule";
 import { findOrder } from "./shortestOrder";
 

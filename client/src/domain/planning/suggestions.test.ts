@@ -1,9 +1,9 @@
 import { distanceMeters } from "@saved-places/common/geo";
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { finish } from "@/domain/job";
 import { aPlace, THEN } from "../../../test/sampleData";
 import { clusteredPlaces, placeAt } from "../../../test/sampleTrips";
-import { finish } from "./job";
 import { proximityGroups } from "./proximityGroups";
 import { suggestTrips } from "./suggestions";
 

@@ -1,9 +1,9 @@
 import { groupInto } from "@/domain/grouping";
+import type { Job } from "@/domain/job";
 import { countryName } from "@/domain/places/countries";
 import type { Place } from "@/domain/places/schema";
 import { MAX_DAY_COUNT, MAX_TRIP_NAME_LENGTH } from "@/domain/trips/schema";
 import { cutText } from "@/domain/wording";
-import type { Job } from "./job";
 import { proximityGroups } from "./proximityGroups";
 
 export const CLUSTER_STEP_METERS = 50_000;

@@ -13,27 +13,25 @@ import { MAX_DATA_BYTES } from "@/domain/limits";
 import { useExportData } from "@/hooks/useExportData";
 import { useSetAside } from "@/hooks/useSetAside";
 import { pickFile } from "@/services/files/pickFile";
+import { afterDrawing, runJob } from "@/services/runJob";
 import Banner from "@/ui/components/Banner";
 import Card from "@/ui/components/Card";
 import Divider from "@/ui/components/Divider";
 import Row, { ROW_TEXT_INSET } from "@/ui/components/Row";
 import ImportSheet from "./ImportSheet";
 
-/** Lets the spinner draw before long work holds the thread. */
-const nextFrame = () =>
-  new Promise(done => requestAnimationFrame(() => setTimeout(done, 0)));
-
 export default function DataCard() {
   const exportData = useExportData();
   const setAside = useSetAside();
   const [busy, setBusy] = useState<"export" | "import">();
+  const [reached, setReached] = useState<string>();
   const [picked, setPicked] = useState<{ name?: string } & FileReading>();
   const progress = (job: typeof busy) =>
     busy === job ? <ActivityIndicator aria-label="Working" /> : undefined;
 
   async function exportFile() {
     setBusy("export");
-    await nextFrame();
+    await afterDrawing();
     await exportData();
     setBusy(undefined);
   }
@@ -46,15 +44,14 @@ export default function DataCard() {
       if (file.content.size > MAX_DATA_BYTES)
         return setPicked({ ok: false, reason: TOO_LARGE });
       setBusy("import");
-      await nextFrame();
-      setPicked({
-        name: file.name,
-        ...readExportFile(await file.content.text()),
-      });
+      const text = await file.content.text();
+      const reading = await runJob(readExportFile(text, setReached));
+      setPicked({ name: file.name, ...reading });
     } catch {
       setPicked({ ok: false, reason: "This file couldn't be opened as text." });
     } finally {
       setBusy(undefined);
+      setReached(undefined);
     }
   }
 
@@ -73,7 +70,11 @@ export default function DataCard() {
         <Row
           icon={Download}
           title="Import file"
-          detail="Merge with or replace what is here"
+          detail={
+            reached
+              ? `Checking: ${reached}`
+              : "Merge with or replace what is here"
+          }
           trailing={progress("import")}
           disabled={!!busy}
           onPress={importFile}

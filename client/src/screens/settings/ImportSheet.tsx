@@ -1,5 +1,5 @@
 import { useAtomValue } from "jotai";
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import {
   countChanges,
   mergeData,
@@ -9,6 +9,7 @@ import {
 import type { Data } from "@/domain/data";
 import { counted } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
+import { afterDrawing } from "@/services/runJob";
 import { dataAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
 import Card from "@/ui/components/Card";
@@ -65,10 +66,23 @@ export default function ImportSheet({ name, file, onClose }: Props) {
     index => file[NOUNS[index]?.[0] ?? "places"].length,
   );
 
-  function apply(combine: typeof mergeData, notice: string) {
-    onClose();
-    commit(data => combine(data, file), { notice, keepsTimestamps: true });
-  }
+  const [busyWith, setBusyWith] = useState<string>();
+
+  const choice = (
+    label: string,
+    combine: typeof mergeData,
+    notice: string,
+  ) => ({
+    label,
+    isBusy: busyWith === label,
+    disabled: busyWith !== undefined && busyWith !== label,
+    async onPress() {
+      setBusyWith(label);
+      await afterDrawing();
+      onClose();
+      commit(data => combine(data, file), { notice, keepsTimestamps: true });
+    },
+  });
 
   return (
     <Sheet title="Import file" subtitle={name} onClose={onClose}>
@@ -86,8 +100,7 @@ export default function ImportSheet({ name, file, onClose }: Props) {
           </Text>
         )}
         <Button
-          label="Merge"
-          onPress={() => apply(mergeData, "Merged the file into your data")}
+          {...choice("Merge", mergeData, "Merged the file into your data")}
         />
       </Card>
       <Card>
@@ -96,9 +109,12 @@ export default function ImportSheet({ name, file, onClose }: Props) {
         </Text>
         <Text>{replacing}</Text>
         <Button
-          label="Replace"
           tone="danger"
-          onPress={() => apply(replaceData, "Replaced your data with the file")}
+          {...choice(
+            "Replace",
+            replaceData,
+            "Replaced your data with the file",
+          )}
         />
       </Card>
     </Sheet>

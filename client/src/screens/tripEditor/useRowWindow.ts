@@ -33,6 +33,7 @@ export function useRowWindow(
   const [measured, setMeasured] = useState<ReadonlyMap<string, number>>(
     new Map(),
   );
+  const [lastHeights] = useState(() => new Map<string, number>());
   /** The whole scroll view, the bar that scrolls away, and the strip that stays. */
   const [frame, setFrame] = useState({
     whole: windowHeight,
@@ -107,6 +108,9 @@ export function useRowWindow(
     },
     measureRow: (row: Row) => (event: LayoutChangeEvent) => {
       const size = heightOf(event);
+      // Phones also report a move, so two unlike rows would take turns for ever.
+      if (Math.abs(size - (lastHeights.get(row.key) ?? 0)) < 1) return;
+      lastHeights.set(row.key, size);
       const known = measured.get(sizeKey(row)) ?? USUAL_HEIGHTS[row.kind];
       if (size > 0 && Math.abs(size - known) >= 1)
         setMeasured(now => new Map(now).set(sizeKey(row), size));

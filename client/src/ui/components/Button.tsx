@@ -43,6 +43,8 @@ export default function Button({
   style,
 }: Props) {
   const { ink, fill, isFilled } = useControlTone(tone, disabled);
+  // The spinner lies over the unseen label, so the button keeps its size.
+  const shownInk = isBusy ? "transparent" : ink;
   return (
     <Touchable
       shrinks
@@ -58,14 +60,22 @@ export default function Button({
         style,
       ]}
     >
-      {isBusy ? (
-        <ActivityIndicator color={ink} aria-hidden />
-      ) : (
-        Glyph && <Glyph size={size === "small" ? 15 : 18} color={ink} />
-      )}
-      <Text centered variant={VARIANTS[size]} color={ink} style={styles.label}>
+      {Glyph && <Glyph size={size === "small" ? 15 : 18} color={shownInk} />}
+      <Text
+        centered
+        variant={VARIANTS[size]}
+        color={shownInk}
+        style={styles.label}
+      >
         {label}
       </Text>
+      {isBusy && (
+        <ActivityIndicator
+          color={ink}
+          aria-hidden
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </Touchable>
   );
 }

@@ -8,6 +8,9 @@ import IconButton from "./IconButton";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
+/** The header never scrolls away, so it leaves large text its room. */
+const MOST_FONT_SCALE = 1.2;
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -28,7 +31,12 @@ export default function PageHeader({
   const { colors } = useTheme();
   const titles = (
     <>
-      <Text role="heading" variant="title" numberOfLines={1}>
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MOST_FONT_SCALE}
+      >
         {title}
       </Text>
       {subtitle ? (
@@ -37,6 +45,7 @@ export default function PageHeader({
             variant="label"
             tone="secondary"
             numberOfLines={1}
+            maxFontSizeMultiplier={MOST_FONT_SCALE}
             style={styles.subtitle}
           >
             {subtitle}
@@ -49,7 +58,7 @@ export default function PageHeader({
     </>
   );
   return (
-    <View style={[styles.header, onBack && styles.withBack]}>
+    <View style={[styles.header, onBack ? styles.withBack : styles.wraps]}>
       {onBack && (
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       )}
@@ -62,7 +71,7 @@ export default function PageHeader({
           {titles}
         </Touchable>
       ) : (
-        <View style={styles.titles}>{titles}</View>
+        <View style={onBack ? styles.titles : styles.whole}>{titles}</View>
       )}
       <View style={[styles.row, !onBack && styles.spaced]}>{children}</View>
     </View>
@@ -78,7 +87,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   withBack: { paddingLeft: space.sm, paddingRight: space.md },
+  wraps: { flexWrap: "wrap" },
   titles: { flex: 1 },
+  whole: { flexGrow: 1, maxWidth: "100%" },
   subtitle: { flexShrink: 1, marginRight: space.xs },
   row: { flexDirection: "row", alignItems: "center" },
   spaced: { gap: space.sm },
