@@ -13,6 +13,7 @@ import { travelRatios } from "../../../test/travelRatios";
 import { secondsWithTransfer } from "../trips/plan";
 import { chooseLeg, sleepAt } from "../trips/stopChanges";
 import { dayWarnings } from "../trips/warnings";
+import { seededRandom } from "./seededRandom";
 
 const placesOf = entries => entries.map(({ place }) => place);
 const town = (northKm, count, fields = {}) =>
@@ -179,6 +180,30 @@ test("a free last day stays near its hotel, however many ideas another city has 
   const last = placesOf(planOf(filled(data)).days[2].stops);
   expect(last.length).toBeGreaterThan(6);
   expect(spread).toEqual(expect.arrayContaining(last));
+});
+
+test("favorites in the next town share one outing from the hotel", () => {
+  const outings = Array.from({ length: 15 }, (_, seed) => {
+    const random = seededRandom(seed);
+    const scatter = (km, count, width, favorites) =>
+      Array.from({ length: count }, (_, at) =>
+        placeAt(km + (random() - 0.5) * width, (random() - 0.5) * width, {
+          isFavorite: at < favorites,
+        }),
+      );
+    const [hotel, far] = [placeAt(0), scatter(35, 10, 2, 2 + (seed % 2))];
+    const data = tripOf(
+      emptyDays(3),
+      {},
+      [...scatter(0, 40, 8, 8), ...far],
+      [hotel],
+    );
+    return planOf(
+      filled(sleepAt(data.trips[0].id, hotel.id, 0, 3)(data, context)),
+    ).days.filter(day => placesOf(day.stops).some(place => far.includes(place)))
+      .length;
+  });
+  expect(new Set(outings)).toEqual(new Set([1]));
 });
 
 test("favorites go first when not all fit", () => {
