@@ -118,3 +118,15 @@ test("a long press on the map starts a place there", async ({ page }) => {
   await page.mouse.click(120, 600, { delay: 1_200 });
   await expect(field(page, "City")).toHaveValue("Kyoto");
 });
+
+test("the manual form for an unreadable link has nothing of the link before it", async ({
+  page,
+}) => {
+  await page.goto("/places/new");
+  await field(page, "Map link").fill("https://maps.apple.com/?ll=1,2&q=Well");
+  await expect(field(page, "Name")).toHaveValue("Well");
+  await field(page, "Map link").fill("https://example.com/page");
+  await button(page, "Add manually").click();
+  await expect(field(page, "Name")).toHaveValue("");
+  await expect(button(page, "Drop a pin")).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import { MONT_BLANC } from "../client/test/montBlanc";
+import { aPlace } from "../client/test/sampleData";
 import { button, expect, openApp, storedData, test } from "./support/app";
 
 test("acceptance check 11: one multi-region proposal, and a double tap on Create makes one draft", async ({
@@ -23,4 +24,24 @@ test("with no proposal, it says what one takes", async ({ page }) => {
   await expect(
     page.getByText(/at least 3 unvisited places within 50 km/),
   ).toBeVisible();
+});
+
+test("Create keeps the road times that other trips have stored", async ({
+  page,
+}) => {
+  const places = [20, 20.004, 20.01].map(lng => aPlace({ lat: 20, lng }));
+  await openApp(page, { places }, "/health");
+  const storedKeys = () =>
+    page.evaluate(() =>
+      JSON.parse(localStorage.savedPlacesLegs).map(([key]) => key),
+    );
+  await page.evaluate(() => {
+    const leg = { seconds: 1, meters: 1, fetchedAt: Date.now() };
+    localStorage.savedPlacesLegs = JSON.stringify([["walk 1,1 2,2", leg]]);
+  });
+  await page.goto("/suggestions");
+  await button(page, "Create").click();
+  await button(page, "Trip menu").waitFor();
+  await expect.poll(storedKeys).toHaveLength(3);
+  expect(await storedKeys()).toContain("walk 1,1 2,2");
 });

@@ -11,7 +11,7 @@ export async function buildTownData(): Promise<void> {
   );
   const inputs = [
     TOWN_EXTRACT,
-    "server/src/geocode/words.ts",
+    "server/src/geocode/cells.ts",
     "common/src/fold.ts",
     ...builders,
   ];

@@ -30,6 +30,7 @@ AppState.addEventListener = (_, listener) => {
   return { remove: () => stateListeners.delete(listener) };
 };
 export function becomeActive() {
+  AppState.currentState = "active";
   for (const listener of stateListeners) listener("active");
 }
 

@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 import { fetch } from "expo/fetch";
 import { addEventListener, getInitialURL } from "expo-linking";
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
+import { AppState } from "react-native";
 import {
   becomeActive,
   restartApp,
@@ -161,4 +162,16 @@ test("acceptance check 4: another address is unreadable, and the manual form is 
   await screen.findByText("Couldn't read this link");
   await tap("Add manually");
   expect(screen.getByLabelText("Location")).toBeOnTheScreen();
+});
+
+test("a link that arrives in the background opens once the app is in front", async () => {
+  await startApp();
+  AppState.currentState = "background";
+  await openLink(
+    `savedplaces://add?text=${encodeURIComponent(pinLink("Well"))}`,
+  );
+  expect((await storedData()).keptLinks).toHaveLength(1);
+  expect(screen.queryByText("Add Place")).toBeNull();
+  await act(async () => becomeActive());
+  expect(await hasName("Well")).toBeOnTheScreen();
 });

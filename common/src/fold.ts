@@ -44,3 +44,7 @@ export function foldText(text: string): string {
         .normalize("NFC");
   return folded.replace(/\s+/g, " ").trim();
 }
+
+/** Only letters and digits survive, so text can never act as a query's syntax. */
+export const wordsOf = (text = ""): string[] =>
+  foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];

@@ -19,3 +19,6 @@ export function indexById<Item extends { id: string }>(
   for (const item of items) index.set(item.id, item);
   return index;
 }
+
+/** By code unit, which is quick and the same on every device. */
+export const byText = (a: string, b: string) => (a < b ? -1 : Number(a > b));

@@ -15,7 +15,7 @@ import type { Icon } from "@/ui/icon";
 import { useTheme } from "@/ui/theme";
 import { type Hue, type HueName, lightColors } from "@/ui/tokens/colors";
 
-export const CATEGORY_ICONS = new Map<string, Icon>([
+const CATEGORY_ICONS = new Map<string, Icon>([
   ["camera", Camera],
   ["utensils", Utensils],
   ["landmark", Landmark],

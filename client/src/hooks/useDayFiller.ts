@@ -12,7 +12,7 @@ import { dayWarnings } from "@/domain/trips/warnings";
 import { newId } from "@/services/ids";
 import { runJob } from "@/services/runJob";
 import { dataAtom } from "@/store/atoms";
-import { roadTimesAtom } from "@/store/legCache";
+import { loadLegsAtom, roadTimesAtom } from "@/store/legCache";
 import { estimatedLegs, useLegQueue } from "./useLegQueue";
 
 /** Each try allows for slower roads than the last. */
@@ -30,6 +30,7 @@ export function useDayFiller() {
     tripId: string,
     prepare: Change = data => data,
   ): Promise<Filling | undefined> => {
+    await store.set(loadLegsAtom);
     const context = { now: new Date().toISOString(), newId };
     const data = prepare(store.get(dataAtom), context);
     const trip = data.trips.find(each => each.id === tripId);

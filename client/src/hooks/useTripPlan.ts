@@ -1,10 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useAtomValue } from "jotai";
+import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect, useMemo } from "react";
 import { planTrip, type TripPlan } from "@/domain/trips/plan";
 import { onSecondChance } from "@/services/onSecondChance";
 import { placesByIdAtom, stopsByTripAtom, tripsByIdAtom } from "@/store/atoms";
-import { legCacheAtom, roadTimesAtom } from "@/store/legCache";
+import { legCacheAtom, loadLegsAtom, roadTimesAtom } from "@/store/legCache";
 import { estimatedLegs, useLegQueue } from "./useLegQueue";
 
 /** A trip's plan, with the road times that are known and estimates elsewhere. */
@@ -13,6 +13,8 @@ export function useTripPlan(tripId: string): TripPlan | undefined {
   const stops = useAtomValue(stopsByTripAtom).get(tripId);
   const places = useAtomValue(placesByIdAtom);
   const roadTimes = useAtomValue(roadTimesAtom);
+  const loadLegs = useSetAtom(loadLegsAtom);
+  useEffect(() => void loadLegs(), [loadLegs]);
   return useMemo(
     () => trip && planTrip(trip, stops ?? [], places, roadTimes),
     [trip, stops, places, roadTimes],

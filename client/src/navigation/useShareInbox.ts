@@ -5,6 +5,7 @@ import {
 import { MAX_SHARED_TEXT_LENGTH } from "@saved-places/common/wire/links";
 import { useAtomValue, useStore } from "jotai";
 import { useCallback, useEffect, useRef } from "react";
+import { AppState } from "react-native";
 import { removeKeptLink, storeLinks } from "@/domain/places/keptLinks";
 import { formatCount } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
@@ -42,7 +43,8 @@ export function useShareInbox(
     // Closing a new link's form, unsaved and not kept, lets the link go.
     if (links.some(link => link.id === closedId))
       return void commit(removeKeptLink(closedId));
-    if (links[0])
+    // A browser tab in the background leaves the link to the tab that got it.
+    if (links[0] && AppState.currentState !== "background")
       navigator.dispatch(
         StackActions.push("AddPlace", { keptLinkId: links[0].id }),
       );
@@ -53,6 +55,7 @@ export function useShareInbox(
     retry();
     const stops = [
       onSecondChance(retry),
+      onSecondChance(showNext),
       store.sub(newLinksAtom, showNext),
       watchShares(async text => {
         if (text.length <= MAX_SHARED_TEXT_LENGTH)

@@ -3,7 +3,7 @@ import type * as z from "zod";
 import { env } from "@/core/env";
 import { diagnostics } from "./diagnostics";
 
-export const REQUEST_TIMEOUT_MS = 8_000;
+const REQUEST_TIMEOUT_MS = 8_000;
 
 /** The browser build's backend serves it. A phone has one only if set. */
 export const backendUrl =

@@ -11,7 +11,7 @@ const part = <Name extends keyof Data>(name: Name) =>
 export const placesAtom = part("places");
 export const categoriesAtom = part("categories");
 export const tripsAtom = part("trips");
-export const tripStopsAtom = part("tripStops");
+const tripStopsAtom = part("tripStops");
 export const packingTemplatesAtom = part("packingTemplates");
 export const packingItemsAtom = part("packingItems");
 export const keptLinksAtom = part("keptLinks");

@@ -37,15 +37,19 @@ const isFresh = (leg?: { fetchedAt: number }) =>
 export const legCacheAtom = atom<
   ReadonlyMap<string, Entries[number][1]> | undefined
 >(undefined);
-legCacheAtom.onMount = set => {
-  void device.storage
+
+/** Comes before any asking, or the first answer would replace what is stored. */
+export const loadLegsAtom = atom(null, async (get, set) => {
+  if (get(legCacheAtom)) return;
+  const entries = await device.storage
     .getItem(KEY)
     .then(text => entriesSchema.parse(JSON.parse(text ?? "[]")))
-    .catch((): Entries => [])
-    .then(entries =>
-      set(known => known ?? new Map(entries.filter(([, leg]) => isFresh(leg)))),
-    );
-};
+    .catch((): Entries => []);
+  set(
+    legCacheAtom,
+    known => known ?? new Map(entries.filter(([, leg]) => isFresh(leg))),
+  );
+});
 
 export const roadTimesAtom = atom((get): RoadTimes => {
   const cache = get(legCacheAtom);

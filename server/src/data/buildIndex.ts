@@ -1,9 +1,14 @@
 import { rmSync } from "node:fs";
 import { iso1A2Code } from "@rapideditor/country-coder";
-import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import { wordsOf } from "@saved-places/common/fold";
+import {
+  distanceMeters,
+  type LatLng,
+  townRemoteness,
+} from "@saved-places/common/geo";
 import sqlite from "node-sqlite3-wasm";
+import { cellOf, cellsAround } from "../geocode/cells";
 import type { IndexRow } from "../geocode/repository";
-import { cellOf, cellsAround, wordsOf } from "../geocode/words";
 import { type Entry, joinAddress } from "./entry";
 import { readAirports, readGeoNames } from "./geonames";
 import { readExtract } from "./osm";
@@ -35,7 +40,7 @@ function situate(entry: Entry, towns: Map<string, Town[]>): Entry {
     .map(({ town, meters }) => ({
       name: town.name,
       meters,
-      remoteness: (meters + 300) / Math.sqrt((town.population ?? 0) + 500),
+      remoteness: townRemoteness(meters, town.population),
     }));
   const city =
     entry.city ?? near.sort((a, b) => a.remoteness - b.remoteness)[0]?.name;

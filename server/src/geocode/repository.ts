@@ -4,7 +4,7 @@ import { join, resolve } from "node:path";
 import type { LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import sqlite from "node-sqlite3-wasm";
-import { cellsAround } from "./words";
+import { cellsAround } from "./cells";
 
 export interface IndexRow extends GeocodeHit {
   /** Its names as folded words, the main one first, parted by "|". */

@@ -1,8 +1,8 @@
+import { wordsOf } from "@saved-places/common/fold";
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type { IndexRow, PlaceIndex } from "./repository";
 import { findSharedAddress } from "./sharedAddress";
-import { wordsOf } from "./words";
 
 export type Search = (
   query: string,

@@ -1,5 +1,5 @@
+import { wordsOf } from "@saved-places/common/fold";
 import type { IndexRow, PlaceIndex } from "./repository";
-import { wordsOf } from "./words";
 
 /** The name, and then up to two parts that may be the street. */
 const LEADING_PARTS = 3;

@@ -155,3 +155,22 @@ test("a large file is checked in steps, which say how far it is", () => {
   expect(steps).toEqual(["Place 1,000 of 2,500", "Place 2,000 of 2,500"]);
   expect(data.places).toEqual(places);
 });
+
+test("a trip past the limit of stops is refused before any preview", () => {
+  const [trip, places] = [aTrip(), manyPlaces(1)];
+  const read = count =>
+    readWholeFile(
+      writeExportFile(
+        dataWith({
+          places,
+          trips: [trip],
+          tripStops: stopsAt(trip, 0, Array(count).fill(places[0])),
+        }),
+        THEN,
+      ),
+    );
+  expect(read(2_000).ok).toBe(true);
+  expect(read(2_001).reason).toContain(
+    'Trip 1 ("A trip") has over 2,000 stops',
+  );
+});

@@ -6,9 +6,13 @@ import {
   FORMAT_VERSION,
   LIST_SCHEMAS,
 } from "@/domain/data";
-import { indexById } from "@/domain/grouping";
+import { groupInto, indexById } from "@/domain/grouping";
 import type { Job } from "@/domain/job";
-import { MAX_DATA_BYTES, MAX_PLACES } from "@/domain/limits";
+import {
+  MAX_DATA_BYTES,
+  MAX_PLACES,
+  MAX_STOPS_PER_TRIP,
+} from "@/domain/limits";
 import { withBuiltIns } from "@/domain/places/builtInCategories";
 import { settingsSchema } from "@/domain/settings/schema";
 import { renumberStops } from "@/domain/trips/positions";
@@ -20,7 +24,7 @@ export type FileReading =
 export const TOO_LARGE = `This file is over ${MAX_DATA_BYTES / 1e6} MB, which is more than the app can keep.`;
 
 /** The lists of an export file, and what one of their records is called. */
-export const FILE_LISTS = {
+const FILE_LISTS = {
   places: "Place",
   categories: "Category",
   trips: "Trip",
@@ -153,6 +157,12 @@ function checkReferences(data: Data) {
     "trips",
     lacks("home place"),
     trip => !trip.homePlaceId || places.has(trip.homePlaceId),
+  );
+  const stops = groupInto(data.tripStops, stop => stop.tripId);
+  check(
+    "trips",
+    `has over ${formatCount(MAX_STOPS_PER_TRIP)} stops, which is more than a trip can hold.`,
+    trip => (stops.get(trip.id)?.length ?? 0) <= MAX_STOPS_PER_TRIP,
   );
   check("tripStops", lacks("trip"), stop => trips.has(stop.tripId));
   check("tripStops", lacks("place"), stop => places.has(stop.placeId));

@@ -23,4 +23,3 @@ export const packingItemSchema = z.object({
   checked: z.boolean(),
   updatedAt: instantSchema.optional(),
 });
-export type PackingItem = z.infer<typeof packingItemSchema>;

@@ -2,7 +2,7 @@ import { foldText } from "@saved-places/common/fold";
 import { distanceMeters } from "@saved-places/common/geo";
 import type { Place } from "./schema";
 
-export const DUPLICATE_METERS = 30;
+const DUPLICATE_METERS = 30;
 
 /** Another place of the same name, at 30 m or less. */
 export const findDuplicate = (

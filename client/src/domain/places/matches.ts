@@ -1,4 +1,4 @@
-import { foldText } from "@saved-places/common/fold";
+import { wordsOf } from "@saved-places/common/fold";
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 
@@ -27,8 +27,6 @@ export interface Sought {
   isNearAView?: boolean;
 }
 
-const wordsOf = (text = ""): string[] =>
-  foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 const isWithin = (part: string[], whole: string[]) =>
   part.length > 0 && part.every(word => whole.includes(word));
 const isSame = (a: string[], b: string[]) => isWithin(a, b) && isWithin(b, a);

@@ -9,8 +9,8 @@ import {
 } from "@/domain/fields";
 
 export const MAX_PLACE_NAME_LENGTH = 120;
-export const MAX_NOTE_LENGTH = 2_000;
-export const MAX_CATEGORY_NAME_LENGTH = 40;
+const MAX_NOTE_LENGTH = 2_000;
+const MAX_CATEGORY_NAME_LENGTH = 40;
 
 export const placeSchema = z.object({
   id: idSchema,
@@ -52,4 +52,3 @@ export const keptLinkSchema = z.object({
   createdAt: instantSchema,
   updatedAt: instantSchema.optional(),
 });
-export type KeptLink = z.infer<typeof keptLinkSchema>;

@@ -1,4 +1,5 @@
 import { foldText } from "@saved-places/common/fold";
+import { byText } from "@/domain/grouping";
 import type { Place } from "./schema";
 
 export interface PlaceFilters {
@@ -70,7 +71,7 @@ export function sortPlaces(
   const keyOf = SORT_KEYS[order];
   const sorted = places
     .map(place => ({ place, key: keyOf(place) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .sort((a, b) => byText(a.key, b.key))
     .map(({ place }) => place);
   return order === "newest" ? sorted.reverse() : sorted;
 }

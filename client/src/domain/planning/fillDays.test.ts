@@ -133,14 +133,10 @@ test("each hotel's days take that city's ideas, and a typed train stays", () => 
   ).toEqual([true, true, false, false]);
 });
 
-test("a train typed from hotel to hotel ends at the day's first idea instead", () => {
-  const [west, east] = [placeAt(0), placeAt(400)];
-  let data = tripOf(
-    [[], []],
-    {},
-    [...town(400, 12), ...town(0, 12)],
-    [west, east],
-  );
+/** A night in the west, a typed train, and a night in the east. */
+function hotelToHotel(dayCount, km, ideas) {
+  const [west, east] = [placeAt(0), placeAt(km)];
+  let data = tripOf(emptyDays(dayCount), {}, ideas, [west, east]);
   const [{ id }] = data.trips;
   for (const [day, hotel] of [west, east].entries())
     data = sleepAt(id, hotel.id, day, 1)(data, context);
@@ -148,7 +144,15 @@ test("a train typed from hotel to hotel ends at the day's first idea instead", (
     fromPlaceId: west.id,
     minutes: 135,
   })(data, context);
-  const [, day] = planOf(filled(data)).days;
+  return { west, east, days: planOf(filled(data)).days };
+}
+
+test("a train typed from hotel to hotel ends at the day's first idea instead", () => {
+  const {
+    west,
+    east,
+    days: [, day],
+  } = hotelToHotel(2, 400, [...town(400, 12), ...town(0, 12)]);
   expect(day.transfer).toMatchObject({
     from: west,
     mode: "typed",
@@ -160,24 +164,11 @@ test("a train typed from hotel to hotel ends at the day's first idea instead", (
 });
 
 test("a free last day stays near its hotel, however many ideas another city has left", () => {
-  const [west, east] = [placeAt(0), placeAt(300)];
   const spread = Array.from({ length: 16 }, (_, at) =>
     placeAt(300.5 + (at % 4) * 0.5, Math.floor(at / 4) * 0.5),
   );
-  let data = tripOf(
-    emptyDays(3),
-    {},
-    [...town(0, 60), ...spread],
-    [west, east],
-  );
-  const [{ id }] = data.trips;
-  for (const [day, hotel] of [west, east].entries())
-    data = sleepAt(id, hotel.id, day, 1)(data, context);
-  data = chooseLeg(id, data.tripStops.at(-1), {
-    fromPlaceId: west.id,
-    minutes: 100,
-  })(data, context);
-  const last = placesOf(planOf(filled(data)).days[2].stops);
+  const { days } = hotelToHotel(3, 300, [...town(0, 60), ...spread]);
+  const last = placesOf(days[2].stops);
   expect(last.length).toBeGreaterThan(6);
   expect(spread).toEqual(expect.arrayContaining(last));
 });

@@ -16,7 +16,7 @@ export const MAX_OPTIMIZED_STOPS = 300;
 const LEAST_SAVING_SECONDS = 30;
 
 /** Last night's hotel, or home on the first day that has stops. */
-export function morningOf(plan: TripPlan, day: PlannedDay): Place | undefined {
+function morningOf(plan: TripPlan, day: PlannedDay): Place | undefined {
   const earlier = plan.days
     .slice(0, day.dayIndex)
     .filter(each => each.stops.length > 0)

@@ -16,7 +16,7 @@ const PATH_FACTOR = 1.15;
 const OVERTIME_WEIGHT = 30;
 const LONGEST_DAY = 20;
 
-export interface Pick {
+export interface PickedIdea {
   idea: Visit;
   /** From the nearest stop or earlier pick. */
   meters: number;
@@ -45,7 +45,7 @@ export function* pickIdeas({
   fixed,
   limitSeconds,
   linkSeconds,
-}: FillModel): Job<Pick[]> {
+}: FillModel): Job<PickedIdea[]> {
   const left = ideas.map(idea => ({
     idea,
     meters: Infinity,
@@ -65,7 +65,7 @@ export function* pickIdeas({
       : (busiest(favorites.length > 0 ? favorites : ideas) ?? []);
   for (const visit of stops.concat(seed)) yield reachFrom(visit);
 
-  const picks: Pick[] = [];
+  const picks: PickedIdea[] = [];
   let room = fixed.length * limitSeconds;
   while (left.length > 0 && room > 0) {
     const next = left.reduce((best, entry) => {
@@ -91,7 +91,7 @@ export function* pickIdeas({
 function* threadPath(
   model: FillModel,
   schedule: Schedule,
-  picks: Pick[],
+  picks: PickedIdea[],
 ): Job<Visit[]> {
   const gaps = [
     {
@@ -149,7 +149,7 @@ function* threadPath(
 export function* sketchDays(
   model: FillModel,
   schedule: Schedule,
-  picks: Pick[],
+  picks: PickedIdea[],
 ): Job<Visit[][]> {
   const { fixed, start, end, limitSeconds, hop, linkSeconds, span } = model;
   const path = yield* threadPath(model, schedule, picks);

@@ -1,4 +1,4 @@
-import { groupInto } from "@/domain/grouping";
+import { byText, groupInto } from "@/domain/grouping";
 import type { Job } from "@/domain/job";
 import { countryName } from "@/domain/places/countries";
 import type { Place } from "@/domain/places/schema";
@@ -19,8 +19,6 @@ export interface Proposal {
   dayCount: number;
   isMultiRegion: boolean;
 }
-
-const byText = (a: string, b: string) => (a < b ? -1 : Number(a > b));
 
 /** The values that these places have, the most common first. */
 const ranked = (

@@ -104,7 +104,15 @@ export default function AddPlaceScreen({
   }
 
   function enterManually() {
-    if (found?.name && !state.isEdited) state.prefill(found);
+    if (mode === "manual") return;
+    // An earlier link's pin must not be left to pass for this one's.
+    if (!isFilled && !state.isEdited && (found?.name || filled)) {
+      state.prefill({
+        ...found,
+        url: found?.isOffline ? found.url : undefined,
+      });
+      setFilled(undefined);
+    }
     setMode("manual");
   }
 

@@ -4,6 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Route from "lucide-react-native/icons/route";
 import { useState } from "react";
 import NewTripSheet from "@/components/NewTripSheet";
+import { byText } from "@/domain/grouping";
 import type { Trip } from "@/domain/trips/schema";
 import { counted } from "@/domain/wording";
 import { stopsByTripAtom, tripsAtom } from "@/store/atoms";
@@ -18,8 +19,7 @@ import TripCard from "./TripCard";
 /** Dated trips by date, then the undated, then those that are done. */
 const rank = ({ status, startDate = "9", createdAt }: Trip) =>
   `${Number(status === "done")} ${startDate} ${createdAt}`;
-const soonestFirst = (a: Trip, b: Trip) =>
-  rank(a) < rank(b) ? -1 : Number(rank(a) > rank(b));
+const soonestFirst = (a: Trip, b: Trip) => byText(rank(a), rank(b));
 
 export default function TripsScreen() {
   const navigation = useNavigation();

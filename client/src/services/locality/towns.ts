@@ -1,6 +1,10 @@
 import { iso1A2Code } from "@rapideditor/country-coder";
 import { foldText } from "@saved-places/common/fold";
-import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import {
+  distanceMeters,
+  type LatLng,
+  townRemoteness,
+} from "@saved-places/common/geo";
 import townText from "./townList.json";
 
 const REACH_KM = 30;
@@ -52,9 +56,8 @@ export function localityAt(point: LatLng): {
     near[0]?.countryCode === "UA";
   const countryCode =
     !coded || isUkraine ? near[0]?.countryCode : (PARENTS[coded] ?? coded);
-  // The nearest town is often a suburb, so size counts too.
   const remoteness = (town: (typeof near)[number]) =>
-    (town.km + 0.3) / Math.sqrt(town.population + 500);
+    townRemoteness(town.km * 1000, town.population);
   const [city] = near
     .filter(town => town.countryCode === countryCode)
     .sort((a, b) => remoteness(a) - remoteness(b));

@@ -1,4 +1,4 @@
-export const durationMs = { press: 90, quick: 120, normal: 200, slow: 260 };
+export const durationMs = { slow: 260 };
 
 /** Control points of the curve on which things come to rest. */
 export const SETTLE_CURVE = [0.22, 1, 0.36, 1] as const;

@@ -1,9 +1,4 @@
-import { foldText } from "@saved-places/common/fold";
 import type { LatLng } from "@saved-places/common/geo";
-
-/** Only letters and digits survive, so text can never act as FTS syntax. */
-export const wordsOf = (text: string): string[] =>
-  foldText(text).match(/[\p{L}\p{N}\p{M}]+/gu) ?? [];
 
 /** A one-degree square, written as a word that the index can match. */
 export const cellOf = ({ lat, lng }: LatLng) =>
