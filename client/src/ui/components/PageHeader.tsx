@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   withBack: { paddingLeft: space.sm, paddingRight: space.md },
-  wraps: { flexWrap: "wrap" },
+  wraps: { flexWrap: "wrap", alignContent: "center" },
   titles: { flex: 1 },
   whole: { flexGrow: 1, maxWidth: "100%" },
   subtitle: { flexShrink: 1, marginRight: space.xs },
