@@ -1,11 +1,11 @@
 import { copyFileSync, readdirSync } from "node:fs";
 import { join } from "node:path";
+import { wordsOf } from "@saved-places/common/fold";
 import { expect, onTestFinished, test } from "vitest";
 import { createApp } from "../src/app";
 import { readConfig } from "../src/core/config";
 import { currentBuild, rebuild } from "../src/data/builds";
 import { readExtract } from "../src/data/osm";
-import { wordsOf } from "../src/geocode/words";
 
 const { OSM_FIXTURES, OSM_DATA_DIR: DATA_DIR = ".cache/real" } = process.env;
 
