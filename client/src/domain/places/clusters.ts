@@ -11,29 +11,33 @@ export type Spot = LatLng & { id: string } & (
     | { count: number; members: () => Place[] }
   );
 
-/** Indexes places once, and gives the pins and clusters of any view. */
+/** Gives the pins and clusters of any view. A zoom is indexed when first seen. */
 export function clusterPlaces(
   places: readonly Place[],
 ): (view: Viewport) => Spot[] {
-  const index = new Supercluster<{ place: Place }>({
-    radius: 56,
-    maxZoom: MAX_ZOOM,
-  }).load(
-    places.map(place => ({
-      type: "Feature",
-      properties: { place },
-      geometry: { type: "Point", coordinates: [place.lng, place.lat] },
-    })),
-  );
+  const points = places.map(place => ({
+    type: "Feature" as const,
+    properties: { place },
+    geometry: { type: "Point" as const, coordinates: [place.lng, place.lat] },
+  }));
+  const indexes: Supercluster<{ place: Place }>[] = [];
+  function indexAt(zoom: number) {
+    indexes[zoom] ??= new Supercluster<{ place: Place }>({
+      radius: 56,
+      minZoom: zoom,
+      maxZoom: zoom,
+    }).load(points);
+    return indexes[zoom];
+  }
   return view => {
     let zoom = Math.max(
       0,
       Math.min(MAX_ZOOM, Math.floor(Math.log2(360 / view.lngSpan))),
     );
     const bounds = boundsOf(view, 1.4);
-    let features = index.getClusters(bounds, zoom);
+    let features = indexAt(zoom).getClusters(bounds, zoom);
     while (features.length > MAX_MARKERS && zoom > 0)
-      features = index.getClusters(bounds, --zoom);
+      features = indexAt(--zoom).getClusters(bounds, zoom);
     return features.map(({ properties, geometry }): Spot => {
       if (!("cluster_id" in properties)) {
         const { place } = properties;
@@ -41,7 +45,7 @@ export function clusterPlaces(
       }
       const [lng = 0, lat = 0] = geometry.coordinates;
       const members = () =>
-        index
+        indexAt(zoom)
           .getLeaves(properties.cluster_id, Infinity)
           .map(leaf => leaf.properties.place);
       return {

@@ -76,6 +76,17 @@ test("no view of 10,000 places holds over 300 markers", () => {
     ).toBeLessThanOrEqual(MAX_MARKERS);
 });
 
+test("at any zoom, each place in view is a pin or in one cluster", () => {
+  const places = manyPlaces(600).filter(place => place.city === "Kyoto");
+  const spotsIn = clusterPlaces(places);
+  for (const span of [200, 3, 0.2]) {
+    const ids = spotsIn(around(places[0], span))
+      .flatMap(spot => spot.place ?? spot.members())
+      .map(place => place.id);
+    expect(ids.sort()).toEqual(places.map(place => place.id));
+  }
+});
+
 test("a hotel used twice in one trip counts as 1 trip affected", () => {
   const [hotel, sight] = manyPlaces(2);
   const trip = aTrip({ homePlaceId: hotel.id });
