@@ -18,6 +18,8 @@ test("the trip map numbers a day's pins, and adds an idea to it", async ({
   await page.getByRole("radio", { name: "All" }).click();
   await expect(button(page, "Day 2, stop 1: Stop C")).toBeInViewport();
   await expect(button(page, "Day 2, stop 1: Stop C")).toHaveText("2-1");
+  await page.getByRole("radio", { name: "Day 2" }).click();
+  await expect(page.getByLabel("From: Stop I")).toBeAttached();
 });
 
 test("a day's line is drawn between its pins, also on a map opened offline", async ({

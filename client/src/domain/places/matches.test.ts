@@ -76,6 +76,15 @@ test.each([
     [hit("Café Nero", 400, { address: `${mapped}, Bath` })],
     index,
   ]),
+  ...[
+    ["further from", 2_000, 0],
+    ["nearer to", 50, -1],
+  ].map(([where, meters, index]) => [
+    `a search whose other hit is ${where} its view`,
+    { ...NAMED, near: HINTED.near, isNearAView: true },
+    [hit("Café Nero", 700), hit("Grand Café Nero", meters)],
+    index,
+  ]),
   ["a longer name", HINTED, [hit("Café Nero Car Park", 40)], -1],
   [
     "no hint, and another town",

@@ -98,8 +98,16 @@ export function judgeMatches(
     }))
     .sort((a, b) => b.score - a.score || a.meters - b.meters);
   const [first] = ranked;
+  // Words typed over a map may mean any of their hits, the nearer the likelier.
+  const hasNearerRival =
+    first &&
+    isNearAView &&
+    !sought.address &&
+    first.hit.kind !== "town" &&
+    ranked.some(({ meters }) => meters < first.meters - SAME_SPOT_METERS);
   const isUndoubted =
     first &&
+    !hasNearerRival &&
     first.score > 0 &&
     ranked.every(
       ({ hit, score, meters }) =>

@@ -56,7 +56,7 @@ export function dayWarnings(day: PlannedDay, limitHours: number): Warning[] {
   if (extraMeters > 0)
     warnings.push({
       kind: "walking",
-      title: `${formatDistance(extraMeters)} over ${formatDistance(MAX_WALKING_METERS_PER_DAY)} of walking`,
+      title: `${formatDistance(extraMeters)} over the ${formatDistance(MAX_WALKING_METERS_PER_DAY)} walking limit`,
     });
   return warnings;
 }

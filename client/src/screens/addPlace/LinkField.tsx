@@ -4,6 +4,8 @@ import Button from "@/ui/components/Button";
 import SearchBox from "@/ui/components/SearchBox";
 import { showToast } from "@/ui/toast";
 
+const LINE_LENGTH = 24;
+
 interface Props {
   text: string;
   onType: (text: string) => void;
@@ -26,7 +28,7 @@ export default function LinkField({ text, onType }: Props) {
         hidesLabel={false}
         placeholder="Google or Apple Maps"
         multiline
-        numberOfLines={1}
+        numberOfLines={text.length > LINE_LENGTH ? 3 : 1}
         inputMode="url"
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"

@@ -54,7 +54,7 @@ export default function PlaceFields({ state, errors, shared }: Props) {
             title={draft.name ? "Ready to save" : "Give it a name"}
             message={
               shared.best
-                ? "Found by its name and address. Check the pin."
+                ? "Found by a search, so check the pin."
                 : "Filled in from your map app."
             }
           />

@@ -22,6 +22,8 @@ const NOUNS = [
   ["tripStops", "stop"],
   ["packingTemplates", "template"],
   ["packingItems", "packing item"],
+  ["categories", "category", "categories"],
+  ["keptLinks", "kept link"],
 ] as const;
 const VERBS = [
   ["added", "Adds"],
@@ -30,8 +32,8 @@ const VERBS = [
 ] as const;
 
 const listCounts = (count: (index: number) => number) =>
-  NOUNS.flatMap(([, noun], index) =>
-    count(index) > 0 ? counted(count(index), noun) : [],
+  NOUNS.flatMap(([, noun, plural], index) =>
+    count(index) > 0 ? counted(count(index), noun, plural) : [],
   ).join(", ");
 
 function describe(before: Data, after: Data): string {
@@ -96,7 +98,8 @@ export default function ImportSheet({ name, file, onClose }: Props) {
         <Text>{merging}</Text>
         {overtaken.length > 0 && (
           <Text tone="caution">
-            The file's plan replaces yours for: {overtaken.join(", ")}.
+            The file's plan replaces yours for: {overtaken.join(", ")}. Stops
+            that only you have go to the backup list.
           </Text>
         )}
         <Button

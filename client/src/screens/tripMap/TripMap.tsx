@@ -3,6 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import House from "lucide-react-native/icons/house";
 import Route from "lucide-react-native/icons/route";
 import Scan from "lucide-react-native/icons/scan";
+import Sunrise from "lucide-react-native/icons/sunrise";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -37,8 +38,6 @@ const DAY_HUES = [
 ] as const;
 const hueOfDay = (dayIndex: number) =>
   DAY_HUES[dayIndex % DAY_HUES.length] ?? "charcoal";
-
-const HOME_LOOK = { icon: House, pinColor: lightColors.strong };
 
 interface Props {
   plan: TripPlan;
@@ -130,14 +129,20 @@ export default function TripMap({ plan, firstDay }: Props) {
     };
   });
 
-  if (plan.home) {
-    const { id, lat, lng, name } = plan.home;
+  for (const place of new Set([plan.home, day?.transfer?.from])) {
+    if (!place) continue;
+    const { id, lat, lng, name } = place;
+    const isHome = place === plan.home;
+    const look = {
+      icon: isHome ? House : Sunrise,
+      pinColor: lightColors.strong,
+    };
     markers.push({
       id,
       lat,
       lng,
-      label: `Home: ${name}`,
-      view: <Pin look={HOME_LOOK} />,
+      label: `${isHome ? "Home" : "From"}: ${name}`,
+      view: <Pin look={look} />,
     });
   }
 
