@@ -109,3 +109,21 @@ test("a map that could not load offline appears when the connection returns", as
   await context.setOffline(false);
   await expect(page.locator(".maplibregl-canvas")).toBeVisible();
 });
+
+test("a map centred on the user does not send their position with the next search", async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude: 47.6543, longitude: 8.7654 });
+  await openApp(page, { places: [aPlace()] });
+  await button(page, "Map").click();
+  await button(page, "A place").waitFor();
+  await button(page, "Show my position").click();
+  await expect(page.getByLabel("Your position")).toBeInViewport();
+  await button(page, "Add place").click();
+  await page.getByRole("radio", { name: "Manual" }).click();
+  const asked = page.waitForRequest(/geocode/);
+  await field(page, "Location").fill("quillon");
+  expect((await asked).url()).toMatch(/near=35%2C135\.76$/);
+});

@@ -5,7 +5,7 @@ import List from "lucide-react-native/icons/list";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Plus from "lucide-react-native/icons/plus";
 import Scan from "lucide-react-native/icons/scan";
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 import FilterChips from "@/components/FilterChips";
 import { lastViewAtom } from "@/components/map/lastView";
@@ -52,6 +52,7 @@ export default function PlacesMap({ onShowList }: Props) {
   const [focus, setFocus] = useFocus(() => fitPoints(places));
   const [view, setView] = useState<Viewport>();
   const [position, setPosition] = useState<LatLng>();
+  const hasCentredOnUser = useRef(false);
   const [chosenId, setChosenId] = useState<string>();
   const [stacked, setStacked] = useState<Place[]>();
   const spotsIn = useMemo(() => clusterPlaces(places), [places]);
@@ -65,6 +66,7 @@ export default function PlacesMap({ onShowList }: Props) {
   async function locate() {
     const found = await findPosition(true);
     setPosition(found);
+    hasCentredOnUser.current ||= found !== undefined;
     if (found) return setFocus(around(found, NEIGHBOURHOOD_SPAN));
     showToast("Your position isn't available. Allow location to see it.");
     fitAll();
@@ -120,7 +122,8 @@ export default function PlacesMap({ onShowList }: Props) {
         markers={markers}
         onViewChange={next => {
           setView(next);
-          setLastView(next);
+          // Searches send the last view, which must not give the position away.
+          if (!hasCentredOnUser.current) setLastView(next);
         }}
         onPress={() => setChosenId(undefined)}
         onLongPress={point =>
