@@ -84,20 +84,23 @@ test("Google's points in mainland China, and bare views, are approximate until c
   }
 });
 
-test("a short plus code is placed by its town", async ({ page }) => {
-  await share(
+for (const view of ["", "/@46,2,6z"])
+  test(`a short plus code is placed by its town${view && ", not by the view"}`, async ({
     page,
-    "https://www.google.com/maps/place/Tower,+V75V%2B8Q+Paris,+France/@46,2,6z",
-  );
-  await button(page, "Save").click();
-  await stored(page, "places").toMatchObject([
-    {
-      name: "Tower",
-      lat: expect.closeTo(48.8583, 3),
-      lng: expect.closeTo(2.2944, 3),
-    },
-  ]);
-});
+  }) => {
+    await share(
+      page,
+      `https://www.google.com/maps/place/Tower,+V75V%2B8Q+Paris,+France${view}`,
+    );
+    await button(page, "Save").click();
+    await stored(page, "places").toMatchObject([
+      {
+        name: "Tower",
+        lat: expect.closeTo(48.8583, 3),
+        lng: expect.closeTo(2.2944, 3),
+      },
+    ]);
+  });
 
 test("a short plus code in a town with namesakes is approximate", async ({
   page,

@@ -8,7 +8,7 @@ const { decode, expand } =
 const MAX_LENGTH = 80;
 const PLUS_CODE =
   /^[2-9C][2-9CFGHJMPQRV][2-9CFGHJMPQRVWX]{6}\+[2-9CFGHJMPQRVWX]{2,7}$/;
-// Android apps write a longitude near Greenwich as 5.0E-4.
+// Java writes a longitude near Greenwich as 5.0E-4.
 const DECIMAL = String.raw`([-+]?\d+(?:\.\d+)?(?:E-\d+)?) ?°?`;
 const DOT_PAIR = new RegExp(`^${DECIMAL} ?[,;/ ] ?${DECIMAL}$`);
 const COMMA_PAIR = /^([-+]?\d+,\d+) ?°? ?[,;/ ] ?([-+]?\d+,\d+) ?°?$/;

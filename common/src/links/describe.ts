@@ -21,7 +21,7 @@ export const viewHint = (near?: LatLng): Hint =>
 
 /** A link's point has a comma, decimals, degrees or a plus; "7/11" is a shop. */
 export const readPoint = (text = "") =>
-  /[.,°+]/.test(text)
+  /[.,°º˚+]/.test(text)
     ? parseCoordinates(text.replace(/^loc: ?/i, ""))
     : undefined;
 

@@ -137,6 +137,7 @@ test.each([
   [`${MAPS}/preview/place/B/data=!4m5!3m4!1s0x1:0x2!8m2!3d3.5!4d4.5`, "B"],
   [`${MAPS}/place/1919/data=!4m5!3m4!1s0x1:0x2!8m2!3d35E-1!4d45.0E-1`, "1919"],
   ["geo:35.0E-1,4.5", undefined],
+  [`${MAPS}?q=3º30'N+4º30'E`, undefined],
   ["https://maps.apple.com/?q=7/11&ll=3.5,4.5", "7/11"],
   ["https://maps.apple.com/place?name=20+20&coordinate=3.5,4.5", "20 20"],
   [`[${MAPS}?q=3.5,4.5](${MAPS}?q=3.5,4.5)`, undefined],

@@ -66,6 +66,9 @@ test.each([
     ["4 High St", "High Street 41", -1],
     ["4 High St", "Low Street 4", -1],
     ["4 High St", "Stall 4", -1],
+    ["4 Rue de Paris", "Rue Denis 4", -1],
+    ["4 St John Street", "Station Street 4", -1],
+    ["Av. Diagonal, 4", "Avinguda Diagonal 4", 0],
   ].map(([shared, mapped, index]) => [
     `a namesake at ${mapped}, shared as ${shared}`,
     {

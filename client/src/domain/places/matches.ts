@@ -32,19 +32,22 @@ const isWithin = (part: string[], whole: string[]) =>
 const isSame = (a: string[], b: string[]) => isWithin(a, b) && isWithin(b, a);
 
 /** Map apps shorten a street's type, as in "4 High St" and "Landstr. 4". */
-function isShortened(door: string[], shared: string[]) {
-  const [odd, ...others] = door.filter(word => !shared.includes(word));
-  return (
-    odd !== undefined &&
-    others.length === 0 &&
-    !/\d/.test(odd) &&
-    shared.some(
-      word =>
-        word.length >= (door.length > 2 ? 2 : LEAST_STEM) &&
-        (odd.startsWith(word) ||
-          (word[0] === odd[0] && STREET_TYPES.includes(word))),
-    )
-  );
+function isShortened(door: string[], address = "") {
+  const shared = wordsOf(address);
+  const [long, ...others] = door.filter(word => !shared.includes(word));
+  if (!long || others.length > 0 || /\d/.test(long)) return false;
+  // That word has to be the only difference: "Rue de Paris" is not "Rue Denis".
+  return address.split(",").some(part => {
+    const [short = "", ...rest] = wordsOf(part).filter(
+      word => !door.includes(word),
+    );
+    return (
+      rest.length === 0 &&
+      short.length >= (door.length > 2 ? 2 : LEAST_STEM) &&
+      (long.startsWith(short) ||
+        (short[0] === long[0] && STREET_TYPES.includes(short)))
+    );
+  });
 }
 
 /** 2 for the place by name, 1 for its street address, 0 for anything else. */
@@ -70,7 +73,7 @@ function certainty(hit: GeocodeHit, sought: Sought): number {
   const [firstLine = ""] = hit.address.split(",");
   const door = /\d/.test(firstLine) ? wordsOf(firstLine) : [];
   if (isWithin(door, shared)) return isNamesake ? 2 : 1;
-  if (isNamesake && isShortened(door, wordsOf(address))) return 2;
+  if (isNamesake && isShortened(door, address)) return 2;
   const isOnTheSpot = near && !isNearAView && meters <= SAME_SPOT_METERS;
   // Another branch of a chain has the same name at another address.
   if (address && door.length > 0 && !isOnTheSpot) return 0;
