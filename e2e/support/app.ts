@@ -1,7 +1,7 @@
 import { test as base, expect, type Page } from "@playwright/test";
-import { loadedForm, storedForm } from "../../client/test/memoryStorage";
-import { dataWith } from "../../client/test/sampleData";
+import { loadedForm } from "../../client/test/memoryStorage";
 
+export { openApp } from "../../client/test/openApp";
 export { expect };
 
 export const isLoopback = (url: URL) => url.hostname === "127.0.0.1";
@@ -21,16 +21,6 @@ export const test = base.extend({
     if (!allowsErrors) expect(errors).toEqual([]);
   },
 });
-
-/** Opens the app at `path` in a browser that holds this data. */
-export async function openApp(page: Page, parts = {}, path = "/") {
-  const entries = [...(await storedForm(dataWith(parts)))];
-  await page.goto("/health");
-  await page.evaluate(pairs => {
-    for (const [key, value] of pairs) localStorage.setItem(key, value);
-  }, entries);
-  await page.goto(path);
-}
 
 /** What a reload would load. */
 export const storedData = async (page: Page) =>

@@ -6,9 +6,11 @@ import { useTheme } from "@/ui/theme";
 import { landShape, townLabels } from "./mapShapes";
 import { COAST_MAX_ZOOM, offlineStyle, seaColor } from "./offlineStyle";
 
+let land: ReturnType<typeof landShape> | undefined;
+
 /**
  * The operator's style, or else the offline one. That is given only what the
- * view needs, since the whole world takes the map's worker a second to read.
+ * view needs, since the map's worker draws no line until it has read its data.
  */
 export function useMapStyle(map: MapLibre | null | undefined) {
   const theme = useTheme();
@@ -26,7 +28,8 @@ export function useMapStyle(map: MapLibre | null | undefined) {
         : theme.colors.field;
       if (showsCoast && !hasLand && source("land")) {
         hasLand = true;
-        void source("land")?.setData(landShape());
+        land ??= landShape();
+        void source("land")?.setData(land);
       }
       const list = await loadTowns();
       if (list && isWanted)

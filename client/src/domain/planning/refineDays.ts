@@ -120,8 +120,9 @@ export function* refine(
     const other = schedule.days.find(
       (list, at) => at !== day && list.some(isThere),
     );
+    if (!other) return;
     const group = [...own, ...ideasIn(other)];
-    for (let tries = other ? OUTING_TRIES : 0; tries > 0; tries--)
+    for (let tries = 0; tries < OUTING_TRIES; tries++)
       yield* rework(group, group.filter(isThere));
   }
 
