@@ -18,7 +18,7 @@ export default defineConfig({
   webServer: {
     command: "node scripts/run.mjs scripts/testServer.ts",
     url: `${baseURL}/health`,
-
     timeout: 900_000,
+    gracefulShutdown: { signal: "SIGTERM", timeout: 1_000 },
   },
 });

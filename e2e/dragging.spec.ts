@@ -79,11 +79,21 @@ for (const kind of ["mouse", "touch"])
       await page.waitForFunction(() =>
         /To Day ([5-9]|\d\d),/.test(document.body.textContent),
       );
-      await pointer.moveTo(450);
-      const [, day, position] = /Day (\d+), position (\d+)/.exec(
-        await page.getByText(/^To Day/).innerText(),
+      await page.evaluate(() =>
+        addEventListener(
+          "pointerup",
+          () => {
+            window.shownAtDrop = document.body.textContent;
+          },
+          true,
+        ),
       );
+      await pointer.moveTo(450);
       await pointer.up();
+      const shown = await page.waitForFunction(() => window.shownAtDrop);
+      const [, day, position] = /To Day (\d+), position (\d+)/.exec(
+        await shown.jsonValue(),
+      );
       await expect
         .poll(
           async () =>

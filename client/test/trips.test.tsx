@@ -42,7 +42,8 @@ test("acceptance check 6: a stop dragged to the backup list", async () => {
       { state: State.BEGAN, absoluteY: 250 },
       { state: State.ACTIVE, absoluteY: 255 },
       { absoluteY: 900 },
-      { state: State.END, absoluteY: 900 },
+      // A finger slips as it lifts, which must not move the drop.
+      { state: State.END, absoluteY: 400 },
     ]),
   );
   expect(await spots()).toEqual(["null:0", "0:0", "0:1", "1:0"]);

@@ -1,4 +1,5 @@
 import { test as base, expect, type Page } from "@playwright/test";
+import { KEY_PREFIX } from "../../client/src/store/persistence/keys";
 import { loadedForm } from "../../client/test/memoryStorage";
 
 export { openApp } from "../../client/test/openApp";
@@ -22,9 +23,14 @@ export const test = base.extend({
   },
 });
 
-/** What a reload would load. */
+/** What a reload would load. The app's lock lets a write under way end first. */
 export const storedData = async (page: Page) =>
-  loadedForm(await page.evaluate(() => Object.entries(localStorage)));
+  loadedForm(
+    await page.evaluate(
+      lock => navigator.locks.request(lock, () => Object.entries(localStorage)),
+      KEY_PREFIX,
+    ),
+  );
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true });

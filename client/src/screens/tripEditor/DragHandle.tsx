@@ -27,15 +27,15 @@ export default memo(function DragHandle({ stopId, handlers }: Props) {
       .onBegin(({ absoluteY }) => {
         finger.downY = absoluteY;
       })
-      .onStart(() => {
+      .onStart(({ absoluteY }) => {
         finger.isDragging = true;
         handlers.start(stopId);
+        handlers.move(absoluteY - finger.downY);
       })
       .onUpdate(({ absoluteY }) => handlers.move(absoluteY - finger.downY))
-      .onFinalize(({ absoluteY }, isDropped) => {
+      .onFinalize((_, isDropped) => {
         if (!finger.isDragging) return;
         finger.isDragging = false;
-        handlers.move(absoluteY - finger.downY);
         handlers.end(isDropped);
       });
   }, [stopId, handlers]);

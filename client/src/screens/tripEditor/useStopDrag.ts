@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState, useSyncExternalStore } from "react";
 import { useSharedValue } from "react-native-reanimated";
 import type { PlannedStop } from "@/domain/trips/plan";
 import { feel } from "@/services/haptics";
@@ -33,24 +33,26 @@ interface Surface {
   onDrop: (entry: PlannedStop, slot: Slot) => void;
 }
 
+interface Held {
+  entry: PlannedStop;
+  slot: Slot;
+  height: number;
+  startMiddle: number;
+  travel: number;
+}
+
 export function useStopDrag(surface: Surface) {
   const latest = useRef(surface);
   useEffect(() => {
     latest.current = surface;
   });
-  const [drag, setDrag] = useState<{
-    entry: PlannedStop;
-    slot: Slot;
-    height: number;
-  }>();
   /** The lifted row's top, within the visible part. */
   const liftedTop = useSharedValue(0);
 
-  const [handlers] = useState((): DragHandlers => {
-    let held:
-      | (NonNullable<typeof drag> & { startMiddle: number; travel: number })
-      | undefined;
+  const [{ handlers, subscribe, getHeld }] = useState(() => {
+    let held: Held | undefined;
     let frame = 0;
+    let redraw: (() => void) | undefined;
 
     function aim() {
       if (!held) return;
@@ -65,7 +67,7 @@ export function useStopDrag(surface: Surface) {
         return;
       feel("tick");
       held = { ...held, slot };
-      setDrag(held);
+      redraw?.();
     }
 
     function autoScroll(last: number, heldMs: number) {
@@ -86,7 +88,7 @@ export function useStopDrag(surface: Surface) {
       });
     }
 
-    return {
+    const handlers: DragHandlers = {
       start(stopId) {
         const placed = latest.current.layout.rows.find(
           ({ row }) => row.key === stopId,
@@ -104,7 +106,7 @@ export function useStopDrag(surface: Surface) {
           travel: 0,
         };
         feel("lift");
-        setDrag(held);
+        redraw?.();
         aim();
         autoScroll(performance.now(), 0);
       },
@@ -116,14 +118,24 @@ export function useStopDrag(surface: Surface) {
         cancelAnimationFrame(frame);
         const dropped = held;
         held = undefined;
-        setDrag(undefined);
+        redraw?.();
         if (!dropped || !isDropped) return;
         feel("lift");
         latest.current.onDrop(dropped.entry, dropped.slot);
       },
     };
+    return {
+      handlers,
+      getHeld: () => held,
+      subscribe(listener: () => void) {
+        redraw = listener;
+        return () => handlers.end(false);
+      },
+    };
   });
-  useEffect(() => () => handlers.end(false), [handlers]);
+  // Unlike state, a store is drawn before the next event, so even a slow device
+  // drops on the slot that it shows.
+  const drag = useSyncExternalStore(subscribe, getHeld);
 
   return { drag, liftedTop, handlers };
 }
