@@ -6,6 +6,8 @@ const PLACEHOLDER =
   /^(?:dropped pin|marked location|(?:my|current) location|place_id:.*)$/i;
 const BAD_PAIR = /^[-+\d ]*[.,][-+\d., ]*$/;
 const LABEL_LAST = /^([^(]+)\((.*)\)$/;
+/** In Japanese, the postcode and the address come before the name. */
+const NAME_LAST = /^((?:日本、)?〒[\d-]{8} \S+) (.+)$/;
 
 export const unreadable = (reason: UnreadableReason): LinkReading => ({
   type: "unreadable",
@@ -36,7 +38,9 @@ export const asName = (text?: string) =>
 
 /** "Name, Street 4, Town" is a name and an address; "10, Street" is not. */
 function splitName(text: string): { name?: string; address?: string } {
-  const [name = "", ...rest] = text.split(", ");
+  const [, address, last] = NAME_LAST.exec(text) ?? [];
+  if (last && !text.includes(", ")) return { name: last, address };
+  const [name = "", ...rest] = text.split(/[,،] /);
   return /^\d+$/.test(name) || rest.length === 0
     ? { name: text }
     : { name, address: rest.join(", ") };

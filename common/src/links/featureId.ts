@@ -5,12 +5,17 @@ import type { LatLng } from "../geo";
 const FEATURE_ID = /^0x([0-9a-f]{1,16}):/i;
 const PLACE_ID = /^(?:place_id:)?(ChIJ[\w-]{12})/;
 
+const bytesOf = (base64: string) =>
+  Uint8Array.from(atob(base64.replace(/-/g, "+").replace(/_/g, "/")), byte =>
+    byte.charCodeAt(0),
+  );
+
 /** A place id wraps the cell's eight bytes, lowest first, after three more. */
 function cellOfPlaceId(id: string): string | undefined {
   const start = PLACE_ID.exec(id)?.[1];
   if (!start) return undefined;
-  return [...atob(start.replace(/-/g, "+").replace(/_/g, "/")).slice(3, 11)]
-    .map(byte => byte.charCodeAt(0).toString(16).padStart(2, "0"))
+  return [...bytesOf(start).slice(3, 11)]
+    .map(byte => byte.toString(16).padStart(2, "0"))
     .reverse()
     .join("");
 }
@@ -26,4 +31,12 @@ export function locateFeature(id = ""): LatLng | undefined {
   if (cell === 0n || cell >> 61n > 5n) return undefined;
   const { latDegrees, lngDegrees } = new S2CellId(cell | 1n).toLatLng();
   return toPoint(Number(latDegrees.toFixed(6)), Number(lngDegrees.toFixed(6)));
+}
+
+/** A stop in a route's `geocode=` begins with its microdegrees: a hint too. */
+export function locateRouteStop(code = ""): LatLng | undefined {
+  const start = /^F[\w-]{6}d[\w-]{6}/.exec(code)?.[0];
+  if (!start) return undefined;
+  const bytes = new DataView(bytesOf(`${start}AA`).buffer);
+  return toPoint(bytes.getInt32(1, true) / 1e6, bytes.getInt32(6, true) / 1e6);
 }

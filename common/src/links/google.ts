@@ -1,8 +1,12 @@
 import type { LinkReading } from "../wire/links";
 import { describeTerm, readPoint, unreadable, viewHint } from "./describe";
-import { locateFeature } from "./featureId";
+import { locateFeature, locateRouteStop } from "./featureId";
 import { routeStopIn, selectedIn } from "./googleData";
 import { decodePart, type Link } from "./link";
+
+/** A view of a whole country says nothing of where a search ended. */
+const COUNTRY_ZOOM = /^[0-7](?:\.\d+)?z$/;
+const COUNTRY_DEGREES = 4;
 
 /** A route's place is its destination. Older links put a stop in quotes. */
 function readRoute(stops: string[], data: string): LinkReading {
@@ -13,6 +17,19 @@ function readRoute(stops: string[], data: string): LinkReading {
     pin: readPoint(last) ?? pin,
     near: locateFeature(featureId),
   });
+}
+
+/** The camera can be far from the place, so it only guides a search. */
+function readView(segments: string[], param: Link["param"]) {
+  const [lat, lng, zoom = ""] =
+    segments.find(part => /^@./.test(part))?.split(",") ?? [];
+  // `sll` is the view before the search, and `ll` the one after it.
+  const centre = param("ll", "sll", "center", "viewpoint");
+  const span = Number.parseFloat(param(param("ll") ? "spn" : "sspn") ?? "");
+  return {
+    view: readPoint(lat ? `${lat.slice(1)},${lng}` : centre),
+    isWide: COUNTRY_ZOOM.test(zoom) || span > COUNTRY_DEGREES,
+  };
 }
 
 export function readGoogleLink({ host, path, param }: Link): LinkReading {
@@ -31,30 +48,30 @@ export function readGoogleLink({ host, path, param }: Link): LinkReading {
     rest.find(part => part.startsWith("data=")) ?? param("data") ?? "";
   const end = rest.findIndex(part => /^(?:@-?\d|data=|am=)/.test(part));
   const terms = end < 0 ? rest : rest.slice(0, end);
-  // The camera can be far from the place, so it only guides a search.
-  const camera = segments
-    .find(part => part.startsWith("@"))
-    ?.slice(1)
-    .split(",", 2)
-    .join();
-  const view = readPoint(camera || param("sll", "ll", "center", "viewpoint"));
 
-  const destination = param("destination", "daddr")?.split(" to:").pop();
-  if (destination) {
+  const stops = param("destination", "daddr")?.split(" to:") ?? [];
+  if (stops.at(-1)) {
     const id = param("destination_place_id", "ftid")?.split(";").pop();
-    return describeTerm(destination, { near: locateFeature(id) });
+    // The first code is the start's.
+    const code = param("geocode")?.split(";")[stops.length];
+    return describeTerm(stops.at(-1), {
+      near: locateRouteStop(code) ?? locateFeature(id),
+    });
   }
   if (kind === "dir")
     return readRoute(
       end < 0 && terms.at(-1) === "" ? terms.slice(0, -1) : terms,
       data,
     );
-  const term = kind === "place" || kind === "search" ? terms[0] : undefined;
+  const term =
+    ((kind === "place" || kind === "search") && terms[0]) ||
+    param("q", "query");
   const { pin, featureId } = selectedIn(data);
   const near = locateFeature(featureId ?? param("ftid", "query_place_id", "q"));
-  const reading = describeTerm(term || param("q", "query"), {
+  const { view, isWide } = readView(segments, param);
+  const reading = describeTerm(term, {
     pin,
-    ...(near ? { near } : viewHint(view)),
+    ...(near ? { near } : viewHint(term && isWide ? undefined : view)),
   });
   const isList = kind === "placelists" || kind === "d" || data.includes("!11m");
   return reading.type === "unreadable" && isList ? unreadable("list") : reading;

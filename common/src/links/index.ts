@@ -20,14 +20,15 @@ export type LinkFetch = (
   init: { redirect: "manual"; credentials: "omit"; signal: AbortSignal },
 ) => Promise<{ status: number; headers: { get(name: string): string | null } }>;
 
-function readGeoUri({ host, param }: Link): LinkReading {
+function readGeoUri({ text, host, param }: Link): LinkReading {
   const point = readPoint(
-    decodePart(host).split(";", 1)[0]?.split(",", 2).join(),
+    decodePart(host).split(/[;(]/, 1)[0]?.split(",", 2).join(),
   );
   const term = param("q");
   // Beside a search, the point is only where to look.
   if (term) return describeTerm(term, viewHint(unlessNowhere(point)));
-  return describeTerm("", { pin: point });
+  const label = point && /^[^(]*\((.*)\)$/.exec(decodePart(text))?.[1];
+  return describeTerm(label, { pin: point });
 }
 
 /** The link that a consent page or an "open in app" link stands in front of. */

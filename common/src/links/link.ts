@@ -35,7 +35,7 @@ export const decodePart = (part: string) =>
 
 function webFamily(host: string, path: string): Family | undefined {
   if (GOOGLE_HOST.test(host)) return "google";
-  if (host === "maps.apple.com") return "apple";
+  if (/^(?:beta\.)?maps\.apple\.com$/.test(host)) return "apple";
   return SHORT_LINK.test(host + path) ? "short" : undefined;
 }
 

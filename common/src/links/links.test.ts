@@ -137,6 +137,8 @@ test.each([
   [`${MAPS}/preview/place/B/data=!4m5!3m4!1s0x1:0x2!8m2!3d3.5!4d4.5`, "B"],
   [`${MAPS}/place/1919/data=!4m5!3m4!1s0x1:0x2!8m2!3d35E-1!4d45.0E-1`, "1919"],
   ["geo:35.0E-1,4.5", undefined],
+  ["geo:3.5,4.5(Old Well)", "Old Well"],
+  ["https://beta.maps.apple.com/?q=Well&ll=3.5,4.5", "Well"],
   [`${MAPS}?q=3º30'N+4º30'E`, undefined],
   ["https://maps.apple.com/?q=7/11&ll=3.5,4.5", "7/11"],
   ["https://maps.apple.com/place?name=20+20&coordinate=3.5,4.5", "20 20"],
@@ -157,6 +159,41 @@ test.each([
   ["https://maps.apple.com/?ll=0,0&q=Louvre", "Louvre"],
 ])("%s gives no point of its own", async (text, query) => {
   expect(await read(text)).toMatchObject({ type: "lookup", query });
+});
+
+test("the view after a search guides the look-up, not the one before it", async () => {
+  const { near } = await read(`${MAPS}?q=Inn&sll=37.06,-95.67&ll=3.5,4.5`);
+  expect(near).toEqual({ lat: 3.5, lng: 4.5 });
+});
+
+test.each([
+  `${MAPS}?q=Eiffel+Tower&sll=37.06,-95.67&sspn=40.1,79.1`,
+  `${MAPS}/search/Eiffel+Tower/@37.06,-95.67,4.5z`,
+])("a view of a whole country is no hint for a search: %s", async text => {
+  const { type, near } = await read(text);
+  expect([type, near]).toEqual(["lookup", undefined]);
+});
+
+test("a route's codes give its destination as the hint, and never its start", async () => {
+  const route = `${MAPS}?saddr=52.338779,4.893465&daddr=Deli&geocode=FVugHgMdGatKAA%3D%3D`;
+  expect((await read(route)).near).toBeUndefined();
+  expect(await read(`${route};FYcVHwMdlVJKAA%3D%3D`)).toMatchObject({
+    type: "lookup",
+    near: { lat: 52.368775, lng: 4.870805 },
+  });
+});
+
+test.each([
+  [
+    "〒605-0862 京都府京都市東山区清水１丁目２９４ 清水寺 本堂",
+    "清水寺 本堂",
+    "〒605-0862 京都府京都市東山区清水１丁目２９４",
+  ],
+  ["〒605-0862 京都府京都市", "〒605-0862 京都府京都市", undefined],
+  ["خان الخليلي، القاهرة", "خان الخليلي", "القاهرة"],
+])("%s is parted into a name and an address", async (words, name, address) => {
+  const reading = await read(`${MAPS}?q=${encodeURIComponent(words)}`);
+  expect([reading.name, reading.address]).toEqual([name, address]);
 });
 
 test("a short link that never answers is given up after 8 s", async () => {
