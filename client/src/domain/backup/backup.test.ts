@@ -51,6 +51,9 @@ test.each([
   [" ", "empty"],
   [sample.slice(0, 900), "cut short"],
   ["name,lat\nA,1", "not a Saved Places"],
+  [`// Backup\n${sample}`, 'does not begin with "{"'],
+  ['{"type":"FeatureCollection"}', 'has no "formatVersion"'],
+  ['{"formatVersion":"1"}', "is not the number 1"],
   ['{"formatVersion":2}', "Update the app"],
   [
     edited(file => Object.assign(file.places[0], { lat: 91 })),

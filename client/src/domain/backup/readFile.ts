@@ -22,6 +22,7 @@ export type FileReading =
   { ok: true; data: Data } | { ok: false; reason: string };
 
 export const TOO_LARGE = `This file is over ${MAX_DATA_BYTES / 1e6} MB, which is more than the app can keep.`;
+const FOREIGN = "This is not a Saved Places export file";
 
 /** The lists of an export file, and what one of their records is called. */
 const FILE_LISTS = {
@@ -190,14 +191,19 @@ function parseFile(text: string): Record<string, unknown> {
       throw new Refusal(
         "This file is cut short or damaged: it is not complete JSON.",
       );
+    throw new Refusal(`${FOREIGN}: it does not begin with "{", as JSON does.`);
   }
-  const version = isObject(file) ? file.formatVersion : undefined;
+  if (!isObject(file) || !("formatVersion" in file))
+    throw new Refusal(`${FOREIGN}: it has no "formatVersion".`);
+  const version = file.formatVersion;
   if (typeof version === "number" && version > FORMAT_VERSION)
     throw new Refusal(
       "This file is from a newer version. Update the app, then import it again.",
     );
-  if (!isObject(file) || version !== FORMAT_VERSION)
-    throw new Refusal("This is not a Saved Places export file.");
+  if (version !== FORMAT_VERSION)
+    throw new Refusal(
+      `${FOREIGN}: its "formatVersion" is not the number ${FORMAT_VERSION}.`,
+    );
   return file;
 }
 
