@@ -88,6 +88,25 @@ test("Optimize order uses road times where there are roads", async ({
   await storedPlan(page).toBe("ABC|");
 });
 
+test("a notice shows over a sheet that was opened meanwhile, and outlives it", async ({
+  page,
+}) => {
+  await openTrip(
+    page,
+    tripOf([[corner("A", 0, 0), corner("C", 2, 2), corner("B", 1, 1)]]),
+  );
+  await page.route("**/matrix*", async route => {
+    await page.getByRole("dialog").waitFor();
+    await route.continue();
+  });
+  await button(page, "Optimize order").click();
+  await button(page, "Day 1 menu").click();
+  await button(page.getByRole("dialog"), "Undo").click({ trial: true });
+  await page.keyboard.press("Escape");
+  await button(page.getByRole("main"), "Undo").click();
+  await storedPlan(page).toBe("ACB|");
+});
+
 test("Fill days stays under the limit when roads are far slower than the estimate", async ({
   page,
 }) => {

@@ -2,6 +2,7 @@ import { type ReactNode, use } from "react";
 import { Modal } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { CoveredContext } from "@/ui/covered";
+import ToastHost from "./ToastHost";
 
 export interface OverlayProps {
   label: string;
@@ -21,7 +22,10 @@ export default function Overlay({ label, onClose, children }: OverlayProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureHandlerRootView>
+        {children}
+        <ToastHost isInOverlay />
+      </GestureHandlerRootView>
     </Modal>
   );
 }

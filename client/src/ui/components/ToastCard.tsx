@@ -5,7 +5,7 @@ import { themedStyles, useTheme } from "@/ui/theme";
 import type { ToastAction } from "@/ui/toast";
 import { darkColors } from "@/ui/tokens/colors";
 import { radius } from "@/ui/tokens/radii";
-import { space } from "@/ui/tokens/spacing";
+import { COLUMN_WIDTH, space } from "@/ui/tokens/spacing";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -50,6 +50,7 @@ export default function ToastCard({ message, action, onHide }: Props) {
 const useStyles = themedStyles(({ colors, shadows }) => ({
   toast: {
     width: "92%",
+    maxWidth: COLUMN_WIDTH,
     flexDirection: "row",
     alignItems: "center",
     paddingLeft: space.lg,

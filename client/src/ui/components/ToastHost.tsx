@@ -1,5 +1,8 @@
+import { useEffect } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
+import { handToastOn } from "@/ui/toast";
+import { space } from "@/ui/tokens/spacing";
 import ToastCard from "./ToastCard";
 
 /** Clears the tab bar and a form's footer. */
@@ -13,13 +16,16 @@ const config: ToastConfig = {
     ) : null,
 };
 
-export default function ToastHost() {
-  const { bottom } = useSafeAreaInsets();
+/** An overlay covers the app's host, so it has its own, clear of its buttons. */
+export default function ToastHost({ isInOverlay }: { isInOverlay?: boolean }) {
+  const { top, bottom } = useSafeAreaInsets();
+  useEffect(handToastOn, []);
   return (
     <Toast
       config={config}
       type="notice"
-      position="bottom"
+      position={isInOverlay ? "top" : "bottom"}
+      topOffset={top + space.sm}
       bottomOffset={bottom + BOTTOM_CLEARANCE}
     />
   );
