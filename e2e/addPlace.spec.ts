@@ -130,3 +130,15 @@ test("the manual form for an unreadable link has nothing of the link before it",
   await expect(field(page, "Name")).toHaveValue("");
   await expect(button(page, "Drop a pin")).toBeVisible();
 });
+
+test("after an edit too, it loses that link's pin and keeps what was typed", async ({
+  page,
+}) => {
+  await page.goto("/places/new");
+  await field(page, "Map link").fill("https://maps.apple.com/?ll=1,2&q=Well");
+  await field(page, "Note").fill("Go early");
+  await field(page, "Map link").fill("https://example.com/page");
+  await button(page, "Add manually").click();
+  await expect(field(page, "Note")).toHaveValue("Go early");
+  await expect(button(page, "Drop a pin")).toBeVisible();
+});

@@ -106,7 +106,10 @@ export default function AddPlaceScreen({
   function enterManually() {
     if (mode === "manual") return;
     // An earlier link's pin must not be left to pass for this one's.
-    if (!isFilled && !state.isEdited && (found?.name || filled)) {
+    const isOutdated = state.isEdited
+      ? found?.failure && filled && !state.isPinChosen
+      : found?.name || filled;
+    if (!isFilled && isOutdated) {
       state.prefill({
         ...found,
         url: found?.isOffline ? found.url : undefined,

@@ -59,7 +59,7 @@ export function usePlaceDraft(initial: PlaceDraft, isNew: boolean) {
   }
 
   function setPin(point: LatLng | undefined, found: Partial<PlaceDraft> = {}) {
-    setTouched(now => now ?? {});
+    setTouched(now => ({ ...now, point }));
     place(point, found);
   }
 
@@ -76,6 +76,7 @@ export function usePlaceDraft(initial: PlaceDraft, isNew: boolean) {
   return {
     draft,
     isEdited: touched !== undefined,
+    isPinChosen: touched?.point !== undefined,
     isLocating: pending !== undefined,
     setPin,
     edit(patch: Partial<PlaceDraft>) {
@@ -89,11 +90,12 @@ export function usePlaceDraft(initial: PlaceDraft, isNew: boolean) {
       });
     },
     prefill({ name, address, url, point, best, isApproximate }: SharedPlace) {
+      setTouched(now => now && { ...now, point: undefined });
       place(point, {
         ...describe(best),
         ...fitName(name ?? touched?.name ?? ""),
         ...(touched?.note && { note: touched.note }),
-        address: address ?? best?.address,
+        address: address ?? best?.address ?? touched?.address,
         sourceUrl: url,
         isPinMoved: undefined,
         isPinApproximate: isApproximate || undefined,
