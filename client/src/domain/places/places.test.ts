@@ -15,7 +15,7 @@ import { clusterPlaces, MAX_MARKERS } from "./clusters";
 import { checkDraft, EMPTY_DRAFT, fitName } from "./draft";
 import { findDuplicate } from "./duplicates";
 import { filterPlaces, NO_FILTERS, sortPlaces } from "./search";
-import { around, fitPoints } from "./viewport";
+import { around, boundsOf, fitBelowControls, fitPoints } from "./viewport";
 
 const context = { now: THEN, newId: nextId };
 
@@ -66,6 +66,13 @@ test("pins at 179.99 and -179.99 fit one island", () => {
   expect(view.lngSpan).toBeLessThan(0.1);
   expect(Math.abs(view.lng)).toBeCloseTo(180);
   expect(clusterPlaces(places)(view)).toHaveLength(2);
+});
+
+test("a full-screen map leaves room above its pins, short of the pole", () => {
+  const northOf = (...lats) =>
+    boundsOf(fitBelowControls(lats.map(lat => ({ lat, lng: 0 }))))[3];
+  expect(northOf(10, 20)).toBeCloseTo(24.6);
+  expect(northOf(-60, 78)).toBeCloseTo(80);
 });
 
 test("no view of 10,000 places holds over 300 markers", () => {

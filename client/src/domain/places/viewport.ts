@@ -48,6 +48,14 @@ export function fitPoints(points: readonly LatLng[]): Viewport | undefined {
   };
 }
 
+/** Sets the points a tenth lower, clear of the controls atop a full-screen map. */
+export function fitBelowControls(points: readonly LatLng[]) {
+  const view = fitPoints(points);
+  if (!view) return undefined;
+  const room = Math.max(0, MAX_LAT - view.lat - view.latSpan / 2);
+  return { ...view, lat: view.lat + Math.min(room, view.latSpan / 10) };
+}
+
 /** West, south, east, north. East is past 180 across the date line. */
 export const boundsOf = (
   view: Viewport,

@@ -1,13 +1,13 @@
 import { foldText } from "@saved-places/common/fold";
 import { FlashList } from "@shopify/flash-list";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { allCountries, countryName } from "@/domain/places/countries";
-import Button from "@/ui/components/Button";
+import PickerField from "@/ui/components/PickerField";
 import Row from "@/ui/components/Row";
 import SearchBox from "@/ui/components/SearchBox";
 import Sheet from "@/ui/components/Sheet";
-import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
 
 interface Props {
@@ -17,18 +17,12 @@ interface Props {
 
 export default function CountryField({ code, onChange }: Props) {
   const [query, setQuery] = useState<string>();
-  const name = code ? countryName(code) : "None";
   return (
-    <View style={styles.field}>
-      <Text variant="label" aria-hidden>
-        Country
-      </Text>
-      <Button
-        label={name}
-        spokenLabel={`${name}, change country`}
-        tone="neutral"
-        size="medium"
-        style={styles.box}
+    <View>
+      <PickerField
+        label="Country"
+        value={code ? countryName(code) : "None"}
+        icon={ChevronDown}
         onPress={() => setQuery("")}
       />
       {query !== undefined && (
@@ -63,7 +57,5 @@ export default function CountryField({ code, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
-  box: { minHeight: 48, justifyContent: "flex-start" },
   search: { marginHorizontal: space.lg },
 });

@@ -15,7 +15,11 @@ import type { MapMarker } from "@/components/map/surface";
 import { useFocus } from "@/components/map/useFocus";
 import { clusterPlaces } from "@/domain/places/clusters";
 import type { Place } from "@/domain/places/schema";
-import { around, fitPoints, type Viewport } from "@/domain/places/viewport";
+import {
+  around,
+  fitBelowControls,
+  type Viewport,
+} from "@/domain/places/viewport";
 import { counted } from "@/domain/wording";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { findPosition } from "@/services/location";
@@ -49,7 +53,7 @@ export default function PlacesMap({ onShowList }: Props) {
   const places = useAtomValue(shownPlacesAtom);
   const hasPlaces = useAtomValue(placesAtom).length > 0;
   const setLastView = useSetAtom(lastViewAtom);
-  const [focus, setFocus] = useFocus(() => fitPoints(places));
+  const [focus, setFocus] = useFocus(() => fitBelowControls(places));
   const [view, setView] = useState<Viewport>();
   const [position, setPosition] = useState<LatLng>();
   const hasCentredOnUser = useRef(false);
@@ -57,7 +61,7 @@ export default function PlacesMap({ onShowList }: Props) {
   const [stacked, setStacked] = useState<Place[]>();
   const spotsIn = useMemo(() => clusterPlaces(places), [places]);
   const chosen = places.find(place => place.id === chosenId);
-  const fitAll = () => setFocus(now => fitPoints(places) ?? now);
+  const fitAll = () => setFocus(now => fitBelowControls(places) ?? now);
 
   useEffect(() => void findPosition(false).then(setPosition), []);
   // biome-ignore lint/correctness/useExhaustiveDependencies: a filter moves the map, and a star does not
@@ -77,7 +81,7 @@ export default function PlacesMap({ onShowList }: Props) {
       members.every(place => distanceMeters(place, centre) < SAME_SPOT_METERS)
     )
       setStacked(members.slice(0, MAX_LISTED));
-    else setFocus(fitPoints(members));
+    else setFocus(fitBelowControls(members));
   }
 
   const markers = spotsIn(view ?? focus).map(

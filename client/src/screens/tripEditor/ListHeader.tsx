@@ -1,7 +1,7 @@
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Droplet from "lucide-react-native/icons/droplet";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatDay, listName } from "@/domain/trips/dates";
 import type { PlannedDay } from "@/domain/trips/plan";
 import { formatDayTotal } from "@/domain/trips/warnings";
@@ -15,6 +15,9 @@ import { useTheme } from "@/ui/theme";
 import { space } from "@/ui/tokens/spacing";
 import { useEditor } from "./editor";
 
+/** With less room for text than this, the date goes under the day's name. */
+const ONE_LINE_WIDTH = 340;
+
 interface Props {
   /** Without one, this is the backup list. */
   day?: PlannedDay;
@@ -24,23 +27,37 @@ export default function ListHeader({ day }: Props) {
   const { colors } = useTheme();
   const { plan, limitHours, today, show, fill, busyWith } = useEditor();
   const name = listName(day?.dayIndex ?? null);
+  const { width, fontScale } = useWindowDimensions();
+  const isToday = day && day.dayIndex === today;
+  const date = isToday ? "Today" : day && formatDay(plan.trip, day.dayIndex);
+  const heading = (
+    <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+      {name}
+    </Text>
+  );
   return (
     <View style={[styles.row, !day && styles.wraps]}>
-      <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
-        {name}
-      </Text>
       {day ? (
         <>
-          <Text
-            variant={day.dayIndex === today ? "bodyStrong" : "body"}
-            tone={day.dayIndex === today ? "accent" : "secondary"}
-            numberOfLines={1}
-            style={styles.fill}
+          <View
+            style={[
+              styles.fill,
+              width / fontScale >= ONE_LINE_WIDTH && styles.line,
+            ]}
           >
-            {day.dayIndex === today
-              ? "Today"
-              : formatDay(plan.trip, day.dayIndex)}
-          </Text>
+            {heading}
+            {date ? (
+              <Text
+                variant={isToday ? "bodyStrong" : "body"}
+                tone={isToday ? "accent" : "secondary"}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.4}
+                style={styles.date}
+              >
+                {date}
+              </Text>
+            ) : null}
+          </View>
           {isLongWalk(day) && (
             <Droplet aria-hidden size={16} color={colors.hues.water.ink} />
           )}
@@ -59,6 +76,7 @@ export default function ListHeader({ day }: Props) {
         </>
       ) : (
         <>
+          {heading}
           <Badge size="large" label={formatCount(plan.backup.length)} />
           <View style={styles.fill} />
           <Button
@@ -86,5 +104,7 @@ const styles = StyleSheet.create({
   },
   wraps: { flexWrap: "wrap" },
   fill: { flex: 1 },
+  line: { flexDirection: "row", alignItems: "center", gap: space.sm },
+  date: { flexShrink: 1 },
   menu: { marginLeft: -space.md, marginRight: -space.lg },
 });

@@ -11,7 +11,7 @@ import MapSurface from "@/components/map/MapSurface";
 import Pin from "@/components/map/Pin";
 import type { MapMarker } from "@/components/map/surface";
 import { useFocus } from "@/components/map/useFocus";
-import { fitPoints, type Viewport } from "@/domain/places/viewport";
+import { fitBelowControls, type Viewport } from "@/domain/places/viewport";
 import { listName } from "@/domain/trips/dates";
 import { anchorsOf, nearestFirst } from "@/domain/trips/nearby";
 import type { PlannedStop, TripPlan } from "@/domain/trips/plan";
@@ -61,7 +61,7 @@ export default function TripMap({ plan, firstDay }: Props) {
   function frame(index?: number) {
     const stops =
       plan.days[index ?? -1]?.stops ?? plan.days.flatMap(each => each.stops);
-    return fitPoints(
+    return fitBelowControls(
       stops.length > 0
         ? stops.map(({ place }) => place)
         : anchorsOf(plan, null),
@@ -190,7 +190,7 @@ export default function TripMap({ plan, firstDay }: Props) {
           setDayIndex(index);
           setFocus(now => frame(index) ?? now);
         }}
-        onStop={({ place }) => setFocus(fitPoints([place]))}
+        onStop={({ place }) => setFocus(fitBelowControls([place]))}
       />
       {idea && (
         <IdeaSheet idea={idea} days={days} onClose={() => setIdea(undefined)} />

@@ -8,7 +8,7 @@ import { GUTTER } from "@/ui/tokens/spacing";
 import Button from "./Button";
 import CalendarDay from "./CalendarDay";
 import MonthHeader from "./MonthHeader";
-import Text from "./Text";
+import PickerField from "./PickerField";
 
 const NARROW_WIDTH = 370;
 const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
@@ -34,16 +34,10 @@ export default function DateField({ label, value, onChange }: Props) {
 
   return (
     <View style={styles.field}>
-      <Text variant="label" aria-hidden>
-        {label}
-      </Text>
-      <Button
-        label={shown}
-        spokenLabel={`${shown}, change ${label.toLowerCase()}`}
+      <PickerField
+        label={label}
+        value={shown}
         icon={CalendarDays}
-        tone="neutral"
-        size="medium"
-        style={styles.box}
         onPress={() => {
           Keyboard.dismiss();
           setOpen(!isOpen);
@@ -76,7 +70,6 @@ export default function DateField({ label, value, onChange }: Props) {
 
 const styles = StyleSheet.create({
   field: { gap: 6 },
-  box: { minHeight: 48, justifyContent: "flex-start" },
   // Seven 44-point days need all of a narrow phone's width.
   wide: { marginHorizontal: -GUTTER },
 });
