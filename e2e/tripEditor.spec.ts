@@ -168,6 +168,25 @@ test("a trip under way opens on today, with ticks and the way from you", async (
   ).toBeInViewport();
 });
 
+test("however slow the device, it opens on today, and the strip then follows a scroll", async ({
+  page,
+}) => {
+  await page.clock.install({ time: "2027-07-08T10:00:00" });
+  await page.addInitScript(() => {
+    const now = performance.now.bind(performance);
+    performance.now = () => now() * 1_000;
+  });
+  const days = Array.from({ length: 12 }, () => named("ABC"));
+  await openTrip(page, tripOf(days, { startDate: "2027-07-01" }));
+  await expect(page.getByRole("heading", { name: "Day 8" })).toBeInViewport();
+  await page.mouse.move(200, 400);
+  await page.mouse.wheel(0, -9_000);
+  await expect(button(page, /\d Day 1$/)).toHaveAttribute(
+    "aria-current",
+    "true",
+  );
+});
+
 test("Fill days lays out the backup list, and Optimize order shortens a day", async ({
   page,
 }) => {

@@ -12,8 +12,6 @@ const OVERSCAN = 700;
 const STEP = 200;
 /** A section counts as in view once it is this near the top. */
 const READING_LINE = 90;
-/** Rows are measured just after a jump, so it is held in place that long. */
-const HOLD_MS = 400;
 /** Lets the last rows scroll clear of a toast. */
 export const FOOT = 180;
 
@@ -45,17 +43,16 @@ export function useRowWindow(
     layout.sections.find(section => section.list === list)?.top ?? 0;
   const [windowTop, setWindowTop] = useState(() => topOf(firstList));
   const top = useRef(-frame.bar);
-  const jump = useRef<{ list: number | null; until: number }>(
-    firstList
-      ? { list: firstList, until: performance.now() + 2 * HOLD_MS }
-      : undefined,
+  // Rows are measured after a jump, so it holds until a scroll that is not ours.
+  const jump = useRef<{ list: number | null; tops: number[] }>(
+    firstList ? { list: firstList, tops: [] } : undefined,
   );
   const height = frame.whole - frame.strip;
 
   function noteTop(next: number) {
     top.current = next;
     setWindowTop(Math.round(next / STEP) * STEP);
-    if (performance.now() < (jump.current?.until ?? 0)) return;
+    if (jump.current) return;
     const isAtEnd = next > 0 && next + height >= layout.height + FOOT - 1;
     onInView(
       isAtEnd ? null : (sectionAt(layout, next + READING_LINE)?.list ?? null),
@@ -67,25 +64,24 @@ export function useRowWindow(
       -frame.bar,
       Math.min(wanted, layout.height + FOOT - height),
     );
+    jump.current?.tops.push(next + frame.bar);
     scroller.current?.scrollTo({ y: next + frame.bar, animated: false });
     noteTop(next);
   }
 
   const holdJump = () => {
-    if (jump.current && performance.now() < jump.current.until)
+    if (jump.current)
       scrollTo(jump.current.list === 0 ? -frame.bar : topOf(jump.current.list));
   };
   // biome-ignore lint/correctness/useExhaustiveDependencies: only a change of offsets can move a held jump
   useLayoutEffect(holdJump, [measured, frame]);
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: rows that come or go can put another day in view
-  useEffect(
-    () =>
-      noteTop(
-        Math.min(top.current, Math.max(0, layout.height + FOOT - height)),
-      ),
-    [rows.length],
-  );
+  useEffect(() => {
+    if (!layout.sections.some(({ list }) => list === jump.current?.list))
+      jump.current = undefined;
+    noteTop(Math.min(top.current, Math.max(0, layout.height + FOOT - height)));
+  }, [rows.length]);
 
   return {
     scroller,
@@ -93,10 +89,17 @@ export function useRowWindow(
     stripHeight: frame.strip,
     drawn: { top: windowTop - OVERSCAN, bottom: windowTop + height + OVERSCAN },
     viewport: () => ({ top: top.current, height }),
-    scrollTo,
-    onScrolled: (y: number) => noteTop(y - frame.bar),
+    scrollTo(wanted: number) {
+      jump.current = undefined;
+      scrollTo(wanted);
+    },
+    onScrolled(y: number) {
+      if (jump.current?.tops.every(ours => Math.abs(ours - y) > 1))
+        jump.current = undefined;
+      noteTop(y - frame.bar);
+    },
     jumpTo(list: number | null) {
-      jump.current = { list, until: performance.now() + HOLD_MS };
+      jump.current = { list, tops: [] };
       onInView(list);
       holdJump();
     },
