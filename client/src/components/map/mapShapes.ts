@@ -48,7 +48,10 @@ export function landShape(): MultiPolygon {
           ? [geometry.coordinates]
           : geometry.coordinates,
       )
-      .map(rings => rings.map(unwrapRing)),
+      // The atlas begins Antarctica with a ring at the pole, which has no area here.
+      .map(rings =>
+        rings.filter(ring => (ring[0]?.[1] ?? 0) > -89).map(unwrapRing),
+      ),
   };
 }
 
