@@ -23,6 +23,8 @@ test("acceptance check 2: a name and a pin appear in the list and on the map", a
   await page.getByRole("img", { name: "Dropped pin" }).hover();
   await page.mouse.down();
   await page.mouse.move(200, 350, { steps: 6 });
+  // Holding the pin is not a long press on the map.
+  await page.waitForTimeout(800);
   await page.mouse.up();
   await button(page, "Use this pin").click();
   await button(page, "Save").dblclick();
@@ -115,7 +117,8 @@ test("a long press on the map starts a place there", async ({ page }) => {
   await openApp(page, { places: [aPlace({ name: "Kyoto Tower" })] });
   await button(page, "Map").click();
   await button(page, "Kyoto Tower").waitFor();
-  await page.mouse.click(120, 600, { delay: 1_200 });
+  await page.mouse.move(120, 600);
+  await page.mouse.down();
   await expect(field(page, "City")).toHaveValue("Kyoto");
 });
 

@@ -81,6 +81,8 @@ export default function BrowserMap({
       created.on(start, event => {
         clearTimeout(hold);
         if ("points" in event && event.points.length > 1) return;
+        // A press on a pin may be the start of its drag.
+        if (event.originalEvent.target !== created.getCanvas()) return;
         hold = setTimeout(
           () => latest().onLongPress?.(toPoint(event.lngLat)),
           LONG_PRESS_MS,
