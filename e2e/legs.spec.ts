@@ -107,21 +107,34 @@ test("a notice shows over a sheet that was opened meanwhile, and outlives it", a
   await storedPlan(page).toBe("ACB|");
 });
 
-test("Fill days stays under the limit when roads are far slower than the estimate", async ({
+test("Fill days stays under the limit when roads are far slower than the estimate, and answers are late", async ({
   page,
 }) => {
-  await page.route("/route?*", route =>
-    route.fulfill({ json: { seconds: 1_500, meters: 1_500 } }),
-  );
+  await page.clock.install({ time: 0 });
+  const held = [];
+  const answer = route =>
+    route.fulfill({ json: { seconds: 1_500, meters: 1_500 } });
+  let promptAnswers = 1;
+  await page.route("/route?*", route => held.push(route));
   const places = Array.from({ length: 16 }, (_, at) =>
     corner(at, Math.floor(at / 4), at % 4),
   );
   await openTrip(page, tripOf(emptyDays(2), {}, places));
   await button(page, "Trip menu").click();
+  await button(page, /^Fill days Spread/).click({ trial: true });
+  // The app's clock moves only here, so a slow machine makes no answer later.
+  await page.clock.pauseAt(600_000);
   await button(page, /^Fill days Spread/).click();
-  await expect(
-    page.getByText(/^Scheduled 1\d stops; \d did not fit/),
-  ).toBeVisible();
+  const notice = page.getByText(/^Scheduled/);
+  for (let waitedMs = 0; !(await notice.isVisible()); ) {
+    await page.clock.runFor(50);
+    if (held.length === 0) continue;
+    waitedMs += 50;
+    if (waitedMs > 2_500) await Promise.all(held.splice(0).map(answer));
+    else if (promptAnswers-- > 0) await answer(held.shift());
+  }
+  await expect(notice).toHaveText(/^Scheduled 1\d stops; \d did not fit/);
+  await page.clock.resume();
   await expect(button(page, /^Walk ≈/)).toHaveCount(0);
   await expect(button(page, /has a warning/)).toHaveCount(0);
   expect(planOf(await storedData(page)).backup.length).toBeGreaterThan(0);

@@ -6,7 +6,12 @@ import {
   fillDays,
   USUAL_PADDING,
 } from "@/domain/planning/fillDays";
-import { planTrip } from "@/domain/trips/plan";
+import {
+  type Leg,
+  planTrip,
+  type RoadTimes,
+  shownLegs,
+} from "@/domain/trips/plan";
 import { editStops } from "@/domain/trips/stopChanges";
 import { dayWarnings } from "@/domain/trips/warnings";
 import { newId } from "@/services/ids";
@@ -18,6 +23,23 @@ import { estimatedLegs, useLegQueue } from "./useLegQueue";
 /** Each try allows for slower roads than the last. */
 const PADDINGS = [USUAL_PADDING, 2, 3, 5];
 const ROAD_WAIT_MS = 1_500;
+/** The further wait, once the first answers have put the plan in doubt. */
+const DOUBT_WAIT_MS = 6_500;
+
+const atMost = (ms: number, work: Promise<void>) =>
+  new Promise(done => {
+    const timer = setTimeout(done, ms);
+    void work.then(done).then(() => clearTimeout(timer));
+  });
+
+function outgrowPadding(legs: Leg[], roads: RoadTimes, padding: number) {
+  let excess = 0;
+  for (const { mode, from, to, seconds, isEstimate } of legs) {
+    const road = isEstimate && mode !== "typed" && roads(mode, from, to);
+    if (road) excess += road.seconds - seconds * padding;
+  }
+  return excess > 0;
+}
 
 /**
  * Works out Fill days for a trip, as it would be after `prepare`. Where roads
@@ -55,13 +77,11 @@ export function useDayFiller() {
       const warningCount = () =>
         days().flatMap(day => dayWarnings(day, limitHours)).length;
       const expected = warningCount();
-      await new Promise(done => {
-        const timer = setTimeout(done, ROAD_WAIT_MS);
-        void queue
-          .want(estimatedLegs(days()))
-          .then(done)
-          .then(() => clearTimeout(timer));
-      });
+      const legs = days().flatMap(shownLegs);
+      const answered = queue.want(estimatedLegs(days()));
+      await atMost(ROAD_WAIT_MS, answered);
+      if (outgrowPadding(legs, store.get(roadTimesAtom), padding))
+        await atMost(DOUBT_WAIT_MS, answered);
       if (warningCount() <= expected) break;
     }
     void queue.want([]);
