@@ -125,14 +125,19 @@ test("behind a proxy, each caller has a limit of their own", async () => {
   expect(statuses).toEqual([200, 200, 429]);
 });
 
-test("a failed build leaves the old data in use", async () => {
-  const before = currentBuild(TOWN_DATA_DIR);
-  const addJunk = folder => writeFileSync(join(folder, "a.txt"), "hello");
-  await expect(rebuild(TOWN_DATA_DIR, () => {}, addJunk)).rejects.toThrow(
-    "not a GeoNames row",
-  );
-  expect(currentBuild(TOWN_DATA_DIR)).toEqual(before);
-});
+test.each(["a.txt", "a.osm.pbf"])(
+  "a wrong %s is refused before any long work, and leaves the old data in use",
+  async name => {
+    const before = currentBuild(TOWN_DATA_DIR);
+    const lines = [];
+    const addJunk = folder => writeFileSync(join(folder, name), "<html>404");
+    await expect(
+      rebuild(TOWN_DATA_DIR, line => lines.push(line), addJunk),
+    ).rejects.toThrow(/Give an? .*\.osm\.pbf/);
+    expect(lines).toEqual(["Building the search index..."]);
+    expect(currentBuild(TOWN_DATA_DIR)).toEqual(before);
+  },
+);
 
 test("an operator's own Photon and Valhalla: answers, errors and silence", async () => {
   let reply;

@@ -1,4 +1,5 @@
 import { rmSync } from "node:fs";
+import { basename } from "node:path";
 import type { LatLng } from "@saved-places/common/geo";
 import sqlite from "node-sqlite3-wasm";
 import { createOSMStream } from "osm-pbf-parser-node";
@@ -109,9 +110,7 @@ export async function* readExtract(
   }
 
   try {
-    for await (const element of createOSMStream(
-      file,
-    ) as AsyncGenerator<Element>) {
+    for await (const element of elementsOf(file)) {
       const { type, id, tags } = element;
       const point = type && locate(element);
       if (!type || !point) continue;
@@ -125,5 +124,16 @@ export async function* readExtract(
     get.finalize();
     db.close();
     rmSync(scratchFile, { force: true });
+  }
+}
+
+async function* elementsOf(file: string) {
+  try {
+    yield* createOSMStream(file) as AsyncGenerator<Element>;
+  } catch (cause) {
+    throw new Error(
+      `${basename(file)} is cut short or not OpenStreetMap data. Give a whole .osm.pbf extract.`,
+      { cause },
+    );
   }
 }
