@@ -191,7 +191,7 @@ function parseFile(text: string): Record<string, unknown> {
       throw new Refusal(
         "This file is cut short or damaged: it is not complete JSON.",
       );
-    throw new Refusal(`${FOREIGN}: it does not begin with "{", as JSON does.`);
+    throw new Refusal(`${FOREIGN}: it does not begin with "{".`);
   }
   if (!isObject(file) || !("formatVersion" in file))
     throw new Refusal(`${FOREIGN}: it has no "formatVersion".`);

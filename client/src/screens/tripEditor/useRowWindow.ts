@@ -70,16 +70,16 @@ export function useRowWindow(
   }
 
   const holdJump = () => {
+    if (!layout.sections.some(({ list }) => list === jump.current?.list))
+      jump.current = undefined;
     if (jump.current)
       scrollTo(jump.current.list === 0 ? -frame.bar : topOf(jump.current.list));
   };
   // biome-ignore lint/correctness/useExhaustiveDependencies: only a change of offsets can move a held jump
-  useLayoutEffect(holdJump, [measured, frame]);
+  useLayoutEffect(holdJump, [layout, frame]);
 
   // biome-ignore lint/correctness/useExhaustiveDependencies: rows that come or go can put another day in view
   useEffect(() => {
-    if (!layout.sections.some(({ list }) => list === jump.current?.list))
-      jump.current = undefined;
     noteTop(Math.min(top.current, Math.max(0, layout.height + FOOT - height)));
   }, [rows.length]);
 
