@@ -74,9 +74,7 @@ test("two phones that both changed one trip merge without losing a stop", async 
   }
   const download = other.waitForEvent("download");
   await button(other, /^Export data/).click();
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, /^Import file/).click();
-  await (await chooser).setFiles(await (await download).path());
+  await importFile(page, await (await download).path());
   await expect(
     page.getByText("The file's plan replaces yours for: A trip."),
   ).toBeVisible();

@@ -2,7 +2,14 @@ import { DEFAULT_SETTINGS } from "../client/src/domain/settings/schema";
 import { aPlace } from "../client/test/sampleData";
 import { tripOf } from "../client/test/sampleTrips";
 import { signIn } from "./support/account";
-import { button, expect, field, openApp, openTab } from "./support/app";
+import {
+  button,
+  expect,
+  field,
+  openApp,
+  openTab,
+  standAt,
+} from "./support/app";
 import { test } from "./support/reports";
 
 // They share one port for reports.
@@ -63,8 +70,7 @@ test("every kind of failure is reported with the user id, and nothing that was p
           JSON.stringify(await request.allHeaders().catch(() => "")),
       );
   });
-  await context.grantPermissions(["geolocation"]);
-  await context.setGeolocation({ latitude: 47.6543, longitude: 8.7654 });
+  await standAt(context, 47.6543, 8.7654);
   const places = [20.0123, 20.0141].map(lat =>
     aPlace({
       name: "Zqmark café",

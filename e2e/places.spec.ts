@@ -5,6 +5,7 @@ import {
   expect,
   field,
   openApp,
+  standAt,
   storedData,
   test,
 } from "./support/app";
@@ -91,8 +92,7 @@ test("the map shows the position once it is allowed", async ({
   page,
   context,
 }) => {
-  await context.grantPermissions(["geolocation"]);
-  await context.setGeolocation({ latitude: 35.01, longitude: 135.77 });
+  await standAt(context, 35.01, 135.77);
   await openApp(page, { places });
   await button(page, "Map").click();
   await expect(page.getByRole("img", { name: "Your position" })).toBeVisible();
@@ -115,8 +115,7 @@ test("a map centred on the user does not send their position with the next searc
   page,
   context,
 }) => {
-  await context.grantPermissions(["geolocation"]);
-  await context.setGeolocation({ latitude: 47.6543, longitude: 8.7654 });
+  await standAt(context, 47.6543, 8.7654);
   await openApp(page, { places: [aPlace()] });
   await button(page, "Map").click();
   await button(page, "A place").waitFor();

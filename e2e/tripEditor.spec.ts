@@ -6,7 +6,14 @@ import {
   planOf,
   tripOf,
 } from "../client/test/sampleTrips";
-import { button, expect, field, storedData, test } from "./support/app";
+import {
+  button,
+  expect,
+  field,
+  standAt,
+  storedData,
+  test,
+} from "./support/app";
 import { named, openTrip, stopRow, storedPlan } from "./support/trips";
 
 const radio = (page, name) => page.getByRole("radio", { name });
@@ -148,8 +155,7 @@ test("a trip under way opens on today, with ticks and the way from you", async (
   context,
 }) => {
   await page.clock.install({ time: "2027-07-08T10:00:00" });
-  await context.grantPermissions(["geolocation"]);
-  await context.setGeolocation({ latitude: 0, longitude: 0 });
+  await standAt(context, 0, 0);
   const days = Array.from({ length: 12 }, (_, day) =>
     named(day === 7 ? "XYZ" : "ABC", 0.8),
   );

@@ -40,3 +40,8 @@ export const field = (page: Page, name: string) =>
 
 export const openTab = (page: Page, name: string) =>
   page.getByRole("tab", { name }).click();
+
+export async function standAt(context, latitude: number, longitude: number) {
+  await context.grantPermissions(["geolocation"]);
+  await context.setGeolocation({ latitude, longitude });
+}

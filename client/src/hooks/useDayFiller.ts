@@ -6,19 +6,14 @@ import {
   fillDays,
   USUAL_PADDING,
 } from "@/domain/planning/fillDays";
-import {
-  type Leg,
-  planTrip,
-  type RoadTimes,
-  shownLegs,
-} from "@/domain/trips/plan";
+import { planTrip, type RoadTimes } from "@/domain/trips/plan";
 import { editStops } from "@/domain/trips/stopChanges";
 import { dayWarnings } from "@/domain/trips/warnings";
 import { newId } from "@/services/ids";
 import { runJob } from "@/services/runJob";
 import { dataAtom } from "@/store/atoms";
 import { loadLegsAtom, roadTimesAtom } from "@/store/legCache";
-import { estimatedLegs, useLegQueue } from "./useLegQueue";
+import { type EstimatedLeg, estimatedLegs, useLegQueue } from "./useLegQueue";
 
 /** Each try allows for slower roads than the last. */
 const PADDINGS = [USUAL_PADDING, 2, 3, 5];
@@ -32,10 +27,14 @@ const atMost = (ms: number, work: Promise<void>) =>
     void work.then(done).then(() => clearTimeout(timer));
   });
 
-function outgrowPadding(legs: Leg[], roads: RoadTimes, padding: number) {
+function outgrowPadding(
+  legs: EstimatedLeg[],
+  roads: RoadTimes,
+  padding: number,
+) {
   let excess = 0;
-  for (const { mode, from, to, seconds, isEstimate } of legs) {
-    const road = isEstimate && mode !== "typed" && roads(mode, from, to);
+  for (const { mode, from, to, seconds } of legs) {
+    const road = roads(mode, from, to);
     if (road) excess += road.seconds - seconds * padding;
   }
   return excess > 0;
@@ -77,8 +76,8 @@ export function useDayFiller() {
       const warningCount = () =>
         days().flatMap(day => dayWarnings(day, limitHours)).length;
       const expected = warningCount();
-      const legs = days().flatMap(shownLegs);
-      const answered = queue.want(estimatedLegs(days()));
+      const legs = estimatedLegs(days());
+      const answered = queue.want(legs);
       await atMost(ROAD_WAIT_MS, answered);
       if (outgrowPadding(legs, store.get(roadTimesAtom), padding))
         await atMost(DOUBT_WAIT_MS, answered);

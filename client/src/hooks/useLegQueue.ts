@@ -19,11 +19,13 @@ export function useLegQueue() {
   return queue;
 }
 
-export const estimatedLegs = (days: readonly PlannedDay[]): WantedLeg[] =>
+export type EstimatedLeg = WantedLeg & { seconds: number };
+
+export const estimatedLegs = (days: readonly PlannedDay[]): EstimatedLeg[] =>
   days
     .flatMap(shownLegs)
-    .flatMap(({ mode, from, to, isEstimate }) =>
+    .flatMap(({ mode, from, to, seconds, isEstimate }) =>
       isEstimate && mode !== "typed"
-        ? { key: legKey(mode, from, to), mode, from, to }
+        ? { key: legKey(mode, from, to), mode, from, to, seconds }
         : [],
     );

@@ -5,7 +5,7 @@ import type { LinkReading, UnreadableReason } from "../wire/links";
 const PLACEHOLDER =
   /^(?:dropped pin|marked location|(?:my|current) location|place_id:.*)$/i;
 const BAD_PAIR = /^[-+\d ]*[.,][-+\d., ]*$/;
-const LABEL_LAST = /^([^(]+)\((.*)\)$/;
+export const LABEL_LAST = /^([^(]+)\((.*)\)$/;
 /** In Japanese, the postcode and the address come before the name. */
 const NAME_LAST = /^((?:日本、)?〒[\d-]{8} \S+) (.+)$/;
 

@@ -3,6 +3,7 @@ import { readAppleLink } from "./apple";
 import {
   asName,
   describeTerm,
+  LABEL_LAST,
   readPoint,
   unlessNowhere,
   unreadable,
@@ -27,7 +28,7 @@ function readGeoUri({ text, host, param }: Link): LinkReading {
   const term = param("q");
   // Beside a search, the point is only where to look.
   if (term) return describeTerm(term, viewHint(unlessNowhere(point)));
-  const label = point && /^[^(]*\((.*)\)$/.exec(decodePart(text))?.[1];
+  const label = point && LABEL_LAST.exec(decodePart(text))?.[2];
   return describeTerm(label, { pin: point });
 }
 
