@@ -1,5 +1,5 @@
+import { runDataCommand } from "../server/src/cli/dataCommand";
 import { readConfig } from "../server/src/core/config";
-import { runDataCommand } from "../server/src/data/command";
 
 // npm has moved to the project's root; files are named from where it was called.
 await runDataCommand(

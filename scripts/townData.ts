@@ -1,13 +1,13 @@
 import { copyFileSync, mkdirSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { rebuild } from "../server/src/data/builds";
+import { rebuild } from "../server/src/regions/builds";
 import { TOWN_DATA_DIR, TOWN_EXTRACT } from "../server/test/townData";
 import { whenStale } from "./stamps.mjs";
 
 /** The backend's data for tests: the world's towns, and one made-up town. */
 export async function buildTownData(): Promise<void> {
-  const builders = readdirSync("server/src/data").map(
-    name => `server/src/data/${name}`,
+  const builders = readdirSync("server/src/regions").map(
+    name => `server/src/regions/${name}`,
   );
   const inputs = [
     TOWN_EXTRACT,

@@ -9,9 +9,9 @@ import {
 import { authRouter } from "./auth/router";
 import type { Config } from "./core/config";
 import { sendError } from "./core/errors";
-import { openEngines } from "./data/engines";
 import { geocodeRouter } from "./geocode/router";
 import { linksRouter } from "./links/router";
+import { openEngines } from "./regions/engines";
 import { routeRouter } from "./route/router";
 import { webRouter } from "./web/router";
 

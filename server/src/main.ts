@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { fileURLToPath } from "node:url";
 import { version } from "../../package.json";
+import { DATA_USAGE } from "./cli/usage";
 import { readConfig } from "./core/config";
-import { DATA_USAGE } from "./data/usage";
 
 const HELP = `Saved Places ${version}: the backend and the browser app, on one port.
 
@@ -27,7 +27,7 @@ async function main([command, ...words]: string[]) {
   if (command === "--version") return console.log(version);
   const config = readConfig({ WEB_DIR, ...process.env });
   if (command === "data")
-    return (await import("./data/command")).runDataCommand(
+    return (await import("./cli/dataCommand")).runDataCommand(
       config.DATA_DIR,
       words,
     );

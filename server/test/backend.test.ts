@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { afterAll, describe, expect, onTestFinished, test } from "vitest";
 import { createApp } from "../src/app";
 import { readConfig } from "../src/core/config";
-import { currentBuild, rebuild } from "../src/data/builds";
+import { currentBuild, rebuild } from "../src/regions/builds";
 import { TOWN_DATA_DIR } from "./townData";
 
 const logged = [];

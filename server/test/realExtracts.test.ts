@@ -4,8 +4,8 @@ import { wordsOf } from "@saved-places/common/fold";
 import { expect, onTestFinished, test } from "vitest";
 import { createApp } from "../src/app";
 import { readConfig } from "../src/core/config";
-import { currentBuild, rebuild } from "../src/data/builds";
-import { readExtract } from "../src/data/osm";
+import { currentBuild, rebuild } from "../src/regions/builds";
+import { readExtract } from "../src/regions/osm";
 
 const { OSM_FIXTURES, OSM_DATA_DIR: DATA_DIR = ".cache/real" } = process.env;
 

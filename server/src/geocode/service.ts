@@ -16,7 +16,7 @@ const LARGE_TOWN = 100_000;
 const HUGE_TOWN = 500_000;
 
 /** How well one of a row's names, then where it is, account for every word. */
-function fit(row: IndexRow, words: string[]): number {
+function rateMatch(row: IndexRow, words: string[]): number {
   const context = ` ${row.context} `;
   const isTown = row.kind === "town";
   const first = words[0] ?? "";
@@ -95,7 +95,7 @@ export function searchIndex(
   ];
   for (let length = 1; length <= words.length; length++)
     candidates.push(...index.named(words.slice(0, length)));
-  for (const row of candidates) offer(row, fit(row, words));
+  for (const row of candidates) offer(row, rateMatch(row, words));
 
   if (found.size === 0)
     for (const { row, quality } of findSharedAddress(index, parts))

@@ -15,7 +15,7 @@ import { basename, dirname, join, resolve } from "node:path";
 import { promisify } from "node:util";
 import { loadValhalla, valhallaConfig } from "../route/engine";
 import { buildIndex, isExtract } from "./buildIndex";
-import { packageFile } from "./regions";
+import { packageFile } from "./countries";
 
 const ABANDONED_AFTER_MS = 24 * 3600 * 1000;
 

@@ -35,7 +35,7 @@ const KIND_TAGS = [
 ];
 const NAME_TAG = /^(?:name:[a-z]{2,3}|(?:alt|int|official|short|loc)_name)$/;
 
-function describe(tags: Tags, isLine: boolean) {
+function entriesOfTags(tags: Tags, isLine: boolean) {
   const [street, number] = [
     tags["addr:street"] ?? tags["addr:place"],
     tags["addr:housenumber"],
@@ -116,7 +116,7 @@ export async function* readExtract(
       if (!type || !point) continue;
       if (type !== "relation") put.run([key(type, id), point.lat, point.lng]);
       if (tags)
-        for (const entry of describe(tags, type !== "node"))
+        for (const entry of entriesOfTags(tags, type !== "node"))
           yield { ...entry, ...point };
     }
   } finally {

@@ -1,7 +1,7 @@
 import { createReadStream } from "node:fs";
 import { createInterface } from "node:readline";
+import { countryName, readPackageJson } from "./countries";
 import { type Entry, joinAddress } from "./entry";
-import { countryName, readPackageJson } from "./regions";
 
 const COLUMNS = 19;
 const KINDS: Record<string, string> = {

@@ -9,10 +9,10 @@ import {
 import sqlite from "node-sqlite3-wasm";
 import { cellOf, cellsAround } from "../geocode/cells";
 import type { IndexRow } from "../geocode/repository";
+import { countryName, countryNames, packageFile } from "./countries";
 import { type Entry, joinAddress } from "./entry";
 import { readAirports, readGeoNames } from "./geonames";
 import { readExtract } from "./osm";
-import { countryName, countryNames, packageFile } from "./regions";
 
 const TOWN_REACH_METERS = 30_000;
 const NEIGHBOUR_TOWNS = 3;

@@ -2,7 +2,7 @@ import { copyFileSync, createWriteStream, rmSync } from "node:fs";
 import { basename, join, resolve } from "node:path";
 import { pipeline } from "node:stream/promises";
 
-import { currentBuild, rebuild } from "./builds";
+import { currentBuild, rebuild } from "../regions/builds";
 
 import { DATA_USAGE } from "./usage";
 
