@@ -1,4 +1,4 @@
-import { BUILT_IN } from "../client/src/domain/places/builtInCategories";
+import { BUILT_IN } from "../client/src/domain/categories/builtIn";
 import { aPlace, aTrip, manyPlaces, stopsAt } from "../client/test/sampleData";
 import {
   button,

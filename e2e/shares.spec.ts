@@ -1,5 +1,5 @@
 import { S2CellId, S2LatLng } from "nodes2ts";
-import { BUILT_IN } from "../client/src/domain/places/builtInCategories";
+import { BUILT_IN } from "../client/src/domain/categories/builtIn";
 import { button, expect, field, storedData, test } from "./support/app";
 
 const share = (page, text) =>

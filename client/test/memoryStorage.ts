@@ -1,4 +1,4 @@
-import type { Data } from "../src/domain/data";
+import type { Data } from "../src/domain/data/data";
 import { layOut } from "../src/store/persistence/layout";
 import { loadData } from "../src/store/persistence/load";
 import { saveLayout } from "../src/store/persistence/save";

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import type { Data } from "../src/domain/data";
+import type { Data } from "../src/domain/data/data";
 import { storedForm } from "./memoryStorage";
 import { dataWith } from "./sampleData";
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
-import { BUILT_IN } from "../src/domain/places/builtInCategories";
+import { BUILT_IN } from "../src/domain/categories/builtIn";
 import { startApp, storedData, tap, typeInto } from "./phoneApp";
 import { aPlace } from "./sampleData";
 

@@ -1,5 +1,5 @@
-import { type Data, EMPTY_DATA } from "../src/domain/data";
-import { BUILT_IN_CATEGORIES } from "../src/domain/places/builtInCategories";
+import { BUILT_IN_CATEGORIES } from "../src/domain/categories/builtIn";
+import { type Data, EMPTY_DATA } from "../src/domain/data/data";
 import type { Place } from "../src/domain/places/schema";
 import { seededRandom } from "../src/domain/planning/seededRandom";
 import type { Trip, TripStop } from "../src/domain/trips/schema";

@@ -1,9 +1,9 @@
-import type { Data } from "../src/domain/data";
-import { indexById } from "../src/domain/grouping";
-import { finish } from "../src/domain/job";
+import type { Data } from "../src/domain/data/data";
+import { indexById } from "../src/domain/data/grouping";
+import { finish } from "../src/domain/data/job";
 import type { Place } from "../src/domain/places/schema";
 import { fillDays } from "../src/domain/planning/fillDays";
-import { planTrip } from "../src/domain/trips/plan";
+import { planTrip } from "../src/domain/schedule/plan";
 import type { Trip } from "../src/domain/trips/schema";
 import { editStops } from "../src/domain/trips/stopChanges";
 import {

@@ -25,9 +25,9 @@ function lint(file, code) {
 test.each([
   ["client/src/domain/a.ts", 'import "react";', IMPORTS],
   ["client/src/domain/a.ts", 'import "@/store/atoms";', IMPORTS],
-  ["client/src/ui/a.ts", 'import "@/domain/data";', IMPORTS],
+  ["client/src/ui/a.ts", 'import "@/domain/data/data";', IMPORTS],
   ["client/src/hooks/a.ts", 'import "../screens/places/filters";', IMPORTS],
-  ["server/src/a.ts", 'import "../../client/src/domain/data";', IMPORTS],
+  ["server/src/a.ts", 'import "../../client/src/domain/data/data";', IMPORTS],
   ["common/src/a.ts", "[2, 1].toSorted();", HERMES],
   ["client/src/hooks/a.ts", "Map.groupBy([], String);", HERMES],
   ["client/src/hooks/a.ts", "new Map().values().map(String);", HERMES],

@@ -1,10 +1,10 @@
 import { useAtomValue } from "jotai";
 import Navigation from "lucide-react-native/icons/navigation";
 import { useState } from "react";
+import type { MapApp } from "@/domain/map/mapLinks";
 import { editSettings } from "@/domain/settings/changes";
-import type { MapApp } from "@/domain/trips/mapLinks";
 import { useCommit } from "@/hooks/useCommit";
-import { openUrl } from "@/services/openUrl";
+import { openUrl } from "@/services/mapApps/openUrl";
 import { settingsAtom } from "@/store/atoms";
 import Row from "@/ui/components/Row";
 import Sheet from "@/ui/components/Sheet";

@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useState } from "react";
-import { inOneStep } from "@/domain/change";
+import { inOneStep } from "@/domain/data/change";
 import { createTrip } from "@/domain/trips/changes";
 import { addStops } from "@/domain/trips/stopChanges";
 import { useCommit } from "@/hooks/useCommit";

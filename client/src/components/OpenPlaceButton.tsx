@@ -1,6 +1,6 @@
 import { useState } from "react";
+import { placeUrl } from "@/domain/map/mapLinks";
 import type { Place } from "@/domain/places/schema";
-import { placeUrl } from "@/domain/trips/mapLinks";
 import Button from "@/ui/components/Button";
 import MapAppSheet from "./MapAppSheet";
 

@@ -1,5 +1,5 @@
-import { routeParts, routeUrl } from "@/domain/trips/mapLinks";
-import type { TripPlan } from "@/domain/trips/plan";
+import { routeParts, routeUrl } from "@/domain/map/mapLinks";
+import type { TripPlan } from "@/domain/schedule/plan";
 import { isOldApple, maxRoutePoints } from "@/services/mapApps";
 import MapAppSheet from "./MapAppSheet";
 

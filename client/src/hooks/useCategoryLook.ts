@@ -9,7 +9,7 @@ import TrainFront from "lucide-react-native/icons/train-front";
 import Trees from "lucide-react-native/icons/trees";
 import Utensils from "lucide-react-native/icons/utensils";
 import { useCallback } from "react";
-import { BUILT_IN } from "@/domain/places/builtInCategories";
+import { BUILT_IN } from "@/domain/categories/builtIn";
 import { categoriesByIdAtom } from "@/store/atoms";
 import type { Icon } from "@/ui/icon";
 import { useTheme } from "@/ui/theme";

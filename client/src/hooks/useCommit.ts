@@ -1,6 +1,6 @@
 import { useAtomValue } from "jotai";
 import { useCallback } from "react";
-import type { Change } from "@/domain/change";
+import type { Change } from "@/domain/data/change";
 import { dataStoreAtom } from "@/store/connection";
 import type { CommitOptions, CommitResult } from "@/store/dataStore";
 import { showToast } from "@/ui/toast";

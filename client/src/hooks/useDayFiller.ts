@@ -1,16 +1,16 @@
 import { useStore } from "jotai";
-import type { Change } from "@/domain/change";
-import { indexById } from "@/domain/grouping";
+import type { Change } from "@/domain/data/change";
+import { indexById } from "@/domain/data/grouping";
 import {
   type Filling,
   fillDays,
   USUAL_PADDING,
 } from "@/domain/planning/fillDays";
-import { planTrip, type RoadTimes } from "@/domain/trips/plan";
+import { planTrip, type RoadTimes } from "@/domain/schedule/plan";
+import { dayWarnings } from "@/domain/schedule/warnings";
 import { editStops } from "@/domain/trips/stopChanges";
-import { dayWarnings } from "@/domain/trips/warnings";
 import { newId } from "@/services/ids";
-import { runJob } from "@/services/runJob";
+import { runJob } from "@/services/jobs/runJob";
 import { dataAtom } from "@/store/atoms";
 import { loadLegsAtom, roadTimesAtom } from "@/store/legCache";
 import { type EstimatedLeg, estimatedLegs, useLegQueue } from "./useLegQueue";

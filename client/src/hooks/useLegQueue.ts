@@ -1,7 +1,7 @@
 import { type createStore, useStore } from "jotai";
-import { type PlannedDay, shownLegs } from "@/domain/trips/plan";
-import { createLegQueue, type WantedLeg } from "@/services/legQueue";
+import { type PlannedDay, shownLegs } from "@/domain/schedule/plan";
 import { router } from "@/services/router";
+import { createLegQueue, type WantedLeg } from "@/services/router/legQueue";
 import { legKey, rememberLegsAtom } from "@/store/legCache";
 
 const queues = new WeakMap<

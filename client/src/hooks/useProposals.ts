@@ -2,7 +2,7 @@ import { useIsFocused } from "@react-navigation/native";
 import { atom, useAtom, useAtomValue } from "jotai";
 import { useEffect } from "react";
 import { type Proposal, suggestTrips } from "@/domain/planning/suggestions";
-import { runJob } from "@/services/runJob";
+import { runJob } from "@/services/jobs/runJob";
 import { placesAtom, settingsAtom } from "@/store/atoms";
 
 const limitHoursAtom = atom(get => get(settingsAtom).dailyLimitHours);

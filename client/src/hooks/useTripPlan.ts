@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect, useMemo } from "react";
-import { planTrip, type TripPlan } from "@/domain/trips/plan";
-import { onSecondChance } from "@/services/onSecondChance";
+import { planTrip, type TripPlan } from "@/domain/schedule/plan";
+import { onSecondChance } from "@/services/connectivity/onSecondChance";
 import { placesByIdAtom, stopsByTripAtom, tripsByIdAtom } from "@/store/atoms";
 import { legCacheAtom, loadLegsAtom, roadTimesAtom } from "@/store/legCache";
 import { estimatedLegs, useLegQueue } from "./useLegQueue";

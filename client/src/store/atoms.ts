@@ -1,6 +1,6 @@
 import { atom } from "jotai";
-import { type Data, EMPTY_DATA } from "@/domain/data";
-import { groupInto, indexById } from "@/domain/grouping";
+import { type Data, EMPTY_DATA } from "@/domain/data/data";
+import { groupInto, indexById } from "@/domain/data/grouping";
 
 /** Set only by the data store; change it with `useCommit`. */
 export const dataAtom = atom<Data>(EMPTY_DATA);

@@ -1,7 +1,7 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { writeExportFile } from "@/domain/backup/exportFile";
+import { mendReferences } from "@/domain/data/references";
 import { setFavorite, setVisited } from "@/domain/places/changes";
-import { mendReferences } from "@/domain/references";
 import { addStops } from "@/domain/trips/stopChanges";
 import { androidStorage, launch } from "../../test/androidStorage";
 import { loadedForm, storedForm } from "../../test/memoryStorage";

@@ -1,6 +1,6 @@
-import type { Change } from "@/domain/change";
-import type { Data } from "@/domain/data";
-import { replayEdits } from "@/domain/replay";
+import type { Change } from "@/domain/data/change";
+import type { Data } from "@/domain/data/data";
+import { replayEdits } from "@/domain/data/replay";
 import { COLLECTION_NAMES } from "./persistence/keys";
 import { findExcess, layOut } from "./persistence/layout";
 import { loadData, readHeads } from "./persistence/load";

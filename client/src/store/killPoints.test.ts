@@ -1,6 +1,6 @@
 import { expect, test } from "vitest";
+import { mendReferences } from "@/domain/data/references";
 import { addPlace, setFavorite } from "@/domain/places/changes";
-import { mendReferences } from "@/domain/references";
 import { addStops } from "@/domain/trips/stopChanges";
 import { androidStorage, launch } from "../../test/androidStorage";
 import { loadedForm } from "../../test/memoryStorage";

@@ -1,4 +1,4 @@
-import { type Data, LIST_NAMES } from "@/domain/data";
+import { type Data, LIST_NAMES } from "@/domain/data/data";
 import { type Settings, settingsSchema } from "@/domain/settings/schema";
 import { diagnostics } from "@/services/diagnostics";
 import { headKey, JOURNAL_KEY } from "./persistence/keys";

@@ -2,7 +2,7 @@ import { atom } from "jotai";
 import {
   findSharedPlace,
   type SharedPlace,
-} from "@/services/links/findSharedPlace";
+} from "@/services/shares/findSharedPlace";
 import { keptLinksAtom } from "./atoms";
 
 export const newLinksAtom = atom(get =>

@@ -20,13 +20,13 @@ export const useTheme = (): Theme =>
 
 /** A StyleSheet for each theme, made once, and the hook that picks one. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
-  describe: (theme: Theme) => Styles,
+  stylesFor: (theme: Theme) => Styles,
 ): () => Styles {
   const sheets = new Map<Theme, Styles>();
   // biome-ignore lint/correctness/noComponentHookFactories: it is called once, at the foot of a module
   return function useStyles() {
     const theme = useTheme();
-    const sheet = sheets.get(theme) ?? StyleSheet.create(describe(theme));
+    const sheet = sheets.get(theme) ?? StyleSheet.create(stylesFor(theme));
     sheets.set(theme, sheet);
     return sheet;
   };

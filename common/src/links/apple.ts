@@ -1,4 +1,5 @@
 import type { LinkReading } from "../wire/links";
+import type { Link } from "./link";
 import {
   asName,
   describeTerm,
@@ -6,8 +7,7 @@ import {
   unlessNowhere,
   unreadable,
   viewHint,
-} from "./describe";
-import type { Link } from "./link";
+} from "./linkParts";
 
 export function readAppleLink({ path, param }: Link): LinkReading {
   if (path.startsWith("/guides")) return unreadable("list");

@@ -1,8 +1,8 @@
 import type { LinkReading } from "../wire/links";
-import { describeTerm, readPoint, unreadable, viewHint } from "./describe";
 import { locateFeature, locateRouteStop } from "./featureId";
 import { routeStopIn, selectedIn } from "./googleData";
 import { decodePart, type Link } from "./link";
+import { describeTerm, readPoint, unreadable, viewHint } from "./linkParts";
 
 /** A view of a whole country says nothing of where a search ended. */
 const COUNTRY_ZOOM = /^[0-7](?:\.\d+)?z$/;

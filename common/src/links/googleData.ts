@@ -22,7 +22,7 @@ const isGroup = (number: number) => (field: string[]) =>
 const inside = (fields: string[][], number: number) =>
   fieldsOf(fields.find(isGroup(number))?.slice(1) ?? []);
 
-function describe(text: string) {
+function readPlaceTokens(text: string) {
   const pin = [...text.matchAll(PIN)].pop();
   return {
     pin: pin && toPoint(Number(pin[1]), Number(pin[2])),
@@ -37,7 +37,7 @@ export function selectedIn(data: string) {
     ...fields.filter(field => !isGroup(4)(field)),
     ...inside(fields, 4).filter(field => !isGroup(1)(field)),
   ];
-  return describe(`!${current.flat().join("!")}`);
+  return readPlaceTokens(`!${current.flat().join("!")}`);
 }
 
 /** What it says of one of a route's stops, which are the groups 4.4.1. */
@@ -45,6 +45,6 @@ export function routeStopIn(data: string, index: number) {
   const stops = inside(inside(fieldsOf(data.split("!")), 4), 4);
   const text = stops.filter(isGroup(1))[index]?.join("!") ?? "";
   const [, lng, lat] = ROUTE_POINT.exec(text) ?? [];
-  const { pin, featureId } = describe(text);
+  const { pin, featureId } = readPlaceTokens(text);
   return { pin: toPoint(Number(lat), Number(lng)) ?? pin, featureId };
 }

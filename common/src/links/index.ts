@@ -1,5 +1,8 @@
 import { type LinkReading, MAX_SHARED_TEXT_LENGTH } from "../wire/links";
 import { readAppleLink } from "./apple";
+import { findLinks } from "./findLinks";
+import { readGoogleLink } from "./google";
+import { decodePart, type Link, parseLink } from "./link";
 import {
   asName,
   describeTerm,
@@ -8,10 +11,7 @@ import {
   unlessNowhere,
   unreadable,
   viewHint,
-} from "./describe";
-import { findLinks } from "./findLinks";
-import { readGoogleLink } from "./google";
-import { decodePart, type Link, parseLink } from "./link";
+} from "./linkParts";
 
 const MAX_HOPS = 8;
 const TIMEOUT_MS = 8_000;

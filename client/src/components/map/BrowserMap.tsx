@@ -8,7 +8,7 @@ import {
 } from "maplibre-gl";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { env } from "@/core/env";
-import { boundsOf, wrapLng } from "@/domain/places/viewport";
+import { boundsOf, wrapLng } from "@/domain/map/viewport";
 import BrowserMarker from "./BrowserMarker";
 import MapNotice from "./MapNotice";
 import type { MapProps } from "./surface";

@@ -1,7 +1,7 @@
 import { type Map as MapLibre, Marker } from "maplibre-gl";
 import { useEffect, useEffectEvent, useState } from "react";
 import { createPortal } from "react-dom";
-import { wrapLng } from "@/domain/places/viewport";
+import { wrapLng } from "@/domain/map/viewport";
 import type { MapMarker } from "./surface";
 
 interface Props {

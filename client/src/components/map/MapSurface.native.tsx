@@ -7,7 +7,7 @@ import MapView, {
   Polyline,
 } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
-import type { Viewport } from "@/domain/places/viewport";
+import type { Viewport } from "@/domain/map/viewport";
 import { durationMs } from "@/ui/tokens/motion";
 import MapNotice from "./MapNotice";
 import type { MapProps } from "./surface";

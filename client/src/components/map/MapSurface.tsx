@@ -1,5 +1,5 @@
 import { type ComponentType, useEffect, useState } from "react";
-import { onSecondChance } from "@/services/onSecondChance";
+import { onSecondChance } from "@/services/connectivity/onSecondChance";
 import MapNotice from "./MapNotice";
 import type { MapProps } from "./surface";
 

@@ -5,7 +5,7 @@ import {
 } from "@saved-places/common/geo";
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-import { around } from "@/domain/places/viewport";
+import { around } from "@/domain/map/viewport";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import Disc from "@/ui/components/Disc";
 import { useTheme } from "@/ui/theme";

@@ -1,6 +1,6 @@
 import { getLocales } from "expo-localization";
 import { atom } from "jotai";
-import { fitPoints, type Viewport, WORLD } from "@/domain/places/viewport";
+import { fitPoints, type Viewport, WORLD } from "@/domain/map/viewport";
 import { loadTowns } from "@/services/locality";
 
 const REGION_TOWNS = 30;

@@ -1,6 +1,6 @@
 import type { LatLng } from "@saved-places/common/geo";
 import type { ReactNode } from "react";
-import type { Viewport } from "@/domain/places/viewport";
+import type { Viewport } from "@/domain/map/viewport";
 
 export interface MapMarker extends LatLng {
   /** A new id makes a new marker, so it changes whenever `label` does. */

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { type Viewport, WORLD } from "@/domain/places/viewport";
+import { type Viewport, WORLD } from "@/domain/map/viewport";
 import { deviceRegion } from "./lastView";
 
 /** Where a map looks: at first `initial`, or else the device's region. */

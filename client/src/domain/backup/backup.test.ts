@@ -1,8 +1,8 @@
 import { readFileSync } from "node:fs";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { EMPTY_DATA } from "@/domain/data";
-import { mendReferences } from "@/domain/references";
+import { EMPTY_DATA } from "@/domain/data/data";
+import { mendReferences } from "@/domain/data/references";
 import { readWholeFile } from "../../../test/readWholeFile";
 import {
   aTrip,

@@ -1,6 +1,6 @@
-import type { Data } from "@/domain/data";
-import { indexById } from "@/domain/grouping";
-import { mendReferences } from "@/domain/references";
+import type { Data } from "@/domain/data/data";
+import { indexById } from "@/domain/data/grouping";
+import { mendReferences } from "@/domain/data/references";
 import type { TripStop } from "@/domain/trips/schema";
 import { FILE_LIST_NAMES } from "./readFile";
 

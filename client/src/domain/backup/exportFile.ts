@@ -1,4 +1,4 @@
-import { type Data, FORMAT_VERSION } from "@/domain/data";
+import { type Data, FORMAT_VERSION } from "@/domain/data/data";
 
 /** The export file's text. It never holds the account or a choice to report. */
 export function writeExportFile(data: Data, exportedAt: string): string {

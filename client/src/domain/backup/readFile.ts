@@ -1,19 +1,19 @@
 import { parseISO } from "date-fns/parseISO";
 import type * as z from "zod";
+import { withBuiltIns } from "@/domain/categories/builtIn";
 import {
   type Data,
   EMPTY_DATA,
   FORMAT_VERSION,
   LIST_SCHEMAS,
-} from "@/domain/data";
-import { groupInto, indexById } from "@/domain/grouping";
-import type { Job } from "@/domain/job";
+} from "@/domain/data/data";
+import { groupInto, indexById } from "@/domain/data/grouping";
+import type { Job } from "@/domain/data/job";
 import {
   MAX_DATA_BYTES,
   MAX_PLACES,
   MAX_STOPS_PER_TRIP,
-} from "@/domain/limits";
-import { withBuiltIns } from "@/domain/places/builtInCategories";
+} from "@/domain/data/limits";
 import { settingsSchema } from "@/domain/settings/schema";
 import { renumberStops } from "@/domain/trips/positions";
 import { formatCount } from "@/domain/wording";

@@ -1,5 +1,5 @@
 import { foldText } from "@saved-places/common/fold";
-import { type Change, editRecords } from "@/domain/change";
+import { type Change, editRecords } from "@/domain/data/change";
 import {
   itemTextSchema,
   MAX_ITEM_LENGTH,

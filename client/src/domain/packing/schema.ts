@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { idSchema, instantSchema, textSchema } from "@/domain/fields";
+import { idSchema, instantSchema, textSchema } from "@/domain/data/fields";
 
 export const MAX_ITEM_LENGTH = 100;
 

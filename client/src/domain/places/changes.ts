@@ -1,6 +1,6 @@
-import { type Change, editRecords } from "@/domain/change";
-import type { Data } from "@/domain/data";
-import { mendReferences } from "@/domain/references";
+import { type Change, editRecords } from "@/domain/data/change";
+import type { Data } from "@/domain/data/data";
+import { mendReferences } from "@/domain/data/references";
 import type { Place } from "./schema";
 
 export type PlaceFields = Omit<

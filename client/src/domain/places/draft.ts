@@ -1,6 +1,6 @@
 import type { LatLng } from "@saved-places/common/geo";
+import { BUILT_IN } from "@/domain/categories/builtIn";
 import { cutText } from "@/domain/wording";
-import { BUILT_IN } from "./builtInCategories";
 import type { PlaceFields } from "./changes";
 import { MAX_PLACE_NAME_LENGTH, placeSchema } from "./schema";
 

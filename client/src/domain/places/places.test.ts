@@ -1,4 +1,13 @@
 import { expect, test } from "vitest";
+import { BUILT_IN } from "@/domain/categories/builtIn";
+import { deleteCategory, nameCategory } from "@/domain/categories/changes";
+import { clusterPlaces, MAX_MARKERS } from "@/domain/map/clusters";
+import {
+  around,
+  boundsOf,
+  fitBelowControls,
+  fitPoints,
+} from "@/domain/map/viewport";
 import {
   aPlace,
   aTrip,
@@ -8,14 +17,10 @@ import {
   stopsAt,
   THEN,
 } from "../../../test/sampleData";
-import { BUILT_IN } from "./builtInCategories";
-import { deleteCategory, nameCategory } from "./categoryChanges";
 import { deletePlaces, tripsUsing } from "./changes";
-import { clusterPlaces, MAX_MARKERS } from "./clusters";
 import { checkDraft, EMPTY_DRAFT, fitName } from "./draft";
 import { findDuplicate } from "./duplicates";
 import { filterPlaces, NO_FILTERS, sortPlaces } from "./search";
-import { around, boundsOf, fitBelowControls, fitPoints } from "./viewport";
 
 const context = { now: THEN, newId: nextId };
 

@@ -6,7 +6,7 @@ import {
   instantSchema,
   nameSchema,
   textSchema,
-} from "@/domain/fields";
+} from "@/domain/data/fields";
 
 export const MAX_PLACE_NAME_LENGTH = 120;
 const MAX_NOTE_LENGTH = 2_000;

@@ -1,5 +1,5 @@
 import { foldText } from "@saved-places/common/fold";
-import { byText } from "@/domain/grouping";
+import { byText } from "@/domain/data/grouping";
 import type { Place } from "./schema";
 
 export interface PlaceFilters {

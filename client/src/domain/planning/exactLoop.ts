@@ -1,4 +1,4 @@
-import type { Job } from "@/domain/job";
+import type { Job } from "@/domain/data/job";
 
 /** The cheapest loop from node 0 through all the others, by Held and Karp. */
 export function* exactLoop(costs: readonly number[][]): Job<number[]> {

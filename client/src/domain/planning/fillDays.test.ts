@@ -1,5 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { secondsWithTransfer } from "@/domain/schedule/plan";
+import { dayWarnings } from "@/domain/schedule/warnings";
 import {
   clusteredPlaces,
   context,
@@ -10,9 +12,7 @@ import {
   tripOf,
 } from "../../../test/sampleTrips";
 import { travelRatios } from "../../../test/travelRatios";
-import { secondsWithTransfer } from "../trips/plan";
 import { chooseLeg, sleepAt } from "../trips/stopChanges";
-import { dayWarnings } from "../trips/warnings";
 import { seededRandom } from "./seededRandom";
 
 const placesOf = entries => entries.map(({ place }) => place);

@@ -1,5 +1,5 @@
-import type { Job } from "@/domain/job";
-import type { TripPlan } from "@/domain/trips/plan";
+import type { Job } from "@/domain/data/job";
+import type { TripPlan } from "@/domain/schedule/plan";
 import type { StopPatch } from "@/domain/trips/stopChanges";
 import { type FillModel, modelTrip, type Visit } from "./fillModel";
 import { ideasIn, refine, trim } from "./refineDays";

@@ -5,7 +5,7 @@ import {
   MAX_DEFAULT_WALK_METERS,
   resolveLeg,
   type TripPlan,
-} from "@/domain/trips/plan";
+} from "@/domain/schedule/plan";
 import {
   DEFAULT_DWELL_MINUTES,
   type LegChoice,
@@ -113,7 +113,7 @@ export function modelTrip(plan: TripPlan, limitHours: number, padding: number) {
       kept ??
       resolveLeg(
         trip.travelMode,
-        { from: from.place, to: to.place, choice: to.choice, isLink: true },
+        { from: from.place, to: to.place, choice: to.choice, isTransfer: true },
         roadTimes,
       );
     const extra =

@@ -1,4 +1,4 @@
-import type { Job } from "@/domain/job";
+import type { Job } from "@/domain/data/job";
 import type { Place } from "@/domain/places/schema";
 import {
   hotelOf,
@@ -9,7 +9,7 @@ import {
   resolveLeg,
   secondsWithTransfer,
   type TripPlan,
-} from "@/domain/trips/plan";
+} from "@/domain/schedule/plan";
 import { findOrder } from "./shortestOrder";
 
 export const MAX_OPTIMIZED_STOPS = 300;
@@ -52,7 +52,7 @@ export function* optimizeDay(
       const choice = b === finish ? trip.returnLeg : stops[b]?.stop.arrivalLeg;
       return resolveLeg(
         trip.travelMode,
-        { from, to, choice, isLink: a === begin || b === finish },
+        { from, to, choice, isTransfer: a === begin || b === finish },
         roadTimes,
       ).seconds;
     };

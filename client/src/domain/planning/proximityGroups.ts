@@ -5,8 +5,8 @@ import {
   toVector,
   type Vector,
 } from "@saved-places/common/geo";
-import { groupInto } from "@/domain/grouping";
-import type { Job } from "@/domain/job";
+import { groupInto } from "@/domain/data/grouping";
+import type { Job } from "@/domain/data/job";
 
 interface Point<Item> {
   item: Item;

@@ -1,5 +1,5 @@
 import { chordMeters } from "@saved-places/common/geo";
-import type { Job } from "@/domain/job";
+import type { Job } from "@/domain/data/job";
 import { type FillModel, TOWN_METERS, type Visit } from "./fillModel";
 import type { Schedule } from "./schedule";
 import { seededRandom } from "./seededRandom";

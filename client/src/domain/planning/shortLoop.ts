@@ -1,4 +1,4 @@
-import type { Job } from "@/domain/job";
+import type { Job } from "@/domain/data/job";
 import { seededRandom } from "./seededRandom";
 
 /** Moves to try in all. It is a count and not a time, so results repeat. */

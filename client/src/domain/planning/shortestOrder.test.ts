@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { finish } from "@/domain/job";
+import { finish } from "@/domain/data/job";
 import { context, placeAt, planOf, tripOf } from "../../../test/sampleTrips";
 import { sleepAt } from "../trips/stopChanges";
 import { exactLoop } from "./exactLoop";

@@ -1,4 +1,4 @@
-import { finish, type Job } from "@/domain/job";
+import { finish, type Job } from "@/domain/data/job";
 import { exactLoop } from "./exactLoop";
 import { shortLoop } from "./shortLoop";
 

@@ -1,5 +1,5 @@
 import { chordMeters } from "@saved-places/common/geo";
-import type { Job } from "@/domain/job";
+import type { Job } from "@/domain/data/job";
 import {
   BROKEN_TIE_METERS,
   endsAtHotel,

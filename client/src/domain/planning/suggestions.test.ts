@@ -1,7 +1,7 @@
 import { distanceMeters } from "@saved-places/common/geo";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { finish } from "@/domain/job";
+import { finish } from "@/domain/data/job";
 import { aPlace, THEN } from "../../../test/sampleData";
 import { clusteredPlaces, placeAt } from "../../../test/sampleTrips";
 import { proximityGroups } from "./proximityGroups";

@@ -1,5 +1,5 @@
-import { byText, groupInto } from "@/domain/grouping";
-import type { Job } from "@/domain/job";
+import { byText, groupInto } from "@/domain/data/grouping";
+import type { Job } from "@/domain/data/job";
 import { countryName } from "@/domain/places/countries";
 import type { Place } from "@/domain/places/schema";
 import { MAX_DAY_COUNT, MAX_TRIP_NAME_LENGTH } from "@/domain/trips/schema";

@@ -1,4 +1,4 @@
-import type { Change } from "@/domain/change";
+import type { Change } from "@/domain/data/change";
 import type { Settings } from "./schema";
 
 export const editSettings =

@@ -1,5 +1,5 @@
-import { type Change, editRecords } from "@/domain/change";
-import { mendReferences } from "@/domain/references";
+import { type Change, editRecords } from "@/domain/data/change";
+import { mendReferences } from "@/domain/data/references";
 import { cutText } from "@/domain/wording";
 import { MAX_TRIP_NAME_LENGTH, type Trip } from "./schema";
 

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
+import { dayWarnings } from "@/domain/schedule/warnings";
+import { waterAdvice } from "@/domain/schedule/water";
 import { context, placeAt, planOf, tripOf } from "../../../test/sampleTrips";
 import { remediesFor } from "./remedies";
-import { dayWarnings } from "./warnings";
-import { waterAdvice } from "./water";
 
 const row = (count, stepKm = 0.1, startKm = 0) =>
   Array.from({ length: count }, (_, at) => placeAt(startKm + at * stepKm));

@@ -1,6 +1,6 @@
 import { chordMeters, type LatLng, toVector } from "@saved-places/common/geo";
 import type { Place } from "@/domain/places/schema";
-import { stopsOf, type TripPlan } from "./plan";
+import { stopsOf, type TripPlan } from "@/domain/schedule/plan";
 
 /** A sample of this many stops stands for a longer list. */
 const MOST_ANCHORS = 12;

@@ -1,4 +1,4 @@
-import { groupInto } from "@/domain/grouping";
+import { groupInto } from "@/domain/data/grouping";
 import type { TripStop } from "./schema";
 
 export const byPosition = (a: TripStop, b: TripStop) => a.position - b.position;

@@ -1,6 +1,4 @@
-import { type Change, inOneStep } from "@/domain/change";
-import { counted } from "@/domain/wording";
-import { listName } from "./dates";
+import { type Change, inOneStep } from "@/domain/data/change";
 import {
   hotelOf,
   type Leg,
@@ -11,10 +9,12 @@ import {
   resolveLeg,
   secondsWithTransfer,
   type TripPlan,
-} from "./plan";
+} from "@/domain/schedule/plan";
+import type { Warning } from "@/domain/schedule/warnings";
+import { counted } from "@/domain/wording";
+import { listName } from "./dates";
 import type { TripStop } from "./schema";
 import { chooseLeg, moveStops } from "./stopChanges";
-import type { Warning } from "./warnings";
 
 /** A leg, and the stop that keeps its choice. The return home has none. */
 export interface LegAt {

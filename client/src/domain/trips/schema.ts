@@ -1,6 +1,6 @@
 import { travelModeSchema } from "@saved-places/common/wire/route";
 import * as z from "zod";
-import { idSchema, instantSchema, nameSchema } from "@/domain/fields";
+import { idSchema, instantSchema, nameSchema } from "@/domain/data/fields";
 
 export const MAX_TRIP_NAME_LENGTH = 80;
 export const MAX_DAY_COUNT = 60;

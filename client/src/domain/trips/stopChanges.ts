@@ -1,6 +1,10 @@
-import { type Change, type ChangeContext, editRecords } from "@/domain/change";
-import { mendReferences } from "@/domain/references";
-import type { TripPlan } from "./plan";
+import {
+  type Change,
+  type ChangeContext,
+  editRecords,
+} from "@/domain/data/change";
+import { mendReferences } from "@/domain/data/references";
+import type { TripPlan } from "@/domain/schedule/plan";
 import { byPosition, renumberStops } from "./positions";
 import { DEFAULT_DWELL_MINUTES, type LegChoice, type TripStop } from "./schema";
 

@@ -1,10 +1,11 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+import { placeUrl, routeParts, routeUrl } from "@/domain/map/mapLinks";
+import { dayWarnings, formatDayTotal } from "@/domain/schedule/warnings";
 import { aPlace, aTrip, manyPlaces, nextId } from "../../../test/sampleData";
 import { context, placeAt, planOf, tripOf } from "../../../test/sampleTrips";
 import { duplicateTrip, editTrip } from "./changes";
 import { dayUnderWay, formatDay, formatTripDates } from "./dates";
-import { placeUrl, routeParts, routeUrl } from "./mapLinks";
 import {
   addStops,
   chooseLeg,
@@ -12,7 +13,6 @@ import {
   removeStop,
   sleepAt,
 } from "./stopChanges";
-import { dayWarnings, formatDayTotal } from "./warnings";
 
 const placesOf = entries => entries.map(({ place }) => place);
 

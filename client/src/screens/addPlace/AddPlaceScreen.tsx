@@ -3,14 +3,14 @@ import { findLinks } from "@saved-places/common/links/findLinks";
 import { MAX_SHARED_TEXT_LENGTH } from "@saved-places/common/wire/links";
 import { useAtomValue } from "jotai";
 import { useEffect, useEffectEvent, useState } from "react";
-import { type Change, inOneStep } from "@/domain/change";
+import { type Change, inOneStep } from "@/domain/data/change";
 import { addPlace } from "@/domain/places/changes";
 import { EMPTY_DRAFT } from "@/domain/places/draft";
 import {
   keepAllForLater,
   removeKeptLink,
   storeLinks,
-} from "@/domain/places/keptLinks";
+} from "@/domain/shares/keptLinks";
 import { counted } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
 import type { ScreenProps } from "@/navigation/routes";
@@ -18,7 +18,7 @@ import { newId } from "@/services/ids";
 import {
   findSharedPlace,
   type SharedPlace,
-} from "@/services/links/findSharedPlace";
+} from "@/services/shares/findSharedPlace";
 import { keptLinksAtom } from "@/store/atoms";
 import { retriedLinksAtom } from "@/store/sharedPlaces";
 import Banner from "@/ui/components/Banner";

@@ -4,7 +4,7 @@ import Search from "lucide-react-native/icons/search";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 import type { DraftErrors } from "@/domain/places/draft";
-import type { SharedPlace } from "@/services/links/findSharedPlace";
+import type { SharedPlace } from "@/services/shares/findSharedPlace";
 import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";

@@ -14,15 +14,15 @@ import {
   useRef,
   useState,
 } from "react";
-import type { Change } from "@/domain/change";
-import { BUILT_IN } from "@/domain/places/builtInCategories";
+import { BUILT_IN } from "@/domain/categories/builtIn";
+import type { Change } from "@/domain/data/change";
 import type { PlaceFields as Fields } from "@/domain/places/changes";
 import { checkDraft, type PlaceDraft } from "@/domain/places/draft";
 import { findDuplicate } from "@/domain/places/duplicates";
 import type { Place } from "@/domain/places/schema";
 import { formatDistance } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
-import type { SharedPlace } from "@/services/links/findSharedPlace";
+import type { SharedPlace } from "@/services/shares/findSharedPlace";
 import { categoriesByIdAtom, placesAtom } from "@/store/atoms";
 import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";

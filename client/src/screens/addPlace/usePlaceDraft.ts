@@ -1,11 +1,11 @@
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { useEffect, useState } from "react";
-import { BUILT_IN } from "@/domain/places/builtInCategories";
+import { BUILT_IN } from "@/domain/categories/builtIn";
+import { suggestCategory } from "@/domain/categories/suggestCategory";
 import { fitName, type PlaceDraft } from "@/domain/places/draft";
-import { suggestCategory } from "@/domain/places/suggestCategory";
-import type { SharedPlace } from "@/services/links/findSharedPlace";
 import { findLocality } from "@/services/locality";
+import type { SharedPlace } from "@/services/shares/findSharedPlace";
 
 const NUDGE_METERS = 300;
 

@@ -4,7 +4,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import { Platform, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import Pin from "@/components/map/Pin";
-import { BUILT_IN } from "@/domain/places/builtInCategories";
+import { BUILT_IN } from "@/domain/categories/builtIn";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import Button from "@/ui/components/Button";
 import Card from "@/ui/components/Card";

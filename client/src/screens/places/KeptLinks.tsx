@@ -4,7 +4,7 @@ import Clock from "lucide-react-native/icons/clock";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { removeKeptLink } from "@/domain/places/keptLinks";
+import { removeKeptLink } from "@/domain/shares/keptLinks";
 import { counted } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
 import { retriedLinksAtom, waitingLinksAtom } from "@/store/sharedPlaces";

@@ -13,13 +13,9 @@ import MapSurface from "@/components/map/MapSurface";
 import Pin from "@/components/map/Pin";
 import type { MapMarker } from "@/components/map/surface";
 import { useFocus } from "@/components/map/useFocus";
-import { clusterPlaces } from "@/domain/places/clusters";
+import { clusterPlaces } from "@/domain/map/clusters";
+import { around, fitBelowControls, type Viewport } from "@/domain/map/viewport";
 import type { Place } from "@/domain/places/schema";
-import {
-  around,
-  fitBelowControls,
-  type Viewport,
-} from "@/domain/places/viewport";
 import { counted } from "@/domain/wording";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { findPosition } from "@/services/location";

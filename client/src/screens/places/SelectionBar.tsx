@@ -6,7 +6,7 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AddToTripSheet from "@/components/AddToTripSheet";
 import DeletePlacesDialog from "@/components/DeletePlacesDialog";
-import type { Change } from "@/domain/change";
+import type { Change } from "@/domain/data/change";
 import { editPlaces, setVisited } from "@/domain/places/changes";
 import { counted } from "@/domain/wording";
 import { useCategoryLook } from "@/hooks/useCategoryLook";

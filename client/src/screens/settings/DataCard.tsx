@@ -9,11 +9,11 @@ import {
   readExportFile,
   TOO_LARGE,
 } from "@/domain/backup/readFile";
-import { MAX_DATA_BYTES } from "@/domain/limits";
+import { MAX_DATA_BYTES } from "@/domain/data/limits";
 import { useExportData } from "@/hooks/useExportData";
 import { useSetAside } from "@/hooks/useSetAside";
 import { pickFile } from "@/services/files/pickFile";
-import { afterDrawing, runJob } from "@/services/runJob";
+import { afterDrawing, runJob } from "@/services/jobs/runJob";
 import Banner from "@/ui/components/Banner";
 import Card from "@/ui/components/Card";
 import Divider from "@/ui/components/Divider";

@@ -6,10 +6,10 @@ import {
   overtakenTrips,
   replaceData,
 } from "@/domain/backup/combine";
-import type { Data } from "@/domain/data";
+import type { Data } from "@/domain/data/data";
 import { counted } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
-import { afterDrawing } from "@/services/runJob";
+import { afterDrawing } from "@/services/jobs/runJob";
 import { dataAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
 import Card from "@/ui/components/Card";

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
-import { type Change, inOneStep } from "@/domain/change";
-import { MAX_STOPS_PER_TRIP } from "@/domain/limits";
+import { type Change, inOneStep } from "@/domain/data/change";
+import { MAX_STOPS_PER_TRIP } from "@/domain/data/limits";
 import type { Proposal } from "@/domain/planning/suggestions";
 import { createTrip } from "@/domain/trips/changes";
 import { addStops, editStops } from "@/domain/trips/stopChanges";

@@ -1,9 +1,9 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useEffect, useRef } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
+import type { PlannedDay } from "@/domain/schedule/plan";
+import { dayWarnings } from "@/domain/schedule/warnings";
 import { formatDay, listName } from "@/domain/trips/dates";
-import type { PlannedDay } from "@/domain/trips/plan";
-import { dayWarnings } from "@/domain/trips/warnings";
 import { counted } from "@/domain/wording";
 import { useControlTone } from "@/ui/components/controlTones";
 import Text from "@/ui/components/Text";

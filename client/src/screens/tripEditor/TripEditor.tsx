@@ -4,20 +4,20 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Luggage from "lucide-react-native/icons/luggage";
 import MapIcon from "lucide-react-native/icons/map";
 import { useState } from "react";
+import type { TripPlan } from "@/domain/schedule/plan";
 import { dayUnderWay, formatDay } from "@/domain/trips/dates";
-import type { TripPlan } from "@/domain/trips/plan";
 import { counted } from "@/domain/wording";
 import { useRoadTimes } from "@/hooks/useTripPlan";
 import { settingsAtom } from "@/store/atoms";
 import IconButton from "@/ui/components/IconButton";
 import Page from "@/ui/components/Page";
 import PageHeader from "@/ui/components/PageHeader";
-import EditorSheet from "./EditorSheet";
 import { EditorContext, type OpenSheet } from "./editor";
-import TripList from "./TripList";
+import TripList from "./list/TripList";
+import { usePosition } from "./list/usePosition";
+import EditorSheet from "./sheets/EditorSheet";
 import { useEditHistory } from "./useEditHistory";
 import { usePlanningTools } from "./usePlanningTools";
-import { usePosition } from "./usePosition";
 
 interface Props {
   plan: TripPlan;

@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
-import type { Change } from "@/domain/change";
+import type { Change } from "@/domain/data/change";
 import type { Place } from "@/domain/places/schema";
-import type { TripPlan } from "@/domain/trips/plan";
+import type { TripPlan } from "@/domain/schedule/plan";
 import type { LegAt } from "@/domain/trips/remedies";
 
 export type OpenSheet =

@@ -1,5 +1,5 @@
+import { type PlannedStop, stopsOf } from "@/domain/schedule/plan";
 import { listName } from "@/domain/trips/dates";
-import { type PlannedStop, stopsOf } from "@/domain/trips/plan";
 import { moveStops } from "@/domain/trips/stopChanges";
 import type { Editor } from "./editor";
 

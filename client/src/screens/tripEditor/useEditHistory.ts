@@ -1,5 +1,5 @@
 import { useState } from "react";
-import type { Change } from "@/domain/change";
+import type { Change } from "@/domain/data/change";
 import { useCommit } from "@/hooks/useCommit";
 import type { Editor } from "./editor";
 

@@ -5,19 +5,19 @@ import {
   MAX_OPTIMIZED_STOPS,
   optimizeDay,
 } from "@/domain/planning/optimizeDay";
-import { listName } from "@/domain/trips/dates";
-import { estimateLeg } from "@/domain/trips/estimate";
+import { estimateLeg } from "@/domain/schedule/estimate";
 import {
   type PlannedDay,
   type RoadTimes,
   shownLegs,
   type TripPlan,
-} from "@/domain/trips/plan";
+} from "@/domain/schedule/plan";
+import { listName } from "@/domain/trips/dates";
 import { editStops } from "@/domain/trips/stopChanges";
 import { counted, formatDuration, markEstimate } from "@/domain/wording";
 import { useDayFiller } from "@/hooks/useDayFiller";
+import { runJob } from "@/services/jobs/runJob";
 import { router } from "@/services/router";
-import { runJob } from "@/services/runJob";
 import { tripsByIdAtom } from "@/store/atoms";
 import { showToast } from "@/ui/toast";
 import type { Editor } from "./editor";

@@ -1,6 +1,6 @@
 import Plus from "lucide-react-native/icons/plus";
+import type { PlannedDay, PlannedStop } from "@/domain/schedule/plan";
 import { listName } from "@/domain/trips/dates";
-import type { PlannedDay, PlannedStop } from "@/domain/trips/plan";
 import { moveStops } from "@/domain/trips/stopChanges";
 import { useCommit } from "@/hooks/useCommit";
 import MenuSheet from "@/ui/components/MenuSheet";

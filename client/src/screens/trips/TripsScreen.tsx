@@ -4,7 +4,7 @@ import Plus from "lucide-react-native/icons/plus";
 import Route from "lucide-react-native/icons/route";
 import { useState } from "react";
 import NewTripSheet from "@/components/NewTripSheet";
-import { byText } from "@/domain/grouping";
+import { byText } from "@/domain/data/grouping";
 import type { Trip } from "@/domain/trips/schema";
 import { counted } from "@/domain/wording";
 import { stopsByTripAtom, tripsAtom } from "@/store/atoms";

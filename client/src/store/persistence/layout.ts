@@ -1,10 +1,10 @@
-import type { Data } from "@/domain/data";
-import { groupInto } from "@/domain/grouping";
+import type { Data } from "@/domain/data/data";
+import { groupInto } from "@/domain/data/grouping";
 import {
   MAX_DATA_BYTES,
   MAX_PLACES,
   MAX_STOPS_PER_TRIP,
-} from "@/domain/limits";
+} from "@/domain/data/limits";
 import { formatCount } from "@/domain/wording";
 import { COLLECTION_NAMES, type CollectionName, recordsOf } from "./keys";
 import { MAX_RECORD_CHARS, type Page, pageBytes, repage } from "./pages";

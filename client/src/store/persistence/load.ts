@@ -5,9 +5,9 @@ import {
   LIST_NAMES,
   LIST_SCHEMAS,
   type SetAside,
-} from "@/domain/data";
-import { indexById } from "@/domain/grouping";
-import { mendReferences } from "@/domain/references";
+} from "@/domain/data/data";
+import { indexById } from "@/domain/data/grouping";
+import { mendReferences } from "@/domain/data/references";
 import { settingsSchema } from "@/domain/settings/schema";
 import {
   COLLECTION_NAMES,

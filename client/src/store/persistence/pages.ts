@@ -1,4 +1,4 @@
-import { FORMAT_VERSION } from "@/domain/data";
+import { FORMAT_VERSION } from "@/domain/data/data";
 
 /** Small pages keep an edit cheap: only the pages that it touches are saved. */
 export const PAGE_CHARS = 24_000;

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { FORMAT_VERSION } from "@/domain/data";
+import { FORMAT_VERSION } from "@/domain/data/data";
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
 const anyArray = z.custom<unknown[]>(Array.isArray);

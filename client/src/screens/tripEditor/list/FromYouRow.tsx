@@ -1,0 +1,62 @@
+import { distanceMeters } from "@saved-places/common/geo";
+import LocateFixed from "lucide-react-native/icons/locate-fixed";
+import { StyleSheet } from "react-native";
+import { MODE_LOOKS } from "@/components/TravelModeField";
+import { estimateLeg } from "@/domain/schedule/estimate";
+import {
+  MAX_DEFAULT_WALK_METERS,
+  type PlannedDay,
+} from "@/domain/schedule/plan";
+import { formatDuration } from "@/domain/wording";
+import { useEditor } from "@/screens/tripEditor/editor";
+import Text from "@/ui/components/Text";
+import Touchable from "@/ui/components/Touchable";
+import { useTheme } from "@/ui/theme";
+import { space } from "@/ui/tokens/spacing";
+
+interface Props {
+  day: PlannedDay;
+}
+
+/** The way to the day's first unvisited stop, worked out on the device. */
+export default function FromYouRow({ day: { stops, dayIndex } }: Props) {
+  const { colors } = useTheme();
+  const { plan, position, locate } = useEditor();
+  const place = (stops.find(each => !each.place.visitedAt) ?? stops.at(-1))
+    ?.place;
+
+  function describeWayFromYou() {
+    if (!position || !place) return "Show the time from you";
+    const mode =
+      distanceMeters(position, place) > MAX_DEFAULT_WALK_METERS
+        ? "drive"
+        : plan.trip.travelMode;
+    const { seconds } = estimateLeg(mode, position, place);
+    return `${MODE_LOOKS[mode].label} ≈ ${formatDuration(seconds)} from you to ${place.name}`;
+  }
+
+  return (
+    <Touchable onPress={() => locate(dayIndex)} style={styles.row}>
+      <LocateFixed size={16} color={colors.hues.accent.ink} />
+      <Text
+        variant="captionStrong"
+        tone="accent"
+        numberOfLines={1}
+        style={styles.words}
+      >
+        {describeWayFromYou()}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 18,
+    paddingLeft: 22,
+    paddingRight: space.lg,
+  },
+  words: { flex: 1 },
+});
