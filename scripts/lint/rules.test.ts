@@ -25,6 +25,9 @@ function lint(file, code) {
 test.each([
   ["client/src/domain/a.ts", 'import "react";', IMPORTS],
   ["client/src/domain/a.ts", 'import "@/store/atoms";', IMPORTS],
+  ["client/src/actions/a.ts", 'import "react";', IMPORTS],
+  ["client/src/actions/a.ts", 'import "@/ui/toast";', IMPORTS],
+  ["client/src/store/a.ts", 'import "@/actions/context";', IMPORTS],
   ["client/src/ui/a.ts", 'import "@/domain/data/data";', IMPORTS],
   ["client/src/hooks/a.ts", 'import "../screens/places/filters";', IMPORTS],
   ["server/src/a.ts", 'import "../../client/src/domain/data/data";', IMPORTS],

@@ -5,7 +5,7 @@ import { dataStoreAtom } from "@/store/connection";
 import type { CommitOptions, CommitResult } from "@/store/dataStore";
 import { showToast } from "@/ui/toast";
 
-interface Options extends CommitOptions {
+interface Announcement {
   /** Says what was done in a toast that offers Undo. */
   notice?: string;
   onUndo?: () => void;
@@ -16,27 +16,30 @@ function showRefusal(result: CommitResult): CommitResult {
   return result;
 }
 
-/** Commits a change, and tells the user if a limit refuses it. */
+/** Tells the user how a commit went: why it was refused, or the notice with Undo. */
+export function announceCommit(
+  result: CommitResult,
+  { notice, onUndo }: Announcement = {},
+): CommitResult {
+  if (!result.ok) return showRefusal(result);
+  let undone: CommitResult | undefined;
+  // The toast and a menu may both offer it, and it must happen only once.
+  const undo = () => {
+    if (undone?.ok) return undone;
+    undone = showRefusal(result.undo());
+    if (undone.ok) onUndo?.();
+    return undone;
+  };
+  if (notice) showToast(notice, { label: "Undo", onPress: undo });
+  return { ok: true, undo };
+}
+
+/** Commits one change from a screen, and announces it. */
 export function useCommit() {
   const store = useAtomValue(dataStoreAtom);
   return useCallback(
-    (
-      change: Change,
-      { notice, onUndo, ...options }: Options = {},
-    ): CommitResult => {
-      const result = showRefusal(store.commit(change, options));
-      if (!result.ok) return result;
-      let undone: CommitResult | undefined;
-      // The toast and a menu may both offer it, and it must happen only once.
-      const undo = () => {
-        if (undone?.ok) return undone;
-        undone = showRefusal(result.undo());
-        if (undone.ok) onUndo?.();
-        return undone;
-      };
-      if (notice) showToast(notice, { label: "Undo", onPress: undo });
-      return { ok: true, undo };
-    },
+    (change: Change, options: Announcement & CommitOptions = {}) =>
+      announceCommit(store.commit(change, options), options),
     [store],
   );
 }

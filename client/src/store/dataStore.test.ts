@@ -145,6 +145,7 @@ describe("undo", () => {
     expect(app.data.places[0]).toEqual({
       ...places[0],
       updatedAt: "2026-11-02T09:00:00.002Z",
+      editedAt: { isFavorite: "2026-11-02T09:00:00.002Z" },
     });
   });
 });

@@ -1,3 +1,4 @@
+import { admitChange } from "@/domain/data/admitChange";
 import type { Change } from "@/domain/data/change";
 import type { Data } from "@/domain/data/data";
 import { replayEdits } from "@/domain/data/replay";
@@ -14,7 +15,7 @@ export type CommitResult =
   { ok: true; undo: () => CommitResult } | { ok: false; reason: string };
 
 export interface CommitOptions {
-  /** For imports: undoing puts the old `updatedAt` back, not a newer one. */
+  /** For an import, or a value that the app fills in: it is not the user's edit, so nothing is stamped. */
   keepsTimestamps?: boolean;
 }
 
@@ -98,8 +99,17 @@ export async function openDataStore({
 
   function commit(change: Change, options: CommitOptions = {}): CommitResult {
     const before = current.data;
-    const after = change(before, { now: new Date().toISOString(), newId });
-    if (after !== before) {
+    const now = new Date().toISOString();
+    const result = change(before, { now, newId });
+    let after = before;
+    if (result !== before) {
+      const admitted = admitChange(
+        before,
+        result,
+        options.keepsTimestamps ? undefined : now,
+      );
+      if (!admitted.ok) return admitted;
+      after = admitted.data;
       const next = layOut(current, after);
       const reason = findExcess(current, next, capacityChars);
       if (reason) return { ok: false, reason };
@@ -107,13 +117,7 @@ export async function openDataStore({
       onData(after);
       void flush();
     }
-    const revert: Change = (data, { now }) =>
-      replayEdits(
-        after,
-        before,
-        data,
-        options.keepsTimestamps ? undefined : now,
-      );
+    const revert: Change = data => replayEdits(after, before, data);
     return { ok: true, undo: () => commit(revert, options) };
   }
 

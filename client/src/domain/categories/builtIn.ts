@@ -1,4 +1,4 @@
-import type { Category } from "@/domain/places/schema";
+import type { Category } from "./schema";
 
 const builtIn = (n: number, name: string, icon: string, color: string) => ({
   id: `00000000-0000-4000-8000-00000000000${n}`,

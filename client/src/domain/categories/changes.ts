@@ -10,7 +10,7 @@ export const nameCategory =
     if (categories.some(category => category.id === id))
       return {
         ...data,
-        categories: editRecords(categories, [id], now, () => ({ name })),
+        categories: editRecords(categories, [id], () => ({ name })),
       };
     const { color } =
       BUILT_IN_CATEGORIES[categories.length % BUILT_IN_CATEGORIES.length] ??

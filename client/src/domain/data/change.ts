@@ -1,4 +1,5 @@
 import type { Data } from "./data";
+import { isSameValue } from "./recordParts";
 
 export interface ChangeContext {
   now: string;
@@ -14,18 +15,11 @@ export const inOneStep =
   (data, context) =>
     changes.reduce((next, change) => change(next, context), data);
 
-/** `now`, or just after `previous` if the clock has gone back. */
-export function laterThan(previous: string | undefined, now: string): string {
-  if (previous === undefined || previous < now) return now;
-  return new Date(Date.parse(previous) + 1).toISOString();
-}
-
-/** Patches the records with these ids, if at all, and raises `updatedAt`. */
-export function editRecords<Item extends { id: string; updatedAt?: string }>(
+/** Patches the records with these ids. The write path stamps what changed. */
+export function editRecords<Item extends { id: string }>(
   records: readonly Item[],
   ids: Iterable<string>,
-  now: string,
-  patch?: (record: Item) => Partial<NoInfer<Item>>,
+  patch: (record: Item) => Partial<NoInfer<Item>>,
 ): readonly Item[] {
   const wanted = new Set(ids);
   const [only] = wanted.size === 1 ? wanted : [];
@@ -34,10 +28,24 @@ export function editRecords<Item extends { id: string; updatedAt?: string }>(
     const record = records[index] as Item;
     // Comparing is several times cheaper than hashing on Hermes.
     if (only ? record.id !== only : !wanted.has(record.id)) continue;
-    const updatedAt = laterThan(record.updatedAt, now);
     edited ??= records.slice();
-    edited[index] = { ...record, ...patch?.(record), updatedAt };
+    edited[index] = { ...record, ...patch(record) };
     if (only) break;
   }
   return edited ?? records;
+}
+
+/**
+ * The fields of a form that differ from how it opened. Saving only these keeps
+ * what another tab or a look-up has changed since.
+ */
+export function changedFields<Fields extends object>(
+  opened: Partial<Fields>,
+  saved: Fields,
+): Partial<Fields> {
+  const changed: Partial<Fields> = {};
+  for (const field of Object.keys({ ...opened, ...saved }) as (keyof Fields)[])
+    if (!isSameValue(opened[field], saved[field]))
+      changed[field] = saved[field];
+  return changed;
 }

@@ -1,15 +1,13 @@
 import * as z from "zod";
 import { BUILT_IN_CATEGORIES } from "@/domain/categories/builtIn";
+import { categorySchema } from "@/domain/categories/schema";
 import {
   packingItemSchema,
   packingTemplateSchema,
 } from "@/domain/packing/schema";
-import {
-  categorySchema,
-  keptLinkSchema,
-  placeSchema,
-} from "@/domain/places/schema";
+import { placeSchema } from "@/domain/places/schema";
 import { DEFAULT_SETTINGS, type Settings } from "@/domain/settings/schema";
+import { keptLinkSchema } from "@/domain/shares/schema";
 import { tripSchema, tripStopSchema } from "@/domain/trips/schema";
 import { idSchema } from "./fields";
 
@@ -36,6 +34,11 @@ export const LIST_SCHEMAS = {
 };
 export type ListName = keyof typeof LIST_SCHEMAS;
 export const LIST_NAMES = Object.keys(LIST_SCHEMAS) as ListName[];
+
+// The one list that is long enough to repay compiling its schema.
+const compiledPlaceSchema = z.compile(placeSchema);
+export const recordSchema = (name: ListName): z.ZodType<{ id: string }> =>
+  name === "places" ? compiledPlaceSchema : LIST_SCHEMAS[name];
 
 /** Everything that the app keeps. It is never changed in place. */
 export type Data = {

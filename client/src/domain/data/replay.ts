@@ -1,73 +1,89 @@
-import { laterThan } from "./change";
+import { withoutRepeatedItems } from "@/domain/packing/items";
 import { type Data, LIST_NAMES } from "./data";
 import { indexById } from "./grouping";
+import {
+  type AnyRecord,
+  differingParts,
+  joinParts,
+  type Parts,
+  splitRecord,
+  weaveKeys,
+} from "./recordParts";
 import { mendReferences } from "./references";
 
-interface Row {
-  id: string;
-  updatedAt?: string;
+function replayParts(from: object, to: object, onto: object): object {
+  const [wanted, present] = [splitRecord(to), splitRecord(onto)];
+  const changed = new Set(differingParts(splitRecord(from), wanted));
+  const parts: Parts = new Map();
+  for (const name of weaveKeys(present.keys(), wanted.keys()))
+    parts.set(name, (changed.has(name) ? wanted : present).get(name));
+  return joinParts(parts);
 }
-type Stamp = (row: Row, previous?: Row) => Row;
 
-function replayFields<Item extends object>(from: Item, to: Item, onto: Item) {
+function replayRecord(from: AnyRecord, to: AnyRecord, onto: AnyRecord) {
   if (onto === from) return to;
-  const merged = { ...onto };
-  for (const key of Object.keys({ ...from, ...to }) as (keyof Item)[])
-    if (from[key] !== to[key]) merged[key] = to[key];
-  return merged;
+  const editedAt = { ...onto.editedAt };
+  for (const part of Object.keys({ ...from.editedAt, ...to.editedAt })) {
+    const time = to.editedAt?.[part];
+    if (time === from.editedAt?.[part]) continue;
+    if (time) editedAt[part] = time;
+    else delete editedAt[part];
+  }
+  return {
+    id: onto.id,
+    ...replayParts(from, to, onto),
+    createdAt: onto.createdAt,
+    updatedAt: (from.updatedAt === to.updatedAt ? onto : to).updatedAt,
+    editedAt: Object.keys(editedAt).length > 0 ? editedAt : undefined,
+  };
 }
 
 function replayList(
-  from: readonly Row[],
-  to: readonly Row[],
-  onto: readonly Row[],
-  stamp: Stamp,
-): readonly Row[] {
+  from: readonly AnyRecord[],
+  to: readonly AnyRecord[],
+  onto: readonly AnyRecord[],
+): readonly AnyRecord[] {
   if (from === to) return onto;
-  const before = indexById(from);
-  const after = indexById(to);
-  const present = indexById(onto);
-
-  // Added rows go behind the row that they followed; "" is the list's start.
-  const addedBehind = new Map<string, Row[]>([["", []]]);
-  let anchor = "";
-  for (const row of to) {
-    if (present.has(row.id)) anchor = row.id;
-    else if (!before.has(row.id)) {
-      const added = addedBehind.get(anchor) ?? [];
-      added.push(row);
-      addedBehind.set(anchor, added);
-    }
-  }
-
-  const result = addedBehind.get("") ?? [];
-  for (const row of onto) {
-    const old = before.get(row.id);
-    const next = after.get(row.id);
-    if (old === next || !old) result.push(row);
-    else if (next) result.push(stamp(replayFields(old, next, row), row));
-    for (const added of addedBehind.get(row.id) ?? []) result.push(added);
-  }
-  return result;
+  if (from === onto) return to;
+  const [before, after, present] = [
+    indexById(from),
+    indexById(to),
+    indexById(onto),
+  ];
+  return weaveKeys(present.keys(), after.keys()).flatMap(id => {
+    const [old, next, current] = [
+      before.get(id),
+      after.get(id),
+      present.get(id),
+    ];
+    if (old === next) return current ?? [];
+    if (!old) return current ?? next ?? [];
+    return next && current ? replayRecord(old, next, current) : [];
+  });
 }
 
 /**
- * Makes in `onto` the edits that turned `from` into `to`, field by field, and
- * leaves its other edits alone. Swapping `from` and `to` undoes a change. With
- * `now`, the edited records count as edited then.
+ * Makes in `onto` the edits that turned `from` into `to`, part by part, and
+ * leaves its other edits alone. Swapping `from` and `to` undoes a change.
  */
-export function replayEdits(from: Data, to: Data, onto: Data, now?: string) {
-  if (onto === from && !now) return to;
-  const stamp: Stamp = (row, previous) =>
-    now && previous?.updatedAt
-      ? { ...row, updatedAt: laterThan(previous.updatedAt, now) }
-      : row;
+export function replayEdits(from: Data, to: Data, onto: Data): Data {
+  if (onto === from) return to;
   const lists = LIST_NAMES.map(name => [
     name,
-    replayList(from[name], to[name], onto[name], stamp),
+    replayList(from[name], to[name], onto[name]),
   ]);
-  return mendReferences({
+  const replayed: Data = {
     ...Object.fromEntries(lists),
-    settings: replayFields(from.settings, to.settings, onto.settings),
+    settings:
+      from.settings === to.settings
+        ? onto.settings
+        : replayParts(from.settings, to.settings, onto.settings),
+  };
+  return mendReferences({
+    ...replayed,
+    packingItems: withoutRepeatedItems(
+      replayed.packingItems,
+      onto.packingItems,
+    ),
   });
 }

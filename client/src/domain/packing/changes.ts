@@ -49,14 +49,9 @@ export const editTemplate =
     id: string,
     patch: Partial<Pick<PackingTemplate, "name" | "items">>,
   ): Change =>
-  (data, { now }) => ({
+  data => ({
     ...data,
-    packingTemplates: editRecords(
-      data.packingTemplates,
-      [id],
-      now,
-      () => patch,
-    ),
+    packingTemplates: editRecords(data.packingTemplates, [id], () => patch),
   });
 
 export const deleteTemplate =
@@ -87,9 +82,9 @@ export const addPackingItems =
 
 export const setPacked =
   (id: string, checked: boolean): Change =>
-  (data, { now }) => ({
+  data => ({
     ...data,
-    packingItems: editRecords(data.packingItems, [id], now, () => ({
+    packingItems: editRecords(data.packingItems, [id], () => ({
       checked,
     })),
   });

@@ -1,5 +1,10 @@
 import * as z from "zod";
-import { idSchema, instantSchema, textSchema } from "@/domain/data/fields";
+import {
+  editedAtSchema,
+  idSchema,
+  instantSchema,
+  textSchema,
+} from "@/domain/data/fields";
 
 export const MAX_ITEM_LENGTH = 100;
 
@@ -13,6 +18,7 @@ export const packingTemplateSchema = z.object({
   name: z.string(),
   items: z.array(itemTextSchema),
   updatedAt: instantSchema.optional(),
+  editedAt: editedAtSchema,
 });
 export type PackingTemplate = z.infer<typeof packingTemplateSchema>;
 
@@ -22,4 +28,6 @@ export const packingItemSchema = z.object({
   text: itemTextSchema,
   checked: z.boolean(),
   updatedAt: instantSchema.optional(),
+  editedAt: editedAtSchema,
 });
+export type PackingItem = z.infer<typeof packingItemSchema>;

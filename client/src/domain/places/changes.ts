@@ -5,7 +5,7 @@ import type { Place } from "./schema";
 
 export type PlaceFields = Omit<
   Place,
-  "id" | "isFavorite" | "visitedAt" | "createdAt" | "updatedAt"
+  "id" | "isFavorite" | "visitedAt" | "createdAt" | "updatedAt" | "editedAt"
 >;
 
 /** Adding the same id twice adds one place, so a double tap is harmless. */
@@ -20,25 +20,25 @@ export const addPlace =
 
 export const setFavorite =
   (id: string, isFavorite: boolean): Change =>
-  (data, { now }) => ({
+  data => ({
     ...data,
-    places: editRecords(data.places, [id], now, () => ({ isFavorite })),
+    places: editRecords(data.places, [id], () => ({ isFavorite })),
   });
 
 export const setVisited =
   (ids: readonly string[], isVisited: boolean): Change =>
   (data, { now }) => ({
     ...data,
-    places: editRecords(data.places, ids, now, place => ({
+    places: editRecords(data.places, ids, place => ({
       visitedAt: isVisited ? (place.visitedAt ?? now) : undefined,
     })),
   });
 
 export const editPlaces =
   (ids: readonly string[], fields: Partial<PlaceFields>): Change =>
-  (data, { now }) => ({
+  data => ({
     ...data,
-    places: editRecords(data.places, ids, now, () => fields),
+    places: editRecords(data.places, ids, () => fields),
   });
 
 /** The trips that hold any of these places: on a day, as backup or as home. */
@@ -56,12 +56,10 @@ export function tripsUsing(data: Data, placeIds: readonly string[]) {
 
 export const deletePlaces =
   (placeIds: readonly string[]): Change =>
-  (data, { now }) => {
+  data => {
     const ids = new Set(placeIds);
-    const tripIds = tripsUsing(data, placeIds).map(trip => trip.id);
     return mendReferences({
       ...data,
       places: data.places.filter(place => !ids.has(place.id)),
-      trips: editRecords(data.trips, tripIds, now),
     });
   };

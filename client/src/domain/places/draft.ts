@@ -21,6 +21,7 @@ const fieldsSchema = placeSchema.omit({
   visitedAt: true,
   createdAt: true,
   updatedAt: true,
+  editedAt: true,
 });
 
 /** Cuts a name that is too long; the note keeps it all. */

@@ -1,16 +1,31 @@
 import { latSchema, lngSchema } from "@saved-places/common/geo";
-import { MAX_SHARED_TEXT_LENGTH } from "@saved-places/common/wire/links";
 import * as z from "zod";
 import {
+  clockTimeSchema,
+  editedAtSchema,
   idSchema,
   instantSchema,
   nameSchema,
-  textSchema,
+  noteSchema,
 } from "@/domain/data/fields";
 
 export const MAX_PLACE_NAME_LENGTH = 120;
-const MAX_NOTE_LENGTH = 2_000;
-const MAX_CATEGORY_NAME_LENGTH = 40;
+export const MAX_LIST_NAME_LENGTH = 120;
+export const MAX_STAY_MINUTES = 600;
+
+export const listsSchema = z.array(nameSchema(MAX_LIST_NAME_LENGTH));
+export const stayMinutesSchema = z.int().min(0).max(MAX_STAY_MINUTES);
+
+/**
+ * Each weekday's opening and closing times, Monday first. A day with none is
+ * closed, and a closing time before its opening time is past midnight.
+ */
+export const hoursSchema = z
+  .array(
+    z.array(z.tuple([clockTimeSchema, clockTimeSchema.or(z.literal("24:00"))])),
+  )
+  .length(7);
+export type OpeningHours = z.infer<typeof hoursSchema>;
 
 export const placeSchema = z.object({
   id: idSchema,
@@ -21,34 +36,19 @@ export const placeSchema = z.object({
   city: z.string().optional(),
   countryCode: z.string().length(2).optional(),
   categoryId: idSchema,
-  note: textSchema(MAX_NOTE_LENGTH).optional(),
+  note: noteSchema.optional(),
   isFavorite: z.boolean(),
   visitedAt: instantSchema.optional(),
   sourceUrl: z.string().optional(),
   isPinApproximate: z.boolean().optional(),
   /** The pin is no longer where `sourceUrl` points. */
   isPinMoved: z.boolean().optional(),
+  otherNames: z.array(z.string()).optional(),
+  lists: listsSchema.optional(),
+  stayMinutes: stayMinutesSchema.optional(),
+  hours: hoursSchema.optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema,
+  editedAt: editedAtSchema,
 });
 export type Place = z.infer<typeof placeSchema>;
-
-export const categorySchema = z.object({
-  id: idSchema,
-  name: nameSchema(MAX_CATEGORY_NAME_LENGTH),
-  icon: z.string(),
-  color: z.string().regex(/^#(?:[0-9a-f]{3}){1,2}$/i, "Use a hex colour."),
-  isBuiltIn: z.boolean(),
-  updatedAt: instantSchema.optional(),
-});
-export type Category = z.infer<typeof categorySchema>;
-
-/** Shared or pasted text that has not become a place yet. */
-export const keptLinkSchema = z.object({
-  id: idSchema,
-  text: textSchema(MAX_SHARED_TEXT_LENGTH).min(1),
-  /** It has just arrived, and opens by itself. Otherwise it waits on Places. */
-  isNew: z.boolean().optional(),
-  createdAt: instantSchema,
-  updatedAt: instantSchema.optional(),
-});

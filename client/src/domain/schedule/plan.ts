@@ -76,7 +76,8 @@ export function resolveLeg(
     return { from, to, mode: "typed", seconds, meters, isEstimate: false };
   }
   const isFar = isTransfer && meters > MAX_DEFAULT_WALK_METERS;
-  const mode = chosen?.mode ?? (isFar ? "drive" : tripMode);
+  const asked = chosen?.mode ?? (isFar ? "drive" : tripMode);
+  const mode = asked === "transit" ? "drive" : asked;
   const known =
     meters === 0 ? { seconds: 0, meters } : roadTimes?.(mode, from, to);
   const { seconds, meters: length } = known ?? estimateLeg(mode, from, to);

@@ -13,7 +13,7 @@ export const storeLinks =
     return {
       ...data,
       keptLinks: [
-        ...editRecords(data.keptLinks, known, now, () => ({ isNew })),
+        ...editRecords(data.keptLinks, known, () => ({ isNew })),
         ...[...texts].map(text => ({
           id: newId(),
           text,
@@ -25,12 +25,11 @@ export const storeLinks =
     };
   };
 
-export const keepAllForLater: Change = (data, { now }) => ({
+export const keepAllForLater: Change = data => ({
   ...data,
   keptLinks: editRecords(
     data.keptLinks,
     data.keptLinks.filter(link => link.isNew).map(link => link.id),
-    now,
     () => ({ isNew: undefined }),
   ),
 });

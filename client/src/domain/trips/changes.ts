@@ -3,7 +3,9 @@ import { mendReferences } from "@/domain/data/references";
 import { cutText } from "@/domain/wording";
 import { MAX_TRIP_NAME_LENGTH, type Trip } from "./schema";
 
-export type TripFields = Partial<Omit<Trip, "id" | "createdAt" | "updatedAt">>;
+export type TripFields = Partial<
+  Omit<Trip, "id" | "createdAt" | "updatedAt" | "editedAt">
+>;
 
 const COPY_MARK = " (copy)";
 
@@ -20,6 +22,7 @@ export const createTrip =
       id,
       createdAt: now,
       updatedAt: now,
+      editedAt: undefined,
     };
     return { ...data, trips: [...data.trips, trip] };
   };
@@ -27,10 +30,10 @@ export const createTrip =
 /** Fewer days move the stranded stops to the backup list, in order. */
 export const editTrip =
   (id: string, fields: TripFields): Change =>
-  (data, { now }) =>
+  data =>
     mendReferences({
       ...data,
-      trips: editRecords(data.trips, [id], now, () => fields),
+      trips: editRecords(data.trips, [id], () => fields),
     });
 
 /** The copy is a draft with the same stops, and nothing packed yet. */

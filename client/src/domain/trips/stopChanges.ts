@@ -8,7 +8,7 @@ import type { TripPlan } from "@/domain/schedule/plan";
 import { byPosition, renumberStops } from "./positions";
 import { DEFAULT_DWELL_MINUTES, type LegChoice, type TripStop } from "./schema";
 
-/** Every change to stops goes through here: it renumbers and touches the trip. */
+/** Every change to stops goes through here, which renumbers them. */
 const changeStops =
   (
     tripId: string,
@@ -31,7 +31,6 @@ const changeStops =
     }
     const changed = {
       ...data,
-      trips: editRecords(data.trips, [tripId], context.now),
       tripStops: tripStops.concat([...next.values()]),
     };
     const isStranded = own.some(stop => (stop.dayIndex ?? 0) >= trip.dayCount);
@@ -150,9 +149,9 @@ export const chooseLeg = (
 ): Change =>
   arriving
     ? editStop(arriving, { arrivalLeg: choice })
-    : (data, { now }) => ({
+    : data => ({
         ...data,
-        trips: editRecords(data.trips, [tripId], now, () => ({
+        trips: editRecords(data.trips, [tripId], () => ({
           returnLeg: choice,
         })),
       });

@@ -6,7 +6,7 @@ import { useState } from "react";
 import { View } from "react-native";
 import { BUILT_IN } from "@/domain/categories/builtIn";
 import { deleteCategory, nameCategory } from "@/domain/categories/changes";
-import { categorySchema } from "@/domain/places/schema";
+import { categorySchema } from "@/domain/categories/schema";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { useCommit } from "@/hooks/useCommit";
 import { newId } from "@/services/ids";

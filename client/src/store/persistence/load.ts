@@ -1,9 +1,8 @@
-import * as z from "zod";
 import {
   type Data,
   EMPTY_DATA,
   LIST_NAMES,
-  LIST_SCHEMAS,
+  recordSchema,
   type SetAside,
 } from "@/domain/data/data";
 import { indexById } from "@/domain/data/grouping";
@@ -22,12 +21,8 @@ import { readCollection, type SetAsideText } from "./readCollection";
 import type { KeyValueStorage } from "./storage";
 import { readJournal } from "./storedValue";
 
-const SCHEMAS: Record<CollectionName, z.ZodType<object>> = {
-  ...LIST_SCHEMAS,
-  settings: settingsSchema,
-  // The one list that is long enough to repay compiling its schema.
-  places: z.compile(LIST_SCHEMAS.places),
-};
+const schemaOf = (name: CollectionName) =>
+  name === "settings" ? settingsSchema : recordSchema(name);
 
 /** What this process knows to be in storage. */
 export interface Saved {
@@ -87,7 +82,7 @@ export async function loadData(
     setAside(JOURNAL_KEY, "The stored text is damaged.", damagedJournal);
   const collections = await Promise.all(
     COLLECTION_NAMES.map(name =>
-      readCollection(storage, name, heads[name], SCHEMAS[name], setAside),
+      readCollection(storage, name, heads[name], schemaOf(name), setAside),
     ),
   );
   const stored = byName(

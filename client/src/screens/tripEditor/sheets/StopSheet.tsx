@@ -7,9 +7,9 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
+import { MAX_STAY_MINUTES } from "@/domain/places/schema";
 import type { PlannedStop } from "@/domain/schedule/plan";
 import { listName } from "@/domain/trips/dates";
-import { MAX_DWELL_MINUTES } from "@/domain/trips/schema";
 import { editStop, removeStop } from "@/domain/trips/stopChanges";
 import { formatDuration } from "@/domain/wording";
 import { useEditor } from "@/screens/tripEditor/editor";
@@ -18,7 +18,7 @@ import MenuSheet, { type MenuItem } from "@/ui/components/MenuSheet";
 import NumberField, { readWhole } from "@/ui/components/NumberField";
 import { showToast } from "@/ui/toast";
 
-const STAY = { min: 0, max: MAX_DWELL_MINUTES, step: 15 };
+const STAY = { min: 0, max: MAX_STAY_MINUTES, step: 15 };
 const MOVE_ICONS = {
   up: ArrowUp,
   down: ArrowDown,

@@ -1,0 +1,22 @@
+import { auth } from "./auth";
+import { forgetToken, keepToken } from "./auth/tokenStore";
+import { diagnostics } from "./diagnostics";
+import { pickFile } from "./files/pickFile";
+import { saveFile } from "./files/saveFile";
+import { geocoder } from "./geocoder";
+import { newId } from "./ids";
+import { runJob } from "./jobs/runJob";
+import { router } from "./router";
+
+/** The outside world, as actions are handed it. */
+export const services = {
+  auth,
+  tokens: { keepToken, forgetToken },
+  diagnostics,
+  files: { pickFile, saveFile },
+  geocoder,
+  router,
+  newId,
+  runJob,
+};
+export type Services = typeof services;
