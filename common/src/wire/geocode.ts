@@ -1,6 +1,8 @@
 import * as z from "zod";
 import { latLngSchema, pointTextSchema } from "../geo";
 
+const clockSchema = z.string().regex(/^\d\d:\d\d$/);
+
 export const geocodeHitSchema = latLngSchema.extend({
   name: z.string(),
   address: z.string(),
@@ -10,6 +12,17 @@ export const geocodeHitSchema = latLngSchema.extend({
   alias: z.string().optional(),
   /** "town", "street", "address", or an OpenStreetMap value like "museum". */
   kind: z.string(),
+  /** Its names in other languages, and its short and official ones. */
+  otherNames: z.array(z.string()).optional(),
+  street: z.string().optional(),
+  houseNumber: z.string().optional(),
+  /** The point is only somewhere along a street, in a town or near the place. */
+  isApproximate: z.boolean().optional(),
+  /** Each weekday's opening and closing times, Monday first. */
+  hours: z
+    .array(z.array(z.tuple([clockSchema, clockSchema])))
+    .length(7)
+    .optional(),
 });
 export type GeocodeHit = z.infer<typeof geocodeHitSchema>;
 
