@@ -14,6 +14,15 @@ export const geocodeHitSchema = latLngSchema.extend({
   kind: z.string(),
   /** Its names in other languages, and its short and official ones. */
   otherNames: z.array(z.string()).optional(),
+  /** The state or province, which tells namesakes apart. */
+  region: z.string().optional(),
+  stayMinutes: z.number().optional(),
+  /** From 1, world-famous, to 4, worth a visit. */
+  rank: z.number().optional(),
+  /** A town, village, island or region: it may have sights of its own. */
+  isTown: z.boolean().optional(),
+  /** The query holds one of its names, whole and with no slip. */
+  isFullMatch: z.boolean().optional(),
   street: z.string().optional(),
   houseNumber: z.string().optional(),
   /** The point is only somewhere along a street, in a town or near the place. */

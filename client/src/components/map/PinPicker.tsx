@@ -1,12 +1,11 @@
 import { formatPoint, type LatLng } from "@saved-places/common/geo";
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { useAtom } from "jotai";
 import { useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { around } from "@/domain/map/viewport";
-import { countryName } from "@/domain/places/countries";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
-import { loadTowns } from "@/services/locality";
-import type { Town } from "@/services/locality/towns";
+import { findWellKnown } from "@/services/geocoder";
 import Button from "@/ui/components/Button";
 import Card from "@/ui/components/Card";
 import Row from "@/ui/components/Row";
@@ -41,16 +40,16 @@ export default function PinPicker({
   );
   const [point, setPoint] = useState(initial);
   const [typed, setTyped] = useState("");
-  const [towns, setTowns] = useState<Town[]>([]);
+  const [towns, setTowns] = useState<GeocodeHit[]>([]);
   useEffect(
     () =>
-      void loadTowns().then(list =>
-        setTowns(list?.townsNamed(typed, LISTED_TOWNS) ?? []),
+      void findWellKnown(typed).then(hits =>
+        setTowns(hits.filter(hit => hit.isTown).slice(0, LISTED_TOWNS)),
       ),
     [typed],
   );
 
-  function jumpTo({ lat, lng }: Town) {
+  function jumpTo({ lat, lng }: LatLng) {
     Keyboard.dismiss();
     setTyped("");
     setPoint({ lat, lng });
@@ -103,7 +102,7 @@ export default function PinPicker({
             <Row
               key={formatPoint(town)}
               title={town.name}
-              detail={countryName(town.countryCode)}
+              detail={town.address}
               onPress={() => jumpTo(town)}
             />
           ))}

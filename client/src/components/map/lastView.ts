@@ -1,7 +1,7 @@
 import { getLocales } from "expo-localization";
 import { atom } from "jotai";
 import { fitPoints, type Viewport, WORLD } from "@/domain/map/viewport";
-import { loadTowns } from "@/services/locality";
+import { findTownsIn } from "@/services/locality";
 
 const REGION_TOWNS = 30;
 
@@ -11,9 +11,6 @@ export const lastViewAtom = atom<Viewport | undefined>(undefined);
 /** The device's region, as its largest towns outline it. */
 export async function deviceRegion(): Promise<Viewport> {
   const { regionCode } = getLocales()[0] ?? {};
-  const towns =
-    (await loadTowns())?.TOWNS.filter(
-      town => town.countryCode === regionCode,
-    ) ?? [];
-  return fitPoints(towns.slice(0, REGION_TOWNS)) ?? WORLD;
+  const area = { countryCode: regionCode ?? "" };
+  return fitPoints(await findTownsIn(area, REGION_TOWNS)) ?? WORLD;
 }

@@ -1,15 +1,12 @@
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type {
   FeatureCollection,
   MultiPolygon,
   Polygon,
   Position,
 } from "geojson";
-import type { LngLatBounds } from "maplibre-gl";
 import { feature } from "topojson-client";
 import atlas from "world-atlas/countries-50m.json";
-import type { Town } from "@/services/locality/towns";
-
-const MOST_LABELS = 40;
 
 /** The same meridian, on the copy of the world that is closest to `near`. */
 const lngNear = (lng: number, near: number) =>
@@ -55,27 +52,13 @@ export function landShape(): MultiPolygon {
   };
 }
 
-/** The first of these towns that lie in view. */
-export function townLabels(
-  towns: readonly Town[],
-  view: LngLatBounds,
-): FeatureCollection {
-  const middle = view.getCenter().lng;
-  const [south, north] = [view.getSouth(), view.getNorth()];
+export function townLabels(towns: readonly GeocodeHit[]): FeatureCollection {
   return {
     type: "FeatureCollection",
-    features: towns
-      .filter(
-        ({ lat, lng }) =>
-          lat > south &&
-          lat < north &&
-          view.contains([lngNear(lng, middle), lat]),
-      )
-      .slice(0, MOST_LABELS)
-      .map(({ name, lat, lng }, rank) => ({
-        type: "Feature",
-        properties: { name, rank },
-        geometry: { type: "Point", coordinates: [lng, lat] },
-      })),
+    features: towns.map(({ name, lat, lng }, rank) => ({
+      type: "Feature",
+      properties: { name, rank },
+      geometry: { type: "Point", coordinates: [lng, lat] },
+    })),
   };
 }

@@ -1,10 +1,12 @@
 import type { GeoJSONSource, Map as MapLibre } from "maplibre-gl";
 import { useEffect } from "react";
 import { env } from "@/core/env";
-import { loadTowns } from "@/services/locality";
+import { findTownsIn } from "@/services/locality";
 import { useTheme } from "@/ui/theme";
 import { landShape, townLabels } from "./mapShapes";
 import { COAST_MAX_ZOOM, offlineStyle, seaColor } from "./offlineStyle";
+
+const MOST_LABELS = 40;
 
 let land: ReturnType<typeof landShape> | undefined;
 
@@ -31,9 +33,14 @@ export function useMapStyle(map: MapLibre | null | undefined) {
         land ??= landShape();
         void source("land")?.setData(land);
       }
-      const list = await loadTowns();
-      if (list && isWanted)
-        void source("towns")?.setData(townLabels(list.TOWNS, map.getBounds()));
+      const view = map.getBounds();
+      const { lat: south, lng: west } = view.getSouthWest();
+      const { lat: north, lng: east } = view.getNorthEast();
+      const towns = await findTownsIn(
+        { south, west, north, east },
+        MOST_LABELS,
+      );
+      if (isWanted) void source("towns")?.setData(townLabels(towns));
     };
     map.setStyle(offlineStyle(theme), { diff: false });
     const listeners = [map.on("style.load", feed), map.on("moveend", feed)];

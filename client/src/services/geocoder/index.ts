@@ -1,3 +1,4 @@
+import { findByName } from "@saved-places/common/gazetteer";
 import { formatPoint, type LatLng } from "@saved-places/common/geo";
 import {
   type GeocodeHit,
@@ -5,7 +6,6 @@ import {
   MAX_QUERY_LENGTH,
 } from "@saved-places/common/wire/geocode";
 import { askBackend, backendUrl } from "@/services/backend";
-import { searchFixtures } from "./fixtures";
 
 export interface Geocoder {
   /** Best match first. No hits when offline, refused or out of time. */
@@ -25,8 +25,14 @@ const backendGeocoder: Geocoder = {
   },
 };
 
+/** None if a browser cannot load the gazetteer. */
+export const findWellKnown = (
+  query: string,
+  near?: LatLng,
+): Promise<GeocodeHit[]> => findByName(query, near).catch(() => []);
+
 const localGeocoder: Geocoder = {
-  search: async query => ({ hits: searchFixtures(query) }),
+  search: async (query, near) => ({ hits: await findWellKnown(query, near) }),
 };
 
 export const geocoder = backendUrl ? backendGeocoder : localGeocoder;

@@ -1,9 +1,16 @@
+// The gazetteer loads on first use. A browser may fail to, and then knows nothing.
+import {
+  type Box,
+  type Locality,
+  localityAt,
+  townsIn,
+} from "@saved-places/common/gazetteer";
 import type { LatLng } from "@saved-places/common/geo";
 
-/** The town list is large, so it loads on first use. A browser may fail to. */
-export const loadTowns = () => import("./towns").catch(() => undefined);
+export const findLocality = (point: LatLng): Promise<Locality> =>
+  localityAt(point).catch(() => ({}));
 
-export const findLocality = async (
-  point: LatLng,
-): Promise<{ city?: string; countryCode?: string }> =>
-  (await loadTowns())?.localityAt(point) ?? {};
+export const findTownsIn = (
+  area: Box | { countryCode: string },
+  limit: number,
+) => townsIn(area, limit).catch(() => []);

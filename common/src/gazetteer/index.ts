@@ -1,0 +1,47 @@
+// The world's well-known places. The data is large, so it loads on first use;
+// in a browser that is offline and lacks it, these reject, and can be retried.
+import type { LatLng } from "../geo";
+import type { GeocodeHit } from "../wire/geocode";
+import type { Box, Locality } from "./entry";
+
+export type { Box, Locality };
+
+const load = () => import("./answers");
+
+/** Starts loading, so that the first keystroke need not wait. */
+export const prepareSearch = async (): Promise<void> =>
+  (await load()).prepareSearch();
+
+/** Sights, stations, airports and towns, best first. None rather than a guess. */
+export const findByName = async (
+  query: string,
+  near?: LatLng,
+): Promise<GeocodeHit[]> => (await load()).findByName(query, near);
+
+/** The city that a traveler would name there, and its ISO 3166-1 country. */
+export const localityAt = async (point: LatLng): Promise<Locality> =>
+  (await load()).localityAt(point);
+
+/** What to see in a town that `findByName` gave, best known first. */
+export const sightsOfTown = async (
+  town: LatLng & { name: string; kind?: string },
+): Promise<{ sights: GeocodeHit[]; dayTrips: GeocodeHit[] }> =>
+  (await load()).sightsOfTown(town);
+
+/** Sights, stations and airports within this distance, nearest first. */
+export const sightsNear = async (
+  point: LatLng,
+  meters: number,
+): Promise<GeocodeHit[]> => (await load()).sightsNear(point, meters);
+
+/** Sights, stations and airports in a map's view, best known first. */
+export const sightsIn = async (
+  box: Box,
+  limit: number,
+): Promise<GeocodeHit[]> => (await load()).sightsIn(box, limit);
+
+/** The towns in a map's view or in a country, best known first. */
+export const townsIn = async (
+  area: Box | { countryCode: string },
+  limit: number,
+): Promise<GeocodeHit[]> => (await load()).townsIn(area, limit);

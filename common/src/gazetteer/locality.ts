@@ -1,0 +1,73 @@
+import type { LatLng } from "../geo";
+import type { Atlas } from "./atlas";
+import { type Entry, isSettlement, type Locality } from "./entry";
+import { KIND_RADIUS_METERS } from "./kinds";
+
+const REACH_METERS = 30_000;
+/** A sight this small says what city its surroundings are in. */
+const SMALL_SIGHT_METERS = 1_000;
+const SIGHT_SPREAD_METERS = 900;
+const SMALLEST_VILLAGE_SIZE = 3.2;
+/** Codes that ISO 3166-1 only reserves, and the countries they belong to. */
+const PARENTS: Record<string, string> = {
+  EA: "ES",
+  IC: "ES",
+  AC: "SH",
+  TA: "SH",
+  CP: "FR",
+  DG: "IO",
+  CQ: "GG",
+};
+
+type Neighbour = { item: Entry; meters: number };
+
+/** About how far a town spreads: 1 km for 3,000 people, 10 km for a million. */
+export const spreadMeters = (size: number) => 40 * 10 ** (0.4 * size);
+
+/** Under 1 inside the place, and the least names the city. */
+function remoteness({ item, meters }: Neighbour): number {
+  if (item.size > 0 || isSettlement(item)) {
+    const least = item.visit ? SMALLEST_VILLAGE_SIZE : 0;
+    // A town's point is seldom its very middle.
+    return (meters + 250) / spreadMeters(Math.max(least, item.size));
+  }
+  if (item.kind === "airport") return meters / 2_500;
+  const radius = KIND_RADIUS_METERS[item.kind];
+  if (radius <= SMALL_SIGHT_METERS) return meters / SIGHT_SPREAD_METERS;
+  // An island or a park names a spot only where no village does.
+  return Math.min(
+    meters / SIGHT_SPREAD_METERS + 0.5,
+    2.5 + (3 * meters) / radius,
+  );
+}
+
+function leastBy(near: Neighbour[], measure: (each: Neighbour) => number) {
+  let least = Infinity;
+  let found: Entry | undefined;
+  for (const each of near) {
+    const value = measure(each);
+    if (value < least) [least, found] = [value, each.item];
+  }
+  return found;
+}
+
+/** `outlined` is the territory whose outline holds the point, if any does. */
+export function findLocality(
+  { grid }: Atlas,
+  point: LatLng,
+  outlined: string | null,
+): Locality {
+  const near = grid.within(point, REACH_METERS);
+  const nearest = leastBy(near, each => each.meters)?.region.country.code;
+  const inCountry = (code?: string) =>
+    near.filter(({ item }) => item.region.country.code === code);
+  // The outlines depart from ISO 3166-1 in Ukraine, and lack northern Cyprus.
+  const isUkraine =
+    outlined === "RU" && nearest === "UA" && inCountry("RU").length === 0;
+  const countryCode =
+    !outlined || isUkraine ? nearest : (PARENTS[outlined] ?? outlined);
+  return {
+    city: leastBy(inCountry(countryCode), remoteness)?.city,
+    countryCode,
+  };
+}

@@ -1,0 +1,111 @@
+import type { Atlas } from "../atlas";
+import { type Country, type Entry, isArea, type Region } from "../entry";
+import { KIND_RADIUS_METERS } from "../kinds";
+import { forEachInSlices } from "../slices";
+import { COMMON_WORDS, type Word } from "./commonWords";
+import { loosen, spell } from "./spelling";
+
+const KEY_LETTERS = 3;
+/** Only places this well known answer to two letters, or to a slip. */
+export const NOTABLE_FAME = 4.8;
+/** And only these to one letter. */
+const FAMOUS = 6.5;
+
+export interface Listing {
+  entry: Entry;
+  /** Its names without spaces, each between bars: `|kinkakuji|rokuonji|`. */
+  letters: string;
+  /** The words of its city and of its region and country, between spaces. */
+  cityWords: string;
+  regionWords: string;
+  /** The words of each name, once a search has needed them. */
+  names: Word[][] | undefined;
+}
+
+export interface NameIndex {
+  /** By the first letters of each word of their names. */
+  listings: Map<string, Listing[]>;
+  /** The places that a query may add to say where, by a whole name. */
+  areas: Map<string, Entry[]>;
+  /** The words of cities, regions and countries. */
+  whereWords: Set<string>;
+  /** The words that a slip may be put right to. */
+  vocabulary: Set<string>;
+}
+
+export const keyOf = (letters: string) => letters.slice(0, KEY_LETTERS);
+
+export const runTogether = (words: string[]) =>
+  words.length === 1 ? (words[0] ?? "") : loosen(words.join(""));
+
+function file<Item>(lists: Map<string, Item[]>, key: string, item: Item) {
+  const list = lists.get(key);
+  if (!list) lists.set(key, [item]);
+  else if (list[list.length - 1] !== item) list.push(item);
+}
+
+const holdsPlaces = (entry: Entry) =>
+  isArea(entry) ||
+  entry.kind === "quarter" ||
+  (entry.kind !== "airport" && KIND_RADIUS_METERS[entry.kind] >= 8_000);
+
+export async function indexNames({ entries }: Atlas): Promise<NameIndex> {
+  const index: NameIndex = {
+    listings: new Map(),
+    areas: new Map(),
+    whereWords: new Set(),
+    vocabulary: new Set(COMMON_WORDS),
+  };
+  const { listings, areas, whereWords, vocabulary } = index;
+  const spelled = new Map<string | Region | Country, string>();
+
+  function whereText(place: string | Region | Country): string {
+    let text = spelled.get(place);
+    if (text !== undefined) return text;
+    const isCity = typeof place === "string";
+    const words = spell(isCity ? place : place.names.join(" "));
+    for (const word of words) {
+      whereWords.add(word);
+      vocabulary.add(word);
+    }
+    text = ` ${words.join(" ")} `;
+    if (!isCity && "country" in place) text += whereText(place.country);
+    spelled.set(place, text);
+    return text;
+  }
+
+  function addName(listing: Listing, name: string) {
+    const { entry } = listing;
+    const words = spell(name);
+    const letters = runTogether(words);
+    const isNotable = entry.fame >= NOTABLE_FAME;
+    listing.letters += `${letters}|`;
+    for (let at = 0; at < words.length; at++) {
+      const word = words[at] ?? "";
+      const isShort = word.length < KEY_LETTERS;
+      // "d'Orsay" is also typed as "dorsay".
+      if (isShort) file(listings, keyOf(runTogether(words.slice(at))), listing);
+      else file(listings, keyOf(word), listing);
+      if (!isNotable) continue;
+      vocabulary.add(word);
+      file(listings, word.slice(0, 2), listing);
+      if (entry.fame >= FAMOUS) file(listings, word.slice(0, 1), listing);
+    }
+    if (!isNotable) return;
+    if (words.length === 2) vocabulary.add(letters);
+    if (holdsPlaces(entry)) file(areas, letters, entry);
+  }
+
+  await forEachInSlices(entries, entry => {
+    const listing: Listing = {
+      entry,
+      letters: "|",
+      cityWords: entry.city === entry.name ? "" : whereText(entry.city),
+      regionWords: whereText(entry.region),
+      names: undefined,
+    };
+    addName(listing, entry.name);
+    for (const name of entry.otherNames) addName(listing, name);
+  });
+  return index;
+}

@@ -1,0 +1,119 @@
+import { foldText } from "../../fold";
+import { distanceMeters, type LatLng } from "../../geo";
+import { MAX_QUERY_LENGTH } from "../../wire/geocode";
+import type { Entry } from "../entry";
+import { findCandidates } from "./candidates";
+import { fitListing } from "./fit";
+import { type Listing, type NameIndex, NOTABLE_FAME } from "./nameIndex";
+import { readQuery, type TypedWord } from "./query";
+import { slipsOf, spell } from "./spelling";
+
+const MOST_HITS = 10;
+const MOST_WORDS = 14;
+const MOST_FITTED = 24;
+const MOST_CORRECTIONS = 8;
+const LONGEST_SLIPPED_WORD = 24;
+const SLIP_COST = 2.8;
+/** A hit this far behind the best is noise. */
+const WIDEST_GAP = 5;
+
+export interface Match {
+  entry: Entry;
+  /** The name that fitted. */
+  name: string;
+  isFull: boolean;
+  score: number;
+}
+
+/** Being next door counts like being some 150 times better known. */
+const nearness = (entry: Entry, near?: LatLng) =>
+  near && Math.abs(entry.lat - near.lat) < 15
+    ? 2.2 / (1 + distanceMeters(entry, near) / 120_000)
+    : 0;
+
+/** The few that are worth a close look: well known, near, or named just so. */
+function shortlist(listings: Listing[], query: TypedWord[], near?: LatLng) {
+  if (listings.length <= MOST_FITTED) return listings;
+  const whole = `|${query.map(word => word.text).join("")}|`;
+  const promises = new Float32Array(listings.length);
+  listings.forEach(({ entry, letters }, at) => {
+    let promise = entry.fame + nearness(entry, near);
+    if (letters.includes(whole)) promise += 3;
+    if (query.length > 1)
+      for (let each = 0; each < query.length; each++)
+        if (letters.includes(query[each]?.stem ?? "")) promise += 1;
+    promises[at] = promise;
+  });
+  const bar = promises.slice().sort()[listings.length - MOST_FITTED] ?? 0;
+  return listings
+    .filter((_, at) => (promises[at] ?? 0) >= bar)
+    .slice(0, 2 * MOST_FITTED);
+}
+
+function findMatches(index: NameIndex, query: TypedWord[], near?: LatLng) {
+  const matches: Match[] = [];
+  for (const listing of shortlist(findCandidates(index, query), query, near)) {
+    const fit = fitListing(query, listing);
+    const { entry } = listing;
+    if (fit)
+      matches.push({
+        entry,
+        name: entry.otherNames[fit.nameAt - 1] ?? entry.name,
+        isFull: fit.isFull,
+        score: fit.quality + entry.fame + nearness(entry, near),
+      });
+  }
+  return matches;
+}
+
+/** The query with one slip put right, in each way that makes a known word. */
+function corrections({ vocabulary }: NameIndex, words: string[]): string[][] {
+  const unknown = words.filter(word => !vocabulary.has(word));
+  // A short word alone is one slip away from too many others.
+  const shortest = words.length > 1 ? 3 : 5;
+  return words
+    .flatMap((word, at) => {
+      const isSuspect = unknown.length === 0 || word === unknown[0];
+      if (!isSuspect || word.length < shortest) return [];
+      if (word.length > LONGEST_SLIPPED_WORD || /\d/.test(word)) return [];
+      const firstLetter = words.length > 1 || word.length > 6 ? 0 : 1;
+      const known = slipsOf(word, firstLetter).filter(
+        slip => vocabulary.has(slip) && slip !== word,
+      );
+      return [...new Set(known)].map(slip =>
+        words.map((other, place) => (place === at ? slip : other)),
+      );
+    })
+    .slice(0, MOST_CORRECTIONS);
+}
+
+export function search(index: NameIndex, text: string, near?: LatLng): Match[] {
+  const words = text.length > MAX_QUERY_LENGTH ? [] : spell(text);
+  if (words.length === 0 || words.length > MOST_WORDS) return [];
+  const matches = findMatches(index, readQuery(index, words, true), near);
+  if (!matches.some(({ entry }) => entry.fame >= NOTABLE_FAME))
+    for (const corrected of corrections(index, words)) {
+      const isLastOpen = corrected.at(-1) === words.at(-1);
+      const query = readQuery(index, corrected, isLastOpen);
+      for (const match of findMatches(index, query, near))
+        if (match.entry.fame >= NOTABLE_FAME && (match.isFull || isLastOpen))
+          matches.push({
+            ...match,
+            isFull: false,
+            score: match.score - SLIP_COST,
+          });
+    }
+  // Bonn and Bon are spelled alike for the search, but not for the user.
+  const folded = foldText(text);
+  for (const match of matches)
+    if (match.isFull && foldText(match.name) === folded) match.score += 0.6;
+  matches.sort((a, b) => b.score - a.score);
+  const bar = (matches[0]?.score ?? 0) - WIDEST_GAP;
+  return matches
+    .filter(
+      (match, at) =>
+        (match.score > bar || match.isFull) &&
+        matches.findIndex(other => other.entry === match.entry) === at,
+    )
+    .slice(0, MOST_HITS);
+}
