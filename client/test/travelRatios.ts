@@ -1,7 +1,7 @@
 import { distanceMeters } from "@saved-places/common/geo";
 import type { TravelMode } from "@saved-places/common/wire/route";
 import type { Place } from "../src/domain/places/schema";
-import { resolveLeg } from "../src/domain/schedule/plan";
+import { resolveLeg } from "../src/domain/schedule/legs";
 import { emptyDays, filled, planOf, tripOf } from "./sampleTrips";
 
 function nearestNeighbourTour([first, ...left]: Place[]): Place[] {
@@ -22,7 +22,7 @@ export function travelRatios(collections: Place[][], travelMode: TravelMode) {
     path.reduce(
       (sum, to, at) =>
         sum +
-        resolveLeg(travelMode, {
+        resolveLeg({ travelMode }, {
           from: path[at - 1] ?? to,
           to,
           isTransfer: true,

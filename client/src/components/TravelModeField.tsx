@@ -1,4 +1,5 @@
 import type { TravelMode } from "@saved-places/common/wire/route";
+import BusFront from "lucide-react-native/icons/bus-front";
 import Car from "lucide-react-native/icons/car";
 import Footprints from "lucide-react-native/icons/footprints";
 import TrainFront from "lucide-react-native/icons/train-front";
@@ -7,6 +8,7 @@ import Segmented from "@/ui/components/Segmented";
 export const MODE_LOOKS = {
   walk: { label: "Walk", icon: Footprints },
   drive: { label: "Drive", icon: Car },
+  transit: { label: "Transit", icon: BusFront },
   typed: { label: "Train or flight", icon: TrainFront },
 };
 const OPTIONS = (["walk", "drive"] as const).map(value => ({

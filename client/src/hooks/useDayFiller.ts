@@ -6,7 +6,9 @@ import {
   fillDays,
   USUAL_PADDING,
 } from "@/domain/planning/fillDays";
-import { planTrip, type RoadTimes } from "@/domain/schedule/plan";
+import { planTrip } from "@/domain/schedule/plan";
+import type { RoadTimes } from "@/domain/schedule/legs";
+import { planConditionsAtom } from "@/store/planConditions";
 import { dayWarnings } from "@/domain/schedule/warnings";
 import { editStops } from "@/domain/trips/stopChanges";
 import { newId } from "@/services/ids";
@@ -63,7 +65,7 @@ export function useDayFiller() {
         trip,
         tripStops.filter(stop => stop.tripId === tripId),
         places,
-        store.get(roadTimesAtom),
+        store.get(planConditionsAtom),
       );
 
     let filling: Filling | undefined;

@@ -1,5 +1,6 @@
 import { type createStore, useStore } from "jotai";
 import { type PlannedDay, shownLegs } from "@/domain/schedule/plan";
+import { isRoadMode } from "@/domain/schedule/legs";
 import { router } from "@/services/router";
 import { createLegQueue, type WantedLeg } from "@/services/router/legQueue";
 import { legKey, rememberLegsAtom } from "@/store/legCache";
@@ -25,7 +26,7 @@ export const estimatedLegs = (days: readonly PlannedDay[]): EstimatedLeg[] =>
   days
     .flatMap(shownLegs)
     .flatMap(({ mode, from, to, seconds, isEstimate }) =>
-      isEstimate && mode !== "typed"
+      isEstimate && isRoadMode(mode)
         ? { key: legKey(mode, from, to), mode, from, to, seconds }
         : [],
     );

@@ -4,7 +4,8 @@ import { useEffect, useMemo } from "react";
 import { planTrip, type TripPlan } from "@/domain/schedule/plan";
 import { onSecondChance } from "@/services/connectivity/onSecondChance";
 import { placesByIdAtom, stopsByTripAtom, tripsByIdAtom } from "@/store/atoms";
-import { legCacheAtom, loadLegsAtom, roadTimesAtom } from "@/store/legCache";
+import { legCacheAtom } from "@/store/legCache";
+import { loadConditionsAtom, planConditionsAtom } from "@/store/planConditions";
 import { estimatedLegs, useLegQueue } from "./useLegQueue";
 
 /** A trip's plan, with the road times that are known and estimates elsewhere. */
@@ -12,12 +13,12 @@ export function useTripPlan(tripId: string): TripPlan | undefined {
   const trip = useAtomValue(tripsByIdAtom).get(tripId);
   const stops = useAtomValue(stopsByTripAtom).get(tripId);
   const places = useAtomValue(placesByIdAtom);
-  const roadTimes = useAtomValue(roadTimesAtom);
-  const loadLegs = useSetAtom(loadLegsAtom);
-  useEffect(() => void loadLegs(), [loadLegs]);
+  const conditions = useAtomValue(planConditionsAtom);
+  const loadConditions = useSetAtom(loadConditionsAtom);
+  useEffect(() => void loadConditions(), [loadConditions]);
   return useMemo(
-    () => trip && planTrip(trip, stops ?? [], places, roadTimes),
-    [trip, stops, places, roadTimes],
+    () => trip && planTrip(trip, stops ?? [], places, conditions),
+    [trip, stops, places, conditions],
   );
 }
 

@@ -6,7 +6,7 @@ import {
 } from "@saved-places/common/wire/route";
 import { atom } from "jotai";
 import * as z from "zod";
-import type { RoadTimes } from "@/domain/schedule/plan";
+import type { RoadTimes } from "@/domain/schedule/legs";
 import { device } from "./device";
 
 const KEY = "savedPlacesLegs";

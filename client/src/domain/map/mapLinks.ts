@@ -1,7 +1,7 @@
 import { formatPoint, type LatLng } from "@saved-places/common/geo";
 import { parseLink } from "@saved-places/common/links/link";
 import type { Place } from "@/domain/places/schema";
-import { countedLegs, type Leg, type TripPlan } from "@/domain/schedule/plan";
+import { countedLegs, type TripPlan } from "@/domain/schedule/plan";
 
 export type MapApp = "google" | "apple";
 
@@ -27,7 +27,7 @@ export function routeParts(
       ...countedLegs(day),
     ])
     .filter(
-      (leg): leg is Leg => leg !== undefined && leg.from.id !== leg.to.id,
+      leg => leg !== undefined).filter(leg => leg.from.id !== leg.to.id,
     );
   if (legs.length === 0) {
     const [only] = days.flatMap(day => day.stops);

@@ -1,11 +1,9 @@
 import { chordMeters, toVector, type Vector } from "@saved-places/common/geo";
 import type { Place } from "@/domain/places/schema";
 import {
-  type Leg,
-  MAX_DEFAULT_WALK_METERS,
-  resolveLeg,
   type TripPlan,
 } from "@/domain/schedule/plan";
+import { type Leg, MAX_WALK_METERS, resolveLeg } from "@/domain/schedule/legs";
 import {
   DEFAULT_DWELL_MINUTES,
   type LegChoice,
@@ -112,7 +110,7 @@ export function modelTrip(plan: TripPlan, limitHours: number, padding: number) {
     const leg =
       kept ??
       resolveLeg(
-        trip.travelMode,
+        trip,
         { from: from.place, to: to.place, choice: to.choice, isTransfer: true },
         roadTimes,
       );
@@ -151,7 +149,7 @@ export function modelTrip(plan: TripPlan, limitHours: number, padding: number) {
     )
       return BROKEN_TIE_METERS;
     const meters = chordMeters(from.at, to.at);
-    return meters > MAX_DEFAULT_WALK_METERS ? meters * farShare : meters;
+    return meters > MAX_WALK_METERS.transfer ? meters * farShare : meters;
   }
 
   const detour = (from: Visit | undefined, via: Visit, to?: Visit) =>

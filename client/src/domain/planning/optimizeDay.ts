@@ -5,11 +5,10 @@ import {
   type PlannedDay,
   type PlannedStop,
   planDay,
-  type RoadTimes,
-  resolveLeg,
   secondsWithTransfer,
   type TripPlan,
 } from "@/domain/schedule/plan";
+import { type RoadTimes, resolveLeg } from "@/domain/schedule/legs";
 import { findOrder } from "./shortestOrder";
 
 export const MAX_OPTIMIZED_STOPS = 300;
@@ -36,7 +35,7 @@ export function* optimizeDay(
   const { trip } = plan;
   const { stops, end } = day;
   const judged = (order: PlannedStop[]) =>
-    planDay({ trip, roadTimes }, day, order);
+    planDay({ ...plan, roadTimes }, day, order);
   const before = judged(stops);
   const hotel = hotelOf(stops);
 
@@ -51,7 +50,7 @@ export function* optimizeDay(
       if (!from || !to) return 0;
       const choice = b === finish ? trip.returnLeg : stops[b]?.stop.arrivalLeg;
       return resolveLeg(
-        trip.travelMode,
+        trip,
         { from, to, choice, isTransfer: a === begin || b === finish },
         roadTimes,
       ).seconds;

@@ -1,4 +1,4 @@
-import { MAX_WALKING_METERS_PER_DAY } from "@/domain/schedule/plan";
+import { MAX_WALKING_METERS_PER_DAY } from "@/domain/schedule/warnings";
 import {
   BROKEN_TIE_METERS,
   endsAtHotel,

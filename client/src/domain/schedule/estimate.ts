@@ -22,3 +22,23 @@ export function estimateLeg(
     meters: Math.round(meters),
   };
 }
+
+const TRANSIT = {
+  waitSeconds: 600,
+  townMeters: 10_000,
+  townKmPerHour: 20,
+  beyondKmPerHour: 80,
+};
+
+/** A wait, then a slow stretch through town, then a quick one. No timetable is known. */
+export function estimateTransit(straightMeters: number): RouteAnswer {
+  const inTown = Math.min(straightMeters, TRANSIT.townMeters);
+  return {
+    seconds: Math.round(
+      TRANSIT.waitSeconds +
+        (inTown * 3.6) / TRANSIT.townKmPerHour +
+        ((straightMeters - inTown) * 3.6) / TRANSIT.beyondKmPerHour,
+    ),
+    meters: Math.round(straightMeters),
+  };
+}

@@ -1,93 +1,76 @@
-import { distanceMeters, type LatLng } from "@saved-places/common/geo";
-import type { RouteAnswer, TravelMode } from "@saved-places/common/wire/route";
 import { groupInto } from "@/domain/data/grouping";
 import type { Place } from "@/domain/places/schema";
 import { byPosition } from "@/domain/trips/positions";
 import type { LegChoice, Trip, TripStop } from "@/domain/trips/schema";
-import { estimateLeg } from "./estimate";
+import {
+  dayClock,
+  type TimedLeg,
+  timeLeg,
+  timeVisit,
+  type Visit,
+} from "./clock";
+import { type RoadTimes, resolveLeg } from "./legs";
+import type { ZoneOf } from "./zones";
 
-export const MAX_WALKING_METERS_PER_DAY = 15_000;
-/** Longer transfers and returns home are driven unless the user says not. */
-export const MAX_DEFAULT_WALK_METERS = 3_000;
+/** What a plan depends on, besides the trip and its stops. */
+export interface PlanConditions {
+  roadTimes?: RoadTimes;
+  /** From Settings, for days that have no start time of their own. */
+  dayStartTime?: string;
+  /** Without it, the whole trip is in one zone. */
+  zoneOf?: ZoneOf;
+}
 
-/** Known road figures for a leg; without them it is estimated. */
-export type RoadTimes = (
-  mode: TravelMode,
-  from: LatLng,
-  to: LatLng,
-) => RouteAnswer | undefined;
-
-export interface Leg extends RouteAnswer {
-  from: Place;
-  to: Place;
-  /** "typed" is a train or flight whose minutes the user entered. */
-  mode: TravelMode | "typed";
-  isEstimate: boolean;
+export interface PlanContext extends PlanConditions {
+  trip: Trip;
 }
 
 export interface PlannedStop {
   stop: TripStop;
   place: Place;
-  /** The leg from the stop before it on the same day. */
-  arrival?: Leg;
 }
 
-export interface PlannedDay {
+export interface TimedStop extends PlannedStop {
+  /** The leg from the stop before it on the same day. */
+  arrival?: TimedLeg;
+  visit: Visit;
+}
+
+/** What lies around a day's stops. */
+export interface DayFrame {
   dayIndex: number;
-  stops: PlannedStop[];
   /** The last stop before this day, or home. */
   start?: Place;
-  /** Home, on the last day that has stops. */
+  /** Home, on the day of the return. */
   end?: Place;
+  /** For the rest of a day: when it goes on, and whether `start` is one of its stops. */
+  resume?: { at: number; isFromStop: boolean };
+}
+
+export interface PlannedDay extends DayFrame {
+  stops: TimedStop[];
   /** From `start` to the first stop. It is not in the total. */
-  transfer?: Leg;
-  returnHome?: Leg;
+  transfer?: TimedLeg;
+  returnHome?: TimedLeg;
+  startsAt: number;
+  endsAt: number;
+  /** Stays and legs, with neither the transfer nor any waiting. */
   totalSeconds: number;
   walkingSeconds: number;
   walkingMeters: number;
   hasEstimate: boolean;
 }
 
-export interface TripPlan {
-  trip: Trip;
+export interface TripPlan extends PlanContext {
   home?: Place;
   days: PlannedDay[];
   backup: PlannedStop[];
-  roadTimes?: RoadTimes;
-}
-
-interface LegRequest {
-  from: Place;
-  to: Place;
-  choice?: LegChoice;
-  /** A transfer or the return home, rather than a leg between stops. */
-  isTransfer?: boolean;
-}
-
-export function resolveLeg(
-  tripMode: TravelMode,
-  { from, to, choice, isTransfer }: LegRequest,
-  roadTimes?: RoadTimes,
-): Leg {
-  const meters = Math.round(distanceMeters(from, to));
-  const chosen = choice?.fromPlaceId === from.id ? choice : undefined;
-  if (chosen && "minutes" in chosen) {
-    const seconds = chosen.minutes * 60;
-    return { from, to, mode: "typed", seconds, meters, isEstimate: false };
-  }
-  const isFar = isTransfer && meters > MAX_DEFAULT_WALK_METERS;
-  const asked = chosen?.mode ?? (isFar ? "drive" : tripMode);
-  const mode = asked === "transit" ? "drive" : asked;
-  const known =
-    meters === 0 ? { seconds: 0, meters } : roadTimes?.(mode, from, to);
-  const { seconds, meters: length } = known ?? estimateLeg(mode, from, to);
-  return { from, to, mode, seconds, meters: length, isEstimate: !known };
 }
 
 /** The legs that count towards a day's total. */
 export function countedLegs(
   day: Pick<PlannedDay, "stops" | "returnHome">,
-): Leg[] {
+): TimedLeg[] {
   return [...day.stops.map(({ arrival }) => arrival), day.returnHome].filter(
     leg => leg !== undefined,
   );
@@ -115,57 +98,106 @@ function totals(day: Pick<PlannedDay, "stops" | "returnHome">) {
 export const shownLegs = (day: PlannedDay) =>
   day.transfer ? [day.transfer, ...countedLegs(day)] : countedLegs(day);
 
+/** The leg that arrives at a day's stop, which for the first may be the transfer. */
+export const legTo = (day: PlannedDay, index: number) =>
+  day.stops[index]?.arrival ?? (index === 0 ? day.transfer : undefined);
+
 export const secondsWithTransfer = (day: PlannedDay) =>
   day.totalSeconds + (day.transfer?.seconds ?? 0);
 
+export const walkingMetersWithTransfer = (day: PlannedDay) =>
+  day.walkingMeters + (day.transfer?.mode === "walk" ? day.transfer.meters : 0);
+
 /** The stop at which the traveler sleeps after these. */
-export function hotelOf(stops: readonly PlannedStop[] = []) {
+export function hotelOf<Stop extends PlannedStop>(stops: readonly Stop[] = []) {
   const last = stops.at(-1);
   return last?.stop.isOvernight ? last : undefined;
 }
 
-export const stopsOf = (plan: TripPlan, dayIndex: number | null) =>
+export const stopsOf = (
+  plan: TripPlan,
+  dayIndex: number | null,
+): PlannedStop[] =>
   dayIndex === null ? plan.backup : (plan.days[dayIndex]?.stops ?? []);
 
-/** What a day would come to with these stops, in this order. */
+/** A day's legs, times and totals, with these stops in this order. */
 export function planDay(
-  { trip, roadTimes }: Pick<TripPlan, "trip" | "roadTimes">,
-  { dayIndex, start, end }: Pick<PlannedDay, "dayIndex" | "start" | "end">,
+  context: PlanContext,
+  { dayIndex, start, end, resume }: DayFrame,
   entries: readonly PlannedStop[],
 ): PlannedDay {
-  const leg = (request: LegRequest) =>
-    resolveLeg(trip.travelMode, request, roadTimes);
-  const link = (from?: Place, to?: Place, choice?: LegChoice) =>
-    from && to && from.id !== to.id
-      ? leg({ from, to, choice, isTransfer: true })
-      : undefined;
-  const stops = entries.map(({ stop, place }, index) => {
-    const from = entries[index - 1]?.place;
-    return {
-      stop,
-      place,
-      arrival: from && leg({ from, to: place, choice: stop.arrivalLeg }),
-    };
+  const { trip, roadTimes } = context;
+  const clock = dayClock(context, dayIndex);
+  const startsAt = resume?.at ?? clock.startsAt;
+  let now = startsAt;
+  let here = start;
+
+  function travel(to: Place, isTransfer: boolean, choice?: LegChoice) {
+    const from = here;
+    here = to;
+    if (!from || (isTransfer && from.id === to.id)) return undefined;
+    const leg = timeLeg(
+      clock,
+      resolveLeg(trip, { from, to, choice, isTransfer }, roadTimes),
+      now,
+    );
+    now = leg.arrivesAt;
+    return leg;
+  }
+
+  let transfer: TimedLeg | undefined;
+  const stops = entries.map(({ stop, place }, index): TimedStop => {
+    const isTransfer = index === 0 && !resume?.isFromStop;
+    const leg = travel(place, isTransfer, stop.arrivalLeg);
+    if (isTransfer) transfer = leg;
+    const visit = timeVisit(clock, stop, place, now);
+    now = visit.leavesAt;
+    return { stop, place, arrival: isTransfer ? undefined : leg, visit };
   });
-  const transfer = link(start, stops[0]?.place, stops[0]?.stop.arrivalLeg);
-  const returnHome = link(stops.at(-1)?.place, end, trip.returnLeg);
+  const returnHome = end && travel(end, true, trip.returnLeg);
   return {
     dayIndex,
     start,
     end,
+    resume,
     stops,
     transfer,
     returnHome,
+    startsAt,
+    endsAt: now,
     ...totals({ stops, returnHome }),
   };
 }
 
-/** Lays a trip's stops out as days, with their legs, transfers and totals. */
+/** The last day that has stops or, after a night at a hotel, the morning after. */
+function returnDayIndex(lists: readonly (readonly PlannedStop[])[]) {
+  let last = lists.length - 1;
+  while (lists[last]?.length === 0) last--;
+  return hotelOf(lists[last]) && last + 1 < lists.length ? last + 1 : last;
+}
+
+/** Every day of a trip with these lists of stops, each starting where the last ended. */
+export function planDays(
+  context: PlanContext & { home?: Place },
+  lists: readonly (readonly PlannedStop[])[],
+): PlannedDay[] {
+  const { home } = context;
+  const returnsOn = returnDayIndex(lists);
+  let start = home;
+  return lists.map((entries, dayIndex) => {
+    const end = dayIndex === returnsOn ? home : undefined;
+    const day = planDay(context, { dayIndex, start, end }, entries);
+    start = entries.at(-1)?.place ?? start;
+    return day;
+  });
+}
+
+/** Lays a trip's stops out as days, with their legs, times and totals. */
 export function planTrip(
   trip: Trip,
   stops: readonly TripStop[],
   placesById: ReadonlyMap<string, Place>,
-  roadTimes?: RoadTimes,
+  { roadTimes, dayStartTime, zoneOf }: PlanConditions = {},
 ): TripPlan {
   const lists = groupInto(stops, stop => stop.dayIndex);
   const listAt = (dayIndex: number | null): PlannedStop[] =>
@@ -177,18 +209,10 @@ export function planTrip(
     trip.isRoundTrip && trip.homePlaceId
       ? placesById.get(trip.homePlaceId)
       : undefined;
-  const lastDayIndex = Math.max(...[...lists.keys()].map(day => day ?? -1));
-
-  let start = home;
-  const days = Array.from({ length: trip.dayCount }, (_, dayIndex) => {
-    const end = dayIndex === lastDayIndex ? home : undefined;
-    const day = planDay(
-      { trip, roadTimes },
-      { dayIndex, start, end },
-      listAt(dayIndex),
-    );
-    start = day.stops.at(-1)?.place ?? start;
-    return day;
-  });
-  return { trip, home, days, backup: listAt(null), roadTimes };
+  const context = { trip, home, roadTimes, dayStartTime, zoneOf };
+  const days = planDays(
+    context,
+    Array.from({ length: trip.dayCount }, (_, dayIndex) => listAt(dayIndex)),
+  );
+  return { ...context, days, backup: listAt(null) };
 }

@@ -8,6 +8,12 @@ import type { Trip } from "./schema";
 export const dateOfDay = (startDate: string, dayIndex: number) =>
   addDays(parseISO(`${startDate}T12:00`), dayIndex);
 
+/** "2027-07-16". */
+export const isoDateOfDay = (startDate: string, dayIndex: number) =>
+  new Date(Date.parse(startDate) + dayIndex * 86_400_000)
+    .toISOString()
+    .slice(0, 10);
+
 /** "Fri 16 Jul", or nothing for an undated trip. */
 export const formatDay = (
   { startDate }: Pick<Trip, "startDate">,

@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 import { dayWarnings } from "@/domain/schedule/warnings";
+import { describeWarning } from "@/domain/schedule/warningWords";
 import { waterAdvice } from "@/domain/schedule/water";
 import { context, placeAt, planOf, tripOf } from "../../../test/sampleTrips";
 import { remediesFor } from "./remedies";
@@ -46,7 +47,7 @@ test.each([
 test("a transfer that no day could hold gives both figures, and opens its leg", () => {
   const plan = planOf(tripOf([row(1), row(2, 0, 800)]));
   const [warning] = dayWarnings(plan.days[1], 10);
-  expect(warning).toMatchObject({
+  expect(describeWarning(warning, plan.days[1], 10)).toMatchObject({
     title: "The transfer takes it 12 h over your 10 h limit",
     detail: "2 h alone, ≈ 22 h with the transfer",
   });

@@ -1,16 +1,14 @@
 import { type Change, inOneStep } from "@/domain/data/change";
 import {
   hotelOf,
-  type Leg,
-  MAX_DEFAULT_WALK_METERS,
-  MAX_WALKING_METERS_PER_DAY,
   type PlannedDay,
   planDay,
-  resolveLeg,
   secondsWithTransfer,
   type TripPlan,
+  walkingMetersWithTransfer,
 } from "@/domain/schedule/plan";
-import type { Warning } from "@/domain/schedule/warnings";
+import { type Leg, legBy, MAX_WALK_METERS } from "@/domain/schedule/legs";
+import { MAX_WALKING_METERS_PER_DAY, type Warning } from "@/domain/schedule/warnings";
 import { counted } from "@/domain/wording";
 import { listName } from "./dates";
 import type { TripStop } from "./schema";
@@ -53,13 +51,13 @@ function driveLongLegs(
     .sort((a, b) => b.leg.meters - a.leg.meters)) {
     if (
       left <= 0 ||
-      (unit === "seconds" && leg.meters <= MAX_DEFAULT_WALK_METERS)
+      (unit === "seconds" && leg.meters <= MAX_WALK_METERS.transfer)
     )
       break;
     left -=
       unit === "meters"
         ? leg.meters
-        : leg.seconds - resolveLeg("drive", leg, roadTimes).seconds;
+        : leg.seconds - legBy("drive", leg.from, leg.to, roadTimes).seconds;
     changes.push(
       chooseLeg(trip.id, arriving, { fromPlaceId: leg.from.id, mode: "drive" }),
     );
@@ -118,11 +116,11 @@ export function remediesFor(
   { kind }: Warning,
   limitHours: number,
 ): Remedy[] {
-  if (kind === "walking")
+  if (kind === "walking" || kind === "transferWalking")
     return driveLongLegs(
       plan,
-      legsAt(day, false),
-      day.walkingMeters - MAX_WALKING_METERS_PER_DAY,
+      legsAt(day, true),
+      walkingMetersWithTransfer(day) - MAX_WALKING_METERS_PER_DAY,
       "meters",
     );
   const limit = limitHours * 3600;

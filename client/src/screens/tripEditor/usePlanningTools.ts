@@ -8,10 +8,10 @@ import {
 import { estimateLeg } from "@/domain/schedule/estimate";
 import {
   type PlannedDay,
-  type RoadTimes,
   shownLegs,
   type TripPlan,
 } from "@/domain/schedule/plan";
+import { isRoadMode, type RoadTimes } from "@/domain/schedule/legs";
 import { listName } from "@/domain/trips/dates";
 import { editStops } from "@/domain/trips/stopChanges";
 import { counted, formatDuration, markEstimate } from "@/domain/wording";
@@ -38,7 +38,7 @@ async function askMatrix(
   );
   const modes = [
     ...new Set([trip.travelMode, ...shownLegs(day).map(leg => leg.mode)]),
-  ].filter(mode => mode !== "typed");
+  ].filter(isRoadMode);
   for (const listed of ends.length > 0 ? [[...own, ...ends], own] : [own]) {
     const points: LatLng[] = [...new Set(listed)];
     const tables = await Promise.all(

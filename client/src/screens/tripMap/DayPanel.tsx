@@ -6,7 +6,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import RouteSheet from "@/components/RouteSheet";
 import type { PlannedDay, PlannedStop, TripPlan } from "@/domain/schedule/plan";
-import { formatDayTotal } from "@/domain/schedule/warnings";
+import { formatDayTotal } from "@/domain/schedule/warningWords";
 import { formatDay, formatTripDates, listName } from "@/domain/trips/dates";
 import { counted, formatDuration, markEstimate } from "@/domain/wording";
 import { useCategoryLook } from "@/hooks/useCategoryLook";

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import type { PlannedDay } from "@/domain/schedule/plan";
-import { dayWarnings } from "@/domain/schedule/warnings";
+import { limitWarnings, warningKey } from "@/domain/schedule/warnings";
+import { describeWarning } from "@/domain/schedule/warningWords";
 import { remediesFor } from "@/domain/trips/remedies";
 import { useEditor } from "@/screens/tripEditor/editor";
 import Banner from "@/ui/components/Banner";
@@ -15,13 +16,13 @@ export default function DayWarnings({ day }: Props) {
   const { plan, limitHours, edit, show } = useEditor();
   return (
     <View style={styles.list}>
-      {dayWarnings(day, limitHours).map(warning => (
+      {limitWarnings(day, limitHours).map(warning => (
         <Banner
-          key={warning.kind}
+          key={warningKey(warning)}
           isQuiet
           hue={warning.kind === "transfer" ? "caution" : "danger"}
-          title={warning.title}
-          message={warning.detail}
+          title={describeWarning(warning, day, limitHours).title}
+          message={describeWarning(warning, day, limitHours).detail}
         >
           <View style={styles.remedies}>
             {remediesFor(plan, day, warning, limitHours).map(remedy => (

@@ -2,9 +2,8 @@ import { distanceMeters } from "@saved-places/common/geo";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { StyleSheet } from "react-native";
 import { MODE_LOOKS } from "@/components/TravelModeField";
-import { estimateLeg } from "@/domain/schedule/estimate";
+import { defaultLegMode, legBy } from "@/domain/schedule/legs";
 import {
-  MAX_DEFAULT_WALK_METERS,
   type PlannedDay,
 } from "@/domain/schedule/plan";
 import { formatDuration } from "@/domain/wording";
@@ -27,11 +26,8 @@ export default function FromYouRow({ day: { stops, dayIndex } }: Props) {
 
   function describeWayFromYou() {
     if (!position || !place) return "Show the time from you";
-    const mode =
-      distanceMeters(position, place) > MAX_DEFAULT_WALK_METERS
-        ? "drive"
-        : plan.trip.travelMode;
-    const { seconds } = estimateLeg(mode, position, place);
+    const mode = defaultLegMode(plan.trip, distanceMeters(position, place), true);
+    const { seconds } = legBy(mode, { ...place, ...position }, place);
     return `${MODE_LOOKS[mode].label} ≈ ${formatDuration(seconds)} from you to ${place.name}`;
   }
 

@@ -1,7 +1,7 @@
 import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
 import { View } from "react-native";
 import { MODE_LOOKS } from "@/components/TravelModeField";
-import type { Leg } from "@/domain/schedule/plan";
+import type { Leg } from "@/domain/schedule/legs";
 import type { LegAt } from "@/domain/trips/remedies";
 import { formatDistance, formatDuration, markEstimate } from "@/domain/wording";
 import { useEditor } from "@/screens/tripEditor/editor";

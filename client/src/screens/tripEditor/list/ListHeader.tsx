@@ -3,7 +3,7 @@ import Droplet from "lucide-react-native/icons/droplet";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PlannedDay } from "@/domain/schedule/plan";
-import { formatDayTotal } from "@/domain/schedule/warnings";
+import { formatDayTotal } from "@/domain/schedule/warningWords";
 import { isLongWalk } from "@/domain/schedule/water";
 import { formatDay, listName } from "@/domain/trips/dates";
 import { formatCount } from "@/domain/wording";

@@ -1,10 +1,10 @@
 import type {
-  Leg,
   PlannedDay,
   PlannedStop,
   TripPlan,
 } from "@/domain/schedule/plan";
-import { dayWarnings } from "@/domain/schedule/warnings";
+import type { Leg } from "@/domain/schedule/legs";
+import { limitWarnings } from "@/domain/schedule/warnings";
 import type { TripStop } from "@/domain/trips/schema";
 
 type Content =
@@ -63,14 +63,15 @@ export function buildRows(
     const add = (content: Content) =>
       rows.push({ ...content, key: `${content.kind} ${list}`, list });
     add({ kind: "header", day });
-    if (day && dayWarnings(day, limitHours).length > 0)
+    if (day && limitWarnings(day, limitHours).length > 0)
       add({ kind: "warnings", day });
     if (day?.transfer)
       add({ kind: "transfer", leg: day.transfer, arriving: stops[0]?.stop });
     if (list === locatedDay && stops.length > 0) add({ kind: "you", day });
     if (stops.length > 0) add({ kind: "above" });
     for (const entry of stops) {
-      const { stop, arrival } = entry;
+      const { stop } = entry;
+ const arrival = day?.stops[stop.position]?.arrival;
       if (arrival)
         rows.push({
           kind: "leg",

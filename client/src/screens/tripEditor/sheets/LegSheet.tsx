@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 import { MODE_LOOKS } from "@/components/TravelModeField";
-import { resolveLeg } from "@/domain/schedule/plan";
+import { legBy } from "@/domain/schedule/legs";
 import type { LegAt } from "@/domain/trips/remedies";
 import { type LegChoice, MAX_TYPED_LEG_MINUTES } from "@/domain/trips/schema";
 import { chooseLeg } from "@/domain/trips/stopChanges";
@@ -53,9 +53,9 @@ export default function LegSheet({ leg, arriving }: LegAt) {
       }
     >
       <View role="radiogroup" aria-label="How to get there">
-        {(["walk", "drive"] as const).map(mode => {
+        {(["walk", "transit", "drive"] as const).map(mode => {
           const { label, icon } = MODE_LOOKS[mode];
-          const way = resolveLeg(mode, { from, to }, plan.roadTimes);
+          const way = legBy(mode, from, to, plan.roadTimes);
           return (
             <ChoiceRow
               key={mode}

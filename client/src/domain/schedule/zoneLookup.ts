@@ -1,0 +1,50 @@
+// The two tables here are large, so the app loads this file with `import()`.
+import lookUpZone from "@photostructure/tz-lookup";
+import { getCountry, getTimezone } from "countries-and-timezones";
+import { isKnownZone, type ZoneOf } from "./zones";
+
+/** The zone map is coarse: a border town may lie this far inside its neighbour. */
+const SEARCH_DEGREES = [0.05, 0.1, 0.2, 0.4, 0.8];
+const BEARINGS = 12;
+
+type Spot = Parameters<ZoneOf>[0];
+
+function zoneInCountry({ lat, lng, countryCode }: Spot): string {
+  const mapped = lookUpZone(lat, lng);
+  const country = countryCode ? getCountry(countryCode) : undefined;
+  if (!country) return mapped;
+  const belongs = (zone: string) =>
+    getTimezone(zone)?.countries.includes(country.id) ||
+    country.timezones.some(own => own === zone);
+  if (belongs(mapped)) return mapped;
+  for (const degrees of SEARCH_DEGREES)
+    for (let step = 0; step < BEARINGS; step++) {
+      const angle = (2 * Math.PI * step) / BEARINGS;
+      const zone = lookUpZone(
+        Math.max(-90, Math.min(90, lat + degrees * Math.cos(angle))),
+        ((lng + degrees * Math.sin(angle) + 540) % 360) - 180,
+      );
+      if (belongs(zone)) return zone;
+    }
+  const [only, another] = country.timezones;
+  return only && !another ? only : mapped;
+}
+
+/** A zone of nautical time, for a device that does not know a recent zone's name. */
+function zoneByStandardOffset(zone: string): string {
+  const hours = Math.round((getTimezone(zone)?.utcOffset ?? 0) / 60);
+  return `Etc/GMT${hours > 0 ? "-" : "+"}${Math.abs(hours)}`;
+}
+
+const zones = new WeakMap<Spot, string>();
+
+/** The zone at a place's position, held to the place's own country. */
+export const zoneOf: ZoneOf = place => {
+  let zone = zones.get(place);
+  if (!zone) {
+    zone = zoneInCountry(place);
+    if (!isKnownZone(zone)) zone = zoneByStandardOffset(zone);
+    zones.set(place, zone);
+  }
+  return zone;
+};
