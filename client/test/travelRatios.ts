@@ -22,11 +22,14 @@ export function travelRatios(collections: Place[][], travelMode: TravelMode) {
     path.reduce(
       (sum, to, at) =>
         sum +
-        resolveLeg({ travelMode }, {
-          from: path[at - 1] ?? to,
-          to,
-          isTransfer: true,
-        })[unit],
+        resolveLeg(
+          { travelMode },
+          {
+            from: path[at - 1] ?? to,
+            to,
+            isTransfer: true,
+          },
+        )[unit],
       0,
     );
   const means = { meters: 0, seconds: 0, scheduled: 0 };

@@ -6,15 +6,15 @@ import {
   fillDays,
   USUAL_PADDING,
 } from "@/domain/planning/fillDays";
-import { planTrip } from "@/domain/schedule/plan";
 import type { RoadTimes } from "@/domain/schedule/legs";
-import { planConditionsAtom } from "@/store/planConditions";
+import { planTrip } from "@/domain/schedule/plan";
 import { dayWarnings } from "@/domain/schedule/warnings";
 import { editStops } from "@/domain/trips/stopChanges";
 import { newId } from "@/services/ids";
 import { runJob } from "@/services/jobs/runJob";
 import { dataAtom } from "@/store/atoms";
 import { loadLegsAtom, roadTimesAtom } from "@/store/legCache";
+import { planConditionsAtom } from "@/store/planConditions";
 import { type EstimatedLeg, estimatedLegs, useLegQueue } from "./useLegQueue";
 
 /** Each try allows for slower roads than the last. */

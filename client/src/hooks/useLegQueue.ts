@@ -1,6 +1,6 @@
 import { type createStore, useStore } from "jotai";
-import { type PlannedDay, shownLegs } from "@/domain/schedule/plan";
 import { isRoadMode } from "@/domain/schedule/legs";
+import { type PlannedDay, shownLegs } from "@/domain/schedule/plan";
 import { router } from "@/services/router";
 import { createLegQueue, type WantedLeg } from "@/services/router/legQueue";
 import { legKey, rememberLegsAtom } from "@/store/legCache";

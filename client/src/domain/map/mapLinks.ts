@@ -26,9 +26,8 @@ export function routeParts(
       dayIndex === undefined ? day.transfer : undefined,
       ...countedLegs(day),
     ])
-    .filter(
-      leg => leg !== undefined).filter(leg => leg.from.id !== leg.to.id,
-    );
+    .filter(leg => leg !== undefined)
+    .filter(leg => leg.from.id !== leg.to.id);
   if (legs.length === 0) {
     const [only] = days.flatMap(day => day.stops);
     return only

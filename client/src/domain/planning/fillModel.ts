@@ -1,9 +1,7 @@
 import { chordMeters, toVector, type Vector } from "@saved-places/common/geo";
 import type { Place } from "@/domain/places/schema";
-import {
-  type TripPlan,
-} from "@/domain/schedule/plan";
 import { type Leg, MAX_WALK_METERS, resolveLeg } from "@/domain/schedule/legs";
+import type { TripPlan } from "@/domain/schedule/plan";
 import {
   DEFAULT_DWELL_MINUTES,
   type LegChoice,

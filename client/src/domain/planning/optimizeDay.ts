@@ -1,5 +1,6 @@
 import type { Job } from "@/domain/data/job";
 import type { Place } from "@/domain/places/schema";
+import { type RoadTimes, resolveLeg } from "@/domain/schedule/legs";
 import {
   hotelOf,
   type PlannedDay,
@@ -8,7 +9,6 @@ import {
   secondsWithTransfer,
   type TripPlan,
 } from "@/domain/schedule/plan";
-import { type RoadTimes, resolveLeg } from "@/domain/schedule/legs";
 import { findOrder } from "./shortestOrder";
 
 export const MAX_OPTIMIZED_STOPS = 300;

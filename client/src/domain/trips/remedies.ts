@@ -1,4 +1,5 @@
 import { type Change, inOneStep } from "@/domain/data/change";
+import { type Leg, legBy, MAX_WALK_METERS } from "@/domain/schedule/legs";
 import {
   hotelOf,
   type PlannedDay,
@@ -7,8 +8,10 @@ import {
   type TripPlan,
   walkingMetersWithTransfer,
 } from "@/domain/schedule/plan";
-import { type Leg, legBy, MAX_WALK_METERS } from "@/domain/schedule/legs";
-import { MAX_WALKING_METERS_PER_DAY, type Warning } from "@/domain/schedule/warnings";
+import {
+  MAX_WALKING_METERS_PER_DAY,
+  type Warning,
+} from "@/domain/schedule/warnings";
 import { counted } from "@/domain/wording";
 import { listName } from "./dates";
 import type { TripStop } from "./schema";

@@ -2,7 +2,10 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { placeUrl, routeParts, routeUrl } from "@/domain/map/mapLinks";
 import { dayWarnings } from "@/domain/schedule/warnings";
-import { describeWarning, formatDayTotal } from "@/domain/schedule/warningWords";
+import {
+  describeWarning,
+  formatDayTotal,
+} from "@/domain/schedule/warningWords";
 import { aPlace, aTrip, manyPlaces, nextId } from "../../../test/sampleData";
 import { context, placeAt, planOf, tripOf } from "../../../test/sampleTrips";
 import { duplicateTrip, editTrip } from "./changes";
@@ -29,9 +32,11 @@ test("a day's total is its stays and legs; the transfer is apart", () => {
   });
   expect(dayWarnings({ ...first, totalSeconds: 36_000 }, 10)).toEqual([]);
   const barelyOver = { ...first, totalSeconds: 36_001 };
-  expect(dayWarnings(barelyOver, 10).map(warning => describeWarning(warning, barelyOver, 10))).toMatchObject([
-    { title: "1 min over your 10 h limit" },
-  ]);
+  expect(
+    dayWarnings(barelyOver, 10).map(warning =>
+      describeWarning(warning, barelyOver, 10),
+    ),
+  ).toMatchObject([{ title: "1 min over your 10 h limit" }]);
   expect(formatDayTotal(barelyOver, 10)).toBe("≈ 10 h 1 min");
 });
 

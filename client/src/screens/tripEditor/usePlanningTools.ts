@@ -6,12 +6,12 @@ import {
   optimizeDay,
 } from "@/domain/planning/optimizeDay";
 import { estimateLeg } from "@/domain/schedule/estimate";
+import { isRoadMode, type RoadTimes } from "@/domain/schedule/legs";
 import {
   type PlannedDay,
   shownLegs,
   type TripPlan,
 } from "@/domain/schedule/plan";
-import { isRoadMode, type RoadTimes } from "@/domain/schedule/legs";
 import { listName } from "@/domain/trips/dates";
 import { editStops } from "@/domain/trips/stopChanges";
 import { counted, formatDuration, markEstimate } from "@/domain/wording";

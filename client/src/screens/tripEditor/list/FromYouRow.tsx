@@ -3,9 +3,7 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { StyleSheet } from "react-native";
 import { MODE_LOOKS } from "@/components/TravelModeField";
 import { defaultLegMode, legBy } from "@/domain/schedule/legs";
-import {
-  type PlannedDay,
-} from "@/domain/schedule/plan";
+import type { PlannedDay } from "@/domain/schedule/plan";
 import { formatDuration } from "@/domain/wording";
 import { useEditor } from "@/screens/tripEditor/editor";
 import Text from "@/ui/components/Text";
@@ -26,7 +24,11 @@ export default function FromYouRow({ day: { stops, dayIndex } }: Props) {
 
   function describeWayFromYou() {
     if (!position || !place) return "Show the time from you";
-    const mode = defaultLegMode(plan.trip, distanceMeters(position, place), true);
+    const mode = defaultLegMode(
+      plan.trip,
+      distanceMeters(position, place),
+      true,
+    );
     const { seconds } = legBy(mode, { ...place, ...position }, place);
     return `${MODE_LOOKS[mode].label} ≈ ${formatDuration(seconds)} from you to ${place.name}`;
   }

@@ -1,9 +1,5 @@
-import type {
-  PlannedDay,
-  PlannedStop,
-  TripPlan,
-} from "@/domain/schedule/plan";
 import type { Leg } from "@/domain/schedule/legs";
+import type { PlannedDay, PlannedStop, TripPlan } from "@/domain/schedule/plan";
 import { limitWarnings } from "@/domain/schedule/warnings";
 import type { TripStop } from "@/domain/trips/schema";
 
@@ -71,7 +67,7 @@ export function buildRows(
     if (stops.length > 0) add({ kind: "above" });
     for (const entry of stops) {
       const { stop } = entry;
- const arrival = day?.stops[stop.position]?.arrival;
+      const arrival = day?.stops[stop.position]?.arrival;
       if (arrival)
         rows.push({
           kind: "leg",
