@@ -5,8 +5,9 @@ import { type Box, type Entry, isSettlement, toHit } from "./entry";
 import { findLocality } from "./locality";
 import packedSights from "./packed/sights.json";
 import packedTowns from "./packed/towns.json";
+import { shortCodePoints, sureMatch } from "./search/certainty";
 import { indexNames, type NameIndex } from "./search/nameIndex";
-import { search } from "./search/search";
+import { type Match, search } from "./search/search";
 import { bestKnown, isInBox, isSight, sightsAndDayTrips } from "./surroundings";
 
 let atlas: Promise<Atlas> | undefined;
@@ -17,16 +18,24 @@ const loadNames = () => (names ??= loadAtlas().then(indexNames));
 
 export const prepareSearch = async () => void (await loadNames());
 
-export async function findByName(query: string, near?: LatLng) {
-  if (!query.trim()) return [];
-  return search(await loadNames(), query, near).map(
-    ({ entry, name, isFull }) => ({
-      ...toHit(entry),
-      ...(name !== entry.name && { alias: name }),
-      ...(isFull && { isFullMatch: true }),
-    }),
-  );
+const matchToHit = ({ entry, name, isFull }: Match) => ({
+  ...toHit(entry),
+  ...(name !== entry.name && { alias: name }),
+  ...(isFull && { isFullMatch: true }),
+});
+
+export const findByName = async (query: string, near?: LatLng) =>
+  search(await loadNames(), query, near).map(matchToHit);
+
+export async function findSureMatch(query: string, near?: LatLng) {
+  const match = sureMatch(await loadNames(), query, near);
+  return match && matchToHit(match);
 }
+
+export const locateCode = async (
+  short: { code: string; town: string },
+  near?: LatLng,
+) => shortCodePoints(await loadNames(), short, near);
 
 export async function localityAt(point: LatLng) {
   const { iso1A2Code } = await import("@rapideditor/country-coder");

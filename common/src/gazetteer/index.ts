@@ -1,5 +1,6 @@
 // The world's well-known places. The data is large, so it loads on first use;
 // in a browser that is offline and lacks it, these reject, and can be retried.
+import { readCoordinates, splitShortCode } from "../coordinates";
 import type { LatLng } from "../geo";
 import type { GeocodeHit } from "../wire/geocode";
 import type { Box, Locality } from "./entry";
@@ -16,7 +17,26 @@ export const prepareSearch = async (): Promise<void> =>
 export const findByName = async (
   query: string,
   near?: LatLng,
-): Promise<GeocodeHit[]> => (await load()).findByName(query, near);
+): Promise<GeocodeHit[]> =>
+  query.trim() ? (await load()).findByName(query, near) : [];
+
+/** The one place that a name means beyond doubt, to be taken without asking. */
+export const findSureMatch = async (
+  query: string,
+  near?: LatLng,
+): Promise<GeocodeHit | undefined> => (await load()).findSureMatch(query, near);
+
+/**
+ * The points that coordinates, or a short plus code with its town, may mean.
+ * With more than one, the user must choose.
+ */
+export async function findPoints(
+  text: string,
+  near?: LatLng,
+): Promise<LatLng[]> {
+  const short = splitShortCode(text);
+  return short ? (await load()).locateCode(short, near) : readCoordinates(text);
+}
 
 /** The city that a traveler would name there, and its ISO 3166-1 country. */
 export const localityAt = async (point: LatLng): Promise<Locality> =>

@@ -24,7 +24,7 @@ export const viewHint = (near?: LatLng): Hint =>
 /** A link's point has a comma, decimals, degrees or a plus; "7/11" is a shop. */
 export const readPoint = (text = "") =>
   /[.,°º˚+]/.test(text)
-    ? parseCoordinates(text.replace(/^loc: ?/i, ""))
+    ? parseCoordinates(text.replace(/^loc: ?/i, ""), { allowsWhole: true })
     : undefined;
 
 /** Beside a name, 0,0 is what an app writes when it has no point. */

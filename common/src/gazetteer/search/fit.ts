@@ -11,6 +11,8 @@ export interface Fit {
   quality: number;
   /** Every telling word of the name was typed. */
   isFull: boolean;
+  /** And every common word too. */
+  isWhole: boolean;
   /** 0 for the main name. */
   nameAt: number;
 }
@@ -131,7 +133,12 @@ function fitName(
   const isFull = own > 0 ? typedOwn === own : share > 0.99;
   const quality =
     2 * share + (isFull ? 1.3 : 0) + (share > 0.99 ? 0.7 : 0) - doubt;
-  return { quality: quality - (nameAt > 0 ? 0.1 : 0), isFull, nameAt };
+  return {
+    quality: quality - (nameAt > 0 ? 0.1 : 0),
+    isFull,
+    isWhole: share > 0.99,
+    nameAt,
+  };
 }
 
 /** The best fit among the place's names. None if a typed word has no part in it. */

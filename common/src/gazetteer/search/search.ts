@@ -22,6 +22,7 @@ export interface Match {
   /** The name that fitted. */
   name: string;
   isFull: boolean;
+  isWhole: boolean;
   score: number;
 }
 
@@ -60,6 +61,7 @@ function findMatches(index: NameIndex, query: TypedWord[], near?: LatLng) {
         entry,
         name: entry.otherNames[fit.nameAt - 1] ?? entry.name,
         isFull: fit.isFull,
+        isWhole: fit.isWhole,
         score: fit.quality + entry.fame + nearness(entry, near),
       });
   }
