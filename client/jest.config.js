@@ -14,6 +14,7 @@ const TRANSFORMED = [
   "kdbush",
   "@rapideditor",
   "@sentry",
+  "@exodus",
 ];
 
 const project = platform => {
