@@ -1,0 +1,184 @@
+// biome-ignore-all lint/style/noNonNullAssertion: every index here is in range by construction
+import { appeal, lift, mend, place } from "./moves";
+import { Neighbourhoods } from "./Neighbourhoods";
+import type { Route, Routes } from "./Routes";
+import { seededRandom } from "./seededRandom";
+import { NONE } from "./Tables";
+
+const MOST_LIFTED = 10;
+const MOST_RUINED_DAYS = 3;
+/** Days that are not ruined, but may take what was lifted. */
+const NEARBY_DAYS = 2;
+const NEAREST_TRIED = 4;
+const STRANGERS_TRIED = 4;
+/** A seed from the whole list is the most promising of this many. */
+const SEED_DRAWS = 5;
+const USUAL_WAY_MINUTES = 20;
+const STEPS_PER_ROUND = 100;
+
+/** The search's one move: lift visits out around a seed, and fill the room again. */
+export class Rework {
+  readonly random = seededRandom(1);
+  private readonly neighbourhoods: Neighbourhoods;
+  private readonly appeals: Float64Array;
+  private readonly triedIn: Int32Array;
+  private round = 0;
+  /** The days that this round may change, and the visits that it has lifted. */
+  private days: Route[] = [];
+  private lifted: number[] = [];
+
+  constructor(private readonly routes: Routes) {
+    const { tables } = routes;
+    this.neighbourhoods = new Neighbourhoods(tables);
+    this.appeals = new Float64Array(tables.count);
+    this.triedIn = new Int32Array(tables.count);
+  }
+
+  run() {
+    const { routes } = this;
+    this.round++;
+    this.days = [];
+    this.lifted = [];
+    const seed = this.pickSeed();
+    const isLeftOut = routes.dayOf[seed] === NONE;
+    if (!isLeftOut && this.random() < 1 / 4) this.joinToNeighbour(seed);
+    this.ruin(seed);
+    if (isLeftOut) place(routes, this.days, seed);
+    this.refill(seed);
+    routes.tables.steps += STEPS_PER_ROUND;
+  }
+
+  private below(limit: number) {
+    return Math.floor(this.random() * limit);
+  }
+
+  private anyOf<Item>(items: Item[]) {
+    return items[this.below(items.length)]!;
+  }
+
+  private routeOf(visit: number): Route | undefined {
+    const day = this.routes.dayOf[visit]!;
+    return day === NONE ? undefined : this.routes.days[day];
+  }
+
+  /** A planned visit, or as often a promising one, which is let in if it is left out. */
+  private pickSeed(): number {
+    const { visits } = this.anyOf(this.routes.days);
+    if (visits.length > 0 && this.random() < 1 / 2) return this.anyOf(visits);
+    const { free, worth, stay } = this.routes.tables;
+    let best = NONE;
+    let most = -1;
+    for (let draw = 0; draw < SEED_DRAWS; draw++) {
+      const visit = this.anyOf(free);
+      const promise = worth[visit]! / (stay[visit]! + USUAL_WAY_MINUTES);
+      if (promise <= most) continue;
+      best = visit;
+      most = promise;
+    }
+    return best;
+  }
+
+  /** Reverses part of a day, or trades parts of two, which no lifting would find. */
+  private joinToNeighbour(seed: number) {
+    const { routes } = this;
+    const { isKept } = routes.tables;
+    const mate = this.anyOf(
+      this.neighbourhoods.of(seed).nearest.filter(near => this.routeOf(near)),
+    );
+    const ours = this.routeOf(seed)!;
+    const theirs = this.routeOf(mate)!;
+    if (ours.isClosed || theirs.isClosed) return;
+    const isWhole = this.random() < 1 / 4;
+    const a = ours.visits;
+    const b = theirs.visits;
+    // A day's hotel stays at its end.
+    const endOf = (visits: number[]) =>
+      visits.length - isKept[visits[visits.length - 1]!]!;
+    const cutA = isWhole ? 0 : Math.min(endOf(a), a.indexOf(seed) + 1);
+    const cutB = isWhole ? 0 : b.indexOf(mate);
+    const replace = (route: Route, from: number, to: number, part: number[]) =>
+      routes.set(
+        route,
+        route.visits.slice(0, from).concat(part, route.visits.slice(to)),
+      );
+    const hasKept = (part: number[]) => part.some(visit => isKept[visit]);
+    if (ours === theirs) {
+      const from = isWhole ? 0 : Math.min(cutA, cutB + 1);
+      const to = isWhole ? endOf(a) : Math.max(cutA, cutB + 1);
+      const part = a.slice(from, to);
+      if (hasKept(part)) return;
+      replace(ours, from, to, part.reverse());
+      this.days.push(ours);
+    } else {
+      const partA = a.slice(cutA, endOf(a));
+      const partB = b.slice(cutB, endOf(b));
+      if (hasKept(partA) || hasKept(partB)) return;
+      replace(ours, cutA, endOf(a), partB);
+      replace(theirs, cutB, endOf(b), partA);
+      this.days.push(ours, theirs);
+    }
+    for (const route of this.days) mend(routes, route, this.lifted);
+  }
+
+  private liftRun(route: Route, around: number, most: number) {
+    const { visits } = route;
+    const length = 1 + this.below(Math.min(visits.length, most));
+    const first = Math.max(
+      0,
+      Math.min(visits.length - length, around - this.below(length)),
+    );
+    lift(this.routes, route, visits.slice(first, first + length), this.lifted);
+    mend(this.routes, route, this.lifted);
+  }
+
+  /** Lifts a run of visits from each of the days that pass nearest the seed. */
+  private ruin(seed: number) {
+    const { routes, days } = this;
+    const ruinedCount = 1 + this.below(MOST_RUINED_DAYS);
+    for (const visit of this.neighbourhoods.of(seed).nearest) {
+      const route = this.routeOf(visit);
+      if (!route || days.includes(route)) continue;
+      if (days.push(route) <= ruinedCount)
+        this.liftRun(
+          route,
+          route.visits.indexOf(visit),
+          MOST_LIFTED / Math.sqrt(ruinedCount),
+        );
+      if (days.length >= ruinedCount + NEARBY_DAYS) break;
+    }
+    // One more day, next in time or any at all, so that empty days get their turn.
+    const next = (days[0]?.day ?? NONE) + (this.random() < 1 / 2 ? -1 : 1);
+    const other =
+      (days[0] && next >= 0 && this.random() < 2 / 3 && routes.days[next]) ||
+      this.anyOf(routes.days);
+    if (days.length === 0)
+      this.liftRun(other, this.below(other.visits.length), MOST_LIFTED);
+    if (!days.includes(other)) days.push(other);
+  }
+
+  /** Places what was lifted and what is left out nearby, roughly the best first. */
+  private refill(seed: number) {
+    const { routes, days, appeals, triedIn, round, random } = this;
+    const { tables, dayOf } = routes;
+    const noise = 2 * random();
+    const detourWeight = 0.3 + 2 * random();
+    const candidates: number[] = [];
+    const consider = (visit: number, wasLifted: boolean) => {
+      if (dayOf[visit] !== NONE || triedIn[visit] === round) return;
+      triedIn[visit] = round;
+      if (!tables.isFree[visit]) return;
+      appeals[visit] =
+        appeal(routes, days, visit, detourWeight) * (1 + noise * random());
+      if (wasLifted || appeals[visit]! > 0) candidates.push(visit);
+    };
+    const { nearest, tempting } = this.neighbourhoods.of(seed);
+    for (const visit of this.lifted) consider(visit, true);
+    for (const visit of nearest.slice(0, NEAREST_TRIED)) consider(visit, false);
+    for (const visit of tempting) consider(visit, false);
+    for (let count = 0; count < STRANGERS_TRIED; count++)
+      consider(this.anyOf(tables.free), false);
+    candidates.sort((a, b) => appeals[b]! - appeals[a]! || a - b);
+    for (const visit of candidates) place(routes, days, visit);
+    tables.steps += 4 * candidates.length;
+  }
+}
