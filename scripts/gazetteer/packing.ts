@@ -1,5 +1,5 @@
 import polyline from "@mapbox/polyline";
-import { isSettlement } from "../../common/src/gazetteer/entry";
+import { isArea, isSettlement } from "../../common/src/gazetteer/entry";
 import { Grid } from "../../common/src/gazetteer/grid";
 import {
   type PackedSights,
@@ -10,6 +10,7 @@ import {
 import { readAirports } from "./airports";
 import { findDistricts } from "./districts";
 import { readTowns, sizeOf, type Town } from "./geoNames";
+import { readTable } from "./packageData";
 import { listRegions } from "./regions";
 import { readRows } from "./rowFiles";
 import { findTwins, linkCities, type Sight } from "./sights";
@@ -97,6 +98,11 @@ export function packGazetteer(): { towns: PackedTowns; sights: PackedSights } {
     const town = sight.twin ?? nearest(10_000) ?? nearest(150_000);
     return regions.numberOf(town ? regionKey(town) : `${sight.countryCode}.`);
   }
+  const extents = new Map(
+    readTable("extents.txt").flatMap(([km, names = ""]) =>
+      names.split(";").map(name => [name, km]),
+    ),
+  );
   const sightLines = [...sights, ...readAirports()].map(sight => {
     const twin = isSettlement(sight) ? sight.twin : undefined;
     const names = [
@@ -115,6 +121,7 @@ export function packGazetteer(): { towns: PackedTowns; sights: PackedSights } {
       sight.rank,
       sight.twin ? sizeOf(sight.twin).toFixed(1) : "",
       sight.check === "~" ? "~" : "",
+      isArea(sight) ? extents.get(sight.name) : "",
     ].join("|");
   });
   return {

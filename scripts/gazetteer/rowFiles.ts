@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import * as z from "zod";
-import { SIGHT_KINDS } from "../../common/src/gazetteer/kinds";
+import { ENTRY_KINDS } from "../../common/src/gazetteer/kinds";
 import { latSchema, lngSchema } from "../../common/src/geo";
 
 export const ROWS_DIR = "common/src/gazetteer/rows";
@@ -21,7 +21,7 @@ const rowSchema = z.strictObject({
       .map(name => name.trim())
       .filter(Boolean),
   ),
-  kind: z.enum(SIGHT_KINDS),
+  kind: z.enum(ENTRY_KINDS),
   lat: number.pipe(latSchema),
   lng: number.pipe(lngSchema),
   city: text,

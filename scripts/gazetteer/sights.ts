@@ -1,8 +1,4 @@
-import {
-  type EntryKind,
-  fameOfRank,
-  isSettlement,
-} from "../../common/src/gazetteer/entry";
+import { fameOfRank, isSettlement } from "../../common/src/gazetteer/entry";
 import type { Grid } from "../../common/src/gazetteer/grid";
 import { nameKey, sizeOf, type Town } from "./geoNames";
 import type { Row } from "./rowFiles";
@@ -12,8 +8,7 @@ const CITY_METERS = 45_000;
 const SAME_PLACE_METERS = 6_000;
 const MOST_TOWN_FAME = 7.6;
 
-export type Sight = Omit<Row, "kind" | "line"> & {
-  kind: EntryKind;
+export type Sight = Omit<Row, "line"> & {
   /** The town of GeoNames that this row is too. */
   twin?: Town;
 };

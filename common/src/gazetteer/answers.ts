@@ -11,6 +11,7 @@ import { type Match, search } from "./search/search";
 import { bestKnown, isInBox, isSight, sightsAndDayTrips } from "./surroundings";
 
 let atlas: Promise<Atlas> | undefined;
+let borders: typeof import("@rapideditor/country-coder") | undefined;
 let names: Promise<NameIndex> | undefined;
 
 const loadAtlas = () => (atlas ??= unpack(packedTowns, packedSights));
@@ -38,14 +39,13 @@ export const locateCode = async (
 ) => shortCodePoints(await loadNames(), short, near);
 
 export async function localityAt(point: LatLng) {
-  const { iso1A2Code } = await import("@rapideditor/country-coder");
+  borders ??= await import("@rapideditor/country-coder");
+  const { iso1A2Code } = borders;
   const outlined = iso1A2Code([point.lng, point.lat], { level: "territory" });
   return findLocality(await loadAtlas(), point, outlined);
 }
 
-export async function sightsOfTown(
-  town: LatLng & { name: string; kind?: string },
-) {
+export async function sightsOfTown(town: LatLng & { name: string }) {
   const { sights, dayTrips } = sightsAndDayTrips(await loadAtlas(), town);
   return { sights: sights.map(toHit), dayTrips: dayTrips.map(toHit) };
 }

@@ -1,12 +1,7 @@
 import polyline from "@mapbox/polyline";
-import {
-  type Country,
-  type Entry,
-  type EntryKind,
-  fameOfRank,
-  type Region,
-} from "./entry";
+import { type Country, type Entry, fameOfRank, type Region } from "./entry";
 import { Grid } from "./grid";
+import { type EntryKind, KIND_RADIUS_METERS } from "./kinds";
 import {
   type PackedSights,
   type PackedTowns,
@@ -52,6 +47,7 @@ function readSight(line: string, regions: Region[]): Entry {
     rank,
     size,
     mark,
+    km,
   ] = line.split("|");
   const [name = "", ...otherNames] = names.split(";");
   return {
@@ -68,6 +64,7 @@ function readSight(line: string, regions: Region[]): Entry {
       stayMinutes: Number(stay),
       rank: Number(rank),
       isApproximate: mark === "~",
+      radiusMeters: Number(km) * 1_000 || KIND_RADIUS_METERS[kind as EntryKind],
     },
   };
 }

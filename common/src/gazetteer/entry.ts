@@ -1,8 +1,6 @@
 import type { LatLng } from "../geo";
 import type { GeocodeHit } from "../wire/geocode";
-import type { SightKind } from "./kinds";
-
-export type EntryKind = SightKind | "airport";
+import type { EntryKind } from "./kinds";
 
 export interface Country {
   code: string;
@@ -28,7 +26,13 @@ export interface Entry extends LatLng {
   /** The people who live there, in powers of ten. 0 for a sight. */
   size: number;
   /** Only sights and airports have this. */
-  visit?: { stayMinutes: number; rank: number; isApproximate: boolean };
+  visit?: {
+    stayMinutes: number;
+    rank: number;
+    isApproximate: boolean;
+    /** How far from its point one can stand and still be there. */
+    radiusMeters: number;
+  };
 }
 
 export interface Locality {

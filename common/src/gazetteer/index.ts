@@ -7,7 +7,9 @@ import type { Box, Locality } from "./entry";
 
 export type { Box, Locality };
 
-const load = () => import("./answers");
+let loaded: typeof import("./answers") | undefined;
+
+const load = async () => (loaded ??= await import("./answers"));
 
 /** Starts loading, so that the first keystroke need not wait. */
 export const prepareSearch = async (): Promise<void> =>
@@ -44,7 +46,7 @@ export const localityAt = async (point: LatLng): Promise<Locality> =>
 
 /** What to see in a town that `findByName` gave, best known first. */
 export const sightsOfTown = async (
-  town: LatLng & { name: string; kind?: string },
+  town: LatLng & { name: string },
 ): Promise<{ sights: GeocodeHit[]; dayTrips: GeocodeHit[] }> =>
   (await load()).sightsOfTown(town);
 

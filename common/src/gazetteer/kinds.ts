@@ -57,14 +57,15 @@ export const KIND_RADIUS_METERS = {
   hotel: 200,
   station: 250,
   port: 600,
+  airport: 2_500,
   village: 1_500,
   town: 2_000,
   region: 30_000,
 } as const;
 
-export type SightKind = keyof typeof KIND_RADIUS_METERS;
+export type EntryKind = keyof typeof KIND_RADIUS_METERS;
 
-export const SIGHT_KINDS = Object.keys(KIND_RADIUS_METERS) as [
-  SightKind,
-  ...SightKind[],
+export const ENTRY_KINDS = Object.keys(KIND_RADIUS_METERS) as [
+  EntryKind,
+  ...EntryKind[],
 ];

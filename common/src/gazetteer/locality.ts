@@ -1,7 +1,6 @@
 import type { LatLng } from "../geo";
 import type { Atlas } from "./atlas";
-import { type Entry, isSettlement, type Locality } from "./entry";
-import { KIND_RADIUS_METERS } from "./kinds";
+import { type Entry, isArea, isSettlement, type Locality } from "./entry";
 
 const REACH_METERS = 30_000;
 /** A sight this small says what city its surroundings are in. */
@@ -26,19 +25,19 @@ export const spreadMeters = (size: number) => 40 * 10 ** (0.4 * size);
 
 /** Under 1 inside the place, and the least names the city. */
 function remoteness({ item, meters }: Neighbour): number {
-  if (item.size > 0 || isSettlement(item)) {
+  if (!item.visit || item.size > 0 || isSettlement(item)) {
     const least = item.visit ? SMALLEST_VILLAGE_SIZE : 0;
-    // A town's point is seldom its very middle.
-    return (meters + 250) / spreadMeters(Math.max(least, item.size));
+    const spread = spreadMeters(Math.max(least, item.size));
+    // A town's point is seldom its very middle, but a row's is where people go.
+    return (meters + (item.visit ? 100 : 250)) / spread;
   }
-  if (item.kind === "airport") return meters / 2_500;
-  const radius = KIND_RADIUS_METERS[item.kind];
-  if (radius <= SMALL_SIGHT_METERS) return meters / SIGHT_SPREAD_METERS;
+  const { radiusMeters } = item.visit;
+  if (item.kind === "airport") return meters / radiusMeters;
+  const beside = meters / SIGHT_SPREAD_METERS;
+  if (radiusMeters <= SMALL_SIGHT_METERS) return beside;
   // An island or a park names a spot only where no village does.
-  return Math.min(
-    meters / SIGHT_SPREAD_METERS + 0.5,
-    2.5 + (3 * meters) / radius,
-  );
+  const inside = 2.5 + (3 * meters) / radiusMeters;
+  return isArea(item) ? inside : Math.min(beside + 0.5, inside);
 }
 
 function leastBy(near: Neighbour[], measure: (each: Neighbour) => number) {

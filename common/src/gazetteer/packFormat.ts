@@ -14,7 +14,7 @@ export interface PackedTowns {
   sizes: string[];
 }
 
-/** `name;other name|kind|lat|lng|city|region|stay|rank|size|~` */
+/** `name;other name|kind|lat|lng|city|region|stay|rank|size|~|radius in km` */
 export type PackedSights = string[];
 
 export const TOWN_DECIMALS = 3;

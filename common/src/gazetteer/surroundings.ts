@@ -5,7 +5,6 @@ import { type Box, type Entry, isArea, isSettlement } from "./entry";
 const DAY_TRIP_METERS = 100_000;
 const MOST_DAY_TRIPS = 8;
 const NEXT_DOOR_METERS = 2_500;
-const AREA_METERS = 60_000;
 const NOT_SIGHTS = ["airport", "station", "port", "hotel"];
 
 /** The sort is stable, and a city's rows are written best known first. */
@@ -13,19 +12,27 @@ const byFame = (a: Entry, b: Entry) => b.fame - a.fame;
 
 export function sightsAndDayTrips(
   atlas: Atlas,
-  town: LatLng & { name: string; kind?: string },
+  town: LatLng & { name: string },
 ) {
-  const isWide = isArea(town) && !isSettlement(town);
+  const isItself = (entry: Entry) => entry.name === town.name && isArea(entry);
+  const near = atlas.sights
+    .filter(entry => Math.abs(entry.lat - town.lat) < 2)
+    .map(entry => ({ entry, meters: distanceMeters(town, entry) }));
+  const self = near.find(
+    ({ entry, meters }) => isItself(entry) && meters < 100,
+  );
+  const reach = self?.entry.visit?.radiusMeters ?? NEXT_DOOR_METERS;
   const sights: Entry[] = [];
   const outings: { entry: Entry; appeal: number }[] = [];
-  for (const entry of atlas.sights) {
-    if (Math.abs(entry.lat - town.lat) > 1) continue;
-    const meters = distanceMeters(town, entry);
-    const isItself = entry.name === town.name && isArea(entry);
-    if (meters > DAY_TRIP_METERS || isItself || NOT_SIGHTS.includes(entry.kind))
-      continue;
-    const reach = isWide ? AREA_METERS : NEXT_DOOR_METERS;
-    if (entry.city === town.name || meters <= reach) sights.push(entry);
+  for (const { entry, meters } of near) {
+    if (isItself(entry) || NOT_SIGHTS.includes(entry.kind)) continue;
+    if (meters > Math.max(reach, DAY_TRIP_METERS)) continue;
+    const isThere =
+      entry.city === town.name ||
+      (meters <= reach && entry.kind !== "region") ||
+      // To a traveler, the Vatican is in Rome.
+      (entry.region.country.code === "VA" && meters < 10_000);
+    if (isThere) sights.push(entry);
     else if (entry.visit && entry.visit.rank <= 2)
       outings.push({ entry, appeal: entry.fame - meters / 50_000 });
   }

@@ -1,4 +1,4 @@
-import type { EntryKind } from "../entry";
+import type { EntryKind } from "../kinds";
 import { spell } from "./spelling";
 
 /** A word that many names share. Words of one sense stand for each other. */

@@ -65,16 +65,23 @@ function pairRun(
 function pairWords(query: TypedWord[], name: Word[]): Pairing {
   const pairing = { covered: name.map(() => 0), used: query.map(() => false) };
   const { covered, used } = pairing;
-  query.forEach((typed, typedAt) => {
-    for (let at = 0; at < name.length && !used[typedAt]; at++)
-      if (!covered[at] && isSameWord(typed, name[at] as Word)) {
-        covered[at] = 1;
+  // Telling words go first, or "temple" would take the "ji" of "ginkakuji".
+  for (let round = 0; round < 2; round++)
+    for (let typedAt = 0; typedAt < query.length; typedAt++) {
+      const typed = query[typedAt] as TypedWord;
+      const goesFirst =
+        !typed.senses || name.some(word => word.text.startsWith(typed.text));
+      if (used[typedAt] || goesFirst !== (round === 0)) continue;
+      const same = name.findIndex(
+        (word, at) => !covered[at] && isSameWord(typed, word),
+      );
+      if (same >= 0) {
+        covered[same] = 1;
         used[typedAt] = true;
       }
-  });
-  for (let typedAt = 0; typedAt < query.length; typedAt++)
-    for (let at = 0; at < name.length && !used[typedAt]; at++)
-      if (!covered[at]) pairRun(query, name, pairing, typedAt, at);
+      for (let at = 0; at < name.length && !used[typedAt]; at++)
+        if (!covered[at]) pairRun(query, name, pairing, typedAt, at);
+    }
   return pairing;
 }
 

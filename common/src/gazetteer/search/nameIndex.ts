@@ -1,6 +1,5 @@
 import type { Atlas } from "../atlas";
 import { type Country, type Entry, isArea, type Region } from "../entry";
-import { KIND_RADIUS_METERS } from "../kinds";
 import { forEachInSlices } from "../slices";
 import { COMMON_WORDS, type Word } from "./commonWords";
 import { loosen, spell } from "./spelling";
@@ -47,7 +46,7 @@ function file<Item>(lists: Map<string, Item[]>, key: string, item: Item) {
 const holdsPlaces = (entry: Entry) =>
   isArea(entry) ||
   entry.kind === "quarter" ||
-  (entry.kind !== "airport" && KIND_RADIUS_METERS[entry.kind] >= 8_000);
+  (entry.visit?.radiusMeters ?? 0) >= 8_000;
 
 export async function indexNames({ entries }: Atlas): Promise<NameIndex> {
   const index: NameIndex = {

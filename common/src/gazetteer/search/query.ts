@@ -5,7 +5,7 @@ import { type Listing, type NameIndex, runTogether } from "./nameIndex";
 
 const LONGEST_AREA_NAME = 4;
 const IN_TOWN_METERS = 20_000;
-const IN_QUARTER_METERS = 4_000;
+const BESIDE_METERS = 4_000;
 const DAY_TRIP_METERS = 130_000;
 const DAY_TRIP_FAME = 6;
 
@@ -51,13 +51,15 @@ export function readQuery(
 }
 
 function doubtOfArea(entry: Entry, area: Entry): number {
-  if (entry === area || Math.abs(entry.lat - area.lat) > 1.5) return Infinity;
+  if (entry === area || Math.abs(entry.lat - area.lat) > 3) return Infinity;
   const meters = distanceMeters(entry, area);
-  if (area.kind === "quarter")
-    return meters <= IN_QUARTER_METERS ? 0.3 : Infinity;
+  if (!isSettlement(area)) {
+    const reach = 2 * (area.visit?.radiusMeters ?? 0) + BESIDE_METERS;
+    return meters <= reach ? 0.3 : Infinity;
+  }
   if (meters > DAY_TRIP_METERS) return Infinity;
   if (entry.city === area.name) return 0;
-  if (!isSettlement(area) || meters <= IN_TOWN_METERS) return 0.6;
+  if (meters <= IN_TOWN_METERS) return 0.6;
   // "Versailles Paris", "Great Wall Beijing".
   return Math.min(entry.fame, area.fame) >= DAY_TRIP_FAME ? 1.5 : Infinity;
 }

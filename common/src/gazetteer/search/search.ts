@@ -78,7 +78,7 @@ function corrections({ vocabulary }: NameIndex, words: string[]): string[][] {
       const isSuspect = unknown.length === 0 || word === unknown[0];
       if (!isSuspect || word.length < shortest) return [];
       if (word.length > LONGEST_SLIPPED_WORD || /\d/.test(word)) return [];
-      const firstLetter = words.length > 1 || word.length > 6 ? 0 : 1;
+      const firstLetter = words.length > 1 || word.length > 7 ? 0 : 1;
       const known = slipsOf(word, firstLetter).filter(
         slip => vocabulary.has(slip) && slip !== word,
       );
