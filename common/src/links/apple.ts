@@ -2,6 +2,8 @@ import type { LinkReading } from "../wire/links";
 import type { Link } from "./link";
 import {
   asName,
+  asRoute,
+  asSearch,
   describeTerm,
   readPoint,
   unlessNowhere,
@@ -12,7 +14,7 @@ import {
 export function readAppleLink({ path, param }: Link): LinkReading {
   if (path.startsWith("/guides")) return unreadable("list");
   const destination = param("destination", "daddr");
-  if (destination) return describeTerm(destination);
+  if (destination) return asRoute(describeTerm(destination));
 
   const term = param("name", "q", "query");
   const name = asName(term);
@@ -26,7 +28,7 @@ export function readAppleLink({ path, param }: Link): LinkReading {
 
   const query = [name, address].filter(Boolean).join(", ");
   const hint = viewHint(readPoint(param("sll", "near", "center")));
-  return query
-    ? { type: "lookup", query, name, address, ...hint }
-    : describeTerm("", hint);
+  if (address) return { type: "lookup", query, name, address, ...hint };
+  const reading = describeTerm(name, hint);
+  return path.startsWith("/search") ? asSearch(reading) : reading;
 }

@@ -1,8 +1,15 @@
 import type { LinkReading } from "../wire/links";
 import { locateFeature, locateRouteStop } from "./featureId";
-import { routeStopIn, selectedIn } from "./googleData";
+import { embeddedIn, routeStopIn, selectedIn } from "./googleData";
 import { decodePart, type Link } from "./link";
-import { describeTerm, readPoint, unreadable, viewHint } from "./linkParts";
+import {
+  asRoute,
+  asSearch,
+  describeTerm,
+  readPoint,
+  unreadable,
+  viewHint,
+} from "./linkParts";
 
 /** A view of a whole country says nothing of where a search ended. */
 const COUNTRY_ZOOM = /^[0-7](?:\.\d+)?z$/;
@@ -13,9 +20,18 @@ function readRoute(stops: string[], data: string): LinkReading {
   if (stops.length < 2) return unreadable("no-place");
   const last = stops.at(-1)?.replace(/^'(.*)'$/, "$1");
   const { pin, featureId } = routeStopIn(data, stops.length - 1);
-  return describeTerm(last, {
-    pin: readPoint(last) ?? pin,
-    near: locateFeature(featureId),
+  const near = locateFeature(featureId);
+  return asRoute(describeTerm(last, { pin: readPoint(last) ?? pin, near }));
+}
+
+/** An embedded map's camera stands beside its place, nearer than most ids. */
+function readEmbed(fields: string): LinkReading {
+  const { term, featureId, camera, routeEnd } = embeddedIn(fields);
+  if (routeEnd) return asRoute(describeTerm(term, { pin: routeEnd }));
+  const near = camera ?? locateFeature(featureId);
+  return describeTerm(term, {
+    isNameAlone: true,
+    ...(featureId ? { near } : viewHint(near)),
   });
 }
 
@@ -44,6 +60,8 @@ export function readGoogleLink({ host, path, param }: Link): LinkReading {
   if (segments[0] === "preview") segments.shift();
 
   const [kind, ...rest] = segments;
+  const embedded = kind === "embed" && param("pb");
+  if (embedded) return readEmbed(embedded);
   const data =
     rest.find(part => part.startsWith("data=")) ?? param("data") ?? "";
   const end = rest.findIndex(part => /^(?:@-?\d|data=|am=)/.test(part));
@@ -54,9 +72,8 @@ export function readGoogleLink({ host, path, param }: Link): LinkReading {
     const id = param("destination_place_id", "ftid")?.split(";").pop();
     // The first code is the start's.
     const code = param("geocode")?.split(";")[stops.length];
-    return describeTerm(stops.at(-1), {
-      near: locateRouteStop(code) ?? locateFeature(id),
-    });
+    const near = locateRouteStop(code) ?? locateFeature(id);
+    return asRoute(describeTerm(stops.at(-1), { near }));
   }
   if (kind === "dir")
     return readRoute(
@@ -71,8 +88,10 @@ export function readGoogleLink({ host, path, param }: Link): LinkReading {
   const { view, isWide } = readView(segments, param);
   const reading = describeTerm(term, {
     pin,
+    isNameAlone: kind === "place",
     ...(near ? { near } : viewHint(term && isWide ? undefined : view)),
   });
+  if (kind === "search" && terms[0] && !near) return asSearch(reading);
   const isList = kind === "placelists" || kind === "d" || data.includes("!11m");
   return reading.type === "unreadable" && isList ? unreadable("list") : reading;
 }

@@ -48,3 +48,33 @@ export function routeStopIn(data: string, index: number) {
   const { pin, featureId } = readPlaceTokens(text);
   return { pin: toPoint(Number(lat), Number(lng)) ?? pin, featureId };
 }
+
+const CAMERA = new RegExp(`!2d${DEGREES}!3d${DEGREES}`, "i");
+const EMBEDDED_STOP = new RegExp(`!3m2!1d${DEGREES}!2d${DEGREES}`, "gi");
+const EMBEDDED_NAME = /!1s(0x[^!]*)!2([sz])([^!]*)/g;
+
+/** A name outside plain ASCII comes as base64. */
+function fromBase64(text: string) {
+  try {
+    const bytes = atob(text.replace(/-/g, "+").replace(/_/g, "/"));
+    return new TextDecoder().decode(
+      Uint8Array.from(bytes, byte => byte.charCodeAt(0)),
+    );
+  } catch {
+    return undefined;
+  }
+}
+
+/** What an embedded map's `pb=` says of its place, or of its route's end. */
+export function embeddedIn(fields: string) {
+  const [, featureId, form, name = ""] =
+    [...fields.matchAll(EMBEDDED_NAME)].pop() ?? [];
+  const [, lng, lat] = CAMERA.exec(fields) ?? [];
+  const stop = [...fields.matchAll(EMBEDDED_STOP)].pop();
+  return {
+    featureId,
+    term: form === "z" ? fromBase64(name) : name,
+    camera: toPoint(Number(lat), Number(lng)),
+    routeEnd: stop && toPoint(Number(stop[1]), Number(stop[2])),
+  };
+}

@@ -1,4 +1,11 @@
-export type Family = "google" | "apple" | "short" | "geo";
+export type Family =
+  | "google"
+  | "apple"
+  | "short"
+  | "geo"
+  | "openStreetMap"
+  | "waze"
+  | "organicMaps";
 
 /** A link to one of the map apps, taken apart. */
 export interface Link {
@@ -11,7 +18,7 @@ export interface Link {
   param(...names: string[]): string | undefined;
 }
 
-const PARTS = /^(?:([a-z][a-z.]*):(?:\/\/)?)?([^/?#]*)([^?#]*)(?:\?([^#]*))?/i;
+const PARTS = /^(?:([a-z][a-z0.]*):(?:\/\/)?)?([^/?#]*)([^?#]*)(?:\?([^#]*))?/i;
 const GOOGLE_HOST =
   /^(?:(?:www|maps|consent)\.)?google\.(?:com|cat|[a-z]{2}|com?\.[a-z]{2})$/;
 const SHORT_LINK =
@@ -21,7 +28,17 @@ const APP_SCHEMES = new Map<string, Family>([
   ["google.navigation", "google"],
   ["maps", "apple"],
   ["geo", "geo"],
+  ["waze", "waze"],
+  ["om", "organicMaps"],
+  ["ge0", "organicMaps"],
 ]);
+const WEB_HOSTS: [RegExp, Family][] = [
+  [GOOGLE_HOST, "google"],
+  [/^(?:beta\.)?maps\.apple\.com$/, "apple"],
+  [/^(?:www\.)?(?:openstreetmap|osm)\.org$/, "openStreetMap"],
+  [/^(?:www\.|ul\.)?waze\.com$/, "waze"],
+  [/^(?:omaps\.app|ge0\.me|comaps\.at)$/, "organicMaps"],
+];
 
 /** Decodes once, and leaves bad escapes as they are. */
 export const decodePart = (part: string) =>
@@ -34,9 +51,8 @@ export const decodePart = (part: string) =>
   });
 
 function webFamily(host: string, path: string): Family | undefined {
-  if (GOOGLE_HOST.test(host)) return "google";
-  if (/^(?:beta\.)?maps\.apple\.com$/.test(host)) return "apple";
-  return SHORT_LINK.test(host + path) ? "short" : undefined;
+  if (SHORT_LINK.test(host + path)) return "short";
+  return WEB_HOSTS.find(([hosts]) => hosts.test(host))?.[1];
 }
 
 /** Undefined for any other host, and for one with a port or a user name. */
@@ -50,6 +66,8 @@ export function parseLink(text: string): Link | undefined {
     : APP_SCHEMES.get(scheme);
   if (!family) return undefined;
   const search = scheme === "google.navigation" ? rawHost : query;
+  // In `om://CODE/Name`, the code stands where a host would.
+  const hasNoHost = APP_SCHEMES.get(scheme) === "organicMaps";
   const params = new Map(
     search.split(/&(?:amp;)?/).map(pair => {
       const [name = "", ...value] = pair.split("=");
@@ -58,5 +76,21 @@ export function parseLink(text: string): Link | undefined {
   );
   const param = (...names: string[]) =>
     names.map(name => params.get(name)).find(Boolean);
-  return { text, family, host, path, search, param };
+  return {
+    text,
+    family,
+    host,
+    path: hasNoHost ? `/${rawHost}${path}` : path,
+    search,
+    param,
+  };
+}
+
+/** Which of the two map apps a web address opens. */
+export function mapAppOf(url = ""): "google" | "apple" | undefined {
+  const link = /^https?:\/\//i.test(url) ? parseLink(url) : undefined;
+  if (link?.family === "short")
+    return link.host.endsWith("maps.apple") ? "apple" : "google";
+  const family = link?.family;
+  return family === "google" || family === "apple" ? family : undefined;
 }

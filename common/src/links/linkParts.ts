@@ -1,13 +1,11 @@
 import { parseCoordinates } from "../coordinates";
 import type { LatLng } from "../geo";
 import type { LinkReading, UnreadableReason } from "../wire/links";
+import { isKindOfPlace, isPlaceholder } from "./placeholders";
+import { splitName } from "./splitName";
 
-const PLACEHOLDER =
-  /^(?:dropped pin|marked location|(?:my|current) location|place_id:.*)$/i;
 const BAD_PAIR = /^[-+\d ]*[.,][-+\d., ]*$/;
 export const LABEL_LAST = /^([^(]+)\((.*)\)$/;
-/** In Japanese, the postcode and the address come before the name. */
-const NAME_LAST = /^((?:日本、)?〒[\d-]{8} \S+) (.+)$/;
 
 export const unreadable = (reason: UnreadableReason): LinkReading => ({
   type: "unreadable",
@@ -32,24 +30,26 @@ export const unlessNowhere = (point?: LatLng) =>
   point?.lat || point?.lng ? point : undefined;
 
 export const asName = (text?: string) =>
-  text && !PLACEHOLDER.test(text) && !BAD_PAIR.test(text) && !readPoint(text)
+  text && !isPlaceholder(text) && !BAD_PAIR.test(text) && !readPoint(text)
     ? text
     : undefined;
 
-/** "Name, Street 4, Town" is a name and an address; "10, Street" is not. */
-function splitName(text: string): { name?: string; address?: string } {
-  const [, address, last] = NAME_LAST.exec(text) ?? [];
-  if (last && !text.includes(", ")) return { name: last, address };
-  const [name = "", ...rest] = text.split(/[,،] /);
-  return /^\d+$/.test(name) || rest.length === 0
-    ? { name: text }
-    : { name, address: rest.join(", ") };
+export const asRoute = (reading: LinkReading): LinkReading =>
+  reading.type === "unreadable" ? reading : { ...reading, isRoute: true };
+
+export const asSearch = (reading: LinkReading): LinkReading =>
+  reading.type === "lookup" ? { ...reading, isSearch: true } : reading;
+
+interface TermContext extends Hint {
+  pin?: LatLng;
+  /** This form of link mostly holds a name with no address. */
+  isNameAlone?: boolean;
 }
 
 /** Reads a search term: a point, a labelled point or words. */
 export function describeTerm(
   term = "",
-  { pin, ...hint }: { pin?: LatLng } & Hint = {},
+  { pin, isNameAlone, ...hint }: TermContext = {},
 ): LinkReading {
   const [, beforeLabel, label] = LABEL_LAST.exec(term) ?? [];
   const at = term.lastIndexOf("@");
@@ -63,8 +63,11 @@ export function describeTerm(
       return { type: "place", ...(pin ?? point), name: asName(name?.trim()) };
   }
   const query = asName(term);
-  if (pin) return { type: "place", ...pin, ...(query && splitName(query)) };
-  return query
-    ? { type: "lookup", query, ...splitName(query), ...hint }
-    : { ...unreadable("no-place"), ...hint };
+  const isListed = hint.near !== undefined && !hint.isNearAView;
+  const words = query ? splitName(query, { isNameAlone, isListed }) : {};
+  if (pin) return { type: "place", ...pin, ...words };
+  if (!query) return { ...unreadable("no-place"), ...hint };
+  return !isListed && isKindOfPlace(query)
+    ? { type: "lookup", query, isSearch: true, ...hint }
+    : { type: "lookup", query, ...words, ...hint };
 }

@@ -12,6 +12,10 @@ const described = z.object({
   address: z.string().optional(),
   /** The link as it stood in the text. */
   url: z.string().optional(),
+  /** Other links that were shared with it, each in its line. */
+  note: z.string().optional(),
+  /** The link is a route, and this is its destination. */
+  isRoute: z.boolean().optional(),
   /** Google offsets its points in mainland China. */
   isFromGoogle: z.boolean().optional(),
 });
@@ -25,7 +29,12 @@ const hinted = described.extend({
 
 export const linkReadingSchema = z.discriminatedUnion("type", [
   described.extend({ type: z.literal("place"), ...latLngSchema.shape }),
-  hinted.extend({ type: z.literal("lookup"), query: z.string() }),
+  hinted.extend({
+    type: z.literal("lookup"),
+    query: z.string(),
+    /** The words were searched for, and may mean no one place. */
+    isSearch: z.boolean().optional(),
+  }),
   hinted.extend({
     type: z.literal("unreadable"),
     reason: z.enum([
@@ -33,6 +42,8 @@ export const linkReadingSchema = z.discriminatedUnion("type", [
       "no-place",
       "list",
       "offline",
+      "busy",
+      "server-error",
       "dead-link",
       "too-long",
     ]),
@@ -44,3 +55,9 @@ export type UnreadableReason = Extract<
   LinkReading,
   { type: "unreadable" }
 >["reason"];
+
+/** Why a request got no answer this time. */
+export type RequestFailure = "offline" | "busy" | "server-error";
+
+export const failureOfStatus = (status: number): RequestFailure =>
+  status === 429 ? "busy" : "server-error";

@@ -11,6 +11,8 @@ const CAUSES: Record<UnreadableReason, string> = {
   "no-place": "It doesn't say where the place is.",
   list: "It is a list, not a place. Share its places one by one.",
   offline: "There is no connection, and a short link needs one.",
+  busy: "The server is busy. Try again in a minute.",
+  "server-error": "The server answered with an error.",
   "dead-link": "The short link leads nowhere.",
   "too-long": "The text is over 20,000 characters.",
 };
