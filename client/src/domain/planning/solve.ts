@@ -14,6 +14,6 @@ export type { Day, Problem, Span, Tour, Visit } from "./solver/problem";
 export function* solve(problem: Problem): Job<Tour> {
   if (problem.days.length === 0) return [];
   const tables = new Tables(problem);
-  const exact = isExactlySolvable(problem) && (yield* solveExactly(tables));
+  const exact = isExactlySolvable(tables) && (yield* solveExactly(tables));
   return exact || (yield* search(tables));
 }

@@ -11,12 +11,10 @@ const KM_PER_HOUR: Record<TravelMode, number> = {
 };
 
 /** The straight-line figures that are shown as "≈". */
-export function estimateLeg(
-  mode: TravelMode,
-  from: LatLng,
-  to: LatLng,
-): RouteAnswer {
-  const meters = distanceMeters(from, to);
+export const estimateLeg = (mode: TravelMode, from: LatLng, to: LatLng) =>
+  estimateRoad(mode, distanceMeters(from, to));
+
+export function estimateRoad(mode: TravelMode, meters: number): RouteAnswer {
   return {
     seconds: Math.round((meters * 3.6) / KM_PER_HOUR[mode]),
     meters: Math.round(meters),

@@ -180,13 +180,19 @@ function returnDayIndex(lists: readonly (readonly PlannedStop[])[]) {
 export function planDays(
   context: PlanContext & { home?: Place },
   lists: readonly (readonly PlannedStop[])[],
+  /** Days from the same context, each reused if its list and its ends are the same. */
+  known: readonly PlannedDay[] = [],
 ): PlannedDay[] {
   const { home } = context;
   const returnsOn = returnDayIndex(lists);
   let start = home;
   return lists.map((entries, dayIndex) => {
     const end = dayIndex === returnsOn ? home : undefined;
-    const day = planDay(context, { dayIndex, start, end }, entries);
+    const old = known[dayIndex];
+    const day =
+      old?.stops === entries && old.start === start && old.end === end
+        ? old
+        : planDay(context, { dayIndex, start, end }, entries);
     start = entries.at(-1)?.place ?? start;
     return day;
   });

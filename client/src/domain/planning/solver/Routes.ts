@@ -130,7 +130,7 @@ export class Routes {
 
   private retime(route: Route) {
     const { tables, leaves, latest } = this;
-    const { costs, width, stay, travel, hasOrderRules } = tables;
+    const { costs, width, stay, travel, hasOrderRules, hasTimeCosts } = tables;
     const walkedOf = tables.walked;
     const { day, visits, end } = route;
     const length = visits.length;
@@ -149,13 +149,14 @@ export class Routes {
         begin === Infinity ||
         (hasOrderRules && !tables.mayFollow(at > 0 ? here : NONE, visit));
       if (isFault && fault === NONE) fault = at;
+      if (hasTimeCosts) cost += tables.timeCost(visit, time + minutes, begin);
       time = begin + stay[visit]!;
       leaves[visit] = time;
       // The way back over the day needs this leg again.
       latest[visit] = minutes;
       busy += minutes + stay[visit]!;
       if (walkedOf) walked += walkedOf(here, visit);
-      worth += tables.worth[visit]! - tables.lostWorth(visit, begin);
+      worth += tables.worth[visit]!;
       cost += costs[here * width + visit]! * (at > 0 ? 1 : this.transferShare);
       here = visit;
     }

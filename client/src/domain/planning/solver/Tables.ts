@@ -3,6 +3,8 @@ import type { Problem, Span, Visit } from "./problem";
 
 export const NONE = -1;
 const STEPS_PER_PAUSE = 4_000;
+const COST_PER_MINUTE_OFF = 0.4;
+const MOST_MINUTES_OFF = 180;
 const UNREAD = 0;
 const ONE_SPAN = 1;
 const SEVERAL_SPANS = 2;
@@ -37,6 +39,7 @@ export class Tables {
   readonly isFree: Uint8Array;
   /** Whether anything limits which visits may be neighbours. */
   readonly hasOrderRules: boolean;
+  readonly hasTimeCosts: boolean;
   readonly isCostTravel: boolean;
   readonly travel: (from: number, to: number) => number;
   readonly walked?: (from: number, to: number) => number;
@@ -68,6 +71,8 @@ export class Tables {
     this.nowhere = nowhere;
     this.width = width;
     this.costs = costs;
+    this.hasTimeCosts =
+      !!problem.waitingCost || visits.some(visit => visit.prefers);
     this.isCostTravel = !cost;
     this.travel = cost
       ? between(travel)
@@ -177,13 +182,16 @@ export class Tables {
     return latest;
   }
 
-  /** The worth that a visit loses by beginning then. */
-  lostWorth(visit: number, begin: number): number {
-    const { prefers, worth } = this.visits[visit]!;
-    return !prefers ||
-      prefers.some(span => begin >= span[0] && begin <= span[1])
-      ? 0
-      : worth / 2;
+  /** What it costs to wait for a visit, and to begin it at a time that it does not prefer. */
+  timeCost(visit: number, arrival: number, begin: number): number {
+    if (begin === Infinity) return 0;
+    const { prefers } = this.visits[visit]!;
+    const waiting = (this.problem.waitingCost ?? 0) * (begin - arrival);
+    if (!prefers) return waiting;
+    let off = MOST_MINUTES_OFF;
+    for (const span of prefers)
+      off = Math.min(off, Math.max(0, span[0] - begin, begin - span[1]));
+    return waiting + COST_PER_MINUTE_OFF * off;
   }
 
   /** Whether two visits may be neighbours. NONE is the day's start or end. */

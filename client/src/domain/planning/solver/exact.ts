@@ -1,9 +1,9 @@
 // biome-ignore-all lint/style/noNonNullAssertion: every index here is in range by construction
 import type { Job } from "@/domain/data/job";
-import type { Problem, Tour } from "./problem";
+import type { Tour } from "./problem";
 import { isBetter, NONE, type Tables } from "./Tables";
 
-export const MOST_EXACT_VISITS = 12;
+const MOST_EXACT_VISITS = 12;
 /** Each day looks at every set of visits, so more days allow fewer visits. */
 const MOST_SETS = 3 * 2 ** MOST_EXACT_VISITS;
 
@@ -18,13 +18,11 @@ interface Way {
   previous: Way | undefined;
 }
 
-/** Leaving sooner is not always better with preferred times, so those are searched. */
-export const isExactlySolvable = (problem: Problem) =>
-  problem.visits.length <= MOST_EXACT_VISITS &&
-  problem.days.length * 2 ** problem.visits.length <= MOST_SETS &&
-  !problem.journey &&
-  !problem.evenness &&
-  problem.visits.every(visit => !visit.prefers);
+/** With time costs, leaving sooner is not always better, so those are searched. */
+export const isExactlySolvable = ({ count, problem, hasTimeCosts }: Tables) =>
+  count <= MOST_EXACT_VISITS &&
+  problem.days.length * 2 ** count <= MOST_SETS &&
+  !(problem.journey || problem.evenness || hasTimeCosts);
 
 const isNoWorse = (a: Way, b: Way) =>
   a.time <= b.time &&

@@ -21,11 +21,11 @@ export function appeal(
   visit: number,
   detourWeight = 1,
 ): number {
-  const { route, cost, lostWorth } = cheapestSpot(routes, days, visit);
+  const { route, cost } = cheapestSpot(routes, days, visit);
   if (!route) return 0;
   const { worth, stay } = routes.tables;
   const minutes = stay[visit]! + detourWeight * Math.max(0, cost);
-  return (worth[visit]! - lostWorth) / (1 + minutes);
+  return worth[visit]! / (1 + minutes);
 }
 
 /** Takes visits out of a day, with any tied to them, and adds them to `lifted`. */

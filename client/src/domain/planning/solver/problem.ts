@@ -16,7 +16,7 @@ export interface Visit {
   isLast?: boolean;
   /** Two such visits are never made neighbours. */
   keepsApart?: boolean;
-  /** Begun at any other time it is worth half. Nobody waits for these times. */
+  /** Each minute away from these times adds to the cost. Nobody waits for them. */
   prefers?: Span[];
 }
 
@@ -56,6 +56,8 @@ export interface Problem {
   walked?: (from: number, to: number) => number;
   /** Cost for each squared hour that a day is busy, which evens the days out. */
   evenness?: number;
+  /** Cost for each minute spent waiting for a visit to begin. */
+  waitingCost?: number;
   /** A day's visits come in the order in which they are listed. */
   keepsOrder?: boolean;
   /** How long to search, as a multiple of the usual. */

@@ -2,12 +2,11 @@
 import type { Route, Routes } from "./Routes";
 import { NONE } from "./Tables";
 
-/** Where a visit can go, and what that adds to the cost and takes from its worth. */
+/** Where a visit can go, and what that adds to the cost. */
 export interface Spot {
   route: Route | undefined;
   at: number;
   cost: number;
-  lostWorth: number;
 }
 
 /** Whether the next day can start from `visit` in place of `from`. */
@@ -57,10 +56,10 @@ function trySpot(
   const others = isEmpty ? 0 : route.busy - travel(before, after);
   const busy = others + minutesIn + stay + minutesOut;
   const cost =
-    detour + routes.evenness * (busy * busy - route.busy * route.busy);
-  const lostWorth = tables.lostWorth(visit, begin);
-  if (busy > route.mostBusy || lostWorth > best.lostWorth) return;
-  if (lostWorth === best.lostWorth && cost >= best.cost) return;
+    detour +
+    routes.evenness * (busy * busy - route.busy * route.busy) +
+    (tables.hasTimeCosts ? tables.timeCost(visit, arrival, begin) : 0);
+  if (busy > route.mostBusy || cost >= best.cost) return;
   if (
     tables.hasOrderRules &&
     !(
@@ -78,7 +77,6 @@ function trySpot(
   best.route = route;
   best.at = at;
   best.cost = cost;
-  best.lostWorth = lostWorth;
 }
 
 /** The solver's inner loop. It rules out most of a day's spots by their detour alone. */
@@ -105,7 +103,7 @@ function tryDay(routes: Routes, route: Route, visit: number, best: Spot) {
       detour -= (1 - transferShare) * (wayOut - direct + (at > 0 ? 0 : wayIn));
     else if (detour > mostDetour) continue;
     else if (at === 0) detour -= (1 - transferShare) * (wayIn - direct);
-    if (detour + evening < best.cost || best.lostWorth > 0)
+    if (detour + evening < best.cost)
       trySpot(routes, route, at, visit, detour, best);
   }
 }
@@ -117,12 +115,7 @@ function tryChain(routes: Routes, route: Route, chain: number[], best: Spot) {
   for (let at = 0; at <= visits.length; at++) {
     routes.insert(route, at, chain);
     if (routes.faultCount <= faultCount && routes.cost - cost < best.cost)
-      Object.assign(best, {
-        route,
-        at,
-        cost: routes.cost - cost,
-        lostWorth: 0,
-      });
+      Object.assign(best, { route, at, cost: routes.cost - cost });
     routes.set(route, visits);
   }
 }
@@ -134,12 +127,7 @@ export function cheapestSpot(
   visit: number,
 ): Spot {
   const { tables } = routes;
-  const best: Spot = {
-    route: undefined,
-    at: 0,
-    cost: Infinity,
-    lostWorth: Infinity,
-  };
+  const best: Spot = { route: undefined, at: 0, cost: Infinity };
   tables.steps += days.length + 1;
   for (let index = 0; index < days.length; index++) {
     const route = days[index]!;
