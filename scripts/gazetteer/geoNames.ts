@@ -23,6 +23,9 @@ export interface Town extends LatLng {
 
 export const nameKey = (name: string) => wordsOf(name).join("");
 
+export const regionKey = (town: Town) =>
+  `${town.countryCode}.${town.divisions[0]}`;
+
 export const sizeOf = ({ people }: Town) =>
   Math.log10(Math.max(LEAST_PEOPLE, people));
 

@@ -9,7 +9,7 @@ import {
 } from "../../common/src/gazetteer/packFormat";
 import { readAirports } from "./airports";
 import { findDistricts } from "./districts";
-import { readTowns, sizeOf, type Town } from "./geoNames";
+import { readTowns, regionKey, sizeOf, type Town } from "./geoNames";
 import { readTable } from "./packageData";
 import { listRegions } from "./regions";
 import { readRows } from "./rowFiles";
@@ -18,14 +18,22 @@ import { addScriptNames, addWrittenNames } from "./townNames";
 
 export const PACKED_DIR = "common/src/gazetteer/packed";
 
-const LEAST_PEOPLE = 3_000;
+/** The least people of a town that is kept: fewer where travelers go to villages. */
+const LEAST_PEOPLE: [countries: RegExp, people: number][] = [
+  [/CH|GR|HR|IE|IS|ME|MT|NO|NZ|SI/, 500],
+  [/AT|ES|FR|GB|IT|NL|PT|DK|SE|JP/, 1_000],
+  [/BE|CZ|DE|CA/, 2_000],
+  [/US/, 3_000],
+  [/./, 5_000],
+];
 /** A village is kept if it lies this close to a row, or is named in many languages. */
-const BESIDE_A_ROW_METERS = 8_000;
+const BESIDE_A_ROW_METERS = 15_000;
 const MANY_ALTERNATES = 18;
 const TOWNS_PER_RUN = 64;
 const BANDS_PER_DEGREE = 5;
 
-const regionKey = (town: Town) => `${town.countryCode}.${town.divisions[0]}`;
+const leastPeople = ({ countryCode }: Town) =>
+  LEAST_PEOPLE.find(([countries]) => countries.test(countryCode))?.[1] ?? 0;
 
 function gridOf<Item extends Town | Sight>(items: Item[]) {
   const grid = new Grid<Item>();
@@ -78,14 +86,14 @@ export function packGazetteer(): { towns: PackedTowns; sights: PackedSights } {
   const rowGrid = gridOf(sights);
   const twins = new Set(sights.map(sight => sight.twin));
   const isKept = (town: Town) =>
-    town.people >= LEAST_PEOPLE ||
+    town.people >= leastPeople(town) ||
     town.fame ||
     town.featureCode === "PPLC" ||
     town.alternates.length >= MANY_ALTERNATES ||
     rowGrid.within(town, BESIDE_A_ROW_METERS).length > 0;
   const runs = toRuns(towns.filter(town => !twins.has(town) && isKept(town)));
 
-  const regions = listRegions();
+  const regions = listRegions(towns);
   const runRegions = runs.map(([town]) =>
     regions.numberOf(regionKey(town as Town)),
   );

@@ -26,10 +26,10 @@ const matchToHit = ({ entry, name, isFull }: Match) => ({
 });
 
 export const findByName = async (query: string, near?: LatLng) =>
-  search(await loadNames(), query, near).map(matchToHit);
+  (await search(await loadNames(), query, near)).map(matchToHit);
 
 export async function findSureMatch(query: string, near?: LatLng) {
-  const match = sureMatch(await loadNames(), query, near);
+  const match = await sureMatch(await loadNames(), query, near);
   return match && matchToHit(match);
 }
 

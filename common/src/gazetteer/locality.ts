@@ -6,6 +6,8 @@ const REACH_METERS = 30_000;
 /** A sight this small says what city its surroundings are in. */
 const SMALL_SIGHT_METERS = 1_000;
 const SIGHT_SPREAD_METERS = 900;
+/** Past this a city is drawn by its districts, and would swallow its neighbours. */
+const LARGEST_SIZE = 6.2;
 const SMALLEST_VILLAGE_SIZE = 3.2;
 /** Codes that ISO 3166-1 only reserves, and the countries they belong to. */
 const PARENTS: Record<string, string> = {
@@ -27,9 +29,9 @@ export const spreadMeters = (size: number) => 40 * 10 ** (0.4 * size);
 function remoteness({ item, meters }: Neighbour): number {
   if (!item.visit || item.size > 0 || isSettlement(item)) {
     const least = item.visit ? SMALLEST_VILLAGE_SIZE : 0;
-    const spread = spreadMeters(Math.max(least, item.size));
+    const size = Math.min(LARGEST_SIZE, Math.max(least, item.size));
     // A town's point is seldom its very middle, but a row's is where people go.
-    return (meters + (item.visit ? 100 : 250)) / spread;
+    return (meters + (item.visit ? 100 : 250)) / spreadMeters(size);
   }
   const { radiusMeters } = item.visit;
   if (item.kind === "airport") return meters / radiusMeters;

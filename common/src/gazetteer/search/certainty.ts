@@ -17,8 +17,8 @@ const contenders = (matches: Match[]) =>
       isFull && score > (matches[0]?.score ?? 0) - CLEAR_LEAD,
   );
 
-export function sureMatch(index: NameIndex, text: string, near?: LatLng) {
-  const matches = search(index, text, near);
+export async function sureMatch(index: NameIndex, text: string, near?: LatLng) {
+  const matches = await search(index, text, near);
   const [best, ...rivals] = contenders(matches);
   if (!best || best !== matches[0]) return undefined;
   const { entry, name } = best;
@@ -34,11 +34,11 @@ export function sureMatch(index: NameIndex, text: string, near?: LatLng) {
 }
 
 /** A short code repeats every degree, so each likely namesake gives a point. */
-export function shortCodePoints(
+export async function shortCodePoints(
   index: NameIndex,
   { code, town }: { code: string; town: string },
   near?: LatLng,
-): LatLng[] {
+): Promise<LatLng[]> {
   const parts = town
     .split(/[,、]/)
     .map(part => part.replace(/\d+/g, ""))
@@ -47,7 +47,7 @@ export function shortCodePoints(
   // A ward may be unknown, so parts are dropped from the front.
   for (let from = 0; from < parts.length; from++) {
     const text = parts.slice(from).join(" ");
-    const points = contenders(search(index, text, near))
+    const points = contenders(await search(index, text, near))
       .filter(({ entry, isWhole }) => entry.size > 0 || isWhole)
       .flatMap(({ entry }) => locateShortCode(code, entry) ?? []);
     const distinct = points.filter(

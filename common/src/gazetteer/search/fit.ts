@@ -4,6 +4,7 @@ import { doubtOfWhere, type TypedWord } from "./query";
 import { loosen, spell } from "./spelling";
 
 const COMMON_WEIGHT = 0.35;
+const KIND_DOUBT = 0.4;
 
 /** How well a query fits one name of a place. */
 export interface Fit {
@@ -91,7 +92,7 @@ const namesItsKind = (typed: TypedWord, { entry }: Listing) =>
 /** What a typed word that is not in the name costs. Infinity rules the place out. */
 function doubtOfExtra(typed: TypedWord, listing: Listing): number {
   if (typed.isFiller) return 0.1;
-  if (namesItsKind(typed, listing)) return 0.4;
+  if (namesItsKind(typed, listing)) return KIND_DOUBT;
   const doubt = doubtOfWhere(typed, listing);
   if (doubt === 0) return 0;
   // "Kinkakuji golden pavilion" gives two of its names.
@@ -137,6 +138,8 @@ function fitName(
   });
   if (doubt === Infinity) return undefined;
   const share = typedWeight / weight;
+  // Half a word and a kind is thin evidence: "wat po" is not Pompeii.
+  if (own > 0 && typedOwn < 1 && doubt >= KIND_DOUBT) doubt += 1.5;
   const isFull = own > 0 ? typedOwn === own : share > 0.99;
   const quality =
     2 * share + (isFull ? 1.3 : 0) + (share > 0.99 ? 0.7 : 0) - doubt;

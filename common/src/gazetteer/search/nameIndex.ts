@@ -2,9 +2,11 @@ import type { Atlas } from "../atlas";
 import { type Country, type Entry, isArea, type Region } from "../entry";
 import { forEachInSlices } from "../slices";
 import { COMMON_WORDS, type Word } from "./commonWords";
+import { Shelves } from "./shelves";
 import { loosen, spell } from "./spelling";
 
 const KEY_LETTERS = 3;
+
 /** Only places this well known answer to two letters, or to a slip. */
 export const NOTABLE_FAME = 4.8;
 /** And only these to one letter. */
@@ -30,6 +32,8 @@ export interface NameIndex {
   whereWords: Set<string>;
   /** The words that a slip may be put right to. */
   vocabulary: Set<string>;
+  /** Lists the small towns that these words could name. A search needs them. */
+  listSmallTowns(words: string[]): Promise<unknown>;
 }
 
 export const keyOf = (letters: string) => letters.slice(0, KEY_LETTERS);
@@ -49,13 +53,10 @@ const holdsPlaces = (entry: Entry) =>
   (entry.visit?.radiusMeters ?? 0) >= 8_000;
 
 export async function indexNames({ entries }: Atlas): Promise<NameIndex> {
-  const index: NameIndex = {
-    listings: new Map(),
-    areas: new Map(),
-    whereWords: new Set(),
-    vocabulary: new Set(COMMON_WORDS),
-  };
-  const { listings, areas, whereWords, vocabulary } = index;
+  const listings = new Map<string, Listing[]>();
+  const areas = new Map<string, Entry[]>();
+  const whereWords = new Set<string>();
+  const vocabulary = new Set(COMMON_WORDS);
   const spelled = new Map<string | Region | Country, string>();
 
   function whereText(place: string | Region | Country): string {
@@ -95,7 +96,7 @@ export async function indexNames({ entries }: Atlas): Promise<NameIndex> {
     if (holdsPlaces(entry)) file(areas, letters, entry);
   }
 
-  await forEachInSlices(entries, entry => {
+  function list(entry: Entry) {
     const listing: Listing = {
       entry,
       letters: "|",
@@ -105,6 +106,19 @@ export async function indexNames({ entries }: Atlas): Promise<NameIndex> {
     };
     addName(listing, entry.name);
     for (const name of entry.otherNames) addName(listing, name);
+  }
+
+  const shelves = new Shelves();
+  let region: Region | undefined;
+  await forEachInSlices(entries, entry => {
+    if (entry.fame >= NOTABLE_FAME || entry.otherNames.length > 0)
+      return list(entry);
+    shelves.add(entry);
+    // What a query means must not depend on which shelves were opened.
+    if (entry.region !== region) whereText(entry.region);
+    if (entry.city !== entry.name) whereText(entry.city);
+    region = entry.region;
   });
-  return index;
+  const listSmallTowns = (words: string[]) => shelves.open(words, list);
+  return { listings, areas, whereWords, vocabulary, listSmallTowns };
 }
