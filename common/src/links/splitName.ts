@@ -47,6 +47,10 @@ export function splitName(
   const [, before, last] = NAME_LAST.exec(text) ?? [];
   if (last && !text.includes(", ")) return { name: last, address: before };
   const [, code, afterCode] = CODE_FIRST.exec(text) ?? [];
+  // Addresses in the Gulf have dashes for commas.
+  const dashed = text.split(" - ");
+  if (!code && dashed.length > 2 && countryNamed(dashed.at(-1) ?? ""))
+    return { name: dashed[0], address: dashed.slice(1).join(" - ") };
   const parts = (afterCode ?? text).split(/[,،] /);
   // After a plus code comes the name, or else only the code's town.
   const hasTownAfterName =

@@ -3,6 +3,8 @@ import { latLngSchema } from "../geo";
 
 export const MAX_SHARED_TEXT_LENGTH = 20_000;
 
+const REQUEST_FAILURES = ["offline", "busy", "server-error"] as const;
+
 export const linkRequestSchema = z.object({
   text: z.string().max(MAX_SHARED_TEXT_LENGTH),
 });
@@ -41,9 +43,8 @@ export const linkReadingSchema = z.discriminatedUnion("type", [
       "not-a-map-link",
       "no-place",
       "list",
-      "offline",
-      "busy",
-      "server-error",
+      "search",
+      ...REQUEST_FAILURES,
       "dead-link",
       "too-long",
     ]),
@@ -57,7 +58,10 @@ export type UnreadableReason = Extract<
 >["reason"];
 
 /** Why a request got no answer this time. */
-export type RequestFailure = "offline" | "busy" | "server-error";
+export type RequestFailure = (typeof REQUEST_FAILURES)[number];
+
+export const isRequestFailure = (reason: string): reason is RequestFailure =>
+  REQUEST_FAILURES.some(failure => failure === reason);
 
 export const failureOfStatus = (status: number): RequestFailure =>
   status === 429 ? "busy" : "server-error";

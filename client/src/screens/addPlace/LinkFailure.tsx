@@ -10,6 +10,7 @@ const CAUSES: Record<UnreadableReason, string> = {
   "not-a-map-link": "It is not a map link from Google Maps or Apple Maps.",
   "no-place": "It doesn't say where the place is.",
   list: "It is a list, not a place. Share its places one by one.",
+  search: "It is a search, not a place. Choose a result, and share that.",
   offline: "There is no connection, and a short link needs one.",
   busy: "The server is busy. Try again in a minute.",
   "server-error": "The server answered with an error.",

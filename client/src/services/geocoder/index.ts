@@ -5,14 +5,20 @@ import {
   geocodeAnswerSchema,
   MAX_QUERY_LENGTH,
 } from "@saved-places/common/wire/geocode";
+import type { RequestFailure } from "@saved-places/common/wire/links";
 import { askBackend, backendUrl } from "@/services/backend";
+import { failureOf } from "@/services/backend/failureOf";
 
 export interface Geocoder {
   /** Best match first. No hits when offline, refused or out of time. */
   search(
     query: string,
     near?: LatLng,
-  ): Promise<{ hits: GeocodeHit[]; hasFailed?: boolean }>;
+  ): Promise<{
+    hits: GeocodeHit[];
+    hasFailed?: boolean;
+    failure?: RequestFailure;
+  }>;
 }
 
 const backendGeocoder: Geocoder = {
@@ -21,7 +27,9 @@ const backendGeocoder: Geocoder = {
     const answer = await askBackend("/geocode", geocodeAnswerSchema, {
       query: near ? { q, near: formatPoint(near) } : { q },
     });
-    return answer.ok ? { hits: answer.value } : { hits: [], hasFailed: true };
+    return answer.ok
+      ? { hits: answer.value }
+      : { hits: [], hasFailed: true, failure: failureOf(answer) };
   },
 };
 

@@ -1,10 +1,8 @@
 import { readShare } from "@saved-places/common/links";
 import { readWithoutRequest } from "@saved-places/common/links/follow";
-import {
-  failureOfStatus,
-  linkReadingSchema,
-} from "@saved-places/common/wire/links";
+import { linkReadingSchema } from "@saved-places/common/wire/links";
 import { askBackend } from "@/services/backend";
+import { failureOf } from "@/services/backend/failureOf";
 
 /** A browser cannot read a redirect, so a short link alone goes to the backend. */
 export const readSharedText = (text: string) =>
@@ -14,8 +12,5 @@ export const readSharedText = (text: string) =>
     const answer = await askBackend("/links", linkReadingSchema, {
       json: { text: link.text },
     });
-    if (answer.ok) return answer.value;
-    if (answer.reason === "unreachable") return local;
-    const status = answer.reason === "refused" ? answer.status : 500;
-    return { ...local, reason: failureOfStatus(status) };
+    return answer.ok ? answer.value : { ...local, reason: failureOf(answer) };
   });

@@ -1,0 +1,267 @@
+import { countryNamed } from "@saved-places/common/addressParts";
+import { foldText } from "@saved-places/common/fold";
+import { distanceMeters } from "@saved-places/common/geo";
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
+import type { Placement } from "@/domain/shares/sharedPlace";
+import { fitStreet, type StreetFit } from "./fitAddress";
+import { fitName, isNickname, NAME_FIT, type NameFit } from "./fitName";
+import {
+  isBusiness,
+  isFixture,
+  isSettlement,
+  isWellKnown,
+  mayHaveBranches,
+  namesKind,
+  radiusMeters,
+} from "./placeKinds";
+import type { Sought } from "./sought";
+
+/** The worst of 54 real feature ids lay 9.8 km from its place. */
+export const HINT_REACH_METERS = 11_000;
+/** A map's camera has stood up to 28 km from the place. */
+export const VIEW_REACH_METERS = 30_000;
+/** Half of all ids lie this close. */
+const ON_THE_SPOT_METERS = 150;
+/** A street's one point can be this far from a house on it. */
+const ALONG_STREET_METERS = 1_200;
+const TOWN_CENTRE_METERS = 700;
+const MAX_MATCHES = 5;
+
+/** One place, weighed against the clues. */
+interface Candidate {
+  hit: GeocodeHit;
+  name: NameFit;
+  street: StreetFit;
+  /** False only if it is known to lie outside the address's town. */
+  isInTown: boolean;
+  isOnTheSpot: boolean;
+  metersFromHint: number;
+}
+
+function isInTown(
+  hit: GeocodeHit,
+  { address, town, near, isNearAView }: Sought,
+): boolean {
+  if (!address) return true;
+  const countryCode = town?.countryCode ?? address.countryCode;
+  if (countryCode && hit.countryCode && countryCode !== hit.countryCode)
+    return false;
+  if (hit.isTown || (isSettlement(hit) && hit.city === hit.name)) return true;
+  const named = [...address.towns, town?.city ?? ""].map(foldText);
+  if (hit.city && named.includes(foldText(hit.city))) return true;
+  if (!town)
+    return (
+      address.towns.every(countryNamed) || (near !== undefined && !isNearAView)
+    );
+  const isCityState = countryNamed(town.name) === countryCode;
+  return (
+    isCityState || !hit.city || distanceMeters(town, hit) <= TOWN_CENTRE_METERS
+  );
+}
+
+function weigh(hit: GeocodeHit, sought: Sought): Candidate[] {
+  const { near, isNearAView, address, town } = sought;
+  const centre = near ?? town;
+  const metersFromHint = centre ? distanceMeters(centre, hit) : 0;
+  const isHinted = near !== undefined && !isNearAView;
+  const reach = isHinted && !hit.isTown ? HINT_REACH_METERS : VIEW_REACH_METERS;
+  if (metersFromHint > reach + radiusMeters(hit)) return [];
+  const name =
+    hit.kind === "address" ? NAME_FIT.none : fitName(sought.name, hit);
+  const street = address && fitStreet(address, hit);
+  if (!name && street !== "door" && street !== "street") return [];
+  const isOnTheSpot = isHinted && metersFromHint <= ON_THE_SPOT_METERS;
+  return [
+    {
+      hit,
+      name,
+      street,
+      isInTown: isInTown(hit, sought),
+      isOnTheSpot,
+      metersFromHint,
+    },
+  ];
+}
+
+/** Whether a place that has the name is the one meant, and not a namesake. */
+function isTheNamesake(
+  candidate: Candidate,
+  all: Candidate[],
+  sought: Sought,
+): boolean {
+  const { hit, name, street, isOnTheSpot } = candidate;
+  const isListed = sought.near !== undefined && !sought.isNearAView;
+  const isArea =
+    isSettlement(hit) || (hit.kind === "street" && !isWellKnown(hit));
+  // A café named after its town or street has a house number; they have none.
+  if (isArea && sought.address?.hasHouseNumber) return false;
+  if (isFixture(hit) && !sought.name.whole.some(word => namesKind(word, hit)))
+    return false;
+  if (isWellKnown(hit) && !isBusiness(hit)) {
+    if (isListed && !isSettlement(hit) && isNickname(sought.name, hit))
+      return false;
+    // A sight's postal town is often not the city that travelers name.
+    const countryCode =
+      sought.town?.countryCode ??
+      sought.address?.countryCode ??
+      hit.countryCode;
+    const hasOwnName = sought.name.whole.some(word => !word.senses);
+    return (
+      candidate.isInTown ||
+      (hasOwnName &&
+        countryCode === hit.countryCode &&
+        (name === NAME_FIT.same || isListed))
+    );
+  }
+  if (isOnTheSpot || street === "door") return true;
+  if (!candidate.isInTown) return street === "street" && !mayHaveBranches(hit);
+  if (!isBusiness(hit)) return true;
+  const metersTo = (isWanted: (each: Candidate) => boolean) =>
+    Math.min(
+      ...all
+        .filter(each => each.isInTown && isWanted(each))
+        .map(each => distanceMeters(each.hit, hit)),
+    );
+  const toDoor = metersTo(each => each.street === "door");
+  if (toDoor < Infinity) return toDoor <= ON_THE_SPOT_METERS;
+  if (street === "street") return true;
+  const toStreet = metersTo(
+    each => each.street === "street" || each.street === "other-door",
+  );
+  if (mayHaveBranches(hit))
+    return (
+      street === undefined &&
+      (toStreet <= ON_THE_SPOT_METERS || !(isListed || sought.address))
+    );
+  // A corner house has two addresses.
+  if (street === "other-street") return toStreet <= ON_THE_SPOT_METERS;
+  return toStreet === Infinity || toStreet <= ALONG_STREET_METERS;
+}
+
+/** 0 if it cannot be taken without asking. The highest wins. */
+function certainty(
+  candidate: Candidate,
+  all: Candidate[],
+  sought: Sought,
+): number {
+  const { hit, name, street, isInTown } = candidate;
+  if (name >= NAME_FIT.alike && isTheNamesake(candidate, all, sought)) {
+    const agreement =
+      street === "door"
+        ? 4
+        : street === "street" && hit.kind !== "street"
+          ? 2
+          : 0;
+    return 2 + name + agreement - (hit.isApproximate ? 1.5 : 0);
+  }
+  // A street and number that agree are a match without the name.
+  return street === "door" && isInTown && !hit.isApproximate
+    ? 1 + name / 10
+    : 0;
+}
+
+function findSureOne(all: Candidate[], sought: Sought): Candidate | undefined {
+  const scores = all.map(each => certainty(each, all, sought));
+  const top = Math.max(0.5, ...scores);
+  const best = all.filter((_, at) => scores[at] === top);
+  const [first] = best;
+  if (!first) return undefined;
+  const isApart = (other: Candidate) =>
+    distanceMeters(other.hit, first.hit) > radiusMeters(first.hit);
+  // The hint settles it only for a namesake that lies right under it.
+  const rivals = all.filter(
+    (each, at) =>
+      isApart(each) &&
+      (scores[at] === top ||
+        (each.isOnTheSpot &&
+          each.name >= NAME_FIT.alike &&
+          !isFixture(each.hit) &&
+          top < 6)),
+  );
+  if (
+    rivals.length === 0 ||
+    (first.isOnTheSpot && !rivals.some(each => each.isOnTheSpot))
+  )
+    return first;
+  const [only, ...others] = rivals.filter(each => each.isOnTheSpot);
+  return !first.isOnTheSpot &&
+    others.length === 0 &&
+    only &&
+    certainty(only, all, sought) > 0
+    ? only
+    : undefined;
+}
+
+/** Another business at the same door says where the place is, not what it is. */
+const asDoor = ({
+  name,
+  address,
+  lat,
+  lng,
+  city,
+  countryCode,
+}: GeocodeHit): GeocodeHit => ({
+  name,
+  address,
+  lat,
+  lng,
+  city,
+  countryCode,
+  kind: "address",
+});
+
+/** The sure match among these hits; or else the best evidence, and what to offer. */
+export function judgeHits(
+  hits: readonly GeocodeHit[],
+  sought: Sought,
+): Placement {
+  const all = hits
+    .flatMap(hit => weigh(hit, sought))
+    .sort((a, b) => a.metersFromHint - b.metersFromHint);
+  const sure = findSureOne(all, sought);
+  const best = sure && (sure.name ? sure.hit : asDoor(sure.hit));
+  const matches = all
+    .filter(({ name, isInTown, hit }) => name && isInTown && hit !== best)
+    .sort((a, b) => b.name - a.name)
+    .map(({ hit }) => hit)
+    .filter(
+      (hit, at, list) =>
+        !list
+          .slice(0, at)
+          .some(
+            other =>
+              other.name === hit.name &&
+              distanceMeters(other, hit) <= ON_THE_SPOT_METERS,
+          ),
+    )
+    .slice(0, MAX_MATCHES);
+  const { town, address, near, isNearAView } = sought;
+  const locality = {
+    city: (best && isWellKnown(best) ? best.city : town?.city) ?? best?.city,
+    countryCode: town?.countryCode ?? address?.countryCode ?? best?.countryCode,
+  };
+  if (best) {
+    // A street or a town that was itself shared is as exact as it can be.
+    const isApproximate =
+      best.isApproximate &&
+      (isWellKnown(best) || !(isSettlement(best) || best.kind === "street"));
+    return {
+      ...locality,
+      best,
+      matches,
+      point: best,
+      ...(isApproximate && { isApproximate }),
+    };
+  }
+  const onStreet = all.filter(
+    each =>
+      each.isInTown && (each.street === "street" || each.street === "door"),
+  );
+  const street = (
+    onStreet.find(each => each.name >= NAME_FIT.alike) ?? onStreet[0]
+  )?.hit;
+  const point = street ?? (isNearAView ? undefined : near);
+  return point
+    ? { ...locality, matches, point, isApproximate: true }
+    : { ...locality, matches, startingPoint: town ?? near };
+}

@@ -1,0 +1,176 @@
+// The one path from what is known of a place to its pin, for shares and imports.
+import {
+  locateShortCode,
+  splitShortCode,
+} from "@saved-places/common/coordinates";
+import { findPoints, findSureMatch } from "@saved-places/common/gazetteer";
+import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import type { LinkReading } from "@saved-places/common/wire/links";
+import { fromGooglePoint, mayBeInChina } from "@/domain/map/china";
+import { readAddress } from "@/domain/shares/placing/fitAddress";
+import {
+  HINT_REACH_METERS,
+  judgeHits,
+} from "@/domain/shares/placing/judgeHits";
+import { fullAddress, prepareSought } from "@/domain/shares/placing/sought";
+import type { Clues, Placement } from "@/domain/shares/sharedPlace";
+import type { Geocoder } from "@/services/geocoder";
+import { findLocality } from "@/services/locality";
+import { findSightsAround, findTown, findTownsNamed } from "./wellKnown";
+
+const isExact = ({ point, isApproximate }: Placement) =>
+  point !== undefined && !isApproximate;
+
+async function findAddressTown(clues: Clues) {
+  const address = fullAddress(clues);
+  // A view may be far from the address, so it only ranks namesakes.
+  const near = clues.isNearAView ? undefined : clues.near;
+  return address ? findTown(readAddress(address), near) : undefined;
+}
+
+/** Where streets have no names, Google's address is a plus code and a town. */
+async function placeCode({
+  address = "",
+  near,
+  isNearAView,
+}: Clues): Promise<Placement | undefined> {
+  const code = splitShortCode(address)?.code;
+  if (!code) return undefined;
+  // A short code repeats every degree, so a view or a namesake can misplace it.
+  const [point, other] =
+    near && !isNearAView
+      ? [locateShortCode(code, near)]
+      : await findPoints(address, near).catch(() => []);
+  return point && { point, ...(other && { isApproximate: true }) };
+}
+
+async function placeByName({
+  name,
+  address,
+  near,
+  isNearAView,
+}: Clues): Promise<Placement | undefined> {
+  if (!name || address || (near && !isNearAView)) return undefined;
+  const best = await findSureMatch(name, near).catch(() => undefined);
+  if (!best) return undefined;
+  const { city, countryCode, isApproximate } = best;
+  return { best, point: best, city, countryCode, isApproximate };
+}
+
+/** An id's position can lie across a border from the address. */
+async function keepInCountry(
+  placement: Placement,
+  near?: LatLng,
+  town?: LatLng,
+) {
+  if (!town || !near || placement.point !== near) return placement;
+  const { countryCode = placement.countryCode } = await findLocality(near);
+  return countryCode === placement.countryCode
+    ? placement
+    : { ...placement, point: town };
+}
+
+/**
+ * Looks in the gazetteer and then, if given one and still unsure, asks the
+ * geocoder. It never rejects, and with no geocoder it makes no request.
+ */
+export async function placeClues(
+  clues: Clues,
+  geocoder?: Geocoder,
+): Promise<Placement> {
+  const { name, address, near } = clues;
+  const town = await findAddressTown(clues);
+  const coded = await placeCode(clues);
+  if (coded)
+    return { city: town?.city, countryCode: town?.countryCode, ...coded };
+  const named = await placeByName(clues);
+  if (named && (isExact(named) || !geocoder)) return named;
+
+  const centre = near && !clues.isNearAView ? near : (town ?? near);
+  const sights = centre ? await findSightsAround(centre) : [];
+  const around = sights.filter(
+    hit => centre && distanceMeters(centre, hit) <= HINT_REACH_METERS,
+  );
+  const sought = prepareSought(
+    town && clues.isNearAView ? { name, address } : clues,
+    town,
+    around,
+  );
+  const mayBeTown =
+    name && (centre || address) && !sought.address?.hasHouseNumber;
+  const known = [
+    ...sights,
+    ...(mayBeTown ? await findTownsNamed(name, centre) : []),
+  ];
+  const offline = judgeHits(known, sought);
+  if (isExact(offline) || !geocoder) return keepInCountry(offline, near, town);
+
+  const queries = new Set([
+    [name, address].filter(Boolean).join(", "),
+    centre && name,
+    address,
+  ]);
+  const answers = await Promise.all(
+    [...queries].flatMap(query =>
+      query ? geocoder.search(query, centre) : [],
+    ),
+  );
+  const online = judgeHits(
+    [...known, ...answers.flatMap(({ hits }) => hits)],
+    sought,
+  );
+  const requestFailure = answers.find(answer => answer.failure)?.failure;
+  if (isExact(online)) return online;
+  return {
+    ...(named ?? (await keepInCountry(online, near, town))),
+    requestFailure,
+  };
+}
+
+/** Google's point in China, put right. Without the borders it cannot be trusted. */
+async function correctPoint(
+  point: LatLng,
+  isFromGoogle?: boolean,
+): Promise<Placement> {
+  if (!isFromGoogle || !mayBeInChina(point)) return { point };
+  const { countryCode } = await findLocality(point);
+  return countryCode
+    ? { point: fromGooglePoint(point, countryCode) }
+    : { point, isApproximate: true };
+}
+
+/** Places what a link says. `given` fills in what the link itself lacks. */
+export async function placeReading(
+  reading: LinkReading,
+  geocoder?: Geocoder,
+  given: Clues = {},
+): Promise<Placement> {
+  const name = reading.name ?? given.name;
+  const address = reading.address ?? given.address;
+  if (reading.type === "place") {
+    const point = { lat: reading.lat, lng: reading.lng };
+    const town = await findAddressTown({ address, near: point });
+    return {
+      city: town?.city,
+      countryCode: town?.countryCode,
+      ...(await correctPoint(point, reading.isFromGoogle)),
+    };
+  }
+  const { near, isNearAView } = reading.near ? reading : given;
+  const hint =
+    near &&
+    (await correctPoint(near, reading.near && reading.isFromGoogle)).point;
+  const placement = await placeClues(
+    { name, address, near: hint, isNearAView },
+    geocoder,
+  );
+  // Google works out its plus codes from its own, shifted points.
+  const isCoded =
+    placement.point && !placement.best && splitShortCode(address ?? "");
+  return placement.point && isCoded
+    ? {
+        ...placement,
+        ...(await correctPoint(placement.point, reading.isFromGoogle)),
+      }
+    : placement;
+}

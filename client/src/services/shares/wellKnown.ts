@@ -1,0 +1,66 @@
+// What placing asks of the gazetteer. A browser that cannot load it knows nothing.
+import { countryNamed } from "@saved-places/common/addressParts";
+import { findByName, sightsNear } from "@saved-places/common/gazetteer";
+import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
+import type { Address } from "@/domain/shares/placing/fitAddress";
+import { VIEW_REACH_METERS } from "@/domain/shares/placing/judgeHits";
+import { isSettlement } from "@/domain/shares/placing/placeKinds";
+
+const CELLS_PER_DEGREE = 10;
+const CELL_REACH_METERS = VIEW_REACH_METERS + 10_000;
+const MOST_REMEMBERED = 500;
+
+/** The rows of one file mostly lie in a few towns, so answers are kept. */
+function remembering<Answer>() {
+  const answers = new Map<string, Promise<Answer[]>>();
+  return (key: string, ask: () => Promise<Answer[]>) => {
+    if (answers.size >= MOST_REMEMBERED) answers.clear();
+    const answer =
+      answers.get(key) ??
+      ask().catch(() => {
+        answers.delete(key);
+        return [];
+      });
+    answers.set(key, answer);
+    return answer;
+  };
+}
+const rememberSights = remembering<GeocodeHit>();
+
+export function findSightsAround({ lat, lng }: LatLng) {
+  const snap = (degrees: number) =>
+    Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
+  const centre = { lat: snap(lat), lng: snap(lng) };
+  return rememberSights(`${centre.lat} ${centre.lng}`, () =>
+    sightsNear(centre, CELL_REACH_METERS),
+  );
+}
+
+export async function findTownsNamed(name: string, near?: LatLng) {
+  const hits = await findByName(name, near).catch(() => []);
+  return hits.filter(hit => hit.isFullMatch && isSettlement(hit));
+}
+
+/** The smallest known town that the address names, near the hint if there is one. */
+export async function findTown({ towns, countryCode }: Address, near?: LatLng) {
+  for (const [at, name] of towns.entries()) {
+    // A country's name is a town's only where nothing else is: Monaco, Singapore.
+    const country = countryNamed(name);
+    const isLast = towns.slice(at + 1).every(countryNamed);
+    const found = (await findTownsNamed(name, near)).filter(hit => {
+      const wanted = country ?? countryCode;
+      if (wanted && hit.countryCode !== wanted) return false;
+      if (near) return distanceMeters(near, hit) <= VIEW_REACH_METERS;
+      // With no hint, a part that more parts follow may be a street's name.
+      return (
+        isLast ||
+        towns
+          .slice(at + 1)
+          .some(part => part === hit.region || part === hit.city)
+      );
+    });
+    if (found[0]) return found[0];
+  }
+  return undefined;
+}
