@@ -1,4 +1,4 @@
-import { rmSync } from "node:fs";
+import { copyFileSync, rmSync } from "node:fs";
 import { build } from "esbuild";
 import { dependencies, optionalDependencies } from "../package.json";
 import { buildWeb } from "./webBuild";
@@ -18,3 +18,7 @@ await build({
   target: "node20",
   external: Object.keys({ ...dependencies, ...optionalDependencies }),
 });
+copyFileSync(
+  "server/src/route/valhallaWorker.mjs",
+  `${SERVER_DIR}/valhallaWorker.mjs`,
+);

@@ -1,27 +1,41 @@
-import { copyFileSync, mkdirSync, readdirSync, readFileSync } from "node:fs";
+import { mkdirSync, readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
-import { rebuild } from "../server/src/regions/builds";
+import { changeRegions } from "../server/src/regions/changeRegions";
+import { buildTowns } from "../server/src/regions/towns";
 import { TOWN_DATA_DIR, TOWN_EXTRACT } from "../server/test/townData";
 import { whenStale } from "./stamps.mjs";
 
+const TOWN_BUILDERS = [
+  "common/src/addressWords.ts",
+  "common/src/fold.ts",
+  "server/src/geocode/terms.ts",
+  "server/src/geocode/townIndex.ts",
+  "server/src/regions/catalog.ts",
+];
+const REGION_BUILDERS = ["geocode", "regions", "tiles"].flatMap(folder =>
+  readdirSync(`server/src/${folder}`, { recursive: true, encoding: "utf8" })
+    .filter(name => name.endsWith(".ts"))
+    .map(name => join("server/src", folder, name)),
+);
+
+const buildWhenStale = (name: string, inputs: string[], build: () => unknown) =>
+  whenStale(
+    join(TOWN_DATA_DIR, `${name}.stamp`),
+    inputs.map(file => readFileSync(file)),
+    build,
+  );
+
 /** The backend's data for tests: the world's towns, and one made-up town. */
 export async function buildTownData(): Promise<void> {
-  const builders = readdirSync("server/src/regions").map(
-    name => `server/src/regions/${name}`,
-  );
-  const inputs = [
-    TOWN_EXTRACT,
-    "server/src/geocode/cells.ts",
-    "common/src/fold.ts",
-    ...builders,
-  ];
+  const work = { report: console.log };
   mkdirSync(TOWN_DATA_DIR, { recursive: true });
-  await whenStale(
-    join(TOWN_DATA_DIR, "stamp"),
-    inputs.map(file => readFileSync(file)),
-    () =>
-      rebuild(TOWN_DATA_DIR, console.log, folder =>
-        copyFileSync(TOWN_EXTRACT, join(folder, "testhaven.osm.pbf")),
-      ),
+  await buildWhenStale("towns", TOWN_BUILDERS, async () => {
+    console.log("Indexing the world's towns...");
+    (await buildTowns(TOWN_DATA_DIR, work)).close();
+  });
+  await buildWhenStale(
+    "region",
+    [TOWN_EXTRACT, ...TOWN_BUILDERS, ...REGION_BUILDERS],
+    () => changeRegions(TOWN_DATA_DIR, { add: [TOWN_EXTRACT] }, work),
   );
 }

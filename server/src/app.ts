@@ -13,6 +13,7 @@ import { geocodeRouter } from "./geocode/router";
 import { linksRouter } from "./links/router";
 import { openEngines } from "./regions/engines";
 import { routeRouter } from "./route/router";
+import { tilesRouter } from "./tiles/router";
 import { webRouter } from "./web/router";
 
 /** The longest shared text, percent-encoded in `/add?text=`. */
@@ -22,7 +23,7 @@ export async function createApp(
   config: Config,
   log: (line: string) => void = console.log,
 ): Promise<FastifyInstance> {
-  const { engine, search, close } = await openEngines(config);
+  const engines = await openEngines(config, log);
   // Fastify's own log would put a query beside the caller's address.
   const app = Fastify({
     logger: false,
@@ -33,7 +34,7 @@ export async function createApp(
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendError);
-  app.addHook("onClose", async () => close());
+  app.addHook("onClose", () => engines.close());
   app.addHook("onResponse", async ({ method, routeOptions }, reply) =>
     log(
       `${method} ${routeOptions.url ?? "-"} ${reply.statusCode} ${reply.elapsedTime.toFixed(1)} ms`,
@@ -49,10 +50,17 @@ export async function createApp(
     openapi: { info: { title: "Saved Places", version: "1" } },
     transform: jsonSchemaTransform,
   });
-  app.get("/health", async () => ({ status: "ok" }));
+  app.get("/health", async (_, reply) => {
+    const { problems, isIndexing } = engines.health();
+    if (problems.length === 0) return { status: "ok", isIndexing };
+    return reply
+      .code(503)
+      .send({ status: "damaged", detail: problems.join(" ") });
+  });
   app.get("/openapi.json", async () => app.swagger());
-  await app.register(geocodeRouter, { search });
-  await app.register(routeRouter, { engine });
+  await app.register(geocodeRouter, { search: engines.search });
+  await app.register(routeRouter, { engine: engines.askRoads });
+  await app.register(tilesRouter, { streets: engines.streets });
   await app.register(linksRouter);
   await app.register(authRouter, { config });
   if (config.WEB_DIR) await app.register(webRouter, { webDir: config.WEB_DIR });

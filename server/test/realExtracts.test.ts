@@ -1,11 +1,12 @@
-import { copyFileSync, readdirSync } from "node:fs";
+import { readdirSync } from "node:fs";
 import { join } from "node:path";
 import { wordsOf } from "@saved-places/common/fold";
 import { expect, onTestFinished, test } from "vitest";
 import { createApp } from "../src/app";
 import { readConfig } from "../src/core/config";
-import { currentBuild, rebuild } from "../src/regions/builds";
-import { readExtract } from "../src/regions/osm";
+import { changeRegions } from "../src/regions/changeRegions";
+import { entriesOf } from "../src/regions/osm/entries";
+import { readFeatures } from "../src/regions/osm/features";
 
 const { OSM_FIXTURES, OSM_DATA_DIR: DATA_DIR = ".cache/real" } = process.env;
 
@@ -16,11 +17,8 @@ test.runIf(OSM_FIXTURES)(
     const names = readdirSync(OSM_FIXTURES).filter(name =>
       name.endsWith(".pbf"),
     );
-    if (!currentBuild(DATA_DIR))
-      await rebuild(DATA_DIR, console.log, folder => {
-        for (const name of names)
-          copyFileSync(join(OSM_FIXTURES, name), join(folder, name));
-      });
+    const add = names.map(name => join(OSM_FIXTURES, name));
+    await changeRegions(DATA_DIR, { add }, { report: console.log });
     const app = await createApp(
       readConfig({ DATA_DIR, RATE_LIMIT: "0" }),
       () => {},
@@ -30,28 +28,31 @@ test.runIf(OSM_FIXTURES)(
       (await app.inject({ url: "/geocode", query })).json();
 
     const outcomes = [];
-    for (const name of names)
-      for await (const place of readExtract(
-        join(OSM_FIXTURES, name),
-        join(DATA_DIR, "scratch"),
-      )) {
-        if (["street", "address"].includes(place.kind)) continue;
-        const town =
-          place.city ??
-          (
-            await search({
-              q: place.name,
-              near: `${place.lat.toFixed(6)},${place.lng.toFixed(6)}`,
-            })
-          )[0]?.city;
-        const [first] = await search({ q: `${place.name} ${town}` });
-        const isNear =
-          first &&
-          Math.hypot(first.lat - place.lat, first.lng - place.lng) < 0.03;
-        outcomes.push(
-          isNear && `${wordsOf(first.name)}` === `${wordsOf(place.name)}`,
-        );
-      }
+    const places = [];
+    for (const file of add)
+      for await (const features of readFeatures(file, DATA_DIR))
+        places.push(...features.flatMap(entriesOf));
+    for (const place of places) {
+      if (["street", "address"].includes(place.kind)) continue;
+      const town =
+        place.city ??
+        (
+          await search({
+            q: place.name,
+            near: `${place.lat.toFixed(6)},${place.lng.toFixed(6)}`,
+          })
+        )[0]?.city;
+      const [first] = await search({ q: `${place.name} ${town}` });
+      const isNear =
+        first &&
+        Math.hypot(first.lat - place.lat, first.lng - place.lng) < 0.03;
+      outcomes.push(
+        isNear &&
+          [first.name, first.alias, ...(first.otherNames ?? [])].some(
+            name => `${wordsOf(name)}` === `${wordsOf(place.name)}`,
+          ),
+      );
+    }
     const share = outcomes.filter(Boolean).length / outcomes.length;
     console.log(
       `${(share * 100).toFixed(1)}% of ${outcomes.length} come first`,

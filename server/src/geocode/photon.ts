@@ -14,7 +14,7 @@ const answerSchema = z.object({
 
 export const photonSearch =
   (baseUrl: string): Search =>
-  async (q, near) => {
+  async ({ q, near, languages }) => {
     const query = new URLSearchParams({
       q,
       limit: `${MAX_HITS}`,
@@ -22,6 +22,8 @@ export const photonSearch =
     });
     const { body } = await askUpstream(
       `${baseUrl.replace(/\/$/, "")}/api?${query}`,
+      // Photon refuses a `lang` that it lacks, but picks from this header.
+      { headers: languages ? { "accept-language": languages } : {} },
     );
     const answer = answerSchema.safeParse(body).data;
     if (!answer) throw new HttpError(502, "The search engine failed.");
@@ -46,6 +48,10 @@ export const photonSearch =
         lng,
         address,
         kind,
+        street: kind === "street" ? name : tags.street,
+        houseNumber: tags.housenumber,
+        isTown: kind === "town" || undefined,
+        isApproximate: kind === "street" || kind === "town" || undefined,
         city: kind === "town" ? name : tags.city,
         countryCode: tags.countrycode?.toUpperCase(),
       };

@@ -1,67 +1,83 @@
-import { copyFileSync, mkdtempSync, rmSync, symlinkSync } from "node:fs";
-import { tmpdir } from "node:os";
-import { join, resolve } from "node:path";
 import type { LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
-import sqlite from "node-sqlite3-wasm";
-import { cellsAround } from "./cells";
+import type { Database } from "../core/database";
+import { COARSE_CELLS, cellsAround, FINE_CELLS } from "./cells";
+import type { Phrase } from "./phrase";
+import { nameKey } from "./terms";
 
-export interface IndexRow extends GeocodeHit {
-  /** Its names as folded words, the main one first, parted by "|". */
-  names: string;
-  /** The words of where it is: street, towns, region and country. */
+/** Texts here are search terms, parted by spaces. */
+export interface IndexRow {
+  hit: GeocodeHit;
+  /** The main one is first. */
+  names: string[];
+  /** The words of its names, with no abbreviation or translation folded. */
+  spellings: string;
+  /** Its own, and the towns and districts around it. */
+  towns: string[];
+  /** What and where it is, besides its country. */
   context: string;
-  population: number;
+  weight: number;
+  /** It comes from the gazetteer. */
+  isWellKnown?: boolean;
 }
 
+/** Lighter rows are streets, and the stops and signs that are named after a place. */
+export const LEAST_PLACE_WEIGHT = 0.5;
+
 const CANDIDATES = 24;
-const NAMESAKES = 80;
-const quoted = (words: string[]) => words.map(word => `"${word}"`).join(" ");
+const NAMESAKES = 60;
 
-export function openIndex(file: string) {
-  // This SQLite locks by making a folder beside the path that it is given, so
-  // a path of our own lets replicas share the file and survives a kill.
-  const folder = mkdtempSync(join(tmpdir(), "saved-places-"));
-  const link = process.platform === "win32" ? copyFileSync : symlinkSync;
-  link(resolve(file), join(folder, "index"));
-  const db = new sqlite.Database(join(folder, "index"), { readOnly: true });
-  db.exec("PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -64000");
+const quote = (term: string) => `"${term}"`;
 
-  // Rows are stored most important first, so no query has to sort.
-  const select = (ids: string) =>
-    db.prepare(
-      `SELECT json_group_array(json(row)) AS rows FROM places WHERE id IN (${ids})`,
+export function placeIndexOf(db: Database) {
+  function prepare(ids: string) {
+    const statement = db.prepare(
+      `SELECT '[' || group_concat(row) || ']' AS rows FROM places WHERE id IN (${ids})`,
     );
-  const byName = select(
+    return (value: string): IndexRow[] =>
+      JSON.parse(String(statement.all([value])[0]?.rows ?? "[]"));
+  }
+  const byName = prepare(
     `SELECT id FROM names WHERE name = ? LIMIT ${NAMESAKES}`,
   );
-  const byWords = select(
+  const byWords = prepare(
     `SELECT rowid FROM words WHERE words MATCH ? LIMIT ${CANDIDATES}`,
   );
-  const rows = (statement: typeof byName, value: string): IndexRow[] =>
-    JSON.parse(String(statement.all([value])[0]?.rows));
 
   return {
-    named: (words: string[]) => rows(byName, words.join(" ")),
-    /** Rows that hold every word, the first in a name and the last as a prefix. */
-    holding(words: string[], near?: LatLng) {
-      const area = near
-        ? ` AND cell: (${cellsAround(near)
-            .map(cell => `"${cell}"`)
-            .join(" OR ")})`
-        : "";
-      const terms =
-        words.length > 1
-          ? `names: ${quoted(words.slice(0, 1))} AND (${quoted(words.slice(1))}*)`
-          : `names: ${quoted(words)}*`;
-      return rows(byWords, terms + area);
-    },
-    close() {
-      byName.finalize();
-      byWords.finalize();
-      db.close();
-      rmSync(folder, { recursive: true, force: true });
+    /** The best-known rows with a name of just these terms, in any order. */
+    named: (terms: string[]) => byName(nameKey(terms)),
+
+    /**
+     * The best-known rows that hold every term, one of them in a name, and
+     * those close to `near` or within one of `towns`.
+     */
+    holding(
+      { terms, halfTyped }: Phrase,
+      near?: LatLng,
+      towns: string[][] = [],
+    ) {
+      const each = terms.map((term, at) =>
+        halfTyped && at === terms.length - 1
+          ? `(${quote(term)} OR ${quote(halfTyped)}*)`
+          : quote(term),
+      );
+      const query = `names: (${each.join(" OR ")}) AND {names context}: (${each.join(" AND ")})`;
+      const rows = byWords(query);
+      if (rows.length < CANDIDATES) return rows;
+      const areas = [
+        ...towns.map(town => `context: (${town.map(quote).join(" AND ")})`),
+        ...(near ? [COARSE_CELLS, FINE_CELLS] : []).map(
+          size =>
+            `cells: (${cellsAround(near as LatLng, size)
+              .map(quote)
+              .join(" OR ")})`,
+        ),
+      ];
+      return rows.concat(
+        areas.flatMap(area => byWords(`${query} AND ${area}`)),
+      );
     },
   };
 }
-export type PlaceIndex = ReturnType<typeof openIndex>;
+export type PlaceIndex = ReturnType<typeof placeIndexOf>;

@@ -17,6 +17,7 @@ export const geocodeRouter: FastifyPluginAsyncZod<{ search: Search }> = async (
         response: { 200: geocodeAnswerSchema },
       },
     },
-    async ({ query }) => search(query.q, query.near),
+    ({ query, headers }) =>
+      search({ ...query, languages: headers["accept-language"] }),
   );
 };

@@ -1,57 +1,108 @@
-import { wordsOf } from "@saved-places/common/fold";
-import type { IndexRow, PlaceIndex } from "./repository";
+import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import { type Phrase, runsOf, withFewerNumbers } from "./phrase";
+import { contextOf, rateMatch, WHOLE_NAME } from "./rateMatch";
+import {
+  type IndexRow,
+  LEAST_PLACE_WEIGHT,
+  type PlaceIndex,
+} from "./repository";
+import { isHouseNumber, isKindOfPlace, isPostcode } from "./terms";
 
-/** The name, and then up to two parts that may be the street. */
-const LEADING_PARTS = 3;
-const MOST_NAME_WORDS = 8;
+/** A link's position can be this far from its place. */
+const HINT_METERS = 12_000;
+/** The name, then parts that may be the building or the street. */
+const LEADING_PARTS = 4;
+const LONGEST_NAME = 6;
 
-/** The rows whose town is among these words, rated by how many words they share. */
-const inTown = (rows: IndexRow[], words: string[]) =>
-  rows
-    .filter(({ kind, city = "" }) => {
-      const town = wordsOf(city);
-      return (
-        kind !== "town" &&
-        town.length > 0 &&
-        town.every(word => words.includes(word))
-      );
-    })
-    .map(row => ({
-      row,
-      quality:
-        1 +
-        words.filter(word => ` ${row.context} `.includes(` ${word} `)).length,
-    }));
+export interface Match {
+  row: IndexRow;
+  quality: number;
+}
 
-/** Map apps lengthen names: "Hotel Adler" is mapped as a hotel called "Adler". */
-function namedWithin(index: PlaceIndex, name: string[]): IndexRow[] {
-  const count = Math.min(name.length, MOST_NAME_WORDS);
-  const rows: IndexRow[] = [];
-  for (let start = 0; start < count; start++)
-    for (let end = start + 1; end <= count; end++)
-      for (const row of index.named(name.slice(start, end)))
-        if (
-          end - start > 1 ||
-          (name.includes(row.kind) && name[start] !== row.kind)
-        )
-          rows.push(row);
-  return rows;
+const isNumber = (term: string) => isHouseNumber(term) || isPostcode(term);
+const isOnAStreet = ({ hit }: IndexRow) =>
+  hit.kind === "street" || hit.kind === "address";
+
+/** Whether it lies in a town that the address names, or close to the link's position. */
+export const isInReach = (row: IndexRow, address: string[], near?: LatLng) =>
+  (near && distanceMeters(near, row.hit) < HINT_METERS) ||
+  row.towns.some(town => town.split(" ").every(term => address.includes(term)));
+
+/** Map apps lengthen names: "Nobu Fairmont Monte Carlo" is mapped as "Nobu". */
+function namedWithin(index: PlaceIndex, { terms }: Phrase): Match[] {
+  return runsOf(terms, LONGEST_NAME).flatMap(run => {
+    if (run.length === terms.length || run.every(isKindOfPlace)) return [];
+    const before = terms.slice(0, terms.indexOf(run[0] ?? ""));
+    if (run.length === 1 && !before.every(isKindOfPlace)) return [];
+    return index
+      .named(run)
+      .filter(row => !isOnAStreet(row) && !row.towns.includes(run.join(" ")))
+      .map(row => ({ row, quality: 3 + (3 * run.length) / terms.length }));
+  });
+}
+
+/** In Spain and Italy the number is a part of its own: "Via Roma, 12". */
+function withItsNumber(parts: Phrase[], at: number): Phrase {
+  const numbers = [parts[at - 1], parts[at + 1]]
+    .map(part => part?.terms ?? [])
+    .filter(terms => terms.length === 1 && terms.every(isHouseNumber));
+  return { terms: [...(parts[at]?.terms ?? []), ...(numbers[0] ?? [])] };
 }
 
 /**
- * A shared address has words that we lack, such as a postcode, so its name or
- * else its street only has to be in the town that it gives.
+ * A shared address has words that the map lacks, so each of its parts is
+ * looked for alone, in the town that it gives or close to the link's position.
  */
-export function findSharedAddress(index: PlaceIndex, parts: string[][]) {
-  const [name = [], ...address] = parts;
-  const alike = () => inTown(namedWithin(index, name), address.flat());
-  for (let at = 0; at < Math.min(LEADING_PARTS, address.length); at++) {
-    const part = parts[at] ?? [];
-    const later = parts.slice(at + 1).flat();
-    const [next = ""] = later;
-    const withNumber = /^\d/.test(next) ? index.named([...part, next]) : [];
-    const found = inTown([...withNumber, ...index.named(part)], later);
-    if (found.length > 0) return at === 0 ? found : [...alike(), ...found];
-  }
-  return address.length > 0 ? alike() : [];
+export function matchSharedAddress(
+  index: PlaceIndex,
+  parts: Phrase[],
+  near?: LatLng,
+): Match[] {
+  const all = parts.flatMap(part => part.terms);
+  return parts.slice(0, LEADING_PARTS).flatMap((part, at) => {
+    const later = parts.slice(at + 1).map(({ terms }) => terms);
+    const address = parts.length > 1 ? later.flat() : all;
+    const towns = later
+      .slice(-3)
+      .map(terms => terms.filter(term => !isNumber(term)))
+      .filter(terms => terms.length > 0);
+
+    const phrase = withItsNumber(parts, at);
+    const matches = withFewerNumbers(phrase)
+      .filter(({ terms }) => !terms.every(isNumber))
+      .flatMap(each => index.holding(each, near, towns))
+      .map(row => ({ row, quality: rateMatch(row, phrase) }));
+    const found =
+      at === 0
+        ? [...matches, ...namedWithin(index, part)]
+        : // The building or the street is less than any match of the name.
+          matches
+            .filter(
+              ({ row, quality }) =>
+                quality >= WHOLE_NAME - 1 &&
+                (isOnAStreet(row) || row.weight >= LEAST_PLACE_WEIGHT) &&
+                !row.towns.includes(part.terms.join(" ")),
+            )
+            .map(({ row }) => ({
+              row,
+              quality:
+                row.hit.kind === "address" ? 3 : isOnAStreet(row) ? 1 : 0.5,
+            }));
+
+    return found
+      .filter(
+        ({ row, quality }) =>
+          quality > 0 &&
+          row.hit.kind !== "town" &&
+          isInReach(row, address, near),
+      )
+      .map(({ row, quality }) => {
+        const context = contextOf(row);
+        const agreed = address.filter(term => context.includes(` ${term} `));
+        return {
+          row,
+          quality: quality + agreed.length / Math.max(1, address.length),
+        };
+      });
+  });
 }

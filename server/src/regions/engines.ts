@@ -1,53 +1,103 @@
 import { unwatchFile, watchFile } from "node:fs";
+import { prepareSearch } from "@saved-places/common/gazetteer";
 import type { Config } from "../core/config";
+
 import { photonSearch } from "../geocode/photon";
-import { openIndex } from "../geocode/repository";
-import { type Search, searchIndex } from "../geocode/service";
-import {
-  embeddedEngine,
-  type RoutingEngine,
-  remoteEngine,
-} from "../route/engine";
-import { currentBuild, pointerFile, rebuild } from "./builds";
 
-/** The search and routing in use. They follow `npm run data` without a restart. */
-export async function openEngines({
-  DATA_DIR,
-  PHOTON_URL,
-  VALHALLA_URL,
-}: Config) {
-  if (!PHOTON_URL && !currentBuild(DATA_DIR))
-    await rebuild(DATA_DIR, console.log);
+import { type Search, searchPlaces } from "../geocode/service";
+import type { AskEngine } from "../route/engine";
+import { pointerFile, type Work } from "./catalog";
+import { openBuild } from "./openBuild";
+import { buildTowns, openTowns } from "./towns";
 
-  async function open() {
-    const build = currentBuild(DATA_DIR);
-    return {
-      roads: VALHALLA_URL
-        ? remoteEngine(VALHALLA_URL)
-        : await embeddedEngine(build?.hasRoads ? build.folder : undefined),
-      index: build && !PHOTON_URL ? openIndex(build.indexFile) : undefined,
-    };
+/**
+ * The search, routing and street map in use. They follow the `data` command
+ * without a restart, and answer from what they have while an index is built.
+ */
+export async function openEngines(config: Config, report: Work["report"]) {
+  const { DATA_DIR, PHOTON_URL } = config;
+  const closing = new AbortController();
+  const work = { report, signal: closing.signal };
+  let live = await openBuild(config);
+  let towns = PHOTON_URL ? undefined : openTowns(DATA_DIR, work);
+  /** By the job that met them. */
+  const problems = { build: [] as string[], towns: [] as string[] };
+  function complain(job: keyof typeof problems, found: string[]) {
+    if (closing.signal.aborted) return;
+    problems[job] = found;
+    for (const problem of found) report(problem);
   }
-  let live = await open();
-  async function reopen() {
-    const old = live;
-    live = await open().catch(() => old);
-    if (live !== old) old.index?.close();
-  }
-  watchFile(
-    pointerFile(DATA_DIR),
-    { interval: 1_000, persistent: false },
-    reopen,
-  );
+  complain("build", live.problems);
 
-  const engine: RoutingEngine = (action, request) =>
-    live.roads(action, request);
+  async function takeUpBuild() {
+    const next = await openBuild(config);
+    complain("build", next.problems);
+    const isWorse = next.problems.length > live.problems.length;
+    const unused = isWorse ? next : live;
+    if (!isWorse) live = next;
+    await unused.close();
+  }
+  let switching = Promise.resolve();
+  function onPublished() {
+    switching = switching
+      .then(takeUpBuild)
+      .catch((error: Error) => complain("build", [error.message]));
+    return switching;
+  }
+  const watching = { interval: 1_000, persistent: false };
+  watchFile(pointerFile(DATA_DIR), watching, onPublished);
+
+  async function upgradeBuild() {
+    report("Indexing the regions again for this release...");
+    const { changeRegions } = await import("./changeRegions");
+    await changeRegions(DATA_DIR, {}, work).then(
+      onPublished,
+      (error: Error) => {
+        report(error.message);
+        complain("build", [
+          'The regions need indexing again. Run "data rebuild".',
+        ]);
+      },
+    );
+  }
+  async function indexWhatIsMissing() {
+    if (!PHOTON_URL) await prepareSearch();
+    if (live.isOutdated) await upgradeBuild();
+    if (towns || PHOTON_URL) return;
+    await buildTowns(DATA_DIR, work).then(
+      built => {
+        towns = built;
+      },
+      (error: Error) =>
+        complain("towns", [`The towns could not be indexed: ${error.message}`]),
+    );
+  }
+  let isIndexing = true;
+  const indexing = indexWhatIsMissing().finally(() => {
+    isIndexing = false;
+  });
+
   const search: Search = PHOTON_URL
     ? photonSearch(PHOTON_URL)
-    : (query, near) => (live.index ? searchIndex(live.index, query, near) : []);
-  function close() {
-    unwatchFile(pointerFile(DATA_DIR), reopen);
-    live.index?.close();
-  }
-  return { engine, search, close };
+    : ({ q, near }) =>
+        searchPlaces(
+          () => [...live.indexes, ...(towns ? [towns] : [])],
+          q,
+          near,
+        );
+  const askRoads: AskEngine = (...request) => live.roads.ask(...request);
+  return {
+    search,
+    askRoads,
+    streets: () => live.streets,
+    health: () => ({ isIndexing, problems: Object.values(problems).flat() }),
+    async close() {
+      closing.abort();
+      unwatchFile(pointerFile(DATA_DIR), onPublished);
+      await indexing;
+      await switching;
+      await live.close();
+      towns?.close();
+    },
+  };
 }

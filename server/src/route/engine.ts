@@ -1,14 +1,18 @@
-import { join } from "node:path";
 import * as z from "zod";
 import { HttpError } from "../core/errors";
 import { askUpstream } from "../core/upstream";
-import defaults from "./valhallaDefaults.json";
 
-/** Gives Valhalla's answer, or rejects with an HttpError. */
-export type RoutingEngine = (
+/** Gives Valhalla's answer, or rejects with an HttpError. `signal` says that nobody waits. */
+export type AskEngine = (
   action: "route" | "matrix",
   request: object,
+  signal?: AbortSignal,
 ) => Promise<unknown>;
+
+export interface RoutingEngine {
+  ask: AskEngine;
+  close: () => Promise<void>;
+}
 
 export const noRoute = () =>
   new HttpError(
@@ -18,45 +22,21 @@ export const noRoute = () =>
 export const engineFailure = () =>
   new HttpError(502, "The routing engine failed.");
 
-/** Valhalla's own defaults, saved because making them needs Python. */
-export const valhallaConfig = (folder: string) => ({
-  ...defaults,
-  // Its log would hold the points.
-  logging: { type: "" },
-  mjolnir: {
-    ...defaults.mjolnir,
-    tile_dir: join(folder, "tiles"),
-    admin: join(folder, "admins.sqlite"),
-    tile_extract: "",
-    traffic_extract: "",
-    max_cache_size: 200_000_000,
-  },
+/** Valhalla's codes for: too many points, too far, unconnected, off the roads, and no path. */
+const NO_ROUTE_CODES = new Set([150, 154, 170, 171, 441, 442]);
+
+export const errorOfCode = (code?: number) =>
+  NO_ROUTE_CODES.has(code ?? 0) ? noRoute() : engineFailure();
+
+export const refusingEngine = (error: () => HttpError): RoutingEngine => ({
+  ask: () => Promise.reject(error()),
+  close: async () => {},
 });
-
-/** Undefined where Valhalla has no build, as on Windows. */
-export const loadValhalla = () =>
-  import("@valhallajs/valhallajs").catch(() => undefined);
-
-export async function embeddedEngine(folder?: string): Promise<RoutingEngine> {
-  const valhalla = folder ? await loadValhalla() : undefined;
-  if (!folder || !valhalla) return () => Promise.reject(noRoute());
-  const actor = new valhalla.Actor(valhallaConfig(folder));
-  // One Actor must not work on two requests at once.
-  let queue: Promise<unknown> = Promise.resolve();
-  return (action, request) => {
-    const answer = queue
-      .then(() => actor[action](request))
-      .catch(() => Promise.reject(noRoute()));
-    queue = answer.catch(() => {});
-    return answer;
-  };
-}
 
 const refusalSchema = z.object({ error_code: z.number() });
 
-export const remoteEngine =
-  (baseUrl: string): RoutingEngine =>
-  async (action, request) => {
+export const remoteEngine = (baseUrl: string): RoutingEngine => ({
+  async ask(action, request, signal) {
     const path = action === "matrix" ? "sources_to_targets" : action;
     const { status, body } = await askUpstream(
       `${baseUrl.replace(/\/$/, "")}/${path}`,
@@ -64,10 +44,11 @@ export const remoteEngine =
         method: "POST",
         headers: { "content-type": "application/json" },
         body: JSON.stringify(request),
+        signal,
       },
     );
     if (status === 200) return body;
-    throw status === 400 && refusalSchema.safeParse(body).success
-      ? noRoute()
-      : engineFailure();
-  };
+    throw errorOfCode(refusalSchema.safeParse(body).data?.error_code);
+  },
+  close: async () => {},
+});

@@ -4,13 +4,21 @@ import {
   routeAnswerSchema,
   routeQuerySchema,
 } from "@saved-places/common/wire/route";
+import type { FastifyReply } from "fastify";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
-import type { RoutingEngine } from "./engine";
+import type { AskEngine } from "./engine";
 import { findMatrix, findRoute } from "./service";
 
 export const routeRouter: FastifyPluginAsyncZod<{
-  engine: RoutingEngine;
+  engine: AskEngine;
 }> = async (app, { engine }) => {
+  /** The engine, for as long as the caller waits. */
+  function engineFor({ raw }: FastifyReply): AskEngine {
+    const caller = new AbortController();
+    raw.once("close", () => raw.writableEnded || caller.abort());
+    return (action, request) => engine(action, request, caller.signal);
+  }
+
   app.get(
     "/route",
     {
@@ -19,7 +27,7 @@ export const routeRouter: FastifyPluginAsyncZod<{
         response: { 200: routeAnswerSchema },
       },
     },
-    ({ query }) => findRoute(engine, query.mode, query.points),
+    ({ query }, reply) => findRoute(engineFor(reply), query.mode, query.points),
   );
   app.get(
     "/matrix",
@@ -29,6 +37,7 @@ export const routeRouter: FastifyPluginAsyncZod<{
         response: { 200: matrixAnswerSchema },
       },
     },
-    ({ query }) => findMatrix(engine, query.mode, query.points),
+    ({ query }, reply) =>
+      findMatrix(engineFor(reply), query.mode, query.points),
   );
 };

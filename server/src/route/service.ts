@@ -7,7 +7,7 @@ import {
   WALKING_KM_PER_HOUR,
 } from "@saved-places/common/wire/route";
 import * as z from "zod";
-import { engineFailure, type RoutingEngine } from "./engine";
+import { type AskEngine, engineFailure } from "./engine";
 
 /** By default Valhalla snaps a point to a road up to 35 km away. */
 const MAX_SNAP_METERS = 500;
@@ -48,7 +48,7 @@ export const routeRequest = (mode: TravelMode, points: LatLng[]) => ({
 
 /** Road figures, with the walk between each place and its nearest road. */
 export async function findRoute(
-  engine: RoutingEngine,
+  engine: AskEngine,
   mode: TravelMode,
   points: LatLng[],
 ): Promise<RouteAnswer> {
@@ -72,7 +72,7 @@ export async function findRoute(
 }
 
 export async function findMatrix(
-  engine: RoutingEngine,
+  engine: AskEngine,
   mode: TravelMode,
   points: LatLng[],
 ): Promise<MatrixAnswer> {
