@@ -21,7 +21,7 @@ export default function NewTripSheet({
   onClose,
 }: Props) {
   const commit = useCommit();
-  const { defaultMode } = useAtomValue(settingsAtom);
+  const { defaultMode, longLegMode } = useAtomValue(settingsAtom);
   const [id] = useState(newId);
   return (
     <TripForm
@@ -30,6 +30,7 @@ export default function NewTripSheet({
         name: "",
         dayCount: 1,
         travelMode: defaultMode,
+        longLegMode,
         status: "draft",
       }}
       onClose={onClose}

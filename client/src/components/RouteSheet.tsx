@@ -1,5 +1,7 @@
-import { routeParts, routeUrl } from "@/domain/map/mapLinks";
+import { routeUrl } from "@/domain/map/mapLinks";
+import { routeParts } from "@/domain/map/routeParts";
 import type { TripPlan } from "@/domain/schedule/plan";
+import { MODE_NAMES } from "@/domain/schedule/planWords";
 import { isOldApple, maxRoutePoints } from "@/services/mapApps";
 import MapAppSheet from "./MapAppSheet";
 
@@ -18,7 +20,7 @@ export default function RouteSheet({ plan, dayIndex, onClose }: Props) {
       targetsFor={async app =>
         routeParts(plan, dayIndex, await maxRoutePoints(app)).map(part => ({
           url: routeUrl(app, part, isOldApple),
-          detail: `${part.places[0]?.name} to ${part.places.at(-1)?.name}`,
+          detail: `${part.places[0]?.name} to ${part.places.at(-1)?.name} · ${MODE_NAMES[part.mode]}`,
         }))
       }
     />

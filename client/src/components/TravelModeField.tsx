@@ -1,27 +1,32 @@
-import type { TravelMode } from "@saved-places/common/wire/route";
-import BusFront from "lucide-react-native/icons/bus-front";
-import Car from "lucide-react-native/icons/car";
-import Footprints from "lucide-react-native/icons/footprints";
-import TrainFront from "lucide-react-native/icons/train-front";
+import type { LegMode, TripModes } from "@/domain/schedule/legs";
 import Segmented from "@/ui/components/Segmented";
 
-export const MODE_LOOKS = {
-  walk: { label: "Walk", icon: Footprints },
-  drive: { label: "Drive", icon: Car },
-  transit: { label: "Transit", icon: BusFront },
-  typed: { label: "Train or flight", icon: TrainFront },
-};
-const OPTIONS = (["walk", "drive"] as const).map(value => ({
-  value,
-  ...MODE_LOOKS[value],
-}));
+const OPTIONS: { value: LegMode; label: string }[] = [
+  { value: "walk", label: "Walk" },
+  { value: "transit", label: "Walk + transit" },
+  { value: "drive", label: "Drive" },
+];
 
 interface Props {
   label: string;
-  value: TravelMode;
-  onChange: (mode: TravelMode) => void;
+  value: TripModes;
+  onChange: (modes: TripModes) => void;
 }
 
-export default function TravelModeField(props: Props) {
-  return <Segmented options={OPTIONS} {...props} />;
+export default function TravelModeField({ label, value, onChange }: Props) {
+  const { travelMode, longLegMode } = value;
+  return (
+    <Segmented
+      label={label}
+      options={OPTIONS}
+      value={travelMode === "walk" ? (longLegMode ?? "walk") : travelMode}
+      onChange={mode =>
+        onChange(
+          mode === "transit"
+            ? { travelMode: "walk", longLegMode: mode }
+            : { travelMode: mode, longLegMode: undefined },
+        )
+      }
+    />
+  );
 }

@@ -1,12 +1,13 @@
 import { useState } from "react";
+import { changedFields } from "@/domain/data/change";
+import { isSameValue } from "@/domain/data/recordParts";
 import { MAX_DAY_COUNT, type Trip, tripSchema } from "@/domain/trips/schema";
-import Button from "@/ui/components/Button";
 import DateField from "@/ui/components/DateField";
-import DiscardDialog from "@/ui/components/DiscardDialog";
 import Field from "@/ui/components/Field";
+import FormSheet from "@/ui/components/FormSheet";
 import NumberField, { readWhole } from "@/ui/components/NumberField";
 import Segmented from "@/ui/components/Segmented";
-import Sheet from "@/ui/components/Sheet";
+import NoteField from "./NoteField";
 import TravelModeField from "./TravelModeField";
 
 const DAYS = { min: 1, max: MAX_DAY_COUNT };
@@ -22,52 +23,71 @@ const STATUSES = tripSchema.shape.status.options.map(value => ({
 
 export type TripFormValues = Pick<
   Trip,
-  "name" | "startDate" | "dayCount" | "travelMode" | "status"
+  | "name"
+  | "startDate"
+  | "dayCount"
+  | "travelMode"
+  | "longLegMode"
+  | "status"
+  | "note"
 >;
+
+const draftOf = (trip: TripFormValues) => ({
+  name: trip.name,
+  startDate: trip.startDate,
+  days: String(trip.dayCount),
+  travelMode: trip.travelMode,
+  longLegMode: trip.longLegMode,
+  status: trip.status,
+  note: trip.note ?? "",
+});
+
+const valuesOf = ({
+  days,
+  ...draft
+}: ReturnType<typeof draftOf>): TripFormValues => ({
+  ...draft,
+  name: draft.name.trim(),
+  dayCount: readWhole(days, DAYS) ?? 0,
+  note: draft.note.trim() || undefined,
+});
 
 interface Props {
   initial: TripFormValues;
   isNew?: boolean;
-  onSave: (values: TripFormValues) => void;
+  /** `changed` holds only what the user changed since the form opened. */
+  onSave: (values: TripFormValues, changed: Partial<TripFormValues>) => void;
   onClose: () => void;
 }
 
 export default function TripForm({ initial, isNew, onSave, onClose }: Props) {
-  const { name, startDate, travelMode, status } = initial;
-  const [start] = useState({
-    name,
-    startDate,
-    travelMode,
-    status,
-    days: String(initial.dayCount),
-  });
-  const [draft, setDraft] = useState(start);
+  const [opened] = useState(() => draftOf(initial));
+  const [draft, setDraft] = useState(opened);
   const [showsErrors, setShowsErrors] = useState(false);
-  const [isLeaving, setLeaving] = useState(false);
-  const edit = (patch: Partial<typeof start>) =>
+  const edit = (patch: Partial<typeof opened>) =>
     setDraft(now => ({ ...now, ...patch }));
-  const parsedName = tripSchema.shape.name.safeParse(draft.name.trim());
+  const values = valuesOf(draft);
+  const nameError = tripSchema.shape.name.safeParse(values.name).error;
 
   function save() {
-    const { days, ...values } = draft;
-    const dayCount = readWhole(days, DAYS);
-    if (parsedName.success && dayCount)
-      onSave({ ...values, name: parsedName.data, dayCount });
-    else setShowsErrors(true);
+    if (nameError || values.dayCount === 0) setShowsErrors(true);
+    else onSave(values, changedFields(valuesOf(opened), values));
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={isNew ? "New trip" : "Edit trip"}
-      onClose={() => (draft === start ? onClose() : setLeaving(true))}
-      footer={<Button label={isNew ? "Create trip" : "Save"} onPress={save} />}
+      saveLabel={isNew ? "Create trip" : "Save"}
+      isChanged={!isSameValue(draft, opened)}
+      onSave={save}
+      onClose={onClose}
     >
       <Field
         label="Name"
         isRequired
         value={draft.name}
         onChangeText={name => edit({ name })}
-        error={showsErrors ? parsedName.error?.issues[0]?.message : undefined}
+        error={showsErrors ? nameError?.issues[0]?.message : undefined}
       />
       <DateField
         label="Start date"
@@ -80,22 +100,22 @@ export default function TripForm({ initial, isNew, onSave, onClose }: Props) {
         text={draft.days}
         onChangeText={days => edit({ days })}
       />
-      <TravelModeField
-        label="Travel mode"
-        value={draft.travelMode}
-        onChange={travelMode => edit({ travelMode })}
-      />
+      <TravelModeField label="Travel mode" value={draft} onChange={edit} />
       {!isNew && (
-        <Segmented
-          label="Status"
-          options={STATUSES}
-          value={draft.status}
-          onChange={status => edit({ status })}
-        />
+        <>
+          <Segmented
+            label="Status"
+            options={STATUSES}
+            value={draft.status}
+            onChange={status => edit({ status })}
+          />
+          <NoteField
+            label="Note for this trip"
+            value={draft.note}
+            onChangeText={note => edit({ note })}
+          />
+        </>
       )}
-      {isLeaving && (
-        <DiscardDialog onKeep={() => setLeaving(false)} onDiscard={onClose} />
-      )}
-    </Sheet>
+    </FormSheet>
   );
 }

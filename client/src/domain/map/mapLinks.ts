@@ -1,51 +1,12 @@
 import { formatPoint, type LatLng } from "@saved-places/common/geo";
 import { parseLink } from "@saved-places/common/links/link";
 import type { Place } from "@/domain/places/schema";
-import { countedLegs, type TripPlan } from "@/domain/schedule/plan";
+import type { RoutePart } from "./routeParts";
 
 export type MapApp = "google" | "apple";
 
-export const MAX_PART_POINTS = 10;
-
-export interface RoutePart {
-  places: Place[];
-  isWalked: boolean;
-}
-
-/** A day's route or the whole trip's, cut into parts that join end to start. */
-export function routeParts(
-  plan: TripPlan,
-  dayIndex: number | undefined,
-  maxPoints: number,
-): RoutePart[] {
-  const days = plan.days.filter(
-    day => dayIndex === undefined || day.dayIndex === dayIndex,
-  );
-  const legs = days
-    .flatMap(day => [
-      dayIndex === undefined ? day.transfer : undefined,
-      ...countedLegs(day),
-    ])
-    .filter(leg => leg !== undefined)
-    .filter(leg => leg.from.id !== leg.to.id);
-  if (legs.length === 0) {
-    const [only] = days.flatMap(day => day.stops);
-    return only
-      ? [{ places: [only.place], isWalked: plan.trip.travelMode === "walk" }]
-      : [];
-  }
-  const parts: RoutePart[] = [];
-  for (let start = 0; start < legs.length; start += maxPoints - 1) {
-    const run = legs.slice(start, start + maxPoints - 1);
-    parts.push({
-      places: run.flatMap((leg, index) =>
-        index === 0 ? [leg.from, leg.to] : leg.to,
-      ),
-      isWalked: run.every(leg => leg.mode === "walk"),
-    });
-  }
-  return parts;
-}
+const URL_MODES = { walk: "walking", drive: "driving", transit: "transit" };
+const OLD_APPLE_MODES = { walk: "w", drive: "d", transit: "r" };
 
 const toQuery = (pairs: [string, string | undefined][]) =>
   pairs
@@ -57,13 +18,13 @@ const toQuery = (pairs: [string, string | undefined][]) =>
 /** Each address opens the app where it is installed, and else its web version. */
 export function routeUrl(
   app: MapApp,
-  { places, isWalked }: RoutePart,
+  { places, mode: legMode }: RoutePart,
   isOldApple = false,
 ): string {
   const between = places.map((place: LatLng) => formatPoint(place));
   const end = between.pop();
   const start = between.shift();
-  const mode = isWalked ? "walking" : "driving";
+  const mode = URL_MODES[legMode];
   if (app === "google")
     return `https://www.google.com/maps/dir/?${toQuery([
       ["api", "1"],
@@ -76,7 +37,7 @@ export function routeUrl(
     return `https://maps.apple.com/?${toQuery([
       ["saddr", start],
       ["daddr", end],
-      ["dirflg", mode[0]],
+      ["dirflg", OLD_APPLE_MODES[legMode]],
     ])}`;
   const waypoints = between.map((point): [string, string] => [
     "waypoint",

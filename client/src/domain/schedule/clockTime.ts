@@ -61,3 +61,23 @@ export function fixedMoment(
   while (reachedAt - moment > LONGEST_DELAY_MINUTES) moment += MINUTES_PER_DAY;
   return moment;
 }
+
+const TYPED_TIME =
+  /^(\d{1,2})(?:\s*[:.,h ]?\s*(\d{2})|h)?\s*(?:([ap])\.?(?:m\.?)?)?$/;
+/** On a 12-hour clock, a bare "1:30" up to "6:59" is the afternoon. */
+const LAST_AFTERNOON_HOUR = 6;
+
+/** "13:30", "1330", "13h30" and "1.30 pm" all give "13:30". */
+export function readTime(text: string, uses24Hours = true): string | undefined {
+  const parts = TYPED_TIME.exec(text.normalize("NFKC").trim().toLowerCase());
+  if (!parts) return undefined;
+  const [, hourText = "", minuteText = "0", half] = parts;
+  let hour = Number(hourText);
+  const minute = Number(minuteText);
+  if (minute > 59 || hour * 60 + minute > MINUTES_PER_DAY) return undefined;
+  if (half === "a" && hour > 12) return undefined;
+  if (half && hour <= 12) hour = (hour % 12) + (half === "p" ? 12 : 0);
+  else if (!uses24Hours && hour <= LAST_AFTERNOON_HOUR && hourText[0] !== "0")
+    hour += 12;
+  return clockTimeOf(hour * 60 + minute);
+}

@@ -36,6 +36,12 @@ export interface TimedStop extends PlannedStop {
   visit: Visit;
 }
 
+/** A leg, and the stop that keeps its choice. The return home has none. */
+export interface LegAt {
+  leg: TimedLeg;
+  arriving?: TripStop;
+}
+
 /** What lies around a day's stops. */
 export interface DayFrame {
   dayIndex: number;

@@ -1,5 +1,6 @@
 import { formatDistance, formatDuration, markEstimate } from "@/domain/wording";
 import { type FormatTime, formatTime } from "./clockTime";
+import { WEEKDAY_NAMES } from "./hoursWords";
 import {
   legTo,
   type PlannedDay,
@@ -17,16 +18,6 @@ export interface WarningWords {
   title: string;
   detail?: string;
 }
-
-export const WEEKDAY_NAMES = [
-  "Monday",
-  "Tuesday",
-  "Wednesday",
-  "Thursday",
-  "Friday",
-  "Saturday",
-  "Sunday",
-];
 
 /** To the minute, and never level with a limit that it is over. */
 function rounded(seconds: number, limitHours: number) {

@@ -14,9 +14,11 @@ export const createTrip =
   (id: string, fields: TripFields & Pick<Trip, "name" | "dayCount">): Change =>
   (data, { now }) => {
     if (data.trips.some(trip => trip.id === id)) return data;
+    const { defaultMode, longLegMode } = data.settings;
     const trip: Trip = {
       isRoundTrip: false,
-      travelMode: data.settings.defaultMode,
+      travelMode: defaultMode,
+      longLegMode: fields.travelMode ? undefined : longLegMode,
       status: "draft",
       ...fields,
       id,
@@ -36,7 +38,7 @@ export const editTrip =
       trips: editRecords(data.trips, [id], () => fields),
     });
 
-/** The copy is a draft with the same stops, and nothing packed yet. */
+/** The copy is a draft with the same stops, and nothing done or packed yet. */
 export const duplicateTrip =
   (trip: Trip, tripId: string): Change =>
   (data, context) => {
@@ -53,7 +55,7 @@ export const duplicateTrip =
       );
     return {
       ...createTrip(tripId, { ...trip, name, status: "draft" })(data, context),
-      tripStops: copies(data.tripStops),
+      tripStops: copies(data.tripStops, { doneAt: undefined }),
       packingItems: copies(data.packingItems, { checked: false }),
     };
   };

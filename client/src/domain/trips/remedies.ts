@@ -1,7 +1,8 @@
 import { type Change, inOneStep } from "@/domain/data/change";
-import { type Leg, legBy, MAX_WALK_METERS } from "@/domain/schedule/legs";
+import { legBy, MAX_WALK_METERS } from "@/domain/schedule/legs";
 import {
   hotelOf,
+  type LegAt,
   type PlannedDay,
   planDay,
   secondsWithTransfer,
@@ -14,14 +15,7 @@ import {
 } from "@/domain/schedule/warnings";
 import { counted } from "@/domain/wording";
 import { listName } from "./dates";
-import type { TripStop } from "./schema";
 import { chooseLeg, moveStops } from "./stopChanges";
-
-/** A leg, and the stop that keeps its choice. The return home has none. */
-export interface LegAt {
-  leg: Leg;
-  arriving?: TripStop;
-}
 
 /** One tap that mends a warning, or that opens the leg which causes it. */
 export type Remedy = { label: string } & (

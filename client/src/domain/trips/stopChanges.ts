@@ -1,18 +1,23 @@
+import { BUILT_IN } from "@/domain/categories/builtIn";
 import {
   type Change,
   type ChangeContext,
   editRecords,
 } from "@/domain/data/change";
+import type { Data } from "@/domain/data/data";
+import { indexById } from "@/domain/data/grouping";
 import { mendReferences } from "@/domain/data/references";
+import type { Place } from "@/domain/places/schema";
 import type { TripPlan } from "@/domain/schedule/plan";
 import { byPosition, renumberStops } from "./positions";
-import { DEFAULT_DWELL_MINUTES, type LegChoice, type TripStop } from "./schema";
+import type { LegChoice, TripStop } from "./schema";
+import { usualStayMinutes } from "./stays";
 
 /** Every change to stops goes through here, which renumbers them. */
-const changeStops =
+export const changeStops =
   (
     tripId: string,
-    change: (own: TripStop[], context: ChangeContext) => TripStop[],
+    change: (own: TripStop[], context: ChangeContext, data: Data) => TripStop[],
   ): Change =>
   (data, context) => {
     const trip = data.trips.find(each => each.id === tripId);
@@ -20,6 +25,7 @@ const changeStops =
     const own = change(
       data.tripStops.filter(stop => stop.tripId === tripId),
       context,
+      data,
     );
     const next = new Map(renumberStops(own).map(stop => [stop.id, stop]));
     // Records keep their order, so that only the touched pages are stored.
@@ -63,14 +69,21 @@ function insert(
     );
 }
 
-const newStop = (id: string, tripId: string, placeId: string): TripStop => ({
+const newStop = (id: string, tripId: string, place: Place): TripStop => ({
   id,
   tripId,
-  placeId,
+  placeId: place.id,
   dayIndex: null,
   position: 0,
-  dwellMinutes: DEFAULT_DWELL_MINUTES,
+  dwellMinutes: usualStayMinutes(place),
 });
+
+/** In the order of the ids, less any that have been deleted. */
+function placesWith({ places }: Data, ids: readonly string[]): Place[] {
+  const wanted = new Set(ids);
+  const found = indexById(places.filter(({ id }) => wanted.has(id)));
+  return ids.flatMap(id => found.get(id) ?? []);
+}
 
 /** Adds stops to a day, or to the backup list when `dayIndex` is null. */
 export const addStops = (
@@ -78,10 +91,10 @@ export const addStops = (
   dayIndex: number | null,
   placeIds: readonly string[],
 ) =>
-  changeStops(tripId, (own, { newId }) =>
+  changeStops(tripId, (own, { newId }, data) =>
     insert(
       own,
-      placeIds.map(placeId => newStop(newId(), tripId, placeId)),
+      placesWith(data, placeIds).map(place => newStop(newId(), tripId, place)),
       dayIndex,
     ),
   );
@@ -108,21 +121,21 @@ export const scheduleOrAdd = (
   dayIndex: number | null,
   placeIds: readonly string[],
 ) =>
-  changeStops(trip.id, (own, { newId }) => {
+  changeStops(trip.id, (own, { newId }, data) => {
     const ideas = new Map(
       dayIndex === null ? [] : backup.map(({ stop }) => [stop.placeId, stop]),
     );
     return insert(
       own,
-      placeIds.map(
-        placeId => ideas.get(placeId) ?? newStop(newId(), trip.id, placeId),
+      placesWith(data, placeIds).map(
+        place => ideas.get(place.id) ?? newStop(newId(), trip.id, place),
       ),
       dayIndex,
     );
   });
 
 export type StopPatch = Partial<
-  Pick<TripStop, "dayIndex" | "position" | "dwellMinutes" | "arrivalLeg">
+  Omit<TripStop, "id" | "tripId" | "placeId" | "editedAt">
 >;
 
 export const editStops = (
@@ -156,29 +169,55 @@ export const chooseLeg = (
         })),
       });
 
-/** Ends a run of days with a 0-minute stop, in place of their earlier hotel. */
+/**
+ * Ticks a stop or takes its tick back. The first tick marks its place visited,
+ * and taking that very tick back unmarks it.
+ */
+export const setStopDone =
+  (stop: TripStop, isDone: boolean): Change =>
+  (data, context) => {
+    const doneAt = isDone ? (stop.doneAt ?? context.now) : undefined;
+    const place = data.places.find(({ id }) => id === stop.placeId);
+    const followsTick = place?.visitedAt === (isDone ? undefined : stop.doneAt);
+    const places = followsTick
+      ? editRecords(data.places, [stop.placeId], () => ({ visitedAt: doneAt }))
+      : data.places;
+    return editStop(stop, { doneAt })({ ...data, places }, context);
+  };
+
+/** Ends a run of days with a 0-minute stop of its own, in place of their earlier hotel. */
 export const sleepAt = (
   tripId: string,
   placeId: string,
   firstDay: number,
   nights: number,
 ) =>
-  changeStops(tripId, (all, { newId }) => {
+  changeStops(tripId, (all, { newId }, data) => {
+    const [place] = placesWith(data, [placeId]);
+    if (!place) return all;
+    const isHotel = (stop: TripStop) =>
+      stop.placeId === place.id &&
+      (stop.isOvernight ||
+        (stop.dwellMinutes === 0 && place.categoryId === BUILT_IN.stay.id));
     let own = all;
     for (let dayIndex = firstDay; dayIndex < firstDay + nights; dayIndex++) {
       const list = listOf(own, dayIndex);
       const last = list.at(-1);
-      const same = last?.placeId === placeId ? last : undefined;
-      const hotel = {
-        ...(same ?? newStop(newId(), tripId, placeId)),
-        dwellMinutes: 0,
-        isOvernight: true,
-      };
-      const rest = own.filter(
-        stop =>
-          stop !== same && !(stop.dayIndex === dayIndex && stop.isOvernight),
+      const hotel =
+        last && isHotel(last)
+          ? last
+          : { ...newStop(newId(), tripId, place), dwellMinutes: 0 };
+      const rest = own.flatMap(stop => {
+        if (stop.dayIndex !== dayIndex || !stop.isOvernight) return stop;
+        // An earlier hotel that was given a stay remains, as a visit.
+        return stop.dwellMinutes > 0 ? { ...stop, isOvernight: undefined } : [];
+      });
+      own = insert(
+        rest,
+        [{ ...hotel, isOvernight: true }],
+        dayIndex,
+        list.length,
       );
-      own = insert(rest, [hotel], dayIndex, list.length);
     }
     return own;
   });

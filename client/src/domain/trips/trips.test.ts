@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { placeUrl, routeParts, routeUrl } from "@/domain/map/mapLinks";
+import { placeUrl, routeUrl } from "@/domain/map/mapLinks";
+import { routeParts } from "@/domain/map/routeParts";
 import { dayWarnings } from "@/domain/schedule/warnings";
 import {
   describeWarning,
@@ -80,7 +81,7 @@ test("a round trip of 23 stops opens in joined parts and ends at home once", () 
 
 test("addresses carry the points in order, and only a map app's own link is opened", () => {
   const places = [1, 2, 3].map(lat => aPlace({ lat, lng: 0, name: "A & B" }));
-  expect(routeUrl("apple", { places, isWalked: true })).toBe(
+  expect(routeUrl("apple", { places, mode: "walk" })).toBe(
     "https://maps.apple.com/directions?source=1%2C0&waypoint=2%2C0&destination=3%2C0&mode=walking",
   );
   const sourceUrl = "https://maps.apple/p/abc";

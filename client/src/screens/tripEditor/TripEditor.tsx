@@ -7,12 +7,14 @@ import { useState } from "react";
 import type { TripPlan } from "@/domain/schedule/plan";
 import { dayUnderWay, formatDay } from "@/domain/trips/dates";
 import { counted } from "@/domain/wording";
+import { useDeviceClock } from "@/hooks/useDeviceClock";
 import { useRoadTimes } from "@/hooks/useTripPlan";
 import { settingsAtom } from "@/store/atoms";
 import IconButton from "@/ui/components/IconButton";
 import Page from "@/ui/components/Page";
 import PageHeader from "@/ui/components/PageHeader";
 import { EditorContext, type OpenSheet } from "./editor";
+import { useColumns } from "./list/columns";
 import TripList from "./list/TripList";
 import { usePosition } from "./list/usePosition";
 import EditorSheet from "./sheets/EditorSheet";
@@ -31,7 +33,9 @@ export default function TripEditor({ plan }: Props) {
   const today = dayUnderWay(trip, new Date());
   const [sheet, show] = useState<OpenSheet>();
   const [inView, setInView] = useState<number | null>(today ?? 0);
-  const history = useEditHistory();
+  const history = useEditHistory(tripId);
+  const clock = useDeviceClock();
+  const columns = useColumns(clock.uses24Hours);
   const tools = usePlanningTools(plan, history.edit);
   const whereabouts = usePosition(today);
   useRoadTimes(plan, inView ?? trip.dayCount, tools.busyWith === "fill");
@@ -42,6 +46,8 @@ export default function TripEditor({ plan }: Props) {
       value={{
         plan,
         limitHours,
+        clock,
+        columns,
         today,
         show,
         ...history,

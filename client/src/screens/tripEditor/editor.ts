@@ -1,12 +1,15 @@
 import { createContext, use } from "react";
 import type { Change } from "@/domain/data/change";
 import type { Place } from "@/domain/places/schema";
-import type { TripPlan } from "@/domain/schedule/plan";
-import type { LegAt } from "@/domain/trips/remedies";
+import type { LegAt, TripPlan } from "@/domain/schedule/plan";
+import type { DeviceClock } from "@/hooks/useDeviceClock";
+import type { DayMove } from "./dayMoves";
+import type { Columns } from "./list/columns";
 
 export type OpenSheet =
-  | { kind: "menu" | "details" | "home" }
-  | { kind: "day"; dayIndex: number }
+  | { kind: "menu" | "details" | "home" | "delete" }
+  | { kind: "day" | "editDay" | "swapDay" | "moveDay"; dayIndex: number }
+  | { kind: "confirmDays"; move: DayMove }
   | { kind: "add"; dayIndex: number | null }
   | { kind: "route"; dayIndex?: number }
   | { kind: "sleep"; dayIndex: number; place?: Place }
@@ -17,6 +20,8 @@ export type OpenSheet =
 export interface Editor {
   plan: TripPlan;
   limitHours: number;
+  clock: DeviceClock;
+  columns: Columns;
   /** The day that the trip has reached, if it is under way. */
   today?: number;
   /** Commits a change that can be undone, and says what it did. */

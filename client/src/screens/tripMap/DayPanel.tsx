@@ -5,57 +5,46 @@ import { useState } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import RouteSheet from "@/components/RouteSheet";
-import type { PlannedDay, PlannedStop, TripPlan } from "@/domain/schedule/plan";
+import { hasRoute } from "@/domain/map/routeParts";
+import type { Place } from "@/domain/places/schema";
+import type { PlannedDay, TripPlan } from "@/domain/schedule/plan";
 import { formatDayTotal } from "@/domain/schedule/warningWords";
 import { formatDay, formatTripDates, listName } from "@/domain/trips/dates";
-import { counted, formatDuration, markEstimate } from "@/domain/wording";
-import { useCategoryLook } from "@/hooks/useCategoryLook";
+import { counted } from "@/domain/wording";
+import { useDeviceClock } from "@/hooks/useDeviceClock";
 import { settingsAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
 import Chip from "@/ui/components/Chip";
 import ChipRow from "@/ui/components/ChipRow";
-import Disc from "@/ui/components/Disc";
 import Divider from "@/ui/components/Divider";
 import Row from "@/ui/components/Row";
 import Text from "@/ui/components/Text";
 import { themedStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { GUTTER, space } from "@/ui/tokens/spacing";
+import PanelItem from "./PanelItem";
+import { panelRows } from "./panelRows";
 
 /** Roughly, which is enough to bring the chosen day's chip into sight. */
 const CHIP_WIDTH = 74;
-
-/** Each stop, and how long after the day's start it is reached. */
-function timed({ stops }: PlannedDay) {
-  let seconds = 0;
-  let isEstimate = false;
-  return stops.map(entry => {
-    seconds += entry.arrival?.seconds ?? 0;
-    isEstimate ||= entry.arrival?.isEstimate ?? false;
-    const when = entry.arrival
-      ? `After ${markEstimate(formatDuration(seconds), isEstimate)}`
-      : "Start";
-    seconds += entry.stop.dwellMinutes * 60;
-    return { entry, when };
-  });
-}
 
 interface Props {
   plan: TripPlan;
   /** Without one, all days. */
   day?: PlannedDay;
   onDay: (dayIndex?: number) => void;
-  onStop: (entry: PlannedStop) => void;
+  onFocus: (places: Place[]) => void;
 }
 
-export default function DayPanel({ plan, day, onDay, onStop }: Props) {
+export default function DayPanel({ plan, day, onDay, onFocus }: Props) {
   const styles = useStyles();
-  const lookOf = useCategoryLook();
+  const { formatTime } = useDeviceClock();
   const paddingBottom = useSafeAreaInsets().bottom;
   const { dailyLimitHours } = useAtomValue(settingsAtom);
   const [isRouting, setRouting] = useState(false);
   const [firstDay] = useState(day?.dayIndex ?? 0);
-  const stops = day ? timed(day) : plan.days.flatMap(timed);
+  const rows = (day ? [day] : plan.days).flatMap(panelRows);
+  const stopCount = rows.filter(({ kind }) => kind === "stop").length;
   const title = day
     ? [listName(day.dayIndex), formatDay(plan.trip, day.dayIndex)]
         .filter(Boolean)
@@ -72,7 +61,7 @@ export default function DayPanel({ plan, day, onDay, onStop }: Props) {
             {day
               ? formatDayTotal(day, dailyLimitHours)
               : formatTripDates(plan.trip)}{" "}
-            · {counted(stops.length, "stop")}
+            · {counted(stopCount, "stop")}
           </Text>
         </View>
         <Button
@@ -80,7 +69,7 @@ export default function DayPanel({ plan, day, onDay, onStop }: Props) {
           icon={Navigation}
           tone="strong"
           size="small"
-          disabled={stops.length === 0}
+          disabled={day ? !hasRoute(day) : stopCount === 0}
           onPress={() => setRouting(true)}
         />
       </View>
@@ -104,8 +93,8 @@ export default function DayPanel({ plan, day, onDay, onStop }: Props) {
       <Divider />
       <FlashList
         key={title}
-        data={stops}
-        keyExtractor={({ entry }) => entry.stop.id}
+        data={rows}
+        keyExtractor={({ key }) => key}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
         ListEmptyComponent={
           <Row
@@ -114,24 +103,14 @@ export default function DayPanel({ plan, day, onDay, onStop }: Props) {
             detail="Tap a grey dot to add an idea from the backup list."
           />
         }
-        renderItem={({ item: { entry, when } }) => {
-          const { stop, place } = entry;
-          const look = lookOf(place.categoryId);
-          return (
-            <Row
-              flush
-              title={place.name}
-              leading={<Disc label={stop.position + 1} color={look.hue.ink} />}
-              detail={`${day ? look.name : listName(stop.dayIndex)} · Stay ${formatDuration(stop.dwellMinutes * 60)}`}
-              trailing={
-                <Text variant="caption" tone="secondary">
-                  {when}
-                </Text>
-              }
-              onPress={() => onStop(entry)}
-            />
-          );
-        }}
+        renderItem={({ item }) => (
+          <PanelItem
+            row={item}
+            namesDay={!day}
+            formatTime={formatTime}
+            onFocus={onFocus}
+          />
+        )}
       />
       {isRouting && (
         <RouteSheet

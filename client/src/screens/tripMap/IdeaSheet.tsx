@@ -2,7 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { PlannedDay, PlannedStop } from "@/domain/schedule/plan";
 import { listName } from "@/domain/trips/dates";
 import { moveStops } from "@/domain/trips/stopChanges";
-import { useCommit } from "@/hooks/useCommit";
+import { useEditPlan } from "@/hooks/useEditPlan";
 import MenuSheet from "@/ui/components/MenuSheet";
 
 interface Props {
@@ -16,7 +16,7 @@ export default function IdeaSheet({
   days,
   onClose,
 }: Props) {
-  const commit = useCommit();
+  const editPlan = useEditPlan();
   return (
     <MenuSheet
       title={place.name}
@@ -26,9 +26,11 @@ export default function IdeaSheet({
         title: `Add to ${listName(dayIndex)}`,
         icon: Plus,
         onPress: () =>
-          commit(moveStops(stop.tripId, [stop.id], dayIndex), {
-            notice: `Moved ${place.name} to ${listName(dayIndex)}`,
-          }),
+          editPlan(
+            stop.tripId,
+            moveStops(stop.tripId, [stop.id], dayIndex),
+            `Moved ${place.name} to ${listName(dayIndex)}`,
+          ),
       }))}
     />
   );

@@ -75,7 +75,8 @@ export default function TripMap({ plan, firstDay }: Props) {
         .map(({ transfer, stops, returnHome }, index) => ({
           color: hues[hueOfDay(index)].ink,
           points: [
-            transfer?.from,
+            transfer?.from ??
+              (stops.length === 0 ? returnHome?.from : undefined),
             ...stops.map(({ place }) => place),
             returnHome?.to,
           ].filter(place => place !== undefined),
@@ -190,7 +191,7 @@ export default function TripMap({ plan, firstDay }: Props) {
           setDayIndex(index);
           setFocus(now => frame(index) ?? now);
         }}
-        onStop={({ place }) => setFocus(fitBelowControls([place]))}
+        onFocus={places => setFocus(fitBelowControls(places))}
       />
       {idea && (
         <IdeaSheet idea={idea} days={days} onClose={() => setIdea(undefined)} />

@@ -1,6 +1,7 @@
 import { canOpenURL } from "expo-linking";
 import { Platform } from "react-native";
-import { MAX_PART_POINTS, type MapApp } from "@/domain/map/mapLinks";
+import type { MapApp } from "@/domain/map/mapLinks";
+import { MAX_PART_POINTS } from "@/domain/map/routeParts";
 
 const PHONE_BROWSER_POINTS = 5;
 

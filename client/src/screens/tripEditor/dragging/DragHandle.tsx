@@ -2,6 +2,7 @@ import GripHorizontal from "lucide-react-native/icons/grip-horizontal";
 import { memo, useMemo } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
+import { HANDLE_WIDTH } from "@/screens/tripEditor/list/columns";
 import { useTheme } from "@/ui/theme";
 import type { DragHandlers } from "./useStopDrag";
 
@@ -55,7 +56,7 @@ export default memo(function DragHandle({ stopId, handlers }: Props) {
 
 const styles = StyleSheet.create({
   handle: {
-    width: 52,
+    width: HANDLE_WIDTH,
     alignSelf: "stretch",
     alignItems: "center",
     justifyContent: "center",

@@ -1,9 +1,9 @@
 import { distanceMeters } from "@saved-places/common/geo";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { StyleSheet } from "react-native";
-import { MODE_LOOKS } from "@/components/TravelModeField";
 import { defaultLegMode, legBy } from "@/domain/schedule/legs";
 import type { PlannedDay } from "@/domain/schedule/plan";
+import { MODE_NAMES } from "@/domain/schedule/planWords";
 import { formatDuration } from "@/domain/wording";
 import { useEditor } from "@/screens/tripEditor/editor";
 import Text from "@/ui/components/Text";
@@ -15,12 +15,11 @@ interface Props {
   day: PlannedDay;
 }
 
-/** The way to the day's first unvisited stop, worked out on the device. */
+/** The way to the day's next stop, worked out on the device. */
 export default function FromYouRow({ day: { stops, dayIndex } }: Props) {
   const { colors } = useTheme();
   const { plan, position, locate } = useEditor();
-  const place = (stops.find(each => !each.place.visitedAt) ?? stops.at(-1))
-    ?.place;
+  const place = (stops.find(each => !each.stop.doneAt) ?? stops.at(-1))?.place;
 
   function describeWayFromYou() {
     if (!position || !place) return "Show the time from you";
@@ -30,7 +29,7 @@ export default function FromYouRow({ day: { stops, dayIndex } }: Props) {
       true,
     );
     const { seconds } = legBy(mode, { ...place, ...position }, place);
-    return `${MODE_LOOKS[mode].label} ≈ ${formatDuration(seconds)} from you to ${place.name}`;
+    return `${MODE_NAMES[mode]} ≈ ${formatDuration(seconds)} from you to ${place.name}`;
   }
 
   return (

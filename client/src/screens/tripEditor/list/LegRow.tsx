@@ -1,57 +1,67 @@
 import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
 import { View } from "react-native";
-import { MODE_LOOKS } from "@/components/TravelModeField";
-import type { Leg } from "@/domain/schedule/legs";
-import type { LegAt } from "@/domain/trips/remedies";
-import { formatDistance, formatDuration, markEstimate } from "@/domain/wording";
+import { MODE_ICONS } from "@/components/modeIcons";
+import {
+  describeLeg,
+  returnTitle,
+  transferTitle,
+} from "@/domain/schedule/planWords";
 import { useEditor } from "@/screens/tripEditor/editor";
 import Text from "@/ui/components/Text";
 import Touchable from "@/ui/components/Touchable";
 import { themedStyles, useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
+import { COLUMN_GAP, RAIL_WIDTH } from "./columns";
+import Rail from "./Rail";
+import { type LegContent, threadOf } from "./rows";
+import TimeCell from "./TimeCell";
 
-export const legTime = (leg: Leg) =>
-  markEstimate(formatDuration(leg.seconds), leg.isEstimate);
-
-interface Props extends LegAt {
-  kind: "leg" | "transfer" | "return";
-}
-
-export default function LegRow({ kind, leg, arriving }: Props) {
+export default function LegRow({ kind, leg, arriving }: LegContent) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { show } = useEditor();
-  const { icon: Glyph, label } = MODE_LOOKS[leg.mode];
+  const { show, clock } = useEditor();
+  const Glyph = MODE_ICONS[leg.mode];
+  const { lead, detail } = describeLeg(leg);
   const isBetweenStops = kind === "leg";
+  const isFixed = leg.departureTime !== undefined;
+  const isCardTop = kind === "transfer" && leg.freeMinutes === 0;
   return (
     <Touchable
       onPress={() => show({ kind: "leg", leg, arriving })}
-      style={[styles.row, styles[kind]]}
+      style={[
+        styles.row,
+        !isBetweenStops && styles.band,
+        isCardTop && styles.top,
+      ]}
     >
-      {isBetweenStops && (
-        <View style={[styles.thread, leg.mode === "walk" && styles.dotted]} />
+      <TimeCell
+        at={isFixed || !isBetweenStops ? leg.leavesAt : undefined}
+        isFixed={isFixed}
+        isLate={leg.lateMinutes > 0}
+      />
+      {isBetweenStops ? (
+        <>
+          <Rail thread={threadOf(leg)} />
+          <Glyph size={14} color={colors.textSecondary} />
+        </>
+      ) : (
+        <View style={styles.lead}>
+          <Glyph size={16} color={colors.textSecondary} />
+        </View>
       )}
-      <View style={!isBetweenStops && styles.lead}>
-        <Glyph size={isBetweenStops ? 14 : 16} color={colors.textSecondary} />
-      </View>
       <View style={isBetweenStops ? styles.shrink : styles.fill}>
         {!isBetweenStops && (
           <Text variant="captionStrong" numberOfLines={1}>
-            {kind === "transfer"
-              ? `From ${leg.from.name}`
-              : `Home to ${leg.to.name}`}
+            {kind === "transfer" ? transferTitle(leg) : returnTitle(leg)}
           </Text>
         )}
-        <Text
-          variant="caption"
-          tone="secondary"
-          numberOfLines={isBetweenStops ? 1 : undefined}
-        >
-          <Text variant="captionStrong" tone="secondary">
-            {label} {legTime(leg)}
+        <Text variant="caption" tone="secondary" numberOfLines={2}>
+          <Text variant="captionStrong" tone={leg.label ? "main" : "secondary"}>
+            {lead}
           </Text>{" "}
-          · {formatDistance(leg.meters)}
+          · {detail}
+          {kind === "return" && ` · home ${clock.formatTime(leg.arrivesAt)}`}
         </Text>
       </View>
       <ChevronsUpDown size={14} color={colors.outline} />
@@ -64,30 +74,12 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-start",
-    gap: 6,
-    paddingVertical: space.xs,
-    paddingHorizontal: space.lg,
+    gap: COLUMN_GAP,
+    paddingRight: space.lg,
   },
-  leg: { paddingLeft: 56 },
-  transfer: {
-    backgroundColor: colors.field,
-    borderTopLeftRadius: radius.card,
-    borderTopRightRadius: radius.card,
-  },
-  return: { backgroundColor: colors.field },
-  lead: { width: 28, marginRight: 6, alignItems: "center" },
+  band: { backgroundColor: colors.field, paddingVertical: space.xs },
+  top: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  lead: { width: RAIL_WIDTH, alignItems: "center" },
   shrink: { flexShrink: 1 },
   fill: { flex: 1 },
-  // iOS draws a dotted border only when all four sides have one.
-  thread: {
-    position: "absolute",
-    left: 29,
-    top: -8,
-    bottom: -8,
-    width: 2,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    opacity: 0.5,
-  },
-  dotted: { borderStyle: "dotted" },
 }));

@@ -1,5 +1,6 @@
 import Navigation from "lucide-react-native/icons/navigation";
 import { View } from "react-native";
+import { hasRoute } from "@/domain/map/routeParts";
 import { stopsOf } from "@/domain/schedule/plan";
 import { listName } from "@/domain/trips/dates";
 import { useEditor } from "@/screens/tripEditor/editor";
@@ -15,6 +16,7 @@ export default function ListFooter({ dayIndex }: Props) {
   const styles = useStyles();
   const { plan, show, optimize, busyWith } = useEditor();
   const count = stopsOf(plan, dayIndex).length;
+  const day = plan.days[dayIndex ?? -1];
   return (
     <View style={styles.row}>
       <Button
@@ -41,7 +43,7 @@ export default function ListFooter({ dayIndex }: Props) {
             icon={Navigation}
             tone="strong"
             size="small"
-            disabled={count === 0}
+            disabled={!day || !hasRoute(day)}
             style={styles.grows}
             onPress={() => show({ kind: "route", dayIndex })}
           />

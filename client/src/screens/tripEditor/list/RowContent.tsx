@@ -3,13 +3,17 @@ import { StyleSheet, View } from "react-native";
 import type { DragHandlers } from "@/screens/tripEditor/dragging/useStopDrag";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
-import DayWarnings from "./DayWarnings";
+import DayLine from "./DayLine";
+import FreeTimeRow from "./FreeTimeRow";
 import FromYouRow from "./FromYouRow";
 import LegRow from "./LegRow";
 import ListFooter from "./ListFooter";
 import ListHeader from "./ListHeader";
+import NoteRow from "./NoteRow";
 import type { Row } from "./rows";
+import StopNoteRow from "./StopNoteRow";
 import StopRow from "./StopRow";
+import WarningRow from "./WarningRow";
 import WaterBanner from "./WaterBanner";
 
 interface Props {
@@ -25,13 +29,46 @@ export default memo(function RowContent({ row, handlers }: Props) {
     case "water":
       return <WaterBanner />;
     case "header":
-      return <ListHeader day={row.day} />;
-    case "warnings":
-      return row.day && <DayWarnings day={row.day} />;
+      return (
+        <>
+          <ListHeader day={row.day} />
+          {row.day && row.hasSecondLine && <DayLine day={row.day} />}
+        </>
+      );
+    case "tripNote":
+      return <NoteRow note={row.note} />;
+    case "dayNote":
+      return <NoteRow note={row.note} dayIndex={row.list ?? undefined} />;
+    case "limitWarning":
+    case "timeWarning":
+      return (
+        <WarningRow
+          day={row.day}
+          warning={row.warning}
+          isUnderStop={row.kind === "timeWarning"}
+        />
+      );
     case "you":
-      return row.day && <FromYouRow day={row.day} />;
+      return <FromYouRow day={row.day} />;
     case "stop":
-      return <StopRow entry={row.entry} handlers={handlers} />;
+      return <StopRow content={row} handlers={handlers} />;
+    case "stopNote":
+      return (
+        <StopNoteRow
+          note={row.note}
+          lines={row.lines}
+          thread={row.thread}
+          isOnDay={row.list !== null}
+        />
+      );
+    case "free":
+      return (
+        <FreeTimeRow
+          from={row.from}
+          minutes={row.minutes}
+          thread={row.thread}
+        />
+      );
     case "footer":
       return <ListFooter dayIndex={row.list} />;
     case "empty":

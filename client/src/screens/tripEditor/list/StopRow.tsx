@@ -1,37 +1,46 @@
 import { StyleSheet, View } from "react-native";
 import Mark from "@/components/Mark";
-import { setVisited } from "@/domain/places/changes";
-import { hotelOf, type PlannedStop } from "@/domain/schedule/plan";
-import { formatDuration } from "@/domain/wording";
+import { describeStay } from "@/domain/schedule/planWords";
+import { setStopDone } from "@/domain/trips/stopChanges";
 import DragHandle from "@/screens/tripEditor/dragging/DragHandle";
 import type { DragHandlers } from "@/screens/tripEditor/dragging/useStopDrag";
 import { useEditor } from "@/screens/tripEditor/editor";
 import { stopMoves } from "@/screens/tripEditor/stopMoves";
 import Touchable from "@/ui/components/Touchable";
+import type { StopContent } from "./rows";
 import StopSummary from "./StopSummary";
+import TimeCell from "./TimeCell";
 
 interface Props {
-  entry: PlannedStop;
+  content: StopContent;
   handlers: DragHandlers;
 }
 
-export default function StopRow({ entry, handlers }: Props) {
+export default function StopRow({ content, handlers }: Props) {
   const editor = useEditor();
+  const { entry, visit, isNight, canTick, lines } = content;
   const { stop, place } = entry;
   const moves = stopMoves(editor, entry);
-  const isNight =
-    entry === hotelOf(editor.plan.days[stop.dayIndex ?? -1]?.stops);
-  const canTick =
-    !isNight && stop.dayIndex !== null && stop.dayIndex <= (editor.today ?? -1);
+  const isMissed = !!visit?.lateMinutes;
+  const booking =
+    visit && !isMissed
+      ? "Booked"
+      : `Booked ${editor.clock.writeTime(stop.bookedTime)}`;
   const detail = [
-    isNight && "Sleep here",
-    (!isNight || stop.dwellMinutes > 0) &&
-      `Stay ${formatDuration(stop.dwellMinutes * 60)}`,
-    place.visitedAt && !isNight && "Visited",
-    stop.dayIndex === null && place.city,
+    stop.bookedTime && booking,
+    describeStay(entry, isNight),
+    stop.doneAt ? "Done" : place.visitedAt && !isNight && "Visited",
+    !visit && place.city,
   ]
     .filter(Boolean)
     .join(" · ");
+  const time = visit && (
+    <TimeCell
+      at={visit.startsAt}
+      isFixed={!!stop.bookedTime && !(isMissed && stop.doneAt)}
+      isLate={isMissed && !stop.doneAt}
+    />
+  );
   return (
     <View style={styles.row}>
       <Touchable
@@ -42,17 +51,17 @@ export default function StopRow({ entry, handlers }: Props) {
           moves.find(({ name }) => name === nativeEvent.actionName)?.run()
         }
       >
-        <StopSummary entry={entry} detail={detail} />
+        <StopSummary entry={entry} detail={detail} time={time} lines={lines} />
       </Touchable>
       {canTick && (
         <Mark
           shape="check"
-          label={`Visited: ${place.name}`}
-          isOn={!!place.visitedAt}
+          label={`Done: ${place.name}`}
+          isOn={!!stop.doneAt}
           onChange={isOn =>
             editor.edit(
-              setVisited([place.id], isOn),
-              `${place.name} is ${isOn ? "" : "not "}visited`,
+              setStopDone(stop, isOn),
+              `${place.name} is ${isOn ? "" : "not "}done`,
             )
           }
         />

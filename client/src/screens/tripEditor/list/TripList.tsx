@@ -11,7 +11,7 @@ import { moveStop } from "@/screens/tripEditor/stopMoves";
 import Card from "@/ui/components/Card";
 import { themedStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
-import { GUTTER, space } from "@/ui/tokens/spacing";
+import { space } from "@/ui/tokens/spacing";
 import RowContent from "./RowContent";
 import type { Span } from "./rowLayout";
 import { buildRows } from "./rows";
@@ -29,17 +29,18 @@ interface Props {
 export default function TripList({ inView, onInView }: Props) {
   const styles = useStyles();
   const editor = useEditor();
-  const { plan, limitHours, today, locatedDay, filled } = editor;
+  const { plan, limitHours, columns, today, locatedDay, filled } = editor;
   const isAdviceClosed = useAtomValue(closedAdviceAtom).includes(plan.trip.id);
   const rows = useMemo(
     () =>
-      buildRows(
-        plan,
+      buildRows(plan, {
         limitHours,
-        !isAdviceClosed && !!waterAdvice(plan),
+        columns,
+        today,
         locatedDay,
-      ),
-    [plan, limitHours, isAdviceClosed, locatedDay],
+        hasWater: !isAdviceClosed && !!waterAdvice(plan),
+      }),
+    [plan, limitHours, columns, today, isAdviceClosed, locatedDay],
   );
   const list = useRowWindow(rows, onInView, today);
   const { layout, drawn } = list;
@@ -70,7 +71,12 @@ export default function TripList({ inView, onInView }: Props) {
         <View onLayout={list.measureFrame("strip")}>
           <DayStrip inView={inView} onJump={list.jumpTo} />
         </View>
-        <View style={[styles.rows, { height: layout.height + FOOT }]}>
+        <View
+          style={{
+            marginHorizontal: columns.margin,
+            height: layout.height + FOOT,
+          }}
+        >
           {layout.sections
             .filter(isDrawn)
             .map(({ list: key, cardTop, bottom }) => (
@@ -123,7 +129,6 @@ export default function TripList({ inView, onInView }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   fill: { flex: 1 },
-  rows: { marginHorizontal: GUTTER },
   placed: { position: "absolute", left: 0, right: 0 },
   left: { opacity: 0.3 },
   slot: {

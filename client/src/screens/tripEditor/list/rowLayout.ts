@@ -1,5 +1,6 @@
 import type { TripStop } from "@/domain/trips/schema";
-import { isInCard, type Row, sizeKey, USUAL_HEIGHTS } from "./rows";
+import { isInCard, sizeKey, usualHeight } from "./rowSizes";
+import type { Row } from "./rows";
 
 const SLIM_SLOT = 12;
 
@@ -25,8 +26,7 @@ export function layOutRows(
   let cardTop = 0;
   for (const row of rows) {
     const top = layout.height;
-    const bottom =
-      top + (measured.get(sizeKey(row)) ?? USUAL_HEIGHTS[row.kind]);
+    const bottom = top + (measured.get(sizeKey(row)) ?? usualHeight(row));
     layout.height = bottom;
     layout.rows.push({ row, top, bottom });
     if (!isInCard(row)) cardTop = bottom;

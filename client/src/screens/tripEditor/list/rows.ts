@@ -1,13 +1,51 @@
-import type { Leg } from "@/domain/schedule/legs";
-import type { PlannedDay, PlannedStop, TripPlan } from "@/domain/schedule/plan";
-import { limitWarnings } from "@/domain/schedule/warnings";
+import type { TimedLeg, Visit } from "@/domain/schedule/clock";
+import {
+  hotelOf,
+  legTo,
+  type PlannedDay,
+  type PlannedStop,
+  type TripPlan,
+} from "@/domain/schedule/plan";
+import {
+  limitWarnings,
+  timeWarnings,
+  type Warning,
+  warningKey,
+} from "@/domain/schedule/warnings";
 import type { TripStop } from "@/domain/trips/schema";
+import { TOUCH_TARGET } from "@/ui/tokens/spacing";
+import { typeScale } from "@/ui/tokens/type";
+import { type Columns, lineCount } from "./columns";
+
+/** The line from one stop's number down to the next. A walk's is dotted. */
+export type Thread = "solid" | "dotted";
+
+export interface StopContent {
+  kind: "stop";
+  entry: PlannedStop;
+  /** Absent on the backup list. */
+  visit?: Visit;
+  isNight: boolean;
+  canTick: boolean;
+  lines: 1 | 2;
+}
+
+export interface LegContent {
+  kind: "leg" | "transfer" | "return";
+  leg: TimedLeg;
+  arriving?: TripStop;
+}
 
 type Content =
   | { kind: "water" | "above" | "below" | "empty" | "footer" }
-  | { kind: "header" | "warnings" | "you"; day?: PlannedDay }
-  | { kind: "stop"; entry: PlannedStop }
-  | { kind: "leg" | "transfer" | "return"; leg: Leg; arriving?: TripStop };
+  | { kind: "header"; day?: PlannedDay; hasSecondLine: boolean }
+  | { kind: "you"; day: PlannedDay }
+  | { kind: "tripNote" | "dayNote"; note: string }
+  | { kind: "stopNote"; note: string; lines: 1 | 2; thread?: Thread }
+  | { kind: "free"; from: number; minutes: number; thread?: Thread }
+  | { kind: "limitWarning" | "timeWarning"; day: PlannedDay; warning: Warning }
+  | StopContent
+  | LegContent;
 
 export type Row = Content & {
   key: string;
@@ -15,72 +53,127 @@ export type Row = Content & {
   list: number | null;
 };
 
-/** What a row is taken to measure until one like it has been drawn. */
-export const USUAL_HEIGHTS: Record<Row["kind"], number> = {
-  water: 70,
-  header: 68,
-  warnings: 110,
-  you: 44,
-  above: 6,
-  below: 6,
-  transfer: 44,
-  stop: 52,
-  leg: 44,
-  return: 44,
-  empty: 60,
-  footer: 61,
-};
+export const threadOf = (leg?: TimedLeg): Thread | undefined =>
+  leg && (leg.mode === "walk" ? "dotted" : "solid");
 
-/** Rows of one size share a key for their height. Those that may wrap do not. */
-export const sizeKey = ({ kind, key, list }: Row) =>
-  kind === "warnings" ||
-  kind === "transfer" ||
-  kind === "return" ||
-  (list === null && kind !== "stop")
-    ? key
-    : kind;
+export interface RowOptions {
+  limitHours: number;
+  columns: Columns;
+  hasWater: boolean;
+  today?: number;
+  locatedDay?: number;
+}
 
-export const isInCard = ({ kind }: Row) =>
-  kind !== "water" && kind !== "header" && kind !== "warnings";
+type AddRow = (content: Content, key?: string) => void;
+
+function addStop(
+  add: AddRow,
+  content: Omit<StopContent, "kind" | "lines">,
+  { name }: Columns,
+  thread?: Thread,
+) {
+  const { stop, place } = content.entry;
+  const room = name - (content.canTick ? TOUCH_TARGET : 0);
+  const lines = lineCount(place.name, typeScale.subheading.fontSize, room);
+  add({ kind: "stop", lines, ...content }, stop.id);
+  const { note } = stop;
+  if (!note) return;
+  const noteLines = lineCount(note, typeScale.meta.fontSize, name);
+  add({ kind: "stopNote", note, lines: noteLines, thread }, `note ${stop.id}`);
+}
+
+/** The rows inside a day's card, down to its footer. */
+function addDay(add: AddRow, day: PlannedDay, options: RowOptions) {
+  const { stops, dayIndex } = day;
+  const warnings = timeWarnings(day);
+  const addWarnings = (stopId: string | undefined, isOfLeg: boolean) => {
+    for (const warning of warnings)
+      if (
+        warning.stopId === stopId &&
+        (warning.kind === "lateDeparture") === isOfLeg
+      )
+        add(
+          { kind: "timeWarning", day, warning },
+          `${warningKey(warning)} ${dayIndex}`,
+        );
+  };
+  function addLeg(content: LegContent) {
+    const { kind, leg, arriving } = content;
+    const key = `${kind} ${arriving?.id}`;
+    const minutes = leg.freeMinutes;
+    const thread = kind === "leg" ? threadOf(leg) : undefined;
+    if (minutes > 0)
+      add(
+        { kind: "free", from: leg.leavesAt - minutes, minutes, thread },
+        `wait for ${key}`,
+      );
+    add(content, key);
+    addWarnings(arriving?.id, true);
+  }
+
+  if (day.transfer)
+    addLeg({ kind: "transfer", leg: day.transfer, arriving: stops[0]?.stop });
+  if (dayIndex === options.locatedDay && stops.length > 0)
+    add({ kind: "you", day });
+  if (stops.length > 0) add({ kind: "above" });
+  const hotel = hotelOf(stops);
+  const hasBegun = dayIndex <= (options.today ?? -1);
+  stops.forEach((entry, index) => {
+    const { stop, arrival, visit } = entry;
+    const isNight = entry === hotel;
+    const staysPut = isNight && arrival?.meters === 0 && arrival.seconds === 0;
+    if (arrival && !staysPut)
+      addLeg({ kind: "leg", leg: arrival, arriving: stop });
+    const minutes = visit.startsAt - visit.arrivesAt;
+    const thread = threadOf(arrival);
+    if (minutes > 0)
+      add(
+        { kind: "free", from: visit.arrivesAt, minutes, thread },
+        `wait for ${stop.id}`,
+      );
+    const canTick = stop.doneAt !== undefined || (hasBegun && !isNight);
+    addStop(
+      add,
+      { entry, visit, isNight, canTick },
+      options.columns,
+      threadOf(legTo(day, index + 1)),
+    );
+    addWarnings(stop.id, false);
+  });
+  add({ kind: stops.length > 0 ? "below" : "empty" });
+  if (day.returnHome) addLeg({ kind: "return", leg: day.returnHome });
+}
 
 /** The whole editor as one flat list, so that only what is in view is drawn. */
-export function buildRows(
-  plan: TripPlan,
-  limitHours: number,
-  hasWater: boolean,
-  locatedDay?: number,
-): Row[] {
-  const rows: Row[] = hasWater
-    ? [{ kind: "water", key: "water", list: 0 }]
-    : [];
-  for (const day of [...plan.days, undefined]) {
-    const list = day?.dayIndex ?? null;
-    const stops = day?.stops ?? plan.backup;
-    const add = (content: Content) =>
-      rows.push({ ...content, key: `${content.kind} ${list}`, list });
-    add({ kind: "header", day });
-    if (day && limitWarnings(day, limitHours).length > 0)
-      add({ kind: "warnings", day });
-    if (day?.transfer)
-      add({ kind: "transfer", leg: day.transfer, arriving: stops[0]?.stop });
-    if (list === locatedDay && stops.length > 0) add({ kind: "you", day });
-    if (stops.length > 0) add({ kind: "above" });
-    for (const entry of stops) {
-      const { stop } = entry;
-      const arrival = day?.stops[stop.position]?.arrival;
-      if (arrival)
-        rows.push({
-          kind: "leg",
-          key: `to ${stop.id}`,
-          list,
-          leg: arrival,
-          arriving: stop,
-        });
-      rows.push({ kind: "stop", key: stop.id, list, entry });
-    }
-    add({ kind: stops.length > 0 ? "below" : "empty" });
-    if (day?.returnHome) add({ kind: "return", leg: day.returnHome });
+export function buildRows(plan: TripPlan, options: RowOptions): Row[] {
+  const { trip, backup } = plan;
+  const rows: Row[] = [];
+  let list: number | null = 0;
+  const add: AddRow = (content, key = `${content.kind} ${list}`) => {
+    rows.push(Object.assign(content, { key, list }));
+  };
+
+  if (trip.note) add({ kind: "tripNote", note: trip.note });
+  if (options.hasWater) add({ kind: "water" });
+  for (const day of plan.days) {
+    list = day.dayIndex;
+    const { title, note, startTime } = trip.days?.[list] ?? {};
+    const hasSecondLine =
+      day.stops.length > 0 || !!(day.returnHome || title || startTime);
+    add({ kind: "header", day, hasSecondLine });
+    if (note) add({ kind: "dayNote", note });
+    for (const warning of limitWarnings(day, options.limitHours))
+      add({ kind: "limitWarning", day, warning }, `${warning.kind} of ${list}`);
+    addDay(add, day, options);
     add({ kind: "footer" });
   }
+
+  list = null;
+  add({ kind: "header", hasSecondLine: false });
+  if (backup.length > 0) add({ kind: "above" });
+  for (const entry of backup)
+    addStop(add, { entry, isNight: false, canTick: false }, options.columns);
+  add({ kind: backup.length > 0 ? "below" : "empty" });
+  add({ kind: "footer" });
   return rows;
 }

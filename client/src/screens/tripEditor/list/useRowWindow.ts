@@ -5,7 +5,8 @@ import {
   useWindowDimensions,
 } from "react-native";
 import { layOutRows, sectionAt } from "./rowLayout";
-import { type Row, sizeKey, USUAL_HEIGHTS } from "./rows";
+import { sizeKey, usualHeight } from "./rowSizes";
+import type { Row } from "./rows";
 
 /** Rows this far out of view are drawn, and the window moves in steps. */
 const OVERSCAN = 700;
@@ -112,9 +113,10 @@ export function useRowWindow(
     measureRow: (row: Row) => (event: LayoutChangeEvent) => {
       const size = heightOf(event);
       // Phones also report a move, so two unlike rows would take turns for ever.
-      if (Math.abs(size - (lastHeights.get(row.key) ?? 0)) < 1) return;
-      lastHeights.set(row.key, size);
-      const known = measured.get(sizeKey(row)) ?? USUAL_HEIGHTS[row.kind];
+      const rowKey = `${row.key} ${sizeKey(row)}`;
+      if (Math.abs(size - (lastHeights.get(rowKey) ?? 0)) < 1) return;
+      lastHeights.set(rowKey, size);
+      const known = measured.get(sizeKey(row)) ?? usualHeight(row);
       if (size > 0 && Math.abs(size - known) >= 1)
         setMeasured(now => new Map(now).set(sizeKey(row), size));
     },

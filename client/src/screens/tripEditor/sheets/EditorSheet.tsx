@@ -1,20 +1,29 @@
-import Bed from "lucide-react-native/icons/bed";
-import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import RouteSheet from "@/components/RouteSheet";
 import TripForm from "@/components/TripForm";
-import { stopsOf } from "@/domain/schedule/plan";
 import { editTrip } from "@/domain/trips/changes";
-import { formatDay, listName } from "@/domain/trips/dates";
+import { listName } from "@/domain/trips/dates";
 import { scheduleOrAdd } from "@/domain/trips/stopChanges";
 import { counted } from "@/domain/wording";
+import {
+  applyDayMove,
+  describeDisturbed,
+  moveDay,
+  swapDays,
+} from "@/screens/tripEditor/dayMoves";
 import { type OpenSheet, useEditor } from "@/screens/tripEditor/editor";
 import { moveStop } from "@/screens/tripEditor/stopMoves";
-import MenuSheet from "@/ui/components/MenuSheet";
+import Dialog from "@/ui/components/Dialog";
+import DayForm from "./DayForm";
+import DayMenu from "./DayMenu";
+import DayPicker from "./DayPicker";
+import DeleteTripDialog from "./DeleteTripDialog";
 import LegSheet from "./LegSheet";
 import PlacePicker from "./PlacePicker";
 import SleepSheet from "./SleepSheet";
 import StopSheet from "./StopSheet";
 import TripMenu from "./TripMenu";
+
+const HOTELS_STAY = "Hotels stay with their nights.";
 
 interface Props {
   sheet: OpenSheet;
@@ -22,7 +31,7 @@ interface Props {
 
 export default function EditorSheet({ sheet }: Props) {
   const editor = useEditor();
-  const { plan, edit, show, locate } = editor;
+  const { plan, edit, show } = editor;
   const { trip, days } = plan;
   const close = () => show();
 
@@ -42,13 +51,14 @@ export default function EditorSheet({ sheet }: Props) {
         <TripForm
           initial={trip}
           onClose={close}
-          onSave={values => {
+          onSave={(_, changed) => {
             const stranded = days
-              .slice(values.dayCount)
+              .slice(changed.dayCount ?? trip.dayCount)
               .flatMap(day => day.stops).length;
             close();
+            if (Object.keys(changed).length === 0) return;
             edit(
-              editTrip(trip.id, values),
+              editTrip(trip.id, changed),
               stranded > 0
                 ? `${counted(stranded, "stop")} moved to the backup list`
                 : "Trip updated",
@@ -86,27 +96,41 @@ export default function EditorSheet({ sheet }: Props) {
           }}
         />
       );
+    case "delete":
+      return <DeleteTripDialog />;
     case "day":
+      return <DayMenu dayIndex={sheet.dayIndex} />;
+    case "editDay":
+      return <DayForm dayIndex={sheet.dayIndex} />;
+    case "swapDay":
       return (
-        <MenuSheet
-          title={listName(sheet.dayIndex)}
-          subtitle={formatDay(trip, sheet.dayIndex)}
-          onClose={close}
-          items={[
-            {
-              title: "Sleep here",
-              detail: "End this night, or several, at a place",
-              icon: Bed,
-              onPress: () => show({ ...sheet, kind: "sleep" }),
-            },
-            {
-              title: "Time from you",
-              detail: "Worked out on this device",
-              icon: LocateFixed,
-              disabled: stopsOf(plan, sheet.dayIndex).length === 0,
-              onPress: () => locate(sheet.dayIndex),
-            },
-          ]}
+        <DayPicker
+          title={`Swap ${listName(sheet.dayIndex)} with`}
+          subtitle={HOTELS_STAY}
+          except={sheet.dayIndex}
+          onPick={other => swapDays(editor, sheet.dayIndex, other)}
+        />
+      );
+    case "moveDay":
+      return (
+        <DayPicker
+          title={`Move ${listName(sheet.dayIndex)} to`}
+          subtitle={HOTELS_STAY}
+          except={sheet.dayIndex}
+          onPick={to => moveDay(editor, sheet.dayIndex, to)}
+        />
+      );
+    case "confirmDays":
+      return (
+        <Dialog
+          title={sheet.move.question}
+          message={describeDisturbed(editor, sheet.move.order).join("\n")}
+          confirmLabel={sheet.move.confirmLabel}
+          onCancel={close}
+          onConfirm={() => {
+            close();
+            applyDayMove(editor, sheet.move);
+          }}
         />
       );
     default: {
@@ -116,22 +140,11 @@ export default function EditorSheet({ sheet }: Props) {
       if (!entry) return null;
       if (sheet.kind === "stop") return <StopSheet entry={entry} />;
       return (
-        <MenuSheet
+        <DayPicker
           title="Move to a day"
           subtitle={entry.place.name}
-          onClose={close}
-          items={days.map(({ dayIndex, stops }) => ({
-            title: listName(dayIndex),
-            detail: [
-              formatDay(trip, dayIndex),
-              counted(stops.length, "stop"),
-              stops[0]?.place.city,
-            ]
-              .filter(Boolean)
-              .join(" · "),
-            disabled: dayIndex === entry.stop.dayIndex,
-            onPress: () => moveStop(editor, entry, dayIndex),
-          }))}
+          except={entry.stop.dayIndex}
+          onPick={dayIndex => moveStop(editor, entry, dayIndex)}
         />
       );
     }

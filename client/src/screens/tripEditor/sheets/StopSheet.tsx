@@ -6,25 +6,32 @@ import Bed from "lucide-react-native/icons/bed";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Trash from "lucide-react-native/icons/trash";
-import { useState } from "react";
-import { MAX_STAY_MINUTES } from "@/domain/places/schema";
+import { StyleSheet } from "react-native";
+import HoursRow from "@/components/hours/HoursRow";
+import NoteField from "@/components/NoteField";
+import TimeField from "@/components/time/TimeField";
+import { fixedMoment } from "@/domain/schedule/clockTime";
+import { weekdayOf } from "@/domain/schedule/openingHours";
 import type { PlannedStop } from "@/domain/schedule/plan";
 import { listName } from "@/domain/trips/dates";
-import { editStop, removeStop } from "@/domain/trips/stopChanges";
+import { removeStop } from "@/domain/trips/stopChanges";
 import { formatDuration } from "@/domain/wording";
 import { useEditor } from "@/screens/tripEditor/editor";
 import { stopMoves } from "@/screens/tripEditor/stopMoves";
+import Button from "@/ui/components/Button";
+import FieldRow from "@/ui/components/FieldRow";
 import MenuSheet, { type MenuItem } from "@/ui/components/MenuSheet";
-import NumberField, { readWhole } from "@/ui/components/NumberField";
-import { showToast } from "@/ui/toast";
+import NumberField from "@/ui/components/NumberField";
+import { STAY, useStopDraft } from "./useStopDraft";
 
-const STAY = { min: 0, max: MAX_STAY_MINUTES, step: 15 };
 const MOVE_ICONS = {
   up: ArrowUp,
   down: ArrowDown,
   day: CalendarDays,
   backup: Archive,
 };
+const NOON = 12 * 60;
+const QUARTER_HOUR = 15;
 
 interface Props {
   entry: PlannedStop;
@@ -33,25 +40,27 @@ interface Props {
 export default function StopSheet({ entry }: Props) {
   const navigation = useNavigation();
   const editor = useEditor();
-  const { edit, show } = editor;
+  const { plan, clock, edit, show } = editor;
   const { stop, place } = entry;
   const { dayIndex } = stop;
-  const [text, setText] = useState(String(stop.dwellMinutes));
-  const minutes = readWhole(text, STAY);
-  const stay = formatDuration((minutes ?? stop.dwellMinutes) * 60);
+  const { draft, change, save } = useStopDraft(entry);
+  const day = plan.days[dayIndex ?? -1];
+  const arrivesAt = day?.stops[stop.position]?.visit.arrivesAt;
 
-  /** However the sheet is left, the stay is saved, as one change. */
+  /** However the sheet is left, its fields are saved, as one change. */
   function close() {
     show();
-    if (minutes === undefined)
-      showToast(
-        `The stay is still ${stay}; it can be up to ${STAY.max} minutes.`,
-      );
-    else if (minutes !== stop.dwellMinutes)
-      edit(
-        editStop(stop, { dwellMinutes: minutes }),
-        `Stay ${stay} at ${place.name}`,
-      );
+    save();
+  }
+
+  function describeArrival() {
+    if (!day || arrivesAt === undefined) return listName(dayIndex);
+    const arrival = `${listName(dayIndex)} · You arrive ${clock.formatTime(arrivesAt)}`;
+    const booked = clock.readTime(draft.booked);
+    if (!booked) return arrival;
+    const spare = fixedMoment(booked, day.startsAt, arrivesAt) - arrivesAt;
+    if (spare === 0) return `${arrival}, on time`;
+    return `${arrival}, ${formatDuration(Math.abs(spare) * 60)} ${spare > 0 ? "early" : "late"}`;
   }
 
   const sleep: MenuItem[] =
@@ -67,14 +76,9 @@ export default function StopSheet({ entry }: Props) {
   return (
     <MenuSheet
       title={place.name}
-      subtitle={`${listName(dayIndex)} · Stay ${stay}`}
+      subtitle={describeArrival()}
       onClose={close}
       items={[
-        ...stopMoves(editor, entry).map(({ name, label, run }) => ({
-          title: label,
-          icon: MOVE_ICONS[name],
-          onPress: run,
-        })),
         ...sleep,
         {
           title: "Place details",
@@ -90,12 +94,58 @@ export default function StopSheet({ entry }: Props) {
         },
       ]}
     >
-      <NumberField
-        label="Stay in minutes"
-        {...STAY}
-        text={text}
-        onChangeText={setText}
+      <FieldRow>
+        <NumberField
+          label="Stay in minutes"
+          {...STAY}
+          text={draft.stay}
+          onChangeText={stay => change({ stay })}
+        />
+        <TimeField
+          label="Booked time"
+          placeholder="None"
+          suggestedAt={
+            Math.ceil((arrivesAt ?? NOON) / QUARTER_HOUR) * QUARTER_HOUR
+          }
+          text={draft.booked}
+          onChangeText={booked => change({ booked })}
+        />
+      </FieldRow>
+      <NoteField
+        label="Note for this stop"
+        placeholder="Booking number, what to order…"
+        value={draft.note}
+        onChangeText={note => change({ note })}
       />
+      <HoursRow
+        place={place}
+        weekday={day && weekdayOf(plan.trip, day.dayIndex)}
+        remark={
+          plan.trip.startDate
+            ? undefined
+            : "They count once the trip has dates."
+        }
+      />
+      <FieldRow leastWidth={130}>
+        {stopMoves(editor, entry).map(({ name, label, run }) => (
+          <Button
+            key={name}
+            label={label}
+            icon={MOVE_ICONS[name]}
+            tone="neutral"
+            size="small"
+            style={styles.move}
+            onPress={() => {
+              close();
+              run();
+            }}
+          />
+        ))}
+      </FieldRow>
     </MenuSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  move: { flexGrow: 1, justifyContent: "flex-start" },
+});

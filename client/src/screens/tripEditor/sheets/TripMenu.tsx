@@ -1,22 +1,25 @@
-import { StackActions, useNavigation } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
-import { deleteTrip, duplicateTrip, editTrip } from "@/domain/trips/changes";
+import { duplicateTrip } from "@/domain/trips/changes";
 import { MAX_DAY_COUNT } from "@/domain/trips/schema";
 import { useCommit } from "@/hooks/useCommit";
+import type { ScreenProps } from "@/navigation/routes";
+import { addDay } from "@/screens/tripEditor/dayMoves";
 import { useEditor } from "@/screens/tripEditor/editor";
 import { newId } from "@/services/ids";
 import MenuSheet from "@/ui/components/MenuSheet";
 import { showToast } from "@/ui/toast";
 
 export default function TripMenu() {
-  const navigation = useNavigation();
+  const navigation = useNavigation<ScreenProps<"TripEditor">["navigation"]>();
   const commit = useCommit();
-  const { plan, edit, lastEdit, show, fill } = useEditor();
+  const editor = useEditor();
+  const { plan, lastEdit, show, fill } = editor;
   const { trip } = plan;
 
   function undo() {
@@ -26,13 +29,11 @@ export default function TripMenu() {
 
   function duplicate() {
     const tripId = newId();
-    if (commit(duplicateTrip(trip, tripId), { notice: "This is the copy" }).ok)
-      navigation.dispatch(StackActions.replace("TripEditor", { tripId }));
-  }
-
-  function remove() {
-    navigation.goBack();
-    commit(deleteTrip(trip.id), { notice: `Deleted ${trip.name}` });
+    const result = commit(duplicateTrip(trip, tripId), {
+      notice: "This is the copy",
+      onUndo: () => navigation.setParams({ tripId: trip.id }),
+    });
+    if (result.ok) navigation.setParams({ tripId });
   }
 
   return (
@@ -49,7 +50,7 @@ export default function TripMenu() {
         },
         {
           title: "Edit trip",
-          detail: "Name, dates, travel mode and status",
+          detail: "Name, dates, travel mode, status and note",
           icon: Pencil,
           onPress: () => show({ kind: "details" }),
         },
@@ -57,11 +58,7 @@ export default function TripMenu() {
           title: "Add a day",
           icon: Plus,
           disabled: trip.dayCount === MAX_DAY_COUNT,
-          onPress: () =>
-            edit(
-              editTrip(trip.id, { dayCount: trip.dayCount + 1 }),
-              "Added a day",
-            ),
+          onPress: () => addDay(editor, trip.dayCount),
         },
         {
           title: "Fill days",
@@ -76,7 +73,7 @@ export default function TripMenu() {
           detail: "Its places stay saved",
           icon: Trash,
           tone: "danger",
-          onPress: remove,
+          onPress: () => show({ kind: "delete" }),
         },
       ]}
     />

@@ -1,0 +1,71 @@
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import type { PlannedDay } from "@/domain/schedule/plan";
+import type { Warning } from "@/domain/schedule/warnings";
+import { describeWarning } from "@/domain/schedule/warningWords";
+import { remediesFor } from "@/domain/trips/remedies";
+import { useEditor } from "@/screens/tripEditor/editor";
+import Banner from "@/ui/components/Banner";
+import Button from "@/ui/components/Button";
+import { space } from "@/ui/tokens/spacing";
+
+interface Props {
+  day: PlannedDay;
+  warning: Warning;
+  /** There it shows only the smallest remedy, beside its words. */
+  isUnderStop: boolean;
+}
+
+export default function WarningRow({ day, warning, isUnderStop }: Props) {
+  const { plan, limitHours, clock, edit, show } = useEditor();
+  const { formatTime } = clock;
+  const remedies = useMemo(
+    () => (isUnderStop ? [] : remediesFor(plan, day, warning, limitHours)),
+    [plan, day, warning, limitHours, isUnderStop],
+  );
+  const { title, detail } = describeWarning(
+    warning,
+    day,
+    limitHours,
+    formatTime,
+  );
+  const buttons = remedies.map(remedy => (
+    <Button
+      key={remedy.label}
+      label={remedy.label}
+      tone="floating"
+      size="small"
+      style={isUnderStop ? styles.beside : styles.below}
+      onPress={() =>
+        "change" in remedy
+          ? edit(remedy.change, remedy.notice)
+          : show({ kind: "leg", ...remedy })
+      }
+    />
+  ));
+  const isOnlyWithTransfer =
+    warning.kind === "transfer" || warning.kind === "transferWalking";
+  return (
+    <View style={isUnderStop ? styles.inCard : styles.aboveCard}>
+      <Banner
+        isQuiet
+        hue={isOnlyWithTransfer ? "caution" : "danger"}
+        title={title}
+        message={detail}
+        trailing={isUnderStop && buttons[0]}
+      >
+        {!isUnderStop && buttons.length > 0 && (
+          <View style={styles.remedies}>{buttons}</View>
+        )}
+      </Banner>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  aboveCard: { paddingBottom: space.md },
+  inCard: { paddingHorizontal: space.sm, paddingVertical: 2 },
+  remedies: { flexDirection: "row", gap: space.sm, paddingBottom: space.xs },
+  below: { flex: 1, paddingHorizontal: "5%" },
+  beside: { maxWidth: "50%", marginRight: -space.xs },
+});
