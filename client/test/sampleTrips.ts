@@ -4,7 +4,7 @@ import { finish } from "../src/domain/data/job";
 import type { Place } from "../src/domain/places/schema";
 import { fillDays } from "../src/domain/planning/fillDays";
 import { planTrip } from "../src/domain/schedule/plan";
-import type { Trip } from "../src/domain/trips/schema";
+import type { Trip, TripStop } from "../src/domain/trips/schema";
 import { editStops } from "../src/domain/trips/stopChanges";
 import {
   aPlace,
@@ -42,6 +42,12 @@ export function tripOf(
     ],
   });
 }
+
+/** The same trip, with these fields on its first stops. */
+export const withStops = (data: Data, patches: Partial<TripStop>[]): Data => ({
+  ...data,
+  tripStops: data.tripStops.map((stop, at) => ({ ...stop, ...patches[at] })),
+});
 
 export const planOf = ({ trips, tripStops, places }: Data) =>
   planTrip(trips[0] as Trip, tripStops, indexById(places));

@@ -16,7 +16,7 @@ interface Props {
 export default function TravelModeField({ label, value, onChange }: Props) {
   const { travelMode, longLegMode } = value;
   return (
-    <Segmented
+    <Segmented<LegMode>
       label={label}
       options={OPTIONS}
       value={travelMode === "walk" ? (longLegMode ?? "walk") : travelMode}

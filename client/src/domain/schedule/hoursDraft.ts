@@ -21,7 +21,7 @@ export function draftOfHours(
   const asText = (ranges: OpeningHours[number]) =>
     ranges.map(
       ([opens, closes]): RangeText => [
-        opens === "00:00" && closes === "24:00" ? "" : writeTime(opens),
+        String(ranges) === "00:00,24:00" ? "" : writeTime(opens),
         closes === "24:00" ? "" : writeTime(closes),
       ],
     );
