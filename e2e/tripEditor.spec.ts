@@ -107,7 +107,7 @@ test("a round trip asks for its home, whose legs can be typed", async ({
   await button(page, "Close").click();
   await button(page, "Choose a home").click();
   await button(page, /^My flat/).click();
-  await button(page, /^Home to My flat Drive ≈/).click();
+  await button(page, /Going home: My flat Drive ≈/).click();
   await radio(page, /^Train or flight/).click();
   await field(page, "Minutes").fill("90");
   await button(page, "Save 1 h 30 min").click();
@@ -164,7 +164,7 @@ test("a trip under way opens on today, with ticks and the way from you", async (
   await expect(
     page.getByText("Walk ≈ 10 min from you to Stop X"),
   ).toBeInViewport();
-  await page.getByRole("checkbox", { name: "Visited: Stop X" }).click();
+  await page.getByRole("checkbox", { name: "Done: Stop X" }).click();
   await expect(
     page.getByText("Walk ≈ 15 min from you to Stop Y"),
   ).toBeVisible();
@@ -213,18 +213,29 @@ test("Fill days lays out the backup list, and Optimize order shortens a day", as
   await storedPlan(page).toBe("ABCD|");
 });
 
-test("a trip is duplicated, and deleting it keeps its places", async ({
+test("a copy is undone back to its trip, and deleting asks first and keeps the places", async ({
   page,
 }) => {
   await openTrip(page, tripOf([named("AB")]));
-  await button(page, "Trip menu").click();
-  await button(page, "Duplicate trip").click();
+  const title = button(page, /edit trip$/);
+  for (const isUndone of [true, false]) {
+    await button(page, "Trip menu").click();
+    await button(page, "Duplicate trip").click();
+    await expect(title).toContainText("(copy)");
+    if (!isUndone) break;
+    await button(page, "Undo").click();
+    await expect(title).not.toContainText("(copy)");
+    await expect(stopRow(page, "A")).toBeVisible();
+  }
   await storedTrips(page).toMatchObject([
     { name: "A trip" },
     { name: "A trip (copy)" },
   ]);
   await button(page, "Trip menu").click();
   await button(page, /^Delete trip/).click();
+  await expect(page.getByText("Delete A trip (copy)?")).toBeVisible();
+  await storedTrips(page).toHaveLength(2);
+  await button(page, "Delete").click();
   await storedTrips(page).toMatchObject([{ name: "A trip" }]);
   expect((await storedData(page)).places).toHaveLength(2);
 });

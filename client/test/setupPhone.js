@@ -87,3 +87,13 @@ jest.mock("expo-linking", () => ({
 jest.mock("expo/fetch", () => ({
   fetch: jest.fn(() => Promise.reject(new Error("Offline"))),
 }));
+for (const name of [
+  "DatePicker",
+  "TimePicker",
+  "MaterialDatePicker",
+  "MaterialTimePicker",
+])
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${name}`,
+    () => ({ __esModule: true, default: { open: jest.fn() } }),
+  );
