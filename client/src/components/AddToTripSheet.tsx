@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { formatDay, formatTripDates, listName } from "@/domain/trips/dates";
 import type { Trip } from "@/domain/trips/schema";
 import { addStops } from "@/domain/trips/stopChanges";
-import { useCommit } from "@/hooks/useCommit";
+import { useEditPlan } from "@/hooks/useEditPlan";
 import { tripsAtom } from "@/store/atoms";
 import MenuSheet from "@/ui/components/MenuSheet";
 import Row from "@/ui/components/Row";
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export default function AddToTripSheet({ placeIds, onClose }: Props) {
-  const commit = useCommit();
+  const editPlan = useEditPlan();
   const trips = useAtomValue(tripsAtom);
   const [trip, setTrip] = useState<Trip | "new">();
   if (trip === "new")
@@ -39,9 +39,11 @@ export default function AddToTripSheet({ placeIds, onClose }: Props) {
           title: listName(dayIndex),
           detail: dayIndex === null ? undefined : formatDay(trip, dayIndex),
           onPress: () =>
-            commit(addStops(trip.id, dayIndex, placeIds), {
-              notice: `Added to ${trip.name}, ${listName(dayIndex)}`,
-            }),
+            editPlan(
+              trip.id,
+              addStops(trip.id, dayIndex, placeIds),
+              `Added to ${trip.name}, ${listName(dayIndex)}`,
+            ),
         }))}
       />
     );

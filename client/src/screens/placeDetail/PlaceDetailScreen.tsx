@@ -11,6 +11,7 @@ import { useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import AddToTripSheet from "@/components/AddToTripSheet";
 import DeletePlacesDialog from "@/components/DeletePlacesDialog";
+import HoursRow from "@/components/hours/HoursRow";
 import MiniMap from "@/components/map/MiniMap";
 import OpenPlaceButton from "@/components/OpenPlaceButton";
 import { setFavorite, setVisited, tripsUsing } from "@/domain/places/changes";
@@ -28,6 +29,7 @@ import ButtonRow from "@/ui/components/ButtonRow";
 import Chip from "@/ui/components/Chip";
 import IconButton from "@/ui/components/IconButton";
 import IconTile from "@/ui/components/IconTile";
+import LinkedText from "@/ui/components/LinkedText";
 import Row from "@/ui/components/Row";
 import SheetFrame from "@/ui/components/SheetFrame";
 import Text from "@/ui/components/Text";
@@ -106,7 +108,10 @@ export default function PlaceDetailScreen({
               title={place.address ?? formatPoint(place)}
               detail={place.address && formatPoint(place)}
             />
-            {place.note ? <Text selectable>{place.note}</Text> : null}
+            <HoursRow place={place} />
+            {place.note ? (
+              <LinkedText selectable>{place.note}</LinkedText>
+            ) : null}
             {place.isPinApproximate && (
               <Banner
                 hue="caution"
