@@ -69,7 +69,7 @@ function describeLimit(
       };
 }
 
-function describeTime(
+export function describeTimeWarning(
   warning: TimeWarning,
   day: PlannedDay,
   format: FormatTime,
@@ -106,5 +106,5 @@ export function describeWarning(
 ): WarningWords {
   return "seconds" in warning || "meters" in warning
     ? describeLimit(warning, day, limitHours)
-    : describeTime(warning, day, format);
+    : describeTimeWarning(warning, day, format);
 }

@@ -25,6 +25,10 @@ export function formatDistance(meters: number): string {
 export const markEstimate = (figure: string, isEstimate: boolean) =>
   isEstimate ? `≈ ${figure}` : figure;
 
+/** "Walk 25 min · Stay 1 h", leaving out what is absent. */
+export const joinDetails = (...details: (string | false | undefined)[]) =>
+  details.filter(Boolean).join(" · ");
+
 const JOINS_PREVIOUS = /\p{M}|\u200d|[\u{1f3fb}-\u{1f3ff}]/u;
 
 /** At most `maxLength` code points, ending on a whole character. */
