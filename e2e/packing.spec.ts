@@ -1,4 +1,4 @@
-import { aTrip } from "../client/test/sampleData";
+import { aTrip, nextId } from "../client/test/sampleData";
 import {
   button,
   expect,
@@ -34,4 +34,38 @@ test("acceptance check 12: ticking a trip's items leaves the template unchanged"
   await button(page, "Apply City break").click();
   await expect(page.getByText("2 of 5 done")).toBeVisible();
   expect((await storedData(page)).packingTemplates).toEqual(packingTemplates);
+});
+
+test("items are typed key by key, edited, and removed once by a double tap", async ({
+  page,
+}) => {
+  const template = {
+    id: nextId(),
+    name: "City",
+    items: ["Hat", "Map", "rose"],
+  };
+  const items = () =>
+    expect.poll(async () => (await storedData(page)).packingTemplates[0].items);
+  await openApp(page, { packingTemplates: [template] }, "/packing");
+  await button(page, /^City/).click();
+  await field(page, "Add an item").pressSequentially("rosé");
+  await page.keyboard.press("ArrowLeft");
+  await page.keyboard.press("Enter");
+  await items().toEqual(["Hat", "Map", "rose", "rosé"]);
+
+  await button(page, "Remove Hat").dblclick();
+  await items().toEqual(["Map", "rose", "rosé"]);
+  await button(page, "Edit Map").dblclick();
+  await field(page, "Item").fill("ROSE");
+  await button(page, "Save").click();
+  await expect(page.getByText("This is already on the list.")).toBeVisible();
+  await field(page, "Item").fill("Street map");
+  await page.keyboard.press("Enter");
+  await items().toEqual(["Street map", "rose", "rosé"]);
+});
+
+test("a stepper acts on both taps of a double tap", async ({ page }) => {
+  await page.goto("/settings");
+  await button(page, "Increase daily hour limit").dblclick();
+  await expect(page.getByText("12 h")).toBeVisible();
 });

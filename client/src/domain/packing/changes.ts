@@ -1,35 +1,6 @@
-import { foldText } from "@saved-places/common/fold";
 import { type Change, editRecords } from "@/domain/data/change";
-import {
-  itemTextSchema,
-  MAX_ITEM_LENGTH,
-  type PackingTemplate,
-} from "./schema";
-
-/** One item for each line of typed or pasted text, or why it can't be. */
-export function readItems(
-  text: string,
-): { items: string[] } | { error: string } {
-  const items = text
-    .split(/[\r\n]+/)
-    .map(line => line.trim())
-    .filter(Boolean);
-  if (items.length === 0) return { error: "Enter an item." };
-  return items.every(item => itemTextSchema.safeParse(item).success)
-    ? { items }
-    : { error: `An item can have up to ${MAX_ITEM_LENGTH} characters.` };
-}
-
-/** The texts that are not on the list yet, each once. */
-export function missingItems(
-  listed: readonly string[],
-  texts: readonly string[],
-): string[] {
-  const seen = new Set(listed.map(foldText));
-  return texts.filter(
-    text => !seen.has(foldText(text)) && seen.add(foldText(text)),
-  );
-}
+import { missingItems } from "./items";
+import type { PackingTemplate } from "./schema";
 
 export const createTemplate =
   (id: string, name: string): Change =>
@@ -87,6 +58,13 @@ export const setPacked =
     packingItems: editRecords(data.packingItems, [id], () => ({
       checked,
     })),
+  });
+
+export const renamePackingItem =
+  (id: string, text: string): Change =>
+  data => ({
+    ...data,
+    packingItems: editRecords(data.packingItems, [id], () => ({ text })),
   });
 
 export const removePackingItem =

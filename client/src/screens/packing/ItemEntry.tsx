@@ -1,7 +1,7 @@
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { readItems } from "@/domain/packing/changes";
+import { isReturnPress, readItems } from "@/domain/packing/items";
 import Field from "@/ui/components/Field";
 import IconButton from "@/ui/components/IconButton";
 import { radius } from "@/ui/tokens/radii";
@@ -22,6 +22,11 @@ export default function ItemEntry({ onAdd }: Props) {
     setText("items" in read && onAdd(read.items) ? "" : typed.trim());
   }
 
+  function change(typed: string) {
+    if (typed.includes("\n")) add(isReturnPress(text, typed) ? text : typed);
+    else setText(typed);
+  }
+
   return (
     <View style={styles.row}>
       {/* A one-line field would drop the line breaks of a pasted list. */}
@@ -33,7 +38,7 @@ export default function ItemEntry({ onAdd }: Props) {
         numberOfLines={1}
         value={text}
         error={error}
-        onChangeText={typed => (/\n/.test(typed) ? add(typed) : setText(typed))}
+        onChangeText={change}
         style={styles.field}
       />
       <IconButton

@@ -1,23 +1,37 @@
 import Check from "lucide-react-native/icons/check";
+import Pencil from "lucide-react-native/icons/pencil";
 import X from "lucide-react-native/icons/x";
+import { useState } from "react";
 import { View } from "react-native";
+import { itemProblem } from "@/domain/packing/items";
 import IconButton from "@/ui/components/IconButton";
 import Text from "@/ui/components/Text";
 import Touchable from "@/ui/components/Touchable";
 import { themedStyles, useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
+import TextDialog from "./TextDialog";
 
 interface Props {
   text: string;
   /** A template's items have no tick. */
   tick?: { isOn: boolean; onChange: (isOn: boolean) => void };
+  /** The texts of the whole list, this one included. */
+  listed: readonly string[];
+  onEdit: (text: string) => void;
   onRemove: () => void;
 }
 
-export default function ItemRow({ text, tick, onRemove }: Props) {
+export default function ItemRow({
+  text,
+  tick,
+  listed,
+  onEdit,
+  onRemove,
+}: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const [isEditing, setEditing] = useState(false);
   return (
     <View style={styles.row}>
       {tick ? (
@@ -43,11 +57,32 @@ export default function ItemRow({ text, tick, onRemove }: Props) {
         <Text style={styles.text}>{text}</Text>
       )}
       <IconButton
+        icon={Pencil}
+        tone="quiet"
+        label={`Edit ${text}`}
+        onPress={() => setEditing(true)}
+      />
+      <IconButton
         icon={X}
         tone="quiet"
         label={`Remove ${text}`}
         onPress={onRemove}
       />
+      {isEditing && (
+        <TextDialog
+          title="Edit item"
+          label="Item"
+          text={text}
+          problemOf={typed =>
+            itemProblem(
+              typed,
+              listed.filter(other => other !== text),
+            )
+          }
+          onSave={onEdit}
+          onClose={() => setEditing(false)}
+        />
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import Luggage from "lucide-react-native/icons/luggage";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { createTemplate } from "@/domain/packing/changes";
+import { templateNameProblem } from "@/domain/packing/items";
 import { counted } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
 import { newId } from "@/services/ids";
@@ -16,7 +17,7 @@ import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
 import Row from "@/ui/components/Row";
-import TemplateNameDialog from "./TemplateNameDialog";
+import TextDialog from "./TextDialog";
 
 export default function PackingScreen() {
   const navigation = useNavigation();
@@ -62,7 +63,10 @@ export default function PackingScreen() {
         ))}
       </PageBody>
       {newTemplateId && (
-        <TemplateNameDialog
+        <TextDialog
+          title="New template"
+          label="Name"
+          problemOf={templateNameProblem}
           onClose={() => setNewTemplateId(undefined)}
           onSave={name =>
             commit(createTemplate(newTemplateId, name)).ok &&

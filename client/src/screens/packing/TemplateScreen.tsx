@@ -2,11 +2,8 @@ import { useAtomValue } from "jotai";
 import Pencil from "lucide-react-native/icons/pencil";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
-import {
-  deleteTemplate,
-  editTemplate,
-  missingItems,
-} from "@/domain/packing/changes";
+import { deleteTemplate, editTemplate } from "@/domain/packing/changes";
+import { missingItems, templateNameProblem } from "@/domain/packing/items";
 import { counted } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
 import type { ScreenProps } from "@/navigation/routes";
@@ -18,7 +15,7 @@ import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
 import ItemEntry from "./ItemEntry";
 import ItemRow from "./ItemRow";
-import TemplateNameDialog from "./TemplateNameDialog";
+import TextDialog from "./TextDialog";
 
 export default function TemplateScreen({
   navigation,
@@ -69,6 +66,12 @@ export default function TemplateScreen({
             <ItemRow
               key={index}
               text={text}
+              listed={items}
+              onEdit={edited =>
+                setItems(
+                  items.map((each, at) => (at === index ? edited : each)),
+                )
+              }
               onRemove={() =>
                 setItems(
                   items.filter((_, at) => at !== index),
@@ -83,8 +86,11 @@ export default function TemplateScreen({
         </Card>
       </PageBody>
       {isRenaming && (
-        <TemplateNameDialog
-          name={name}
+        <TextDialog
+          title="Rename template"
+          label="Name"
+          text={name}
+          problemOf={templateNameProblem}
           onClose={() => setRenaming(false)}
           onSave={next => commit(editTemplate(id, { name: next }))}
         />

@@ -3,10 +3,11 @@ import Luggage from "lucide-react-native/icons/luggage";
 import { View } from "react-native";
 import {
   addPackingItems,
-  missingItems,
   removePackingItem,
+  renamePackingItem,
   setPacked,
 } from "@/domain/packing/changes";
+import { missingItems } from "@/domain/packing/items";
 import { counted } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
 import type { ScreenProps } from "@/navigation/routes";
@@ -80,6 +81,8 @@ export default function TripPackingScreen({
               <ItemRow
                 key={id}
                 text={text}
+                listed={listed}
+                onEdit={edited => commit(renamePackingItem(id, edited))}
                 tick={{
                   isOn: checked,
                   onChange: isOn => commit(setPacked(id, isOn)),
