@@ -13,7 +13,8 @@ import { BUILT_IN } from "@/domain/categories/builtIn";
 import { categoriesByIdAtom } from "@/store/atoms";
 import type { Icon } from "@/ui/icon";
 import { useTheme } from "@/ui/theme";
-import { type Hue, type HueName, lightColors } from "@/ui/tokens/colors";
+import { type Hue, lightColors } from "@/ui/tokens/colors";
+import { hueOfColor } from "@/ui/tokens/customHue";
 
 const CATEGORY_ICONS = new Map<string, Icon>([
   ["camera", Camera],
@@ -27,13 +28,6 @@ const CATEGORY_ICONS = new Map<string, Icon>([
   ["map-pin", MapPin],
 ]);
 
-const HUE_BY_COLOR = new Map(
-  Object.entries(lightColors.hues).map(([name, { ink }]) => [
-    ink,
-    name as HueName,
-  ]),
-);
-
 export interface CategoryLook {
   name: string;
   icon: Icon;
@@ -46,19 +40,18 @@ export interface CategoryLook {
 /** Gives the name, icon and colours of a category, by its id. */
 export function useCategoryLook(): (categoryId: string) => CategoryLook {
   const categories = useAtomValue(categoriesByIdAtom);
-  const { hues } = useTheme().colors;
+  const { colors } = useTheme();
   return useCallback(
     categoryId => {
       const { name, icon, color } =
         categories.get(categoryId) ?? BUILT_IN.other;
-      const hueName = HUE_BY_COLOR.get(color.toUpperCase()) ?? "grey";
       return {
         name,
         icon: CATEGORY_ICONS.get(icon) ?? MapPin,
-        hue: hues[hueName],
-        pinColor: lightColors.hues[hueName].ink,
+        hue: hueOfColor(color, colors),
+        pinColor: hueOfColor(color, lightColors).ink,
       };
     },
-    [categories, hues],
+    [categories, colors],
   );
 }

@@ -11,6 +11,7 @@ interface Props {
   onPress: () => void;
   tone?: ControlTone;
   disabled?: boolean;
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -20,12 +21,14 @@ export default function IconButton({
   onPress,
   tone = "bare",
   disabled,
+  repeats,
   style,
 }: Props) {
   const { ink, fill } = useControlTone(tone, disabled);
   return (
     <Touchable
       shrinks
+      repeats={repeats}
       aria-label={label}
       onPress={onPress}
       disabled={disabled}

@@ -17,6 +17,7 @@ export default function MonthHeader({ month, addMonth }: Props) {
     <>
       <View style={styles.row}>
         <IconButton
+          repeats
           icon={ChevronLeft}
           label="Previous month"
           onPress={() => addMonth(-1)}
@@ -25,6 +26,7 @@ export default function MonthHeader({ month, addMonth }: Props) {
           {month.toString("MMMM yyyy")}
         </Text>
         <IconButton
+          repeats
           icon={ChevronRight}
           label="Next month"
           onPress={() => addMonth(1)}

@@ -54,12 +54,14 @@ export default function NumberField({
       trailing={
         <>
           <IconButton
+            repeats
             icon={Minus}
             label={`Decrease ${label.toLowerCase()}`}
             disabled={value === min}
             onPress={() => move(-step)}
           />
           <IconButton
+            repeats
             icon={Plus}
             label={`Increase ${label.toLowerCase()}`}
             disabled={value === max}

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, { type SharedValue } from "react-native-reanimated";
+import { isSecondTap } from "@/ui/secondTap";
 import { themedStyles } from "@/ui/theme";
 
 interface Props {
@@ -25,7 +26,7 @@ export default function Scrim({ opacity, align, onPress, children }: Props) {
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onPress}
+          onPress={event => isSecondTap(event) || onPress()}
           style={StyleSheet.absoluteFill}
         />
       </Animated.View>

@@ -30,6 +30,7 @@ export default function Stepper({
   return (
     <View style={styles.box}>
       <IconButton
+        repeats
         icon={Minus}
         label={`Decrease ${label}`}
         disabled={value <= min}
@@ -44,6 +45,7 @@ export default function Stepper({
         {format(value)}
       </Text>
       <IconButton
+        repeats
         icon={Plus}
         label={`Increase ${label}`}
         disabled={value >= max}

@@ -1,5 +1,7 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { darkColors, lightColors } from "./colors";
+import { hueOfColor } from "./customHue";
 
 function luminance(hex) {
   const [red, green, blue] = hex.match(/\w\w/g).map(pair => {
@@ -29,4 +31,24 @@ test.each([
     [darkColors.hues.accent.ink, colors.toast],
   ];
   expect(pairs.filter(pair => contrast(pair) < 4.5)).toEqual([]);
+});
+
+test("a category's own colour is kept, and any colour can be read in both themes", () => {
+  expect(hueOfColor("#80d", lightColors).ink).toBe("#8800DD");
+  expect(hueOfColor("#ffcc00", darkColors).ink).toBe("#FFCC00");
+  expect(hueOfColor("#b84933", darkColors)).toBe(darkColors.hues.coral);
+  fc.assert(
+    fc.property(
+      fc.nat(0xffffff),
+      fc.constantFrom(lightColors, darkColors),
+      (value, colors) => {
+        const { ink, tint } = hueOfColor(
+          `#${value.toString(16).padStart(6, "0")}`,
+          colors,
+        );
+        for (const ground of [tint, colors.page, colors.card])
+          expect(contrast([ink, ground])).toBeGreaterThanOrEqual(4.5);
+      },
+    ),
+  );
 });
