@@ -1,5 +1,6 @@
 import { formatPoint, type LatLng } from "@saved-places/common/geo";
 import { parseLink } from "@saved-places/common/links/link";
+import { wellFormed } from "@saved-places/common/wellFormed";
 import type { Place } from "@/domain/places/schema";
 import type { RoutePart } from "./routeParts";
 
@@ -11,7 +12,7 @@ const OLD_APPLE_MODES = { walk: "w", drive: "d", transit: "r" };
 const toQuery = (pairs: [string, string | undefined][]) =>
   pairs
     .flatMap(([name, value]) =>
-      value ? `${name}=${encodeURIComponent(value)}` : [],
+      value ? `${name}=${encodeURIComponent(wellFormed(value))}` : [],
     )
     .join("&");
 
