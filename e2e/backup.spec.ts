@@ -1,12 +1,16 @@
+import { storedValues } from "../client/test/browserPage";
+import { aPlace } from "../client/test/sampleData";
 import { tripOf } from "../client/test/sampleTrips";
-import { button, expect, storedData, test } from "./support/app";
+import {
+  button,
+  expect,
+  importFile,
+  openApp,
+  openTab,
+  storedData,
+  test,
+} from "./support/app";
 import { named, openTrip, storedPlan } from "./support/trips";
-
-async function importFile(page, file) {
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Import file" }).click();
-  await (await chooser).setFiles(file);
-}
 
 test("acceptance check 10: export, reinstall, import with Replace", async ({
   page,
@@ -48,7 +52,7 @@ test("a cut-short file changes nothing and names the cause", async ({
     buffer,
   });
   await expect(page.getByRole("alert")).toContainText("cut short");
-  expect(await page.evaluate(() => localStorage.length)).toBe(0);
+  expect(await storedValues(page)).toEqual({});
 });
 
 test("two phones that both changed one trip merge without losing a stop", async ({
@@ -81,4 +85,38 @@ test("two phones that both changed one trip merge without losing a stop", async 
   await button(page, "Merge").click();
   await storedPlan(page).toBe("ABY|X");
   await other.close();
+});
+
+test("the data before an import can be restored after a restart, and erasing leaves nothing", async ({
+  page,
+}) => {
+  const places = [aPlace({ name: "Only mine" })];
+  await openApp(page, { places }, "/settings");
+  await storedValues(page, {
+    savedPlacesLegs: '[["walk 35.1,135.7 35.2,135.8",{}]]',
+  });
+  await importFile(page, "samples/traveler.json");
+  await expect(page.getByText("Removes 1 place.")).toBeVisible();
+  await button(page, "Replace").click();
+  await page.getByText("Replaced your data").waitFor();
+  await page.reload();
+  await button(page, /^Restore earlier data/).click();
+  await button(page, "Restore").click();
+  await expect
+    .poll(() => storedData(page))
+    .toMatchObject({ places, trips: [] });
+
+  await button(page, "Erase all data").click();
+  const download = page.waitForEvent("download");
+  await button(page, "Export first").click();
+  await download;
+  await button(page, "Erase").click();
+  await page.getByText("All data erased").waitFor();
+  await expect(button(page, /^Restore earlier data/)).toBeHidden();
+  await openTab(page, "Places");
+  await expect(page.getByText("No places yet")).toBeVisible();
+  expect(JSON.stringify(await storedValues(page))).not.toMatch(
+    /Only mine|Kyoto|\d\.\d/,
+  );
+  expect(await page.evaluate(() => localStorage.length)).toBe(0);
 });

@@ -1,4 +1,5 @@
 import { DEFAULT_SETTINGS } from "../client/src/domain/settings/schema";
+import { storedValues } from "../client/test/browserPage";
 import { aPlace } from "../client/test/sampleData";
 import { tripOf } from "../client/test/sampleTrips";
 import { signIn } from "./support/account";
@@ -127,14 +128,12 @@ test("every kind of failure is reported with the user id, and nothing that was p
   for (const code of ["render", "uncaught", "unhandled-rejection"])
     await reported(code);
 
-  await page.evaluate(() =>
-    localStorage.setItem("savedPlaces.keptLinks", '{"zqmark'),
-  );
+  await storedValues(page, { "savedPlaces.keptLinks": '{"zqmark' });
   await page.reload();
   await reported("storage-damage");
   await page.addInitScript(message => {
-    const real = Storage.prototype.getItem;
-    Storage.prototype.getItem = function (key) {
+    const real = IDBObjectStore.prototype.get;
+    IDBObjectStore.prototype.get = function (key) {
       if (key === "savedPlaces.places") throw new Error(message);
       return real.call(this, key);
     };

@@ -1,3 +1,4 @@
+import { storedValues } from "../client/test/browserPage";
 import { MONT_BLANC } from "../client/test/montBlanc";
 import { aPlace } from "../client/test/sampleData";
 import { button, expect, openApp, storedData, test } from "./support/app";
@@ -31,13 +32,11 @@ test("Create keeps the road times that other trips have stored", async ({
 }) => {
   const places = [20, 20.004, 20.01].map(lng => aPlace({ lat: 20, lng }));
   await openApp(page, { places }, "/health");
-  const storedKeys = () =>
-    page.evaluate(() =>
-      JSON.parse(localStorage.savedPlacesLegs).map(([key]) => key),
-    );
-  await page.evaluate(() => {
-    const leg = { seconds: 1, meters: 1, fetchedAt: Date.now() };
-    localStorage.savedPlacesLegs = JSON.stringify([["walk 1,1 2,2", leg]]);
+  const storedKeys = async () =>
+    JSON.parse((await storedValues(page)).savedPlacesLegs).map(([key]) => key);
+  const leg = { seconds: 1, meters: 1, fetchedAt: Date.now() };
+  await storedValues(page, {
+    savedPlacesLegs: JSON.stringify([["walk 1,1 2,2", leg]]),
   });
   await page.goto("/suggestions");
   await button(page, "Create").click();

@@ -1,8 +1,9 @@
 const { withGradleProperties } = require("expo/config-plugins");
 
 const KEY = "AsyncStorage_db_size_in_MB";
-// The default is 6. A Replace holds two copies of up to 50 MB for a moment.
-const SIZE_MB = "150";
+// The default is 6. A Replace holds the old data, the new and the restore point,
+// up to 50 MB each.
+const SIZE_MB = "200";
 
 /** @type {import("expo/config-plugins").ConfigPlugin} */
 module.exports = config =>

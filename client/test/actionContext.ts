@@ -12,6 +12,7 @@ const offlineServices = () => ({
   auth: createLocalAuth("succeed"),
   tokens: { keepToken: async () => {}, forgetToken: async () => {} },
   diagnostics: createLocalDiagnostics(),
+  files: { removeCopies: async () => {} },
   geocoder: { search: async () => ({ hits: [] }) },
   router: {
     route: async (...leg) => ({ ...estimateLeg(...leg), isEstimate: true }),

@@ -1,20 +1,11 @@
 import type { Data } from "../src/domain/data/data";
 import { layOut } from "../src/store/persistence/layout";
 import { loadData } from "../src/store/persistence/load";
+import { memoryStorage } from "../src/store/persistence/memoryStorage";
 import { saveLayout } from "../src/store/persistence/save";
-import type { KeyValueStorage } from "../src/store/persistence/storage";
 import { nextId } from "./sampleData";
 
-export const memoryStorage = (
-  values: Map<string, string>,
-): KeyValueStorage => ({
-  getItem: async key => values.get(key) ?? null,
-  setItem: async (key, value) => void values.set(key, value),
-  getAllKeys: async () => [...values.keys()],
-  async multiRemove(keys) {
-    for (const key of keys) values.delete(key);
-  },
-});
+export { memoryStorage };
 
 /** The keys and values that the app would store for this data. */
 export async function storedForm(data: Data): Promise<Map<string, string>> {

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { Data } from "../src/domain/data/data";
+import { spaceOutClicks, storedValues } from "./browserPage";
 import { storedForm } from "./memoryStorage";
 import { dataWith } from "./sampleData";
 
@@ -9,10 +10,9 @@ export async function openApp(
   parts: Partial<Data> = {},
   path = "/",
 ) {
-  const entries = [...(await storedForm(dataWith(parts)))];
+  const values = Object.fromEntries(await storedForm(dataWith(parts)));
+  await spaceOutClicks(page);
   await page.goto("/health");
-  await page.evaluate(pairs => {
-    for (const [key, value] of pairs) localStorage.setItem(key, value);
-  }, entries);
+  await storedValues(page, values);
   await page.goto(path);
 }

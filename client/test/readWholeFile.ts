@@ -1,5 +1,13 @@
 import { readExportFile } from "../src/domain/backup/readFile";
 import { finish } from "../src/domain/data/job";
 
-export const readWholeFile = (...given: Parameters<typeof readExportFile>) =>
-  finish(readExportFile(...given));
+export const readWholeFile = (
+  file: string | Uint8Array,
+  onProgress?: (reached: string) => void,
+) =>
+  finish(
+    readExportFile(
+      typeof file === "string" ? new TextEncoder().encode(file) : file,
+      onProgress,
+    ),
+  );

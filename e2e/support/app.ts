@@ -1,5 +1,5 @@
 import { test as base, expect, type Page } from "@playwright/test";
-import { KEY_PREFIX } from "../../client/src/store/persistence/keys";
+import { spaceOutClicks, storedValues } from "../../client/test/browserPage";
 import { loadedForm } from "../../client/test/memoryStorage";
 
 export { openApp } from "../../client/test/openApp";
@@ -18,19 +18,17 @@ export const test = base.extend({
       url => url.protocol.startsWith("http") && !isLoopback(url),
       route => route.fulfill({ body: "Outside the app" }),
     );
+    await spaceOutClicks(context);
     await use(context);
     if (!allowsErrors) expect(errors).toEqual([]);
   },
 });
 
-/** What a reload would load. The app's lock lets a write under way end first. */
-export const storedData = async (page: Page) =>
-  loadedForm(
-    await page.evaluate(
-      lock => navigator.locks.request(lock, () => Object.entries(localStorage)),
-      KEY_PREFIX,
-    ),
-  );
+/** What a reload would load. Reading twice lets a save that waits in line go first. */
+export async function storedData(page: Page) {
+  await storedValues(page);
+  return loadedForm(Object.entries(await storedValues(page)));
+}
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true });
@@ -44,4 +42,10 @@ export const openTab = (page: Page, name: string) =>
 export async function standAt(context, latitude: number, longitude: number) {
   await context.grantPermissions(["geolocation"]);
   await context.setGeolocation({ latitude, longitude });
+}
+
+export async function importFile(page: Page, file) {
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Import file" }).click();
+  await (await chooser).setFiles(file);
 }

@@ -4,7 +4,7 @@ import type { Services } from "@/services";
 import type { DataStore } from "@/store/dataStore";
 
 /** What an action works with, and takes as its first argument. Tests give it local services. */
-export interface ActionContext extends Omit<DataStore, "close"> {
+export interface ActionContext extends DataStore {
   /** The data as it is now. Read it again after each wait. */
   readData(): Data;
   atoms: ReturnType<typeof createStore>;

@@ -2,6 +2,7 @@ import { auth } from "./auth";
 import { forgetToken, keepToken } from "./auth/tokenStore";
 import { diagnostics } from "./diagnostics";
 import { pickFile } from "./files/pickFile";
+import { removeCopies } from "./files/removeCopies";
 import { saveFile } from "./files/saveFile";
 import { geocoder } from "./geocoder";
 import { newId } from "./ids";
@@ -13,7 +14,7 @@ export const services = {
   auth,
   tokens: { keepToken, forgetToken },
   diagnostics,
-  files: { pickFile, saveFile },
+  files: { pickFile, removeCopies, saveFile },
   geocoder,
   router,
   newId,

@@ -1,11 +1,11 @@
 import { atom } from "jotai";
+import { KEY_PREFIX } from "@/domain/data/storageKeys";
+import { NewerFormatError } from "@/domain/data/storedValue";
 import { diagnostics } from "@/services/diagnostics";
 import { newId } from "@/services/ids";
 import { dataAtom } from "./atoms";
 import { type DataStore, openDataStore } from "./dataStore";
-import { device } from "./device";
-import { KEY_PREFIX } from "./persistence/keys";
-import { NewerFormatError } from "./persistence/storedValue";
+import { device, recoverEdits } from "./device";
 import { followChange, reportFailedLoad } from "./reporting";
 
 export type Connection =
@@ -32,6 +32,9 @@ export const connectAtom = atom(null, async (get, set) => {
         if (failure) diagnostics.capture(failure.error, "storage-write");
       },
     });
+    await recoverEdits(store, newId).catch(error =>
+      diagnostics.capture(error, "storage-read"),
+    );
     set(connectionAtom, { status: "ready", store });
   } catch (error) {
     const isNewer = error instanceof NewerFormatError;

@@ -1,6 +1,7 @@
 import { afterEach, describe, expect, test, vi } from "vitest";
 import { writeExportFile } from "@/domain/backup/exportFile";
 import { mendReferences } from "@/domain/data/references";
+import { NewerFormatError } from "@/domain/data/storedValue";
 import { setFavorite, setVisited } from "@/domain/places/changes";
 import { addStops } from "@/domain/trips/stopChanges";
 import { androidStorage, launch } from "../../test/androidStorage";
@@ -12,7 +13,6 @@ import {
   stopsAt,
   THEN,
 } from "../../test/sampleData";
-import { NewerFormatError } from "./persistence/storedValue";
 
 const PLACES_KEY = "savedPlaces.places";
 const places = manyPlaces(3);
@@ -79,7 +79,7 @@ describe("damage", () => {
     disk.afterWrite = vi.fn();
     const getItem = () => Promise.reject(new Error("I/O error"));
     await expect(launch({ ...disk.storage, getItem })).rejects.toThrow("I/O");
-    disk.values.set(PLACES_KEY, '{"formatVersion":2,"rows":{}}');
+    disk.values.set(PLACES_KEY, '{"formatVersion":3,"rows":{}}');
     await expect(launch(disk.storage)).rejects.toThrow(NewerFormatError);
     expect(disk.afterWrite).not.toHaveBeenCalled();
   });
@@ -103,11 +103,7 @@ describe("limits", () => {
   });
 
   test("a change past a limit is refused and changes nothing", async () => {
-    const app = await launch((await diskWith(small)).storage, {
-      capacityChars: 10_000,
-    });
-    const grow = count => data => ({ ...data, places: manyPlaces(count) });
-    expect(app.commit(grow(100)).reason).toContain("storage is full");
+    const app = await launch((await diskWith(small)).storage);
     const ids = Array(1_998).fill(places[0].id);
     expect(app.commit(addStops(trip.id, null, ids)).reason).toContain(
       "2,000 stops",
@@ -153,7 +149,7 @@ describe("undo", () => {
 test("a tab that missed another's write keeps both their edits", async () => {
   const disk = await diskWith(small);
   const sharing = {
-    exclusively: work => work(),
+    transact: work => work(disk.storage),
     onOutsideWrite: () => () => {},
   };
   const first = await launch(disk.storage, { sharing });
@@ -181,4 +177,84 @@ test("an export holds no account, and never turns diagnostics on", () => {
   ).toEqual([
     { defaultMode: "walk", dailyLimitHours: 10, diagnosticsOn: false },
   ]);
+});
+
+describe("the write path", () => {
+  const patch = (list, fields) => data => ({
+    ...data,
+    [list]: data[list].map((record, at) =>
+      at === 0 ? { ...record, ...fields } : record,
+    ),
+  });
+
+  test.each([
+    [
+      patch("places", { lat: Number.NaN }),
+      'the place "Old Market 1" has a latitude',
+    ],
+    [
+      patch("places", { note: "x".repeat(2_001) }),
+      "a note of over 2,000 characters",
+    ],
+    [
+      patch("trips", { startDate: "2027-02-30" }),
+      "a start date that can't be read",
+    ],
+    [patch("tripStops", { bookedTime: "25:00" }), "a booked time"],
+    [
+      data => ({ ...data, places: [...data.places, { ...places[0] }] }),
+      "already there",
+    ],
+    [
+      data => ({ ...data, settings: { ...data.settings, dailyLimitHours: 1 } }),
+      "hour limit",
+    ],
+  ])(
+    "refuses what the next start would set aside (%#)",
+    async (change, reason) => {
+      const app = await launch((await diskWith(small)).storage);
+      expect(app.commit(change).reason).toContain(reason);
+      expect(app.data).toEqual(small);
+    },
+  );
+
+  test("a category that is gone, or a stop at a place that is, never reaches storage", async () => {
+    const disk = await diskWith(small);
+    const app = await launch(disk.storage);
+    app.commit(patch("places", { categoryId: trip.id }));
+    app.commit(addStops(trip.id, 0, [trip.id]));
+    await app.flush();
+    expect(await loadedForm(disk.values)).toMatchObject({
+      tripStops: small.tripStops,
+      setAside: [],
+    });
+  });
+
+  test("a value that the app fills in, or an edit that changes nothing, raises no time", async () => {
+    const app = await launch((await diskWith(small)).storage);
+    app.commit(patch("places", { city: "Santos" }), { keepsTimestamps: true });
+    app.commit(patch("places", { name: places[0].name }));
+    expect(app.data.places[0]).toEqual({ ...places[0], city: "Santos" });
+  });
+
+  test("a transaction that fails at its end is tried again in full", async () => {
+    const disk = await diskWith(small);
+    let isFull = false;
+    async function transact(work) {
+      const copy = androidStorage(new Map(disk.values));
+      const result = await work(copy.storage);
+      if (isFull) throw new Error("QuotaExceededError");
+      disk.values = copy.values;
+      return result;
+    }
+    const app = await launch(disk.storage, {
+      sharing: { transact, onOutsideWrite: () => () => {} },
+    });
+    isFull = true;
+    app.commit(patch("places", { note: "Kept" }));
+    expect(await app.flush()).toBe(false);
+    isFull = false;
+    expect(await app.flush()).toBe(true);
+    expect((await loadedForm(disk.values)).places[0].note).toBe("Kept");
+  });
 });

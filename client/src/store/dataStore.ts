@@ -2,11 +2,16 @@ import { admitChange } from "@/domain/data/admitChange";
 import type { Change } from "@/domain/data/change";
 import type { Data } from "@/domain/data/data";
 import { replayEdits } from "@/domain/data/replay";
-import { COLLECTION_NAMES } from "./persistence/keys";
-import { findExcess, layOut } from "./persistence/layout";
-import { loadData, readHeads } from "./persistence/load";
+import { COLLECTION_NAMES, KEY_PREFIX } from "@/domain/data/storageKeys";
+import { findExcess, type Layout, layOut } from "./persistence/layout";
+import { loadData, readHeads, type Saved } from "./persistence/load";
+import {
+  loadRestorePoint,
+  restorePointTime,
+  saveRestorePoint,
+} from "./persistence/restorePoint";
 import { saveLayout } from "./persistence/save";
-import type { Device } from "./persistence/storage";
+import type { Device, KeyValueStorage } from "./persistence/storage";
 
 const FIRST_RETRY_MS = 1_000;
 const LONGEST_RETRY_MS = 30_000;
@@ -17,6 +22,8 @@ export type CommitResult =
 export interface CommitOptions {
   /** For an import, or a value that the app fills in: it is not the user's edit, so nothing is stamped. */
   keepsTimestamps?: boolean;
+  /** For an import: the data before it can be restored until the next one. */
+  keepsRestorePoint?: boolean;
 }
 
 export interface DataStore {
@@ -24,6 +31,12 @@ export interface DataStore {
   commit(change: Change, options?: CommitOptions): CommitResult;
   /** Saves now, and tells whether every commit so far is in storage. */
   flush(): Promise<boolean>;
+  /** What storage holds, and what it will hold after the next save. */
+  unsavedEdits(): { from: Data; to: Data };
+  restorePointTime(): Promise<string | null>;
+  loadRestorePoint(): Promise<Data | undefined>;
+  /** Removes all that is stored beside the data, such as caches and the restore point. */
+  removeOtherKeys(): Promise<void>;
   close(): void;
 }
 
@@ -39,21 +52,28 @@ export interface DataStoreOptions {
 
 /** Loads the data. It rejects if that fails, so nothing can be written. */
 export async function openDataStore({
-  device: { storage, capacityChars, sharing },
+  device,
   newId,
   onData,
   onDamage,
   onSaved,
 }: DataStoreOptions): Promise<DataStore> {
-  let saved = await loadData(storage, newId);
+  const { sharing } = device;
+  const withStorage = <Result>(
+    work: (storage: KeyValueStorage) => Promise<Result>,
+  ) => (sharing ? sharing.transact(work) : work(device.storage));
+
+  let saved = await withStorage(storage => loadData(storage, newId));
   let current = saved.layout;
+  let restorePoint: Layout | undefined;
   let queue = Promise.resolve(true);
   let retryMs = FIRST_RETRY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let isClean = true;
+  /** Whether storage needs writing even if the data has not changed. */
+  let isBehind = saved.isMigrated;
 
   /** Takes in what another tab saved, with our unsaved edits on top. */
-  async function catchUp() {
+  async function catchUp(storage: KeyValueStorage) {
     const { heads, unfinished } = await readHeads(storage);
     saved.unfinished = unfinished;
     if (COLLECTION_NAMES.every(name => heads[name] === saved.heads[name]))
@@ -71,19 +91,26 @@ export async function openDataStore({
     onData(current.data);
   }
 
-  async function synchronise() {
-    if (sharing) await catchUp();
-    if (isClean && current === saved.layout) return;
-    isClean = false;
-    await saveLayout(storage, saved, current, newId);
-    isClean = true;
+  async function save(storage: KeyValueStorage): Promise<[Saved, Layout?]> {
+    if (sharing) await catchUp(storage);
+    if (!isBehind && current === saved.layout) return [saved];
+    isBehind = true;
+    const [layout, point] = [current, restorePoint];
+    if (point) await saveRestorePoint(storage, point, newId);
+    // A transaction can still fail at its end, and storage is then as before.
+    const progress = sharing ? { ...saved } : saved;
+    await saveLayout(storage, progress, layout, newId);
+    return [progress, point];
   }
 
   function flush() {
     queue = queue.then(async () => {
       clearTimeout(retryTimer);
       try {
-        await (sharing ? sharing.exclusively(synchronise) : synchronise());
+        const [stored, storedPoint] = await withStorage(save);
+        saved = stored;
+        if (restorePoint === storedPoint) restorePoint = undefined;
+        isBehind = false;
         retryMs = FIRST_RETRY_MS;
         onSaved();
         return true;
@@ -98,6 +125,7 @@ export async function openDataStore({
   }
 
   function commit(change: Change, options: CommitOptions = {}): CommitResult {
+    const { keepsTimestamps, keepsRestorePoint } = options;
     const before = current.data;
     const now = new Date().toISOString();
     const result = change(before, { now, newId });
@@ -106,27 +134,50 @@ export async function openDataStore({
       const admitted = admitChange(
         before,
         result,
-        options.keepsTimestamps ? undefined : now,
+        keepsTimestamps ? undefined : now,
       );
       if (!admitted.ok) return admitted;
       after = admitted.data;
       const next = layOut(current, after);
-      const reason = findExcess(current, next, capacityChars);
+      const reason = findExcess(current, next);
       if (reason) return { ok: false, reason };
+      if (keepsRestorePoint) restorePoint = current;
       current = next;
       onData(after);
       void flush();
     }
     const revert: Change = data => replayEdits(after, before, data);
-    return { ok: true, undo: () => commit(revert, options) };
+    function undo() {
+      // A restore point that found no room must not hold up later saves.
+      if (restorePoint?.data === before) restorePoint = undefined;
+      return commit(revert, { keepsTimestamps });
+    }
+    return { ok: true, undo };
   }
+
+  const afterSaving = <Result>(
+    work: (storage: KeyValueStorage) => Promise<Result>,
+  ) => queue.then(() => withStorage(work));
 
   const stopListening = sharing?.onOutsideWrite(flush);
   onData(current.data);
-  if (saved.mended.includes("setAside")) onDamage?.();
+  if (saved.isDamaged) onDamage?.();
+  if (isBehind) void flush();
   return {
     commit,
     flush,
+    unsavedEdits: () => ({ from: saved.layout.data, to: current.data }),
+    restorePointTime: () => afterSaving(restorePointTime),
+    loadRestorePoint: () =>
+      afterSaving(storage => loadRestorePoint(storage, newId)),
+    removeOtherKeys: () =>
+      afterSaving(async storage => {
+        restorePoint = undefined;
+        const others = (await storage.getAllKeys()).filter(
+          key => !key.startsWith(KEY_PREFIX),
+        );
+        if (others.length > 0) await storage.multiRemove(others);
+      }),
     close() {
       stopListening?.();
       void queue.then(() => clearTimeout(retryTimer));

@@ -11,7 +11,7 @@ import { device } from "./device";
 
 const KEY = "savedPlacesLegs";
 const LIFETIME_MS = 7 * 24 * 3600 * 1000;
-/** About 140,000 characters, which is the room that a browser has left. */
+/** About 140,000 characters, since the cache is written whole each time. */
 const MAX_STORED_LEGS = 1_200;
 
 const entriesSchema = z.array(
@@ -62,6 +62,8 @@ export const roadTimesAtom = atom((get): RoadTimes => {
 export const rememberLegsAtom = atom(
   null,
   (get, set, legs: [string, RouteAnswer][]) => {
+    // An answer that comes after the data was erased must leave no trace.
+    if (!get(legCacheAtom)) return;
     const cache = new Map(get(legCacheAtom));
     for (const [key, { seconds, meters }] of legs) {
       // The newest go last, since the oldest are dropped from storage.

@@ -1,9 +1,9 @@
 import { type Data, LIST_NAMES } from "@/domain/data/data";
+import { headKey, JOURNAL_KEY } from "@/domain/data/storageKeys";
+import { readCollectionValue, readJournal } from "@/domain/data/storedValue";
 import { type Settings, settingsSchema } from "@/domain/settings/schema";
 import { diagnostics } from "@/services/diagnostics";
-import { headKey, JOURNAL_KEY } from "./persistence/keys";
 import type { KeyValueStorage } from "./persistence/storage";
-import { readCollectionValue, readJournal } from "./persistence/storedValue";
 
 function obey({ diagnosticsOn, userId }: Settings) {
   diagnostics.setUser(userId ?? null);

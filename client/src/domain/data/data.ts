@@ -11,7 +11,7 @@ import { keptLinkSchema } from "@/domain/shares/schema";
 import { tripSchema, tripStopSchema } from "@/domain/trips/schema";
 import { idSchema } from "./fields";
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** Stored text that could not be loaded, kept for the user to save. */
 export const setAsideSchema = z.object({

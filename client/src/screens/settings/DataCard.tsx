@@ -4,55 +4,41 @@ import Trash from "lucide-react-native/icons/trash";
 import Upload from "lucide-react-native/icons/upload";
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
-import {
-  type FileReading,
-  readExportFile,
-  TOO_LARGE,
-} from "@/domain/backup/readFile";
-import { MAX_DATA_BYTES } from "@/domain/data/limits";
+import { type PickedFile, readImportFile } from "@/actions/readImportFile";
+import { useAction } from "@/hooks/useAction";
 import { useExportData } from "@/hooks/useExportData";
 import { useSetAside } from "@/hooks/useSetAside";
-import { pickFile } from "@/services/files/pickFile";
-import { afterDrawing, runJob } from "@/services/jobs/runJob";
+import { afterDrawing } from "@/services/jobs/runJob";
 import Banner from "@/ui/components/Banner";
 import Card from "@/ui/components/Card";
 import Divider from "@/ui/components/Divider";
 import Row, { ROW_TEXT_INSET } from "@/ui/components/Row";
+import EraseRow from "./EraseRow";
 import ImportSheet from "./ImportSheet";
+import RestoreRow from "./RestoreRow";
+
+const SPINNER = <ActivityIndicator aria-label="Working" />;
 
 export default function DataCard() {
   const exportData = useExportData();
   const setAside = useSetAside();
-  const [busy, setBusy] = useState<"export" | "import">();
+  const readFile = useAction(readImportFile);
+  const [isExporting, setExporting] = useState(false);
   const [reached, setReached] = useState<string>();
-  const [picked, setPicked] = useState<{ name?: string } & FileReading>();
-  const progress = (job: typeof busy) =>
-    busy === job ? <ActivityIndicator aria-label="Working" /> : undefined;
+  const [picked, setPicked] = useState<PickedFile>();
+  const isBusy = isExporting || reached !== undefined;
 
   async function exportFile() {
-    setBusy("export");
+    setExporting(true);
     await afterDrawing();
     await exportData();
-    setBusy(undefined);
+    setExporting(false);
   }
 
   async function importFile() {
     setPicked(undefined);
-    try {
-      const file = await pickFile();
-      if (!file) return;
-      if (file.content.size > MAX_DATA_BYTES)
-        return setPicked({ ok: false, reason: TOO_LARGE });
-      setBusy("import");
-      const text = await file.content.text();
-      const reading = await runJob(readExportFile(text, setReached));
-      setPicked({ name: file.name, ...reading });
-    } catch {
-      setPicked({ ok: false, reason: "This file couldn't be opened as text." });
-    } finally {
-      setBusy(undefined);
-      setReached(undefined);
-    }
+    setPicked(await readFile(setReached));
+    setReached(undefined);
   }
 
   return (
@@ -62,8 +48,8 @@ export default function DataCard() {
           icon={Upload}
           title="Export data"
           detail="Save everything to one file"
-          trailing={progress("export")}
-          disabled={!!busy}
+          trailing={isExporting ? SPINNER : undefined}
+          disabled={isBusy}
           onPress={exportFile}
         />
         <Divider inset={ROW_TEXT_INSET} />
@@ -75,10 +61,11 @@ export default function DataCard() {
               ? `Checking: ${reached}`
               : "Merge with or replace what is here"
           }
-          trailing={progress("import")}
-          disabled={!!busy}
+          trailing={reached ? SPINNER : undefined}
+          disabled={isBusy}
           onPress={importFile}
         />
+        <RestoreRow />
         {setAside.count > 0 && (
           <>
             <Divider inset={ROW_TEXT_INSET} />
@@ -98,6 +85,8 @@ export default function DataCard() {
             />
           </>
         )}
+        <Divider inset={ROW_TEXT_INSET} />
+        <EraseRow />
       </Card>
       {picked?.ok === false && (
         <Banner
@@ -110,6 +99,7 @@ export default function DataCard() {
         <ImportSheet
           name={picked.name ?? ""}
           file={picked.data}
+          unreadableCount={picked.unreadableCount}
           onClose={() => setPicked(undefined)}
         />
       )}

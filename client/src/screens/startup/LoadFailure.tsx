@@ -1,5 +1,7 @@
 import ShieldAlert from "lucide-react-native/icons/shield-alert";
-import { saveDatedFile } from "@/hooks/useExportData";
+import { saveDataFile } from "@/actions/saveDataFile";
+import { announceFileSaved } from "@/hooks/useExportData";
+import { services } from "@/services";
 import { readRawStorage } from "@/store/connection";
 import Button from "@/ui/components/Button";
 import EmptyState from "@/ui/components/EmptyState";
@@ -13,9 +15,9 @@ interface Props {
 }
 
 const saveRawData = () =>
-  saveDatedFile("saved-places-raw", async () =>
+  saveDataFile({ services }, "saved-places-raw", async () =>
     JSON.stringify(await readRawStorage()),
-  );
+  ).then(announceFileSaved);
 
 export default function LoadFailure({ isNewer, onRetry }: Props) {
   return (

@@ -3,7 +3,9 @@ import * as SplashScreen from "expo-splash-screen";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useEffect } from "react";
 import { AppState } from "react-native";
+import { newId } from "@/services/ids";
 import { connectAtom, connectionAtom } from "@/store/connection";
+import { guardClosing } from "@/store/device";
 import { FONT_FILES } from "@/ui/tokens/fonts";
 import LoadFailure from "./LoadFailure";
 import StorageNotices from "./StorageNotices";
@@ -27,7 +29,9 @@ export default function StartupGate({ children }: Props) {
     if (connection.status !== "ready") return;
     const { store } = connection;
     const onSwitch = AppState.addEventListener("change", () => store.flush());
+    const stopGuarding = guardClosing(store, newId);
     return () => {
+      stopGuarding();
       onSwitch.remove();
       store.close();
     };

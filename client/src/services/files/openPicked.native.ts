@@ -3,4 +3,4 @@ import { File } from "expo-file-system";
 
 export const openPicked = (
   asset: DocumentPickerAsset,
-): Pick<Blob, "size" | "text"> => new File(asset.uri);
+): Pick<Blob, "size" | "arrayBuffer"> => new File(asset.uri);

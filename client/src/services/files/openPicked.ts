@@ -2,4 +2,4 @@ import type { DocumentPickerAsset } from "expo-document-picker";
 
 export const openPicked = (
   asset: DocumentPickerAsset,
-): Pick<Blob, "size" | "text"> => asset.file ?? new Blob();
+): Pick<Blob, "size" | "arrayBuffer"> => asset.file ?? new Blob();

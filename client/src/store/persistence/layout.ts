@@ -5,8 +5,12 @@ import {
   MAX_PLACES,
   MAX_STOPS_PER_TRIP,
 } from "@/domain/data/limits";
+import {
+  COLLECTION_NAMES,
+  type CollectionName,
+  recordsOf,
+} from "@/domain/data/storageKeys";
 import { formatCount } from "@/domain/wording";
-import { COLLECTION_NAMES, type CollectionName, recordsOf } from "./keys";
 import { MAX_RECORD_CHARS, type Page, pageBytes, repage } from "./pages";
 
 /** Data together with the pages that hold it. */
@@ -29,11 +33,7 @@ const sizeOf = (layout: Layout, measure: (page: Page) => number) =>
 const pageChars = (page: Page) => page.text.length;
 
 /** Why `next` may not be stored. What makes the data smaller always may. */
-export function findExcess(
-  previous: Layout,
-  next: Layout,
-  capacityChars = Number.POSITIVE_INFINITY,
-): string | undefined {
+export function findExcess(previous: Layout, next: Layout): string | undefined {
   const { places, tripStops } = next.data;
   if (places.length > Math.max(MAX_PLACES, previous.data.places.length))
     return `You can keep up to ${formatCount(MAX_PLACES)} places.`;
@@ -46,13 +46,13 @@ export function findExcess(
   if (allPages(next).some(page => pageChars(page) > MAX_RECORD_CHARS))
     return `One record can hold up to ${formatCount(MAX_RECORD_CHARS)} characters.`;
 
-  const grewPast = (limit: number, measure: (page: Page) => number) =>
-    sizeOf(next, measure) > Math.max(limit, sizeOf(previous, measure));
-  if (grewPast(capacityChars, pageChars))
-    return "This browser's storage is full. Delete some places, or export your data and use the phone app.";
   // Bytes are costly to count, and at most three to a character.
   const mayBeOver = sizeOf(next, pageChars) * 3 > MAX_DATA_BYTES;
-  if (mayBeOver && grewPast(MAX_DATA_BYTES, pageBytes))
+  if (
+    mayBeOver &&
+    sizeOf(next, pageBytes) >
+      Math.max(MAX_DATA_BYTES, sizeOf(previous, pageBytes))
+  )
     return `You can keep up to ${MAX_DATA_BYTES / 1e6} MB of data.`;
   return undefined;
 }

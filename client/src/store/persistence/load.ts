@@ -1,25 +1,27 @@
 import {
   type Data,
   EMPTY_DATA,
+  FORMAT_VERSION,
   LIST_NAMES,
   recordSchema,
   type SetAside,
 } from "@/domain/data/data";
 import { indexById } from "@/domain/data/grouping";
+import { migrate } from "@/domain/data/migrations";
 import { mendReferences } from "@/domain/data/references";
-import { settingsSchema } from "@/domain/settings/schema";
 import {
   COLLECTION_NAMES,
   type CollectionName,
   headKey,
   JOURNAL_KEY,
   recordsOf,
-} from "./keys";
+} from "@/domain/data/storageKeys";
+import { readJournal } from "@/domain/data/storedValue";
+import { settingsSchema } from "@/domain/settings/schema";
 import type { Layout } from "./layout";
 import { PAGE_CHARS, type Page, repage } from "./pages";
 import { readCollection, type SetAsideText } from "./readCollection";
 import type { KeyValueStorage } from "./storage";
-import { readJournal } from "./storedValue";
 
 const schemaOf = (name: CollectionName) =>
   name === "settings" ? settingsSchema : recordSchema(name);
@@ -28,7 +30,11 @@ const schemaOf = (name: CollectionName) =>
 export interface Saved {
   /** The data as last loaded or saved. */
   layout: Layout;
-  /** Collections that were mended on loading, so storage is behind them. */
+  /** Whether it was loaded from an older format, which is still what storage holds. */
+  isMigrated: boolean;
+  /** Whether loading had to set stored text aside. */
+  isDamaged: boolean;
+  /** Collections that were mended or migrated on loading, so storage is behind them. */
   mended: CollectionName[];
   /** The head of each collection, the journal's if it has one. */
   heads: Heads;
@@ -110,21 +116,29 @@ export async function loadData(
           JSON.stringify(record),
         );
   }
-  const data: Data =
-    rejects.length > 0
-      ? { ...sound, setAside: [...sound.setAside, ...rejects] }
-      : sound;
+  const formatVersion = Math.min(
+    ...collections.map(each => each.formatVersion),
+  );
+  const isMigrated = formatVersion < FORMAT_VERSION;
+  const isDamaged = rejects.length > 0;
+  const data = migrate(
+    isDamaged ? { ...sound, setAside: [...sound.setAside, ...rejects] } : sound,
+    formatVersion,
+  );
 
+  // An older store is written again whole, so that it never mixes formats.
   const mended = COLLECTION_NAMES.filter(
-    name => !stored[name].isExact || data[name] !== read[name],
+    name => isMigrated || !stored[name].isExact || data[name] !== read[name],
   );
   const pages = byName((name): readonly Page[] =>
     mended.includes(name)
-      ? repage(stored[name].pages, recordsOf(data, name))
+      ? repage(isMigrated ? [] : stored[name].pages, recordsOf(data, name))
       : stored[name].pages,
   );
   return {
     layout: { data, pages },
+    isMigrated,
+    isDamaged,
     mended,
     heads,
     pageKeys: byName(name => stored[name].keys),

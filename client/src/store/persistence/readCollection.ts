@@ -1,8 +1,17 @@
 import type * as z from "zod";
-import { type CollectionName, headKey, pageKey } from "./keys";
+import { FORMAT_VERSION } from "@/domain/data/data";
+import {
+  type CollectionName,
+  headKey,
+  pageKey,
+} from "@/domain/data/storageKeys";
+import {
+  formatOfValue,
+  readCollectionValue,
+  salvageRecords,
+} from "@/domain/data/storedValue";
 import { MAX_RECORD_CHARS, type Page } from "./pages";
 import type { KeyValueStorage } from "./storage";
-import { readCollectionValue, salvageRecords } from "./storedValue";
 
 export type SetAsideText = (
   source: string,
@@ -18,6 +27,8 @@ export interface StoredCollection {
   isExact: boolean;
   /** Every further key that the collection takes up. */
   keys: string[];
+  /** The oldest format among its values. */
+  formatVersion: number;
 }
 
 /** Reads one collection, and hands whatever is damaged to `setAside`. */
@@ -33,6 +44,7 @@ export async function readCollection(
     pages: [],
     isExact: true,
     keys: [],
+    formatVersion: FORMAT_VERSION,
   };
   const reject: SetAsideText = (...rejected) => {
     found.isExact = false;
@@ -41,6 +53,10 @@ export async function readCollection(
 
   const take = (key: string, text: string, suffix?: string) => {
     const value = readCollectionValue(text);
+    found.formatVersion = Math.min(
+      found.formatVersion,
+      value?.formatVersion ?? formatOfValue(text),
+    );
     if (!value) reject(key, "The stored text is damaged.", text);
     const records: object[] = [];
     for (const raw of value?.records ?? salvageRecords(text)) {

@@ -4,12 +4,12 @@ import {
   isPageKey,
   JOURNAL_KEY,
   pageKey,
-} from "./keys";
+} from "@/domain/data/storageKeys";
+import { journalText, pagedHeadText } from "@/domain/data/storedValue";
 import type { Layout } from "./layout";
 import type { Saved } from "./load";
 import { fitsInHead, type Page, pageText } from "./pages";
 import type { KeyValueStorage } from "./storage";
-import { journalText, pagedHeadText } from "./storedValue";
 
 async function finishJournal(storage: KeyValueStorage, saved: Saved) {
   if (!saved.unfinished) return;

@@ -8,11 +8,12 @@ export interface KeyValueStorage {
 
 export interface Device {
   storage: KeyValueStorage;
-  /** Set where storage holds less than the app's own limit, in characters. */
-  capacityChars?: number;
   /** Set where another tab can write to the same storage. */
   sharing?: {
-    exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
+    /** No other tab reads or writes meanwhile. If it rejects, none of its writes landed. */
+    transact<Result>(
+      work: (storage: KeyValueStorage) => Promise<Result>,
+    ): Promise<Result>;
     onOutsideWrite(listener: () => void): () => void;
   };
 }

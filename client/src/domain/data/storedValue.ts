@@ -1,26 +1,30 @@
 import * as z from "zod";
-import { FORMAT_VERSION } from "@/domain/data/data";
+import { FORMAT_VERSION } from "./data";
 
 const versionSchema = z.object({ formatVersion: z.int().min(1) });
 const anyArray = z.custom<unknown[]>(Array.isArray);
 
-const collectionValueSchema = versionSchema.extend({
+export const collectionValueSchema = versionSchema.extend({
   records: anyArray,
   more: z.array(z.string()).default([]),
 });
-const journalSchema = versionSchema.extend({
+export const journalSchema = versionSchema.extend({
   heads: z.record(z.string(), z.string()),
 });
 
 export class NewerFormatError extends Error {}
 
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
     return undefined;
   }
 }
+
+/** Every value starts with its format, so one that is cut short still tells it. */
+export const formatOfValue = (text: string) =>
+  Number(/^\{"formatVersion":([1-9]\d*),/.exec(text)?.[1] ?? FORMAT_VERSION);
 
 function readValue<Value>(schema: z.ZodType<Value>, text: string) {
   const json = parseJson(text);

@@ -1,4 +1,4 @@
-import { type Data, LIST_NAMES } from "@/domain/data/data";
+import { type Data, LIST_NAMES } from "./data";
 
 export type CollectionName = keyof Data;
 export const COLLECTION_NAMES: CollectionName[] = [...LIST_NAMES, "settings"];

@@ -1,0 +1,2 @@
+export const DATABASE_NAME = "savedPlaces";
+export const TABLE_NAME = "values";
