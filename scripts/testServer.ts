@@ -9,11 +9,12 @@ import { buildTownData } from "./townData";
 import { buildWeb } from "./webBuild";
 
 const WEB_DIR = "dist/test-web";
+const QUICKEST_COMPRESSION = 1;
 
 for (const name of Object.keys(process.env))
   if (name.startsWith("EXPO_PUBLIC_")) delete process.env[name];
 process.env.EXPO_PUBLIC_SENTRY_DSN = `http://key@127.0.0.1:${REPORTS_PORT}/1`;
-await buildWeb(WEB_DIR);
+await buildWeb(WEB_DIR, QUICKEST_COMPRESSION);
 await buildTownData();
 const { settings } = await startIdentityProvider(IDENTITY_PORT);
 await serve(

@@ -18,15 +18,18 @@ function filesUnder(folder: string, skip?: RegExp): string[] {
     });
 }
 
-function compress(file: string): void {
+function compress(file: string, quality: number): void {
   const bytes = readFileSync(file);
-  const params = { [constants.BROTLI_PARAM_QUALITY]: 10 };
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
   writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
   writeFileSync(`${file}.gz`, gzipSync(bytes));
 }
 
 /** Builds the browser app, unless its sources and settings are unchanged. */
-export async function buildWeb(outDir = WEB_DIR): Promise<void> {
+export async function buildWeb(
+  outDir = WEB_DIR,
+  brotliQuality = 10,
+): Promise<void> {
   const sources = ["client", "common"]
     .flatMap(folder => filesUnder(folder, NOT_SOURCE))
     .concat("pnpm-lock.yaml", "scripts/webBuild.ts")
@@ -51,6 +54,6 @@ export async function buildWeb(outDir = WEB_DIR): Promise<void> {
         join(outDir, `maplibre-${version}`, file),
       );
     for (const file of filesUnder(outDir))
-      if (COMPRESSIBLE.test(file)) compress(file);
+      if (COMPRESSIBLE.test(file)) compress(file, brotliQuality);
   });
 }
