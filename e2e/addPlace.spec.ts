@@ -1,5 +1,6 @@
 import { aPlace } from "../client/test/sampleData";
 import {
+  box,
   button,
   expect,
   field,
@@ -46,7 +47,7 @@ test("acceptance check 3: a link's place is saved with its coordinates", async (
     "https://maps.apple.com/place?coordinate=-33.856784,151.215297&name=Opera%20House";
   await page.goto("/");
   await button(page, "Paste link").click();
-  await field(page, "Map link").fill(sourceUrl);
+  await box(page).fill(sourceUrl);
   await button(page, "Save").click();
   await savedPlaces(page).toMatchObject([
     {
@@ -64,11 +65,11 @@ test("acceptance check 4: another address is unreadable, and the manual form is 
 }) => {
   await page.goto("/");
   await button(page, "Paste link").click();
-  await field(page, "Map link").fill("https://example.com/page");
+  await box(page).fill("https://example.com/page");
   await expect(page.getByText("Couldn't read this link")).toBeVisible();
-  await expect(field(page, "Map link")).toHaveValue("https://example.com/page");
+  await expect(box(page)).toHaveValue("https://example.com/page");
   await button(page, "Add manually").click();
-  await expect(field(page, "Location")).toBeVisible();
+  await expect(field(page, "Name")).toBeVisible();
 });
 
 test("errors, the question on leaving and the duplicate warning", async ({
@@ -84,7 +85,7 @@ test("errors, the question on leaving and the duplicate warning", async ({
   await field(page, "Name").fill("cafe nero");
   await button(page, "Cancel").click();
   await button(page, "Keep editing").click();
-  await field(page, "Location").fill("35,00018 135,76");
+  await box(page).fill("35,00018 135,76");
   await button(page, "Save").click();
   await expect(
     page.getByText("Café Nero is 20 m from this pin."),
@@ -105,7 +106,7 @@ test("editing uses the same form, with the user's own category", async ({
   await button(page, "New category").click();
   await field(page, "Category name").fill("Bars");
   await button(page, "Save category").click();
-  await field(page, "Location").fill("48.8584, 2.2945");
+  await box(page).fill("48.8584, 2.2945");
   await button(page, "Save").click();
   await expect(page.getByText("Paris · Bars")).toBeAttached();
   await savedPlaces(page).toMatchObject([
@@ -126,9 +127,9 @@ test("the manual form for an unreadable link has nothing of the link before it",
   page,
 }) => {
   await page.goto("/places/new");
-  await field(page, "Map link").fill("https://maps.apple.com/?ll=1,2&q=Well");
+  await box(page).fill("https://maps.apple.com/?ll=1,2&q=Well");
   await expect(field(page, "Name")).toHaveValue("Well");
-  await field(page, "Map link").fill("https://example.com/page");
+  await box(page).fill("https://example.com/page");
   await button(page, "Add manually").click();
   await expect(field(page, "Name")).toHaveValue("");
   await expect(button(page, "Drop a pin")).toBeVisible();
@@ -138,9 +139,9 @@ test("after an edit too, it loses that link's pin and keeps what was typed", asy
   page,
 }) => {
   await page.goto("/places/new");
-  await field(page, "Map link").fill("https://maps.apple.com/?ll=1,2&q=Well");
+  await box(page).fill("https://maps.apple.com/?ll=1,2&q=Well");
   await field(page, "Note").fill("Go early");
-  await field(page, "Map link").fill("https://example.com/page");
+  await box(page).fill("https://example.com/page");
   await button(page, "Add manually").click();
   await expect(field(page, "Note")).toHaveValue("Go early");
   await expect(button(page, "Drop a pin")).toBeVisible();

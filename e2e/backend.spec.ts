@@ -1,16 +1,9 @@
 import { aPlace, aTrip, stopsAt } from "../client/test/sampleData";
-import {
-  button,
-  expect,
-  field,
-  openApp,
-  storedData,
-  test,
-} from "./support/app";
+import { box, button, expect, openApp, storedData, test } from "./support/app";
 
 test("an address search finds a street", async ({ page }) => {
   await page.goto("/places/new?mode=manual");
-  await field(page, "Location").fill("marlspike la");
+  await box(page).fill("marlspike la");
   await button(page, /^Marlspike Lane/).click();
   await button(page, "Save").click();
   await expect

@@ -4,6 +4,7 @@ import { aPlace } from "../client/test/sampleData";
 import { tripOf } from "../client/test/sampleTrips";
 import { signIn } from "./support/account";
 import {
+  box,
   button,
   expect,
   field,
@@ -88,20 +89,18 @@ test("every kind of failure is reported with the user id, and nothing that was p
   await openTab(page, "Places");
   await field(page, "Search places").fill("zqmark");
   await button(page, "Add place").click();
-  await field(page, "Map link").fill(
-    "https://maps.apple.com/place?place-id=zqmark",
-  );
+  await box(page).fill("https://maps.apple.com/place?place-id=zqmark");
   await reported("link-apple");
   await page.route("/links", route =>
     route.fulfill({ json: { type: "zqmark" } }),
   );
-  await field(page, "Map link").fill("https://maps.app.goo.gl/zqmark");
+  await box(page).fill("https://maps.app.goo.gl/zqmark");
   await reported("backend-answer");
   await button(page, "Add manually").click();
   await field(page, "Name").fill("Zqmark bar");
-  await field(page, "Location").fill("zqmark street");
+  await box(page).fill("zqmark street");
   await page.getByText(/^No match/).waitFor();
-  await field(page, "Location").fill("20.0123, 20.0141");
+  await box(page).fill("20.0123, 20.0141");
   let mend = await sabotage(page, "Storage.prototype", "setItem");
   await button(page, "Save").click();
   await reported("storage-write");

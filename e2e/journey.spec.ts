@@ -1,4 +1,4 @@
-import { button, expect, field, openTab, test } from "./support/app";
+import { box, button, expect, field, openTab, test } from "./support/app";
 
 const EIFFEL_TOWER =
   "https://www.google.com/maps/place/Eiffel+Tower/@48.8766701,2.2713813,14z/data=!3m1!4b1!4m6!3m5!1s0x47e66ffb3e3a95d5:0x19965c4c2a1e772!8m2!3d48.8583701!4d2.2944813";
@@ -19,14 +19,13 @@ test("from a pasted link to a planned day that survives a reload", async ({
 }) => {
   await page.goto("/");
   await button(page, "Paste link").click();
-  await field(page, "Map link").fill(EIFFEL_TOWER);
+  await box(page).fill(EIFFEL_TOWER);
   await expect(field(page, "Name")).toHaveValue("Eiffel Tower");
   await button(page, "Save").click();
 
   await button(page, "Add place").click();
-  await page.getByRole("radio", { name: "Manual" }).click();
+  await box(page).fill("48.8606, 2.3376");
   await field(page, "Name").fill("Louvre");
-  await field(page, "Location").fill("48.8606, 2.3376");
   await button(page, "Save").click();
 
   await expect(page.getByText("2 saved")).toBeVisible();

@@ -1,6 +1,6 @@
 import { aPlace } from "../client/test/sampleData";
 import { emptyDays, planOf, tripOf } from "../client/test/sampleTrips";
-import { button, expect, field, storedData, test } from "./support/app";
+import { box, button, expect, storedData, test } from "./support/app";
 import { openTrip, stopRow, storedPlan } from "./support/trips";
 
 /** On the made-up town's streets, which are a grid. */
@@ -52,7 +52,7 @@ test("moving a place's pin refreshes its legs, and only those", async ({
   await stopRow(page, "C").click();
   await button(page, "Place details").click();
   await button(page, "Edit").click();
-  await field(page, "Location").fill("20.015, 20.005");
+  await box(page).fill("20.015, 20.005");
   await button(page, "Save").click();
   await button(page, "Close").click();
   await expect(button(page, "Walk 21 min · 1.7 km")).toBeVisible();

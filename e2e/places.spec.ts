@@ -1,6 +1,7 @@
 import { BUILT_IN } from "../client/src/domain/categories/builtIn";
 import { aPlace, aTrip, manyPlaces, stopsAt } from "../client/test/sampleData";
 import {
+  box,
   button,
   expect,
   field,
@@ -122,8 +123,7 @@ test("a map centred on the user does not send their position with the next searc
   await button(page, "Show my position").click();
   await expect(page.getByLabel("Your position")).toBeInViewport();
   await button(page, "Add place").click();
-  await page.getByRole("radio", { name: "Manual" }).click();
   const asked = page.waitForRequest(/geocode/);
-  await field(page, "Location").fill("quillon");
+  await box(page).fill("quillon");
   expect((await asked).url()).toMatch(/near=35\.0006%2C135\.76$/);
 });

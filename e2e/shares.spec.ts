@@ -1,6 +1,6 @@
 import { S2CellId, S2LatLng } from "nodes2ts";
 import { BUILT_IN } from "../client/src/domain/categories/builtIn";
-import { button, expect, field, storedData, test } from "./support/app";
+import { box, button, expect, field, storedData, test } from "./support/app";
 
 const share = (page, text) =>
   page.goto(`/add?text=${encodeURIComponent(text)}`);
@@ -123,7 +123,7 @@ test("Paste reads the clipboard, and goes through several links in turn", async 
     ["One", "Two", "Three"].map(pinLink).join("\n"),
   );
   await button(page, "Paste link").click();
-  await expect(field(page, "Map link")).toHaveValue("");
+  await expect(box(page)).toHaveValue("");
   await button(page, "Paste").click();
   for (const [name, action] of [
     ["One", "Save"],
@@ -147,7 +147,7 @@ test("offline, a short link is kept, retried on reconnecting, and waits for revi
   await page.goto("/");
   await button(page, "Paste link").click();
   await context.setOffline(true);
-  await field(page, "Map link").fill("https://maps.app.goo.gl/abc");
+  await box(page).fill("https://maps.app.goo.gl/abc");
   await expect(page.getByText(/There is no connection/)).toBeVisible();
   await button(page, "Retry").click();
   await button(page, "Keep for later").click();

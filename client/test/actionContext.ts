@@ -3,6 +3,7 @@ import { finish } from "../src/domain/data/job";
 import { estimateLeg } from "../src/domain/schedule/estimate";
 import { createLocalAuth } from "../src/services/auth/auth";
 import { createLocalDiagnostics } from "../src/services/diagnostics/diagnostics";
+import { findLocality } from "../src/services/locality";
 import { dataAtom } from "../src/store/atoms";
 import { openDataStore } from "../src/store/dataStore";
 import { memoryStorage, storedForm } from "./memoryStorage";
@@ -14,6 +15,7 @@ const offlineServices = () => ({
   diagnostics: createLocalDiagnostics(),
   files: { removeCopies: async () => {} },
   geocoder: { search: async () => ({ hits: [] }) },
+  findLocality,
   router: {
     route: async (...leg) => ({ ...estimateLeg(...leg), isEstimate: true }),
     matrix: async () => undefined,

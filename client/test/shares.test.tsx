@@ -147,7 +147,7 @@ test("a link kept offline is read when the app is next active", async () => {
 test("acceptance check 3: a pasted link is saved with its coordinates", async () => {
   await startApp();
   await tap("Paste link");
-  await typeInto("Map link", APPLE);
+  await typeInto(/^Search, or paste/, APPLE);
   await tap("Save");
   await screen.findByText("1 saved");
   expect((await storedData()).places).toMatchObject([
@@ -158,10 +158,10 @@ test("acceptance check 3: a pasted link is saved with its coordinates", async ()
 test("acceptance check 4: another address is unreadable, and the manual form is offered", async () => {
   await startApp();
   await tap("Paste link");
-  await typeInto("Map link", "https://example.com/page");
+  await typeInto(/^Search, or paste/, "https://example.com/page");
   await screen.findByText("Couldn't read this link");
   await tap("Add manually");
-  expect(screen.getByLabelText("Location")).toBeOnTheScreen();
+  expect(screen.getByLabelText("Name")).toBeOnTheScreen();
 });
 
 test("a link that arrives in the background opens once the app is in front", async () => {

@@ -36,6 +36,10 @@ export const button = (page: Page, name: string | RegExp) =>
 export const field = (page: Page, name: string) =>
   page.getByRole("textbox", { name, exact: true });
 
+/** The one box of Add Place, Edit Place and a trip's "Add stops". */
+export const box = (page: Page) =>
+  field(page, "Search, or paste a link or coordinates");
+
 export const openTab = (page: Page, name: string) =>
   page.getByRole("tab", { name }).click();
 

@@ -47,6 +47,8 @@ export const SCREENS = {
   addToTrip: [`/places/${firstStop.placeId}`, "Add to trip"],
   pasteLink: ["/places/new"],
   manual: ["/places/new?mode=manual", "Save"],
+  results: ["/places/new?text=fushimi"],
+  town: ["/places/new?text=kyoto", /^Kyoto Town/],
   dropPin: ["/places/new?mode=manual", "Drop a pin"],
   trips: ["/trips"],
   newTrip: ["/trips", "New trip", /change start date$/],

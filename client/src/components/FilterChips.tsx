@@ -2,7 +2,7 @@ import { atom, type PrimitiveAtom, useAtomValue, useSetAtom } from "jotai";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Star from "lucide-react-native/icons/star";
 import { memo, useMemo } from "react";
-import type { PlaceFilters } from "@/domain/places/search";
+import type { PlaceFilters } from "@/domain/places/search/filter";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { toggled } from "@/hooks/useSelection";
 import { categoriesAtom } from "@/store/atoms";

@@ -1,6 +1,6 @@
 import { useCallback, useState } from "react";
 
-export const toggled = (ids: readonly string[], id: string) =>
+export const toggled = <Id>(ids: readonly Id[], id: Id) =>
   ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id];
 
 /** Ids in the order they were picked, or undefined when none is being picked. */

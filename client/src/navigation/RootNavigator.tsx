@@ -15,6 +15,7 @@ import PlaceDetailScreen from "@/screens/placeDetail/PlaceDetailScreen";
 import ReportsScreen from "@/screens/settings/ReportsScreen";
 import SignInScreen from "@/screens/signIn/SignInScreen";
 import SuggestionsScreen from "@/screens/suggestions/SuggestionsScreen";
+import TownScreen from "@/screens/town/TownScreen";
 import TripEditorScreen from "@/screens/tripEditor/TripEditorScreen";
 import TripMapScreen from "@/screens/tripMap/TripMapScreen";
 import { diagnostics } from "@/services/diagnostics";
@@ -70,6 +71,7 @@ export default function RootNavigator() {
         <Stack.Screen name="TripPacking" component={TripPackingScreen} />
 
         <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
+        <Stack.Screen name="Town" component={TownScreen} />
         <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
         <Stack.Screen
           name="PlaceDetail"

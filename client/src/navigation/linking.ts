@@ -21,6 +21,7 @@ export const linking: LinkingOptions<StackParams> = {
       },
 
       AddPlace: "places/new",
+      Town: { path: "places/town", parse: { lat: Number, lng: Number } },
       EditPlace: "places/:placeId/edit",
       PlaceDetail: "places/:placeId",
 

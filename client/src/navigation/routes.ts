@@ -19,8 +19,15 @@ export type StackParams = {
         lat?: number;
         lng?: number;
         keptLinkId?: string;
+        /** What the box starts with. */
+        text?: string;
+        /** The name to start with, beside `lat` and `lng`. */
+        name?: string;
+        /** A trip's "Add stops" waits behind, to take what is saved. */
+        isForTrip?: boolean;
       }
     | undefined;
+  Town: { name: string; lat: number; lng: number; isForTrip?: boolean };
   EditPlace: { placeId: string };
   PlaceDetail: { placeId: string };
 

@@ -7,6 +7,7 @@ import { saveFile } from "./files/saveFile";
 import { geocoder } from "./geocoder";
 import { newId } from "./ids";
 import { runJob } from "./jobs/runJob";
+import { findLocality } from "./locality";
 import { router } from "./router";
 
 /** The outside world, as actions are handed it. */
@@ -16,6 +17,7 @@ export const services = {
   diagnostics,
   files: { pickFile, removeCopies, saveFile },
   geocoder,
+  findLocality,
   router,
   newId,
   runJob,

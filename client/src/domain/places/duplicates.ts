@@ -1,4 +1,5 @@
 import { distanceMeters } from "@saved-places/common/geo";
+import { formatDistance } from "@/domain/wording";
 import { foldName } from "./foldName";
 import { haveSameId, identifyLink } from "./linkIdentity";
 import { oncePer } from "./oncePer";
@@ -46,6 +47,14 @@ export function isDuplicate(a: Comparable, b: Comparable): boolean {
       addressOf(a) &&
       addressOf(a) === addressOf(b),
   );
+}
+
+/** Why `twin` looks like the place in the form. */
+export function describeDuplicate(twin: Comparable, subject: Comparable) {
+  const meters = distanceMeters(twin, subject);
+  return meters > DUPLICATE_METERS
+    ? `${twin.name} has the same link or address.`
+    : `${twin.name} is ${formatDistance(meters)} from this pin.`;
 }
 
 /** For a few look-ups. For many, `indexDuplicates` is quicker. */

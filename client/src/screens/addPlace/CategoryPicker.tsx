@@ -4,7 +4,6 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { View } from "react-native";
-import { BUILT_IN } from "@/domain/categories/builtIn";
 import { deleteCategory, nameCategory } from "@/domain/categories/changes";
 import { categorySchema } from "@/domain/categories/schema";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
@@ -58,7 +57,6 @@ export default function CategoryPicker({ value, onChange }: Props) {
     commit(deleteCategory(value), {
       notice: "Category deleted; its places are now in Other",
     });
-    onChange(BUILT_IN.other.id);
   }
 
   return (

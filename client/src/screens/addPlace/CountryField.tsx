@@ -1,9 +1,8 @@
-import { foldText } from "@saved-places/common/fold";
 import { FlashList } from "@shopify/flash-list";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { allCountries, countryName } from "@/domain/places/countries";
+import { countryName, findCountries } from "@/domain/places/countries";
 import PickerField from "@/ui/components/PickerField";
 import Row from "@/ui/components/Row";
 import SearchBox from "@/ui/components/SearchBox";
@@ -36,9 +35,10 @@ export default function CountryField({ code, onChange }: Props) {
           />
           <FlashList
             keyboardShouldPersistTaps="handled"
-            data={[{ code: undefined, name: "None" }, ...allCountries()].filter(
-              country => foldText(country.name).includes(foldText(query)),
-            )}
+            data={[
+              ...(query ? [] : [{ code: undefined, name: "None" }]),
+              ...findCountries(query),
+            ]}
             renderItem={({ item }) => (
               <Row
                 title={item.name}

@@ -1,28 +1,37 @@
 import { useAtomValue } from "jotai";
-import { editPlaces } from "@/domain/places/changes";
-import { EMPTY_DRAFT } from "@/domain/places/draft";
+import { EMPTY_FORM } from "@/domain/places/form/reducer";
 import type { ScreenProps } from "@/navigation/routes";
 import { placesByIdAtom } from "@/store/atoms";
-import PlaceForm from "./PlaceForm";
-import { usePlaceDraft } from "./usePlaceDraft";
+import BoxSection from "./BoxSection";
+import FormPage from "./FormPage";
+import LinkStatus from "./link/LinkStatus";
+import { useLink } from "./link/useLink";
+import { useBox } from "./useBox";
+import { usePlaceForm } from "./usePlaceForm";
 
 export default function EditPlaceScreen({ route }: ScreenProps<"EditPlace">) {
   const { placeId } = route.params;
-  const place = useAtomValue(placesByIdAtom).get(placeId);
-  const state = usePlaceDraft(
-    place
-      ? { ...place, point: { lat: place.lat, lng: place.lng } }
-      : EMPTY_DRAFT,
-    false,
+  const saved = useAtomValue(placesByIdAtom).get(placeId);
+  const control = usePlaceForm({ ...EMPTY_FORM, saved });
+  const box = useBox(control);
+  const { content } = box;
+  const link = useLink(
+    control,
+    content.kind === "link" ? content.text : "",
+    true,
   );
 
   return (
-    <PlaceForm
-      title={place ? "Edit Place" : "This place was deleted"}
-      hidesFields={!place}
+    <FormPage
+      title={saved ? "Edit Place" : "This place was deleted"}
       placeId={placeId}
-      state={state}
-      toChange={fields => editPlaces([placeId], fields)}
-    />
+      control={control}
+      hidesFields={!saved || content.kind === "words" || link.isPending}
+      shared={control.form.link && link.filled}
+      onPin={box.setPin}
+    >
+      {saved && <BoxSection control={control} box={box} />}
+      <LinkStatus link={link} isEdited onManual={box.clear} />
+    </FormPage>
   );
 }

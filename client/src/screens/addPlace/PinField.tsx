@@ -1,30 +1,28 @@
 import { formatPoint, type LatLng } from "@saved-places/common/geo";
 import Check from "lucide-react-native/icons/check";
-import MapPin from "lucide-react-native/icons/map-pin";
 import Move from "lucide-react-native/icons/move";
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import MiniMap from "@/components/map/MiniMap";
 import PinPicker from "@/components/map/PinPicker";
+import type { PlaceDraft } from "@/domain/places/form/draft";
 import Button from "@/ui/components/Button";
 import IconButton from "@/ui/components/IconButton";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
-import type { DraftState } from "./usePlaceDraft";
 
 interface Props {
-  state: DraftState;
+  draft: PlaceDraft;
+  point: LatLng;
   /** Drawn as A, B and C around an approximate pin. */
   matches?: readonly LatLng[];
+  /** Called with the same point to confirm it. */
+  onPin: (point: LatLng) => void;
 }
 
-export default function PinField({
-  state: { draft, edit, setPin },
-  matches,
-}: Props) {
-  const { point, categoryId, isPinApproximate, address } = draft;
+export default function PinField({ draft, point, matches, onPin }: Props) {
+  const { categoryId, isPinApproximate, address } = draft;
   const [isPicking, setPicking] = useState(false);
-  const confirm = () => edit({ isPinApproximate: undefined });
 
   function pick() {
     Keyboard.dismiss();
@@ -33,56 +31,44 @@ export default function PinField({
 
   return (
     <View style={styles.field}>
-      {point ? (
-        <>
-          <View>
-            <MiniMap
-              point={point}
-              categoryId={categoryId}
-              isApproximate={isPinApproximate}
-              others={matches}
-            />
-            <View style={styles.actions}>
-              {isPinApproximate ? (
-                <>
-                  <IconButton
-                    label="Move pin"
-                    icon={Move}
-                    tone="floating"
-                    onPress={pick}
-                  />
-                  <Button
-                    label="Confirm pin"
-                    icon={Check}
-                    tone="floating"
-                    size="pill"
-                    onPress={confirm}
-                  />
-                </>
-              ) : (
-                <Button
-                  label="Move pin"
-                  icon={Move}
-                  tone="floating"
-                  size="pill"
-                  onPress={pick}
-                />
-              )}
-            </View>
-          </View>
-          <Text variant="meta" tone="secondary" numberOfLines={2}>
-            {address || formatPoint(point)}
-          </Text>
-        </>
-      ) : (
-        <Button
-          label="Drop a pin"
-          icon={MapPin}
-          tone="neutral"
-          size="medium"
-          onPress={pick}
+      <View>
+        <MiniMap
+          point={point}
+          categoryId={categoryId}
+          isApproximate={isPinApproximate}
+          others={matches}
         />
-      )}
+        <View style={styles.actions}>
+          {isPinApproximate ? (
+            <>
+              <IconButton
+                label="Move pin"
+                icon={Move}
+                tone="floating"
+                onPress={pick}
+              />
+              <Button
+                label="Confirm pin"
+                icon={Check}
+                tone="floating"
+                size="pill"
+                onPress={() => onPin(point)}
+              />
+            </>
+          ) : (
+            <Button
+              label="Move pin"
+              icon={Move}
+              tone="floating"
+              size="pill"
+              onPress={pick}
+            />
+          )}
+        </View>
+      </View>
+      <Text variant="meta" tone="secondary" numberOfLines={2}>
+        {address || formatPoint(point)}
+      </Text>
       {isPicking && (
         <PinPicker
           initial={point}
@@ -90,8 +76,7 @@ export default function PinField({
           onClose={() => setPicking(false)}
           onPick={picked => {
             setPicking(false);
-            if (picked === point) confirm();
-            else setPin(picked);
+            onPin(picked);
           }}
         />
       )}

@@ -1,134 +1,126 @@
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Crosshair from "lucide-react-native/icons/crosshair";
+import type { LatLng } from "@saved-places/common/geo";
 import Search from "lucide-react-native/icons/search";
-import { useState } from "react";
 import { StyleSheet } from "react-native";
-import type { DraftErrors } from "@/domain/places/draft";
+import type { DraftErrors } from "@/domain/places/form/draft";
+import { findingOfHit } from "@/domain/places/form/finding";
+import type { TypedFields } from "@/domain/places/form/reducer";
+import { lostAddressOf } from "@/domain/places/form/values";
 import type { SharedPlace } from "@/services/shares/findSharedPlace";
-import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";
 import Field from "@/ui/components/Field";
-import AddressSearch from "./AddressSearch";
+import Text from "@/ui/components/Text";
 import CategoryPicker from "./CategoryPicker";
 import CountryField from "./CountryField";
-import MatchList from "./MatchList";
+import MatchList from "./link/MatchList";
+import PinBanner from "./link/PinBanner";
 import PinField from "./PinField";
-import type { DraftState } from "./usePlaceDraft";
+import type { FormControl } from "./usePlaceForm";
 
 const LISTED_MATCHES = 4;
 
-interface Props {
-  state: DraftState;
-  errors: DraftErrors;
-  /** With a link's place, the map comes first. */
+export interface FieldsProps {
+  control: FormControl;
   shared?: SharedPlace;
+  onPin: (point: LatLng) => void;
+  /** Frees the box of its link, to look for the link's place. */
+  onSearch?: () => void;
 }
 
-export default function PlaceFields({ state, errors, shared }: Props) {
-  const { draft, edit } = state;
-  const [isSearching, setSearching] = useState(false);
+export default function PlaceFields({
+  control: { form, draft, dispatch },
+  errors,
+  shared,
+  onPin,
+  onSearch,
+}: FieldsProps & { errors: DraftErrors }) {
+  const type = (fields: TypedFields) => dispatch({ type: "type", fields });
   const matches = shared?.matches?.slice(0, LISTED_MATCHES) ?? [];
-  const hasChoice = matches.length > (shared?.best ? 1 : 0);
-  const isMapFirst = shared?.point !== undefined;
-  const pin = <PinField state={state} matches={matches} />;
+  const hasMatches = matches.length > (shared?.best ? 1 : 0);
+  const lostAddress = lostAddressOf(form);
   return (
     <>
-      {draft.isPinApproximate ? (
-        <Banner
-          hue="caution"
-          icon={Crosshair}
-          title="This pin is approximate"
-          message={
-            hasChoice
-              ? "Move it, confirm it or choose a match."
-              : "Move it, confirm it or save it as it is."
+      <PinBanner draft={draft} shared={shared} hasMatches={hasMatches} />
+      {draft.point && (
+        <PinField
+          draft={draft}
+          point={draft.point}
+          matches={matches}
+          onPin={onPin}
+        />
+      )}
+      {errors.point && (
+        <Text role="alert" variant="caption" tone="danger">
+          {errors.point}
+        </Text>
+      )}
+      {hasMatches && (
+        <MatchList
+          matches={matches}
+          hint={shared?.isApproximate ? shared.point : undefined}
+          pin={draft.point}
+          onChoose={hit =>
+            dispatch({
+              type: "choose",
+              result: findingOfHit(hit),
+              isMatch: true,
+            })
           }
         />
-      ) : (
-        shared &&
-        (draft.point ? (
-          <Banner
-            hue="accent"
-            icon={CircleCheck}
-            title={draft.name ? "Ready to save" : "Give it a name"}
-            message={
-              shared.best
-                ? "Found by a search, so check the pin."
-                : "Filled in from your map app."
-            }
-          />
-        ) : (
-          <Banner
-            hue="caution"
-            icon={Crosshair}
-            title="This link doesn't say where it is"
-            message={
-              hasChoice
-                ? "Choose a match, search or drop a pin."
-                : "Search for it, or drop a pin."
-            }
-          />
-        ))
       )}
-      {isMapFirst && pin}
+      {onSearch && (
+        <Button
+          label="Search another address"
+          icon={Search}
+          tone="link"
+          size="medium"
+          style={styles.link}
+          onPress={onSearch}
+        />
+      )}
       <Field
         label="Name"
         isRequired
         value={draft.name}
         error={errors.name}
-        onChangeText={name => edit({ name })}
+        onChangeText={name => type({ name })}
       />
-      {hasChoice && (
-        <MatchList
-          matches={matches}
-          hint={shared?.isApproximate ? shared.point : undefined}
-          pin={draft.point}
-          onChoose={state.chooseMatch}
-        />
-      )}
-      {isSearching || !isMapFirst ? (
-        <AddressSearch state={state} error={errors.point} />
-      ) : (
-        (shared.matches || shared.isApproximate) && (
-          <Button
-            label="Search another address"
-            icon={Search}
-            tone="link"
-            size="medium"
-            style={styles.link}
-            onPress={() => setSearching(true)}
-          />
-        )
-      )}
-      {!isMapFirst && pin}
       <CategoryPicker
         value={draft.categoryId}
-        onChange={categoryId => edit({ categoryId })}
+        onChange={categoryId => type({ categoryId })}
       />
       <ButtonRow>
         <Field
           label="City"
           value={draft.city ?? ""}
-          onChangeText={city => edit({ city })}
+          onChangeText={city => type({ city })}
         />
         <CountryField
           code={draft.countryCode}
-          onChange={countryCode => edit({ countryCode })}
+          onChange={countryCode => type({ countryCode })}
         />
       </ButtonRow>
       <Field
         label="Address"
         value={draft.address ?? ""}
-        onChangeText={address => edit({ address })}
+        onChangeText={address => type({ address })}
       />
+      {lostAddress ? (
+        <Button
+          label={`Keep “${lostAddress}”`}
+          tone="link"
+          size="medium"
+          style={styles.link}
+          onPress={() => type({ address: lostAddress })}
+        />
+      ) : null}
       <Field
         label="Note"
         multiline
         placeholder="Why do you want to go?"
         value={draft.note ?? ""}
         error={errors.note}
-        onChangeText={note => edit({ note })}
+        onChangeText={note => type({ note })}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { useSetAtom } from "jotai";
 import SearchX from "lucide-react-native/icons/search-x";
-import { NO_FILTERS } from "@/domain/places/search";
+import { NO_FILTERS } from "@/domain/places/search/filter";
 import Button from "@/ui/components/Button";
 import EmptyState from "@/ui/components/EmptyState";
 import { filtersAtom } from "./filters";

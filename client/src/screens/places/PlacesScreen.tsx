@@ -118,8 +118,11 @@ export default function PlacesScreen() {
             },
             ...ORDERS.map(each => ({
               title: `Sort by ${each}`,
-              ...(each === order && { icon: Check, tone: "accent" as const }),
-              onPress: () => setOrder(each),
+              ...(each === order.by && {
+                icon: Check,
+                tone: "accent" as const,
+              }),
+              onPress: () => setOrder({ by: each }),
             })),
           ]}
         />

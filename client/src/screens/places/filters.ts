@@ -1,24 +1,17 @@
 import { atom } from "jotai";
-import {
-  filterPlaces,
-  NO_FILTERS,
-  type PlaceOrder,
-  sortPlaces,
-} from "@/domain/places/search";
-import { categoriesByIdAtom, placesAtom } from "@/store/atoms";
+import { filterPlaces, NO_FILTERS } from "@/domain/places/search/filter";
+import { NEWEST_FIRST, sortPlaces } from "@/domain/places/search/sort";
+import { categoriesAtom, placesAtom } from "@/store/atoms";
 
 export const filtersAtom = atom(NO_FILTERS);
-export const orderAtom = atom<PlaceOrder>("newest");
+export const orderAtom = atom(NEWEST_FIRST);
 
 const sortedPlacesAtom = atom(get =>
   sortPlaces(get(placesAtom), get(orderAtom)),
 );
 
-export const shownPlacesAtom = atom(get => {
-  const filters = get(filtersAtom);
-  // A deleted category has no chip left to turn it off with.
-  const categoryIds = filters.categoryIds.filter(id =>
-    get(categoriesByIdAtom).has(id),
-  );
-  return filterPlaces(get(sortedPlacesAtom), { ...filters, categoryIds });
-});
+const matchesAtom = atom(get =>
+  filterPlaces(get(sortedPlacesAtom), get(filtersAtom), get(categoriesAtom)),
+);
+export const shownPlacesAtom = atom(get => get(matchesAtom).places);
+export const isCloseMatchAtom = atom(get => get(matchesAtom).isClose);

@@ -7,14 +7,15 @@ import FilterChips from "@/components/FilterChips";
 import PlaceRow from "@/components/PlaceRow";
 import { BUILT_IN } from "@/domain/categories/builtIn";
 import type { Place } from "@/domain/places/schema";
-import { filterPlaces, NO_FILTERS, sortPlaces } from "@/domain/places/search";
+import { filterPlaces, NO_FILTERS } from "@/domain/places/search/filter";
+import { NEWEST_FIRST, sortPlaces } from "@/domain/places/search/sort";
 import { listName } from "@/domain/trips/dates";
 import { anchorsOf, nearestFirst } from "@/domain/trips/nearby";
 import { counted, formatCount, formatDistance } from "@/domain/wording";
 import { useBatches } from "@/hooks/useBatches";
 import { useSelection } from "@/hooks/useSelection";
 import { useEditor } from "@/screens/tripEditor/editor";
-import { placesAtom } from "@/store/atoms";
+import { categoriesAtom, placesAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
 import SearchBox from "@/ui/components/SearchBox";
 import Sheet from "@/ui/components/Sheet";
@@ -45,6 +46,7 @@ export default function PlacePicker({
   const editor = useEditor();
   const [plan] = useState(editor.plan);
   const all = useAtomValue(placesAtom);
+  const categories = useAtomValue(categoriesAtom);
   const [filtersAtom] = useState(() => atom(NO_FILTERS));
   const [filters, setFilters] = useAtom(filtersAtom);
   const { selected = [], setSelected, toggle } = useSelection();
@@ -58,7 +60,8 @@ export default function PlacePicker({
     );
     const anchors = anchorsOf(plan, dayIndex);
     const near = anchors.length > 0 ? nearestFirst(all, anchors) : undefined;
-    const places = near?.map(({ item }) => item) ?? sortPlaces(all, "newest");
+    const places =
+      near?.map(({ item }) => item) ?? sortPlaces(all, NEWEST_FIRST);
     // What is already planned would otherwise always be the nearest.
     const leads = (place: Place) =>
       putsStaysFirst
@@ -79,8 +82,8 @@ export default function PlacePicker({
     };
   }, [all, plan, dayIndex, putsStaysFirst]);
   const places = useMemo(
-    () => filterPlaces(ordered, filters),
-    [ordered, filters],
+    () => filterPlaces(ordered, filters, categories).places,
+    [ordered, filters, categories],
   );
   const { batch, more } = useBatches(places);
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new search starts at the top

@@ -21,7 +21,7 @@ const CAUSES: Record<UnreadableReason, string> = {
 interface Props {
   reason: UnreadableReason;
   onRetry: () => void;
-  onKeep: () => void;
+  onKeep?: () => void;
   onManual: () => void;
 }
 
@@ -41,12 +41,14 @@ export default function LinkFailure({
       {reason === "offline" && (
         <>
           <Button label="Retry" icon={RotateCw} onPress={onRetry} />
-          <Button
-            label="Keep for later"
-            icon={Clock}
-            tone="neutral"
-            onPress={onKeep}
-          />
+          {onKeep && (
+            <Button
+              label="Keep for later"
+              icon={Clock}
+              tone="neutral"
+              onPress={onKeep}
+            />
+          )}
         </>
       )}
       <Button

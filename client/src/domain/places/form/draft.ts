@@ -1,19 +1,14 @@
 import type { LatLng } from "@saved-places/common/geo";
-import { BUILT_IN } from "@/domain/categories/builtIn";
+import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
+import type { PlaceFields } from "@/domain/places/changes";
+import { MAX_PLACE_NAME_LENGTH, placeSchema } from "@/domain/places/schema";
 import { cutText } from "@/domain/wording";
-import type { PlaceFields } from "./changes";
-import { MAX_PLACE_NAME_LENGTH, placeSchema } from "./schema";
 
 /** A place as the form holds it, before it is checked. */
 export interface PlaceDraft extends Omit<PlaceFields, "lat" | "lng"> {
   point?: LatLng;
 }
 export type DraftErrors = Partial<Record<"name" | "point" | "note", string>>;
-
-export const EMPTY_DRAFT: PlaceDraft = {
-  name: "",
-  categoryId: BUILT_IN.other.id,
-};
 
 const fieldsSchema = placeSchema.omit({
   id: true,
@@ -27,7 +22,9 @@ const fieldsSchema = placeSchema.omit({
 /** Cuts a name that is too long; the note keeps it all. */
 export function fitName(full: string): Pick<PlaceDraft, "name" | "note"> {
   const name = cutText(full, MAX_PLACE_NAME_LENGTH);
-  return name === full ? { name } : { name, note: full };
+  return name === full
+    ? { name }
+    : { name, note: cutText(full, MAX_NOTE_LENGTH) };
 }
 
 export function checkDraft({ point, ...draft }: PlaceDraft): {
@@ -50,8 +47,7 @@ export function checkDraft({ point, ...draft }: PlaceDraft): {
     errors: {
       name: problem("name"),
       note: problem("note"),
-      point:
-        problem("lat") && "Choose an address, type coordinates or drop a pin.",
+      point: problem("lat") && "Search for the place, or drop a pin.",
     },
   };
 }

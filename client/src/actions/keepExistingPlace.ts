@@ -1,0 +1,33 @@
+import { type Change, inOneStep } from "@/domain/data/change";
+import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
+import { editPlaces } from "@/domain/places/changes";
+import type { PlaceForm } from "@/domain/places/form/reducer";
+import { draftOf } from "@/domain/places/form/values";
+import type { CommitResult } from "@/store/dataStore";
+import type { ActionContext } from "./context";
+
+/** "Open existing": the form is given up, and its new note and lists go to the twin. */
+export function keepExistingPlace(
+  { readData, commit }: ActionContext,
+  twinId: string,
+  form: PlaceForm,
+  alongWith: Change = data => data,
+): CommitResult {
+  const twin = readData().places.find(place => place.id === twinId);
+  if (!twin) return { ok: false, reason: "That place was deleted." };
+  const draft = draftOf({ ...form, saved: undefined });
+  const added = draft.note?.trim();
+  const note =
+    added && !twin.note?.includes(added)
+      ? [twin.note, added].filter(Boolean).join("\n\n")
+      : twin.note;
+  if (note && note.length > MAX_NOTE_LENGTH)
+    return {
+      ok: false,
+      reason: "Both notes together are too long. Shorten yours first.",
+    };
+  const lists = draft.lists?.length
+    ? [...new Set([...(twin.lists ?? []), ...draft.lists])]
+    : twin.lists;
+  return commit(inOneStep(editPlaces([twinId], { note, lists }), alongWith));
+}

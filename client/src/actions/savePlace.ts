@@ -1,0 +1,60 @@
+import { BUILT_IN } from "@/domain/categories/builtIn";
+import { type Change, changedFields, inOneStep } from "@/domain/data/change";
+import {
+  addPlace,
+  editPlaces,
+  type PlaceFields,
+} from "@/domain/places/changes";
+import { findDuplicate, isDuplicate } from "@/domain/places/duplicates";
+import { checkDraft } from "@/domain/places/form/draft";
+import { EMPTY_FORM, type PlaceForm } from "@/domain/places/form/reducer";
+import { draftOf, pointToLocate } from "@/domain/places/form/values";
+import type { Place } from "@/domain/places/schema";
+import { justSavedAtom } from "@/store/justSaved";
+import type { ActionContext } from "./context";
+
+interface SaveRequest {
+  placeId: string;
+  form: PlaceForm;
+  allowsDuplicate?: boolean;
+  /** Lands with the place, such as taking its link off the waiting list. */
+  alongWith?: Change;
+}
+
+export type SaveOutcome =
+  | { type: "invalid" }
+  | { type: "duplicate"; twin: Place; fields: PlaceFields }
+  | { type: "refused"; reason: string }
+  | { type: "saved"; fields: PlaceFields };
+
+/** Saves the form as a new place, or writes what the user changed in a saved one. */
+export async function savePlace(
+  { readData, commit, services, atoms }: ActionContext,
+  { placeId, form, allowsDuplicate, alongWith = data => data }: SaveRequest,
+): Promise<SaveOutcome> {
+  // Save can be tapped before the pin's city and country have come.
+  const point = pointToLocate(form);
+  const locality = point
+    ? { ...(await services.findLocality(point)), point }
+    : form.locality;
+  const { fields } = checkDraft(draftOf({ ...form, locality }));
+  if (!fields) return { type: "invalid" };
+
+  const { places, categories } = readData();
+  const { saved } = form;
+  const twin = findDuplicate(places, { id: placeId, ...fields });
+  const isAccepted = twin && saved && isDuplicate(twin, saved);
+  if (twin && !isAccepted && !allowsDuplicate)
+    return { type: "duplicate", twin, fields };
+
+  if (!categories.some(({ id }) => id === fields.categoryId))
+    fields.categoryId = BUILT_IN.other.id;
+  const opened = checkDraft(draftOf({ ...EMPTY_FORM, saved })).fields;
+  const change = saved
+    ? editPlaces([placeId], changedFields(opened ?? {}, fields))
+    : addPlace(placeId, fields);
+  const result = commit(inOneStep(change, alongWith));
+  if (!result.ok) return { type: "refused", reason: result.reason };
+  atoms.set(justSavedAtom, { placeIds: [placeId] });
+  return { type: "saved", fields };
+}

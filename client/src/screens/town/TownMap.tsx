@@ -1,0 +1,62 @@
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
+import { useMemo } from "react";
+import { StyleSheet, View } from "react-native";
+import MapSurface from "@/components/map/MapSurface";
+import Pin from "@/components/map/Pin";
+import { suggestCategory } from "@/domain/categories/suggestCategory";
+import { fitPoints, WORLD } from "@/domain/map/viewport";
+import { keyOfHit } from "@/domain/places/results";
+import { useCategoryLook } from "@/hooks/useCategoryLook";
+import { radius } from "@/ui/tokens/radii";
+import { GUTTER } from "@/ui/tokens/spacing";
+
+/** The best-known few outline the town; one far sight would shrink it to a dot. */
+const OUTLINING_SIGHTS = 8;
+
+interface Props {
+  sights: readonly GeocodeHit[];
+  ticked: readonly GeocodeHit[];
+}
+
+/** Ticked sights get a pin, and the best-known others a dot. */
+export default function TownMap({ sights, ticked }: Props) {
+  const lookOf = useCategoryLook();
+  const shown = useMemo(
+    () => [...new Set([...sights.slice(0, OUTLINING_SIGHTS), ...ticked])],
+    [sights, ticked],
+  );
+  const focus = useMemo(() => fitPoints(shown) ?? WORLD, [shown]);
+  return (
+    <View style={styles.frame}>
+      <MapSurface
+        isStill
+        focus={focus}
+        markers={shown.map(sight => {
+          const isTicked = ticked.includes(sight);
+          return {
+            id: `${keyOfHit(sight)}/${isTicked}`,
+            lat: sight.lat,
+            lng: sight.lng,
+            label: `Pin of ${sight.name}`,
+            isRaised: isTicked,
+            view: isTicked ? (
+              <Pin look={lookOf(suggestCategory(sight.kind))} />
+            ) : (
+              <Pin dot="idea" />
+            ),
+          };
+        })}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    height: 168,
+    marginHorizontal: GUTTER,
+    borderRadius: radius.small,
+    overflow: "hidden",
+    pointerEvents: "none",
+  },
+});
