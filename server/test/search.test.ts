@@ -45,6 +45,7 @@ map.node([60, 210], {
   name: "Lotus Bar",
   opening_hours: "Tu-Sa 18:00-02:00",
 });
+map.node([250, 10], { highway: "bus_stop", name: "Monaco Zoya" });
 map.node([70, 210], { tourism: "hotel", name: "Hôtel de Brume" });
 map.node([80, 210], {
   tourism: "museum",
@@ -134,6 +135,7 @@ test.each([
   ["地図博物館", { otherNames: ["地図博物館"], alias: "地図博物館" }],
   ["Rabenfels Castle", { kind: "castle" }],
   ["Restaurant Zoya", { name: "Zoya" }],
+  ["Zoya Monaco", { kind: "restaurant" }],
 ])("%s", async (q, first) => {
   expect((await search(q))[0]).toMatchObject(first);
 });

@@ -60,13 +60,16 @@ export function rateMatch(row: IndexRow, { terms, halfTyped }: Phrase): number {
     if (kind === "town" && !leads && !rest.slice(0, 1).every(isPostcode))
       return;
 
+    // "Freihof Mauren" is the inn, before its bus stop "Mauren Freihof".
+    const isInOrder = isWhole && name.every((term, at) => term === terms[at]);
     const share = Math.min(1, (covered + Number(isHalfTyped)) / name.length);
     const unnamed =
       rest.filter(term => !isPostcode(term)).length / terms.length;
     best = Math.max(
       best,
       (isWhole ? WHOLE_NAME : 2 + 4 * share) +
-        (rank === 0 ? 1 : 0) -
+        (rank === 0 ? 1 : 0) +
+        (isInOrder ? 1.5 : 0) -
         2 * unnamed -
         (leads || kind === "street" ? 0 : 1),
     );

@@ -28,6 +28,12 @@ export const isInReach = (row: IndexRow, address: string[], near?: LatLng) =>
   (near && distanceMeters(near, row.hit) < HINT_METERS) ||
   row.towns.some(town => town.split(" ").every(term => address.includes(term)));
 
+/** A match of the first part counts for less than one of all that was typed. */
+export const asPartOfQuery = ({ row, quality }: Match): Match => ({
+  row,
+  quality: quality * 0.75,
+});
+
 /** Map apps lengthen names: "Nobu Fairmont Monte Carlo" is mapped as "Nobu". */
 function namedWithin(index: PlaceIndex, { terms }: Phrase): Match[] {
   return runsOf(terms, LONGEST_NAME).flatMap(run => {
@@ -74,7 +80,7 @@ export function matchSharedAddress(
       .map(row => ({ row, quality: rateMatch(row, phrase) }));
     const found =
       at === 0
-        ? [...matches, ...namedWithin(index, part)]
+        ? [...matches.map(asPartOfQuery), ...namedWithin(index, part)]
         : // The building or the street is less than any match of the name.
           matches
             .filter(

@@ -4,7 +4,7 @@ import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { rowOf } from "./indexWriter";
 import { phraseOf } from "./phrase";
 import { rateMatch, WHOLE_NAME } from "./rateMatch";
-import { isInReach, type Match } from "./sharedAddress";
+import { asPartOfQuery, isInReach, type Match } from "./sharedAddress";
 import { termsOf } from "./terms";
 
 /** The gazetteer also forgives a slip, which counts as a weak match. */
@@ -38,10 +38,12 @@ export async function matchWellKnown(parts: string[], near?: LatLng) {
   const matches = await matchName(parts.join(", "), near);
   const [name = "", ...address] = parts;
   if (matches.length > 0 || address.length === 0) return matches;
-  return (await matchName(name, near)).filter(
-    ({ row }) =>
-      row.hit.isFullMatch &&
-      !row.hit.isTown &&
-      isInReach(row, address.flatMap(termsOf), near),
-  );
+  return (await matchName(name, near))
+    .filter(
+      ({ row }) =>
+        row.hit.isFullMatch &&
+        !row.hit.isTown &&
+        isInReach(row, address.flatMap(termsOf), near),
+    )
+    .map(asPartOfQuery);
 }
