@@ -48,7 +48,7 @@ const STREET_WORDS = new Set(
   addressWordsOf(`avenue boulevard place street road drive lane square highway
   parkway route chemin impasse promenade carretera paseo calle rue via viale
   corso largo piazzale ulica jalan quai allee way weg gasse thanon soi ward
-  district chome`),
+  district chome estrada alameda calzada`),
 );
 
 /** Whether this part of an address has a number, or a word such as "Street". */

@@ -6,6 +6,7 @@ import { editSettings } from "@/domain/settings/changes";
 import { useCommit } from "@/hooks/useCommit";
 import { openUrl } from "@/services/mapApps/openUrl";
 import { settingsAtom } from "@/store/atoms";
+import Banner from "@/ui/components/Banner";
 import Row from "@/ui/components/Row";
 import Sheet from "@/ui/components/Sheet";
 import { showToast } from "@/ui/toast";
@@ -22,6 +23,8 @@ interface Target {
 
 interface Props {
   title: string;
+  /** Why the map app may not lead to the right spot. */
+  warning?: string;
   /** With more than one, the user picks which part to open. */
   targetsFor: (app: MapApp) => Target[] | Promise<Target[]>;
   onClose: () => void;
@@ -30,7 +33,12 @@ interface Props {
 const open = (url: string) =>
   openUrl(url).catch(() => showToast("Couldn't open the map app."));
 
-export default function MapAppSheet({ title, targetsFor, onClose }: Props) {
+export default function MapAppSheet({
+  title,
+  warning,
+  targetsFor,
+  onClose,
+}: Props) {
   const commit = useCommit();
   const { lastMapApp } = useAtomValue(settingsAtom);
   const [parts, setParts] = useState<Target[]>();
@@ -51,6 +59,9 @@ export default function MapAppSheet({ title, targetsFor, onClose }: Props) {
       subtitle={parts && "This route opens in parts."}
       onClose={onClose}
     >
+      {warning && (
+        <Banner hue="caution" title="Approximate pin" message={warning} />
+      )}
       {parts
         ? parts.map(({ url, detail }, index) => (
             <Row

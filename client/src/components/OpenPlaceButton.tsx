@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { placeUrl } from "@/domain/map/mapLinks";
+import { describeRoughPins, placeUrl } from "@/domain/map/mapLinks";
 import type { Place } from "@/domain/places/schema";
 import Button from "@/ui/components/Button";
 import MapAppSheet from "./MapAppSheet";
@@ -21,6 +21,7 @@ export default function OpenPlaceButton({ place }: Props) {
       {isOpen && (
         <MapAppSheet
           title="Open in map app"
+          warning={describeRoughPins([place])}
           targetsFor={app => [{ url: placeUrl(app, place) }]}
           onClose={() => setOpen(false)}
         />

@@ -4,6 +4,7 @@ import { useCategoryLook } from "@/hooks/useCategoryLook";
 import IconTile from "@/ui/components/IconTile";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
+import ApproximateMark from "./ApproximateMark";
 
 interface Props {
   place: Place;
@@ -21,6 +22,7 @@ export default function PlaceSummary({ place, remark }: Props) {
           {place.name}
         </Text>
         <Text variant="meta" tone="secondary" numberOfLines={1}>
+          {place.isPinApproximate && <ApproximateMark />}
           {[remark, place.city, look.name].filter(Boolean).join(" · ")}
         </Text>
       </View>

@@ -1,5 +1,5 @@
-import { routeUrl } from "@/domain/map/mapLinks";
-import { routeParts } from "@/domain/map/routeParts";
+import { describeRoughPins, routeUrl } from "@/domain/map/mapLinks";
+import { MAX_PART_POINTS, routeParts } from "@/domain/map/routeParts";
 import type { TripPlan } from "@/domain/schedule/plan";
 import { MODE_NAMES } from "@/domain/schedule/planWords";
 import { isOldApple, maxRoutePoints } from "@/services/mapApps";
@@ -16,6 +16,11 @@ export default function RouteSheet({ plan, dayIndex, onClose }: Props) {
   return (
     <MapAppSheet
       title={dayIndex === undefined ? "Open whole trip" : "Open route"}
+      warning={describeRoughPins(
+        routeParts(plan, dayIndex, MAX_PART_POINTS).flatMap(
+          part => part.places,
+        ),
+      )}
       onClose={onClose}
       targetsFor={async app =>
         routeParts(plan, dayIndex, await maxRoutePoints(app)).map(part => ({

@@ -25,8 +25,8 @@ export type EstimatedLeg = WantedLeg & { seconds: number };
 export const estimatedLegs = (days: readonly PlannedDay[]): EstimatedLeg[] =>
   days
     .flatMap(shownLegs)
-    .flatMap(({ mode, from, to, seconds, isEstimate }) =>
-      isEstimate && isRoadMode(mode)
+    .flatMap(({ mode, from, to, seconds, isEstimate, hasRoadTime }) =>
+      isEstimate && !hasRoadTime && isRoadMode(mode)
         ? { key: legKey(mode, from, to), mode, from, to, seconds }
         : [],
     );

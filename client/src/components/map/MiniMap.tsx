@@ -13,8 +13,10 @@ import { radius } from "@/ui/tokens/radii";
 import MapSurface from "./MapSurface";
 import Pin from "./Pin";
 
-const DOUBT_DEGREES = 0.002;
-const IN_SIGHT_METERS = 1_000;
+/** A quarter of the positions in Google's ids are over a kilometre off. */
+const DOUBT_METERS = 2_000;
+const DOUBT_DEGREES = DOUBT_METERS / 111_195;
+const IN_SIGHT_METERS = 5_000;
 const LEAST_SIGHT_METERS = 250;
 /** In degrees: that far on either side, and room for a letter. */
 const SPAN_PER_METER = 2.4e-5;
@@ -51,7 +53,7 @@ export default function MiniMap({
   const look = useCategoryLook()(categoryId);
   const gaps = others.map(other => distanceMeters(other, { lat, lng }));
   const reach = Math.max(
-    LEAST_SIGHT_METERS,
+    isApproximate ? DOUBT_METERS : LEAST_SIGHT_METERS,
     ...gaps.filter(meters => meters < IN_SIGHT_METERS),
   );
   const focus = useMemo(
@@ -85,11 +87,11 @@ export default function MiniMap({
         markers={[
           ...lettered,
           {
-            id: categoryId,
+            id: `${categoryId}/${isApproximate}`,
             lat,
             lng,
             label: "Pin",
-            view: <Pin look={look} isChosen />,
+            view: <Pin look={look} isChosen isApproximate={isApproximate} />,
           },
         ]}
       />

@@ -5,7 +5,7 @@ import { themedStyles, useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { TOUCH_TARGET } from "@/ui/tokens/spacing";
 
-type Props = { isChosen?: boolean } & (
+type Props = { isChosen?: boolean; isApproximate?: boolean } & (
   | {
       look: Pick<CategoryLook, "icon" | "pinColor">;
       /** A stop's, in place of the icon. */
@@ -49,6 +49,13 @@ export default function Pin(props: Props) {
         </View>
       )}
       {"dot" in props && <View style={[styles.body, styles[props.dot]]} />}
+      {props.isApproximate && (
+        <View style={styles.doubt}>
+          <Text variant="caption" tone="caution" maxFontSizeMultiplier={1}>
+            ≈
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -78,6 +85,19 @@ const useStyles = themedStyles(({ colors }) => ({
     height: 42,
     paddingHorizontal: 6,
     backgroundColor: colors.strong,
+  },
+  doubt: {
+    position: "absolute",
+    top: 0,
+    right: 0,
+    width: 18,
+    height: 18,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.hues.caution.ink,
+    backgroundColor: colors.hues.caution.tint,
   },
   position: { width: 18, height: 18, backgroundColor: colors.primary },
   idea: { width: 18, height: 18, backgroundColor: colors.outline },

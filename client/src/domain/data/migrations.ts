@@ -1,5 +1,6 @@
 import { type Data, FORMAT_VERSION } from "./data";
 import { indexById } from "./grouping";
+import { unshiftChinesePins } from "./unshiftChinesePins";
 
 const DAY_MS = 86_400_000;
 
@@ -23,7 +24,9 @@ function tickVisitedStops(data: Data): Data {
  * The steps from format 1 to 2, from 2 to 3, and so on. Each format has only
  * added optional fields, so a step takes records that today's schemas have read.
  */
-const STEPS: readonly ((data: Data) => Data)[] = [tickVisitedStops];
+const STEPS: readonly ((data: Data) => Data)[] = [
+  data => tickVisitedStops(unshiftChinesePins(data)),
+];
 
 /** Brings a store's or a file's data up to today's format. It stamps nothing. */
 export const migrate = (data: Data, formatVersion: number): Data =>

@@ -1,11 +1,14 @@
-import { formatPoint, type LatLng } from "@saved-places/common/geo";
-import { parseLink } from "@saved-places/common/links/link";
+import { formatPoint } from "@saved-places/common/geo";
+import { mapAppOf } from "@saved-places/common/links/link";
 import { wellFormed } from "@saved-places/common/wellFormed";
 import type { Place } from "@/domain/places/schema";
+import { toGooglePoint } from "./china";
 import type { RoutePart } from "./routeParts";
 
 export type MapApp = "google" | "apple";
 
+/** Google takes 2,048 characters. This leaves room for all but the words. */
+const MAX_ENCODED_WORDS = 1_650;
 const URL_MODES = { walk: "walking", drive: "driving", transit: "transit" };
 const OLD_APPLE_MODES = { walk: "w", drive: "d", transit: "r" };
 
@@ -16,13 +19,53 @@ const toQuery = (pairs: [string, string | undefined][]) =>
     )
     .join("&");
 
+const pointFor = (app: MapApp, place: Place) =>
+  formatPoint(app === "google" ? toGooglePoint(place) : place);
+
+/** An approximate pin would lead to the wrong spot, so the map app looks the place up. */
+function wordsFor(
+  { isPinApproximate, name, address, city }: Place,
+  room = MAX_ENCODED_WORDS,
+) {
+  if (!isPinApproximate || !address) return undefined;
+  const whole = address.startsWith(name) ? address : `${name}, ${address}`;
+  return (
+    [whole, address, `${name}, ${city ?? ""}`]
+      // A bar parts Google's waypoints.
+      .map(words => words.replace(/[\s|]+/g, " "))
+      .find(words => toQuery([["", words]]).length <= room)
+  );
+}
+
+/** The warning for places that can only be sent as their approximate point. */
+export function describeRoughPins(
+  places: readonly Place[],
+): string | undefined {
+  const names = new Set(
+    places
+      .filter(place => place.isPinApproximate && !place.address)
+      .map(place => place.name),
+  );
+  const [first] = names;
+  if (!first) return undefined;
+  const subject =
+    names.size > 1
+      ? `${first} and ${names.size - 1} more have`
+      : `${first} has`;
+  return `${subject} only an approximate pin and no address, so the map app may show the wrong spot.`;
+}
+
 /** Each address opens the app where it is installed, and else its web version. */
 export function routeUrl(
   app: MapApp,
   { places, mode: legMode }: RoutePart,
   isOldApple = false,
 ): string {
-  const between = places.map((place: LatLng) => formatPoint(place));
+  const room =
+    MAX_ENCODED_WORDS / places.filter(place => place.isPinApproximate).length;
+  const between = places.map(
+    place => wordsFor(place, room) ?? pointFor(app, place),
+  );
   const end = between.pop();
   const start = between.shift();
   const mode = URL_MODES[legMode];
@@ -47,17 +90,16 @@ export function routeUrl(
   return `https://maps.apple.com/directions?${toQuery([["source", start], ...waypoints, ["destination", end], ["mode", mode]])}`;
 }
 
-function appOfLink(url: string): MapApp | undefined {
-  const link = /^https?:\/\//i.test(url) ? parseLink(url) : undefined;
-  return link && (link.host.includes("apple") ? "apple" : "google");
-}
-
-/** The place's own link while that still points at its pin, else its point. */
+/** The place's own link while that still points at its pin, else its address or point. */
 export function placeUrl(app: MapApp, place: Place): string {
   const { sourceUrl, isPinMoved, name } = place;
-  if (sourceUrl && !isPinMoved && appOfLink(sourceUrl) === app)
-    return sourceUrl;
-  const point = formatPoint(place);
+  if (sourceUrl && !isPinMoved && mapAppOf(sourceUrl) === app) return sourceUrl;
+  const words = wordsFor(place);
+  if (words)
+    return app === "google"
+      ? `https://www.google.com/maps/search/?api=1&${toQuery([["query", words]])}`
+      : `https://maps.apple.com/?${toQuery([["q", words]])}`;
+  const point = pointFor(app, place);
   return app === "google"
     ? `https://maps.google.com/maps?${toQuery([["q", `${point}(${name.replace(/[()]/g, "")})`]])}`
     : `https://maps.apple.com/?${toQuery([

@@ -27,6 +27,8 @@ export interface Leg extends RouteAnswer {
   /** "typed" is a train or flight whose minutes the user entered. */
   mode: LegMode | "typed";
   isEstimate: boolean;
+  /** An estimate only because a pin is approximate: the router has no more to say. */
+  hasRoadTime?: boolean;
   label?: string;
   departureTime?: string;
 }
@@ -58,6 +60,9 @@ export function defaultLegMode(
 export const choiceFrom = (from: Place, choice?: LegChoice) =>
   choice?.fromPlaceId === from.id ? choice : undefined;
 
+const BETWEEN_EXACT_PINS = { isEstimate: false };
+const TO_APPROXIMATE_PIN = { isEstimate: true, hasRoadTime: true };
+
 /** A leg's figures by one mode. Transit is always an estimate. */
 export function legBy(
   mode: LegMode,
@@ -66,15 +71,21 @@ export function legBy(
   roadTimes?: RoadTimes,
   straightMeters = distanceMeters(from, to),
 ): Leg {
+  const certainty =
+    from !== to && (from.isPinApproximate || to.isPinApproximate)
+      ? TO_APPROXIMATE_PIN
+      : BETWEEN_EXACT_PINS;
   if (Math.round(straightMeters) === 0)
-    return { from, to, mode, seconds: 0, meters: 0, isEstimate: false };
+    return { from, to, mode, seconds: 0, meters: 0, ...certainty };
   const known = mode === "transit" ? undefined : roadTimes?.(mode, from, to);
   const { seconds, meters } =
     known ??
     (mode === "transit"
       ? estimateTransit(straightMeters)
       : estimateLeg(mode, from, to));
-  return { from, to, mode, seconds, meters, isEstimate: !known };
+  return known
+    ? { from, to, mode, seconds, meters, ...certainty }
+    : { from, to, mode, seconds, meters, isEstimate: true };
 }
 
 export function resolveLeg(

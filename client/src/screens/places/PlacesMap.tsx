@@ -93,15 +93,20 @@ export default function PlacesMap({ onShowList }: Props) {
           onPress: () => openCluster(members(), { lat, lng }),
         };
       }
-      const { id, name, categoryId } = spot.place;
+      const { id, name, categoryId, isPinApproximate } = spot.place;
       const pin = (
-        <Pin key={id} look={lookOf(categoryId)} isChosen={id === chosenId} />
+        <Pin
+          key={id}
+          look={lookOf(categoryId)}
+          isChosen={id === chosenId}
+          isApproximate={isPinApproximate}
+        />
       );
       return {
-        id: `${id}/${categoryId}/${name}/${id === chosenId}`,
+        id: `${id}/${categoryId}/${name}/${isPinApproximate}/${id === chosenId}`,
         lat,
         lng,
-        label: name,
+        label: isPinApproximate ? `${name}, approximate pin` : name,
         view: pin,
         onPress: () => setChosenId(id),
       };

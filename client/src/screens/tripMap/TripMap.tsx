@@ -112,16 +112,17 @@ export default function TripMap({ plan, firstDay }: Props) {
       : lightColors.hues[hueOfDay(stop.dayIndex ?? 0)].ink;
     return {
       ...point,
-      id: `${stop.id}/${pinColor}/${label}`,
+      id: `${stop.id}/${pinColor}/${place.isPinApproximate}/${label}`,
       label,
       isRaised: number !== undefined,
       view: number ? (
         <Pin
           look={{ ...look, pinColor }}
+          isApproximate={place.isPinApproximate}
           number={day ? `${number}` : `${(stop.dayIndex ?? 0) + 1}-${number}`}
         />
       ) : (
-        <Pin dot="idea" />
+        <Pin dot="idea" isApproximate={place.isPinApproximate} />
       ),
       onPress: () =>
         number
@@ -143,7 +144,7 @@ export default function TripMap({ plan, firstDay }: Props) {
       lat,
       lng,
       label: `${isHome ? "Home" : "From"}: ${name}`,
-      view: <Pin look={look} />,
+      view: <Pin look={look} isApproximate={place.isPinApproximate} />,
     });
   }
 

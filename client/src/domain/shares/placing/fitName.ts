@@ -151,7 +151,10 @@ function fitWords(
     !(unexplained.some(isKind) && omitted.some(isKind)) &&
     !(unexplained.some(isWhere) && omitted.some(isWhere));
   if (isAlike) return NAME_FIT.alike;
-  return isOwn ? NAME_FIT.related : NAME_FIT.none;
+  const isLead = telling.some(
+    word => !word.senses && !sought.nearbyWords.has(word.text),
+  );
+  return isLead ? NAME_FIT.related : NAME_FIT.none;
 }
 
 /** How well the best of a place's names fits, in any order and language. */

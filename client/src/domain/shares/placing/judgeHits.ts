@@ -25,7 +25,8 @@ const ON_THE_SPOT_METERS = 150;
 /** A street's one point can be this far from a house on it. */
 const ALONG_STREET_METERS = 1_200;
 const TOWN_CENTRE_METERS = 700;
-const MAX_MATCHES = 5;
+const BESIDE_STREET_METERS = 400;
+const MAX_MATCHES = 4;
 
 /** One place, weighed against the clues. */
 interface Candidate {
@@ -114,6 +115,8 @@ function isTheNamesake(
     );
   }
   if (isOnTheSpot || street === "door") return true;
+  // With nothing to say where, only a well-known name can stand alone.
+  if (!sought.near && !sought.address) return isSettlement(hit);
   if (!candidate.isInTown) return street === "street" && !mayHaveBranches(hit);
   if (!isBusiness(hit)) return true;
   const metersTo = (isWanted: (each: Candidate) => boolean) =>
@@ -131,7 +134,7 @@ function isTheNamesake(
   if (mayHaveBranches(hit))
     return (
       street === undefined &&
-      (toStreet <= ON_THE_SPOT_METERS || !(isListed || sought.address))
+      (toStreet <= BESIDE_STREET_METERS || !(isListed || sought.address))
     );
   // A corner house has two addresses.
   if (street === "other-street") return toStreet <= ON_THE_SPOT_METERS;
@@ -210,6 +213,27 @@ const asDoor = ({
   kind: "address",
 });
 
+/** Beside a sure match only its namesakes are worth offering, and never a mere street. */
+function listMatches(all: Candidate[], best?: GeocodeHit): GeocodeHit[] {
+  const listed = best ? [best] : [];
+  for (const { hit, name, isInTown } of [...all].sort(
+    (a, b) => b.name - a.name,
+  )) {
+    const least =
+      best || isFixture(hit) || hit.kind === "street"
+        ? NAME_FIT.alike
+        : NAME_FIT.related;
+    const isListed = listed.some(
+      other =>
+        distanceMeters(other, hit) <= ON_THE_SPOT_METERS &&
+        (other === best || other.name === hit.name),
+    );
+    if (isInTown && name >= least && !isListed && !(best && isFixture(hit)))
+      listed.push(hit);
+  }
+  return listed.filter(hit => hit !== best).slice(0, MAX_MATCHES);
+}
+
 /** The sure match among these hits; or else the best evidence, and what to offer. */
 export function judgeHits(
   hits: readonly GeocodeHit[],
@@ -220,31 +244,20 @@ export function judgeHits(
     .sort((a, b) => a.metersFromHint - b.metersFromHint);
   const sure = findSureOne(all, sought);
   const best = sure && (sure.name ? sure.hit : asDoor(sure.hit));
-  const matches = all
-    .filter(({ name, isInTown, hit }) => name && isInTown && hit !== best)
-    .sort((a, b) => b.name - a.name)
-    .map(({ hit }) => hit)
-    .filter(
-      (hit, at, list) =>
-        !list
-          .slice(0, at)
-          .some(
-            other =>
-              other.name === hit.name &&
-              distanceMeters(other, hit) <= ON_THE_SPOT_METERS,
-          ),
-    )
-    .slice(0, MAX_MATCHES);
+  const matches = listMatches(all, best);
   const { town, address, near, isNearAView } = sought;
   const locality = {
     city: (best && isWellKnown(best) ? best.city : town?.city) ?? best?.city,
     countryCode: town?.countryCode ?? address?.countryCode ?? best?.countryCode,
   };
-  if (best) {
-    // A street or a town that was itself shared is as exact as it can be.
+  if (sure && best) {
+    // An id that lies on an unconfirmed row confirms it, and a street or a town
+    // that was itself shared is as exact as it can be.
     const isApproximate =
       best.isApproximate &&
-      (isWellKnown(best) || !(isSettlement(best) || best.kind === "street"));
+      (isWellKnown(best)
+        ? !sure.isOnTheSpot
+        : !(isSettlement(best) || best.kind === "street"));
     return {
       ...locality,
       best,

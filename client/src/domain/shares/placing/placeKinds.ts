@@ -15,8 +15,8 @@ const SETTLEMENTS = setOf(
 /** These are named after whatever they stand beside. */
 const FIXTURES =
   setOf(`bus_stop tram_stop platform stop_position subway_entrance
-  parking parking_entrance bicycle_rental taxi information toilets atm`);
-const OFTEN_CHAINS = setOf(`supermarket convenience fuel bank pharmacy fast_food
+  parking parking_entrance bicycle_rental taxi information board guidepost toilets atm`);
+const OFTEN_CHAINS = setOf(`supermarket convenience fuel bank pharmacy
   post_office car_rental clothes kiosk`);
 const CHAIN_NAMES =
   /^(?:starbucks|mcdonald|burger king|kfc|subway|costa|pret a manger|paul$|ibis|novotel|mercure|holiday inn|best western|premier inn|motel one)/i;

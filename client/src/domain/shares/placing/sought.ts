@@ -1,3 +1,4 @@
+import { foldText } from "@saved-places/common/fold";
 import { spell } from "@saved-places/common/gazetteer/search/spelling";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type { Clues } from "@/domain/shares/sharedPlace";
@@ -14,6 +15,9 @@ export interface Sought extends Pick<Clues, "near" | "isNearAView"> {
 }
 
 const NUMBERED_STREET = /^\d{1,4}[a-z]?,? \D|\D \d{1,4}[a-z]?(?:,|$)/i;
+
+const isCalled = ({ name, otherNames = [] }: GeocodeHit, text: string) =>
+  [name, ...otherNames].some(each => foldText(each) === foldText(text));
 
 /** A link to a house gives its street and number where a name would stand. */
 export const fullAddress = ({ name = "", address }: Clues) =>
@@ -33,7 +37,15 @@ export function prepareSought(
   const text = fullAddress(clues);
   const address = text ? readAddress(text) : undefined;
   const towns = [
-    ...(address?.towns ?? []),
+    // Earlier parts may be streets and quarters that are named after the place.
+    ...(address?.towns.slice(
+      town
+        ? Math.max(
+            0,
+            address.towns.findIndex(part => isCalled(town, part)),
+          )
+        : -2,
+    ) ?? []),
     ...(town ? [town.name, ...(town.otherNames ?? [])] : []),
     ...new Set(around.map(hit => hit.city ?? "")),
   ];

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import ApproximateMark from "@/components/ApproximateMark";
 import type { PlannedStop } from "@/domain/schedule/plan";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { useEditor } from "@/screens/tripEditor/editor";
@@ -49,6 +50,7 @@ export default function StopSummary({
           {place.name}
         </Text>
         <Text variant="meta" tone="secondary" numberOfLines={1}>
+          {place.isPinApproximate && <ApproximateMark />}
           {detail}
         </Text>
       </View>
