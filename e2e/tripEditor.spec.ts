@@ -7,6 +7,7 @@ import {
   tripOf,
 } from "../client/test/sampleTrips";
 import {
+  box,
   button,
   expect,
   field,
@@ -143,7 +144,7 @@ test("the picker lists the nearest first, and a hotel ends its nights", async ({
   await button(page, "Add 1 stop").click();
   await button(page, "Day 1 menu").click();
   await button(page, /^Sleep here/).click();
-  await field(page, "Search saved places").fill("h stop");
+  await box(page).fill("h stop");
   await button(page, /^Stop H/).click();
   await button(page, "Increase nights").click();
   await button(page, "Sleep here").click();

@@ -71,3 +71,14 @@ test("with no Google key, only Android leaves the map out, and says why", async 
   expect(screen.queryByTestId("native-map") === null).toBe(isAndroid);
   expect(screen.queryByText(/no Google Maps key/) !== null).toBe(isAndroid);
 });
+
+test("Place Detail opens as a sheet, and shows an edit on coming back", async () => {
+  await startApp({ places: [aPlace({ name: "Tea House" })] });
+  await tap(/^Tea House/);
+  await tap("Edit");
+  await typeInto("Note", "Go early");
+  await tap("Save");
+  expect(await screen.findByText("Go early")).toBeOnTheScreen();
+  await tap("Close");
+  expect(screen.queryByText("Go early")).toBeNull();
+});

@@ -55,6 +55,6 @@ export async function savePlace(
     : addPlace(placeId, fields);
   const result = commit(inOneStep(change, alongWith));
   if (!result.ok) return { type: "refused", reason: result.reason };
-  atoms.set(justSavedAtom, { placeIds: [placeId] });
+  atoms.set(justSavedAtom, [placeId]);
   return { type: "saved", fields };
 }

@@ -8,6 +8,7 @@ import { toggled } from "@/hooks/useSelection";
 import { categoriesAtom } from "@/store/atoms";
 import Chip from "@/ui/components/Chip";
 import ChipRow from "@/ui/components/ChipRow";
+import CityChip from "./CityChip";
 
 interface Props {
   filtersAtom: PrimitiveAtom<PlaceFilters>;
@@ -19,12 +20,14 @@ export default memo(function FilterChips({ filtersAtom }: Props) {
     () => ({
       isFavorite: atom(get => get(filtersAtom).isFavorite),
       isVisited: atom(get => get(filtersAtom).isVisited),
+      city: atom(get => get(filtersAtom).city),
       categoryIds: atom(get => get(filtersAtom).categoryIds),
     }),
     [filtersAtom],
   );
   const isFavorite = useAtomValue(parts.isFavorite);
   const isVisited = useAtomValue(parts.isVisited);
+  const city = useAtomValue(parts.city);
   const categoryIds = useAtomValue(parts.categoryIds);
   const categories = useAtomValue(categoriesAtom);
   const lookOf = useCategoryLook();
@@ -46,6 +49,7 @@ export default memo(function FilterChips({ filtersAtom }: Props) {
           isOn={isVisited}
           onPress={() => set({ isVisited: !isVisited })}
         />
+        <CityChip city={city} onChange={city => set({ city })} />
       </ChipRow>
       <ChipRow>
         <Chip

@@ -1,10 +1,9 @@
 import { atom } from "jotai";
 
-/** What Add Place saved last, for the screen that it closes onto. */
-export interface JustSaved {
-  placeIds: readonly string[];
-  /** Set when they are a town's sights. `placeIds` here has those saved earlier too. */
-  town?: { name: string; placeIds: readonly string[] };
-}
+/** The ids that Add Place saved last, for the screen that it closes onto. */
+export const justSavedAtom = atom<readonly string[] | undefined>(undefined);
 
-export const justSavedAtom = atom<JustSaved | undefined>(undefined);
+/** A town whose sights were just saved, with those saved earlier: a trip to offer. */
+export const tripOfferAtom = atom<
+  { townName: string; placeIds: readonly string[] } | undefined
+>(undefined);

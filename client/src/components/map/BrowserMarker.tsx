@@ -2,6 +2,7 @@ import { type Map as MapLibre, Marker } from "maplibre-gl";
 import { useEffect, useEffectEvent, useState } from "react";
 import { createPortal } from "react-dom";
 import { wrapLng } from "@/domain/map/viewport";
+import Caption from "./Caption";
 import type { MapMarker } from "./surface";
 
 interface Props {
@@ -42,5 +43,11 @@ export default function BrowserMarker({ map, marker }: Props) {
   }, [handle, map]);
   useEffect(() => void handle.setLngLat([lng, lat]), [handle, lat, lng]);
 
-  return createPortal(marker.view, handle.getElement());
+  return createPortal(
+    <>
+      {marker.view}
+      {marker.caption && <Caption text={marker.caption} />}
+    </>,
+    handle.getElement(),
+  );
 }

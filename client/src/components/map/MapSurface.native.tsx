@@ -1,14 +1,16 @@
 import Constants from "expo-constants";
 import { useEffect, useEffectEvent, useRef } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import MapView, {
   type LatLng as Coordinate,
   Marker,
   Polyline,
 } from "react-native-maps";
 import { useReducedMotion } from "react-native-reanimated";
+import { CAPTION } from "@/domain/map/captions";
 import type { Viewport } from "@/domain/map/viewport";
 import { durationMs } from "@/ui/tokens/motion";
+import Caption from "./Caption";
 import MapNotice from "./MapNotice";
 import type { MapProps } from "./surface";
 
@@ -92,7 +94,7 @@ export default function MapSurface({
       ))}
       {markers.map(marker => (
         <Marker
-          key={marker.id}
+          key={`${marker.id}/${marker.caption}`}
           accessibilityLabel={marker.label}
           coordinate={toCoordinate(marker)}
           anchor={{ x: 0.5, y: 0.5 }}
@@ -104,9 +106,26 @@ export default function MapSurface({
             marker.onDragEnd?.(toPoint(nativeEvent.coordinate))
           }
         >
-          {marker.view}
+          {marker.caption ? (
+            <View style={styles.captioned}>
+              {marker.view}
+              <Caption text={marker.caption} />
+            </View>
+          ) : (
+            marker.view
+          )}
         </Marker>
       ))}
     </MapView>
   );
 }
+
+const styles = StyleSheet.create({
+  // Android draws only what lies inside a marker, whose middle is its point.
+  captioned: {
+    width: CAPTION.maxWidth,
+    height: 2 * (CAPTION.top + CAPTION.height),
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

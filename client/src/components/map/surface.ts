@@ -7,6 +7,8 @@ export interface MapMarker extends LatLng {
   id: string;
   label: string;
   view: ReactNode;
+  /** A name under the view. */
+  caption?: string;
   /** Drawn over the others. */
   isRaised?: boolean;
   onPress?: () => void;

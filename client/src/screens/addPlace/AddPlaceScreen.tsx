@@ -1,4 +1,4 @@
-import { toPoint } from "@saved-places/common/coordinates";
+import { parseCoordinates, toPoint } from "@saved-places/common/coordinates";
 import { useEffect, useEffectEvent, useState } from "react";
 import { findingOfWords } from "@/domain/places/form/finding";
 import { EMPTY_FORM, isEdited } from "@/domain/places/form/reducer";
@@ -24,6 +24,7 @@ export default function AddPlaceScreen({
   const control = usePlaceForm({
     ...EMPTY_FORM,
     pin: toPoint(Number(params.lat), Number(params.lng)),
+    coordinates: parseCoordinates(params.text ?? ""),
     words: params.name ? findingOfWords(params.name) : undefined,
   });
   const { form, draft } = control;

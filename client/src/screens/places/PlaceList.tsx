@@ -1,33 +1,41 @@
 import { useNavigation } from "@react-navigation/native";
+import { distanceMeters } from "@saved-places/common/geo";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useAtomValue, useStore } from "jotai";
 import { useCallback, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import PlaceRow, { PLACE_TEXT_INSET } from "@/components/PlaceRow";
 import type { Place } from "@/domain/places/schema";
+import { formatDistance } from "@/domain/wording";
 import { useBatches } from "@/hooks/useBatches";
+import { toggled } from "@/hooks/useSelection";
 import Card from "@/ui/components/Card";
 import Divider from "@/ui/components/Divider";
 import { GUTTER, space } from "@/ui/tokens/spacing";
 import { filtersAtom, orderAtom, shownPlacesAtom } from "./filters";
 import NoMatch from "./NoMatch";
+import { pickedIdsAtom } from "./selection";
 
 /** Every mounted row is drawn again on each keystroke, so few wait unseen. */
 const DRAW_AHEAD = 75;
 
 interface Props {
-  selected?: readonly string[];
-  onToggle: (id: string) => void;
+  selected?: ReadonlySet<string>;
 }
 
 const Separator = () => <Divider inset={PLACE_TEXT_INSET} />;
 
-export default function PlaceList({ selected, onToggle }: Props) {
+export default function PlaceList({ selected }: Props) {
   const navigation = useNavigation();
   const store = useStore();
   const list = useRef<FlashListRef<Place>>(null);
   const places = useAtomValue(shownPlacesAtom);
   const { batch, more, reset } = useBatches(places);
+  const order = useAtomValue(orderAtom);
+  const toggle = useCallback(
+    (id: string) => store.set(pickedIdsAtom, ids => toggled(ids ?? [], id)),
+    [store],
+  );
   const open = useCallback(
     (placeId: string) => navigation.navigate("PlaceDetail", { placeId }),
     [navigation],
@@ -68,9 +76,14 @@ export default function PlaceList({ selected, onToggle }: Props) {
             renderItem={({ item }) => (
               <PlaceRow
                 place={item}
-                isSelected={selected?.includes(item.id)}
-                onPress={selected ? onToggle : open}
-                onLongPress={onToggle}
+                remark={
+                  order.by === "distance"
+                    ? formatDistance(distanceMeters(order.from, item))
+                    : undefined
+                }
+                isSelected={selected?.has(item.id)}
+                onPress={selected ? toggle : open}
+                onLongPress={toggle}
               />
             )}
           />

@@ -6,37 +6,42 @@ import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import Plus from "lucide-react-native/icons/plus";
 import Scan from "lucide-react-native/icons/scan";
 import { useEffect, useMemo, useRef, useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import FilterChips from "@/components/FilterChips";
 import { lastViewAtom } from "@/components/map/lastView";
 import MapSurface from "@/components/map/MapSurface";
 import Pin from "@/components/map/Pin";
-import type { MapMarker } from "@/components/map/surface";
 import { useFocus } from "@/components/map/useFocus";
 import { clusterPlaces } from "@/domain/map/clusters";
 import { around, fitBelowControls, type Viewport } from "@/domain/map/viewport";
+import { isSamePoint } from "@/domain/places/form/finding";
 import type { Place } from "@/domain/places/schema";
-import { counted } from "@/domain/wording";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { findPosition } from "@/services/location";
 import { placesAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
 import IconButton from "@/ui/components/IconButton";
-import MenuSheet from "@/ui/components/MenuSheet";
 import Page from "@/ui/components/Page";
 import { themedStyles } from "@/ui/theme";
 import { showToast } from "@/ui/toast";
 import { radius } from "@/ui/tokens/radii";
-import { space } from "@/ui/tokens/spacing";
+import { COLUMN_WIDTH, space } from "@/ui/tokens/spacing";
+import CloseMatchesNote from "./CloseMatchesNote";
+import ClusterSheet from "./ClusterSheet";
 import { filtersAtom, shownPlacesAtom } from "./filters";
+import HiddenNotice from "./HiddenNotice";
 import NoMatch from "./NoMatch";
 import PinCard from "./PinCard";
 import PlaceSearch from "./PlaceSearch";
+import { placeMarkers } from "./placeMarkers";
 
 const NEIGHBOURHOOD_SPAN = 0.03;
 /** Zooming cannot part places this close, so they are listed instead. */
 const SAME_SPOT_METERS = 100;
-const MAX_LISTED = 100;
+
+const haveSamePins = (a: readonly Place[], b: readonly Place[]) =>
+  a.length === b.length &&
+  a.every((place, at) => place.id === b[at]?.id && isSamePoint(place, b[at]));
 
 interface Props {
   onShowList: () => void;
@@ -54,14 +59,19 @@ export default function PlacesMap({ onShowList }: Props) {
   const [position, setPosition] = useState<LatLng>();
   const hasCentredOnUser = useRef(false);
   const [chosenId, setChosenId] = useState<string>();
-  const [stacked, setStacked] = useState<Place[]>();
+  const [stacked, setStacked] = useState<string[]>();
   const spotsIn = useMemo(() => clusterPlaces(places), [places]);
   const chosen = places.find(place => place.id === chosenId);
   const fitAll = () => setFocus(now => fitBelowControls(places) ?? now);
 
   useEffect(() => void findPosition(false).then(setPosition), []);
-  // biome-ignore lint/correctness/useExhaustiveDependencies: a filter moves the map, and a star does not
-  useEffect(fitAll, [places.length]);
+  // Other results move the map, and a star on one of them does not.
+  const fitted = useRef(places);
+  useEffect(() => {
+    if (!haveSamePins(fitted.current, places))
+      setFocus(now => fitBelowControls(places) ?? now);
+    fitted.current = places;
+  }, [places, setFocus]);
 
   async function locate() {
     const found = await findPosition(true);
@@ -76,42 +86,19 @@ export default function PlacesMap({ onShowList }: Props) {
     if (
       members.every(place => distanceMeters(place, centre) < SAME_SPOT_METERS)
     )
-      setStacked(members.slice(0, MAX_LISTED));
+      setStacked(members.map(place => place.id));
     else setFocus(fitBelowControls(members));
   }
 
-  const markers = spotsIn(view ?? focus).map(
-    ({ lat, lng, ...spot }): MapMarker => {
-      if ("count" in spot) {
-        const { id, count, members } = spot;
-        return {
-          id: `${id}/${count}`,
-          lat,
-          lng,
-          label: counted(count, "place"),
-          view: <Pin count={count} />,
-          onPress: () => openCluster(members(), { lat, lng }),
-        };
-      }
-      const { id, name, categoryId, isPinApproximate } = spot.place;
-      const pin = (
-        <Pin
-          key={id}
-          look={lookOf(categoryId)}
-          isChosen={id === chosenId}
-          isApproximate={isPinApproximate}
-        />
-      );
-      return {
-        id: `${id}/${categoryId}/${name}/${isPinApproximate}/${id === chosenId}`,
-        lat,
-        lng,
-        label: isPinApproximate ? `${name}, approximate pin` : name,
-        view: pin,
-        onPress: () => setChosenId(id),
-      };
-    },
-  );
+  const shownView = view ?? focus;
+  const markers = placeMarkers(spotsIn(shownView), {
+    view: shownView,
+    mapWidth: Math.min(useWindowDimensions().width, COLUMN_WIDTH),
+    chosenId,
+    lookOf,
+    onChoose: setChosenId,
+    onOpenCluster: openCluster,
+  });
   if (position)
     markers.unshift({
       id: "you",
@@ -156,6 +143,8 @@ export default function PlacesMap({ onShowList }: Props) {
         />
       </View>
       <FilterChips filtersAtom={filtersAtom} />
+      <CloseMatchesNote />
+      <HiddenNotice />
       <View style={styles.side}>
         <IconButton
           icon={LocateFixed}
@@ -179,14 +168,13 @@ export default function PlacesMap({ onShowList }: Props) {
         <PinCard place={chosen} onClose={() => setChosenId(undefined)} />
       )}
       {stacked && (
-        <MenuSheet
-          title="Places here"
+        <ClusterSheet
+          placeIds={stacked}
           onClose={() => setStacked(undefined)}
-          items={stacked.map(({ id, name, categoryId }) => ({
-            title: name,
-            icon: lookOf(categoryId).icon,
-            onPress: () => setChosenId(id),
-          }))}
+          onChoose={id => {
+            setStacked(undefined);
+            setChosenId(id);
+          }}
         />
       )}
     </Page>

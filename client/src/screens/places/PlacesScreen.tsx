@@ -1,45 +1,47 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { atom, useAtom, useAtomValue } from "jotai";
-import Check from "lucide-react-native/icons/check";
+import { atom, useAtomValue, useSetAtom } from "jotai";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
-import ListChecks from "lucide-react-native/icons/list-checks";
 import MapIcon from "lucide-react-native/icons/map";
 import Plus from "lucide-react-native/icons/plus";
 import { useCallback, useState } from "react";
 import { BackHandler, Platform, StyleSheet } from "react-native";
 import FilterChips from "@/components/FilterChips";
 import { formatCount } from "@/domain/wording";
-import { useSelection } from "@/hooks/useSelection";
 import { placesAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
 import IconButton from "@/ui/components/IconButton";
-import MenuSheet from "@/ui/components/MenuSheet";
 import Page from "@/ui/components/Page";
 import PageHeader from "@/ui/components/PageHeader";
 import { GUTTER, space } from "@/ui/tokens/spacing";
+import CloseMatchesNote from "./CloseMatchesNote";
 import FirstRun from "./FirstRun";
-import { filtersAtom, orderAtom } from "./filters";
+import { filtersAtom } from "./filters";
+import HiddenNotice from "./HiddenNotice";
 import KeptLinks from "./KeptLinks";
 import PlaceList from "./PlaceList";
 import PlaceSearch from "./PlaceSearch";
 import PlacesMap from "./PlacesMap";
 import SelectionBar from "./SelectionBar";
+import SelectionHeader from "./SelectionHeader";
+import SortSheet from "./SortSheet";
+import { pickedIdsAtom, selectedIdsAtom } from "./selection";
+import { usePreparedSearch } from "./usePreparedSearch";
 
-const ORDERS = ["newest", "name", "city"] as const;
 const placeCountAtom = atom(get => get(placesAtom).length);
 
 export default function PlacesScreen() {
   const navigation = useNavigation();
   const count = useAtomValue(placeCountAtom);
-  const [order, setOrder] = useAtom(orderAtom);
-  const { selected, setSelected, toggle } = useSelection();
+  const selected = useAtomValue(selectedIdsAtom);
+  const setPicked = useSetAtom(pickedIdsAtom);
+  usePreparedSearch(count);
   const [showsMap, setShowsMap] = useState(false);
   const [showsMenu, setShowsMenu] = useState(false);
   const backToList = useCallback(() => {
-    setSelected(undefined);
+    setPicked(undefined);
     setShowsMap(false);
     return true;
-  }, [setSelected]);
+  }, [setPicked]);
 
   const takesBack =
     Platform.OS === "android" && (showsMap || selected !== undefined);
@@ -57,14 +59,7 @@ export default function PlacesScreen() {
   return (
     <Page isMuted={count === 0}>
       {selected ? (
-        <PageHeader title={`${formatCount(selected.length)} selected`}>
-          <Button
-            label="Done"
-            tone="neutral"
-            size="pill"
-            onPress={backToList}
-          />
-        </PageHeader>
+        <SelectionHeader count={selected.size} onDone={backToList} />
       ) : (
         <PageHeader
           title="Places"
@@ -98,33 +93,22 @@ export default function PlacesScreen() {
       ) : (
         <>
           <PlaceSearch
-            placeholder="Search name, city or note"
+            placeholder="Search name, city, country or note"
             style={styles.search}
           />
           <FilterChips filtersAtom={filtersAtom} />
-          <PlaceList selected={selected} onToggle={toggle} />
+          <CloseMatchesNote />
+          <HiddenNotice />
+          <PlaceList selected={selected} />
         </>
       )}
-      {selected && <SelectionBar placeIds={selected} onDone={backToList} />}
+      {selected && (
+        <SelectionBar placeIds={[...selected]} onDone={backToList} />
+      )}
       {showsMenu && (
-        <MenuSheet
-          title="Sort and select"
+        <SortSheet
+          onSelect={() => setPicked([])}
           onClose={() => setShowsMenu(false)}
-          items={[
-            {
-              title: "Select places",
-              icon: ListChecks,
-              onPress: () => setSelected([]),
-            },
-            ...ORDERS.map(each => ({
-              title: `Sort by ${each}`,
-              ...(each === order.by && {
-                icon: Check,
-                tone: "accent" as const,
-              }),
-              onPress: () => setOrder({ by: each }),
-            })),
-          ]}
         />
       )}
     </Page>

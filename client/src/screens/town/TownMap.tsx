@@ -1,14 +1,15 @@
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
-import { useMemo } from "react";
-import { StyleSheet, View } from "react-native";
+import { useMemo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import MapSurface from "@/components/map/MapSurface";
 import Pin from "@/components/map/Pin";
 import { suggestCategory } from "@/domain/categories/suggestCategory";
-import { fitPoints, WORLD } from "@/domain/map/viewport";
+import { pinsWithRoom } from "@/domain/map/captions";
+import { fitPoints, type Viewport, WORLD } from "@/domain/map/viewport";
 import { keyOfHit } from "@/domain/places/results";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { radius } from "@/ui/tokens/radii";
-import { GUTTER } from "@/ui/tokens/spacing";
+import { COLUMN_WIDTH, GUTTER } from "@/ui/tokens/spacing";
 
 /** The best-known few outline the town; one far sight would shrink it to a dot. */
 const OUTLINING_SIGHTS = 8;
@@ -26,11 +27,16 @@ export default function TownMap({ sights, ticked }: Props) {
     [sights, ticked],
   );
   const focus = useMemo(() => fitPoints(shown) ?? WORLD, [shown]);
+  const [view, setView] = useState<Viewport>();
+  const width =
+    Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;
+  const named = pinsWithRoom(shown, sight => sight.name, view ?? focus, width);
   return (
     <View style={styles.frame}>
       <MapSurface
         isStill
         focus={focus}
+        onViewChange={setView}
         markers={shown.map(sight => {
           const isTicked = ticked.includes(sight);
           return {
@@ -38,6 +44,7 @@ export default function TownMap({ sights, ticked }: Props) {
             lat: sight.lat,
             lng: sight.lng,
             label: `Pin of ${sight.name}`,
+            caption: named.has(sight) ? sight.name : undefined,
             isRaised: isTicked,
             view: isTicked ? (
               <Pin look={lookOf(suggestCategory(sight.kind))} />

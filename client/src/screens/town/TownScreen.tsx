@@ -10,7 +10,7 @@ import { useAction } from "@/hooks/useAction";
 import { toggled } from "@/hooks/useSelection";
 import type { ScreenProps } from "@/navigation/routes";
 import { placesAtom } from "@/store/atoms";
-import { justSavedAtom } from "@/store/justSaved";
+import { justSavedAtom, tripOfferAtom } from "@/store/justSaved";
 import Button from "@/ui/components/Button";
 import IconButton from "@/ui/components/IconButton";
 import Page from "@/ui/components/Page";
@@ -29,6 +29,7 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
   const found = useTown(name, { lat, lng });
   const places = useAtomValue(placesAtom);
   const setJustSaved = useSetAtom(justSavedAtom);
+  const offerTrip = useSetAtom(tripOfferAtom);
   const save = useAction(saveResults);
   const [ticked, setTicked] = useState<readonly GeocodeHit[]>([]);
 
@@ -56,13 +57,10 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
       const place = saved.get(sight);
       return place && !place.visitedAt ? place.id : [];
     });
-    setJustSaved({
-      placeIds,
-      ...(!isForTrip &&
-        hits[0] !== town && {
-          town: { name, placeIds: [...savedEarlier, ...placeIds] },
-        }),
-    });
+    setJustSaved(placeIds);
+    const toPlan = [...savedEarlier, ...placeIds];
+    if (!isForTrip && hits[0] !== town && toPlan.length > 1)
+      offerTrip({ townName: name, placeIds: toPlan });
     close();
   }
 

@@ -9,7 +9,9 @@ import Text from "./Text";
 
 interface Props {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
+  /** Before the title, such as an icon. */
+  leading?: ReactNode;
   onClose: () => void;
   /** The children are a list that scrolls by itself; the sheet is tall. */
   holdsList?: boolean;
@@ -21,6 +23,7 @@ interface Props {
 export default function Sheet({
   title,
   subtitle,
+  leading,
   onClose,
   holdsList,
   footer,
@@ -28,15 +31,18 @@ export default function Sheet({
 }: Props) {
   const header = (
     <View style={styles.header}>
+      {leading}
       <View style={styles.fill}>
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant="title" numberOfLines={leading ? 4 : 2}>
           {title}
         </Text>
-        {subtitle ? (
+        {typeof subtitle === "string" ? (
           <Text variant="meta" tone="secondary" numberOfLines={2}>
             {subtitle}
           </Text>
-        ) : null}
+        ) : (
+          subtitle
+        )}
       </View>
       <IconButton icon={X} label="Close" onPress={onClose} />
     </View>
@@ -64,6 +70,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     alignItems: "center",
+    columnGap: space.md,
     paddingLeft: GUTTER,
     paddingRight: space.md,
     paddingBottom: space.sm,

@@ -25,7 +25,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** A sheet's panel and backdrop, for `Sheet` and for screens shown as one. */
+/** The panel, backdrop and drag of `Sheet`, which alone uses it. */
 export default function SheetFrame({
   onClose,
   header,

@@ -1,29 +1,31 @@
-import { useNavigation } from "@react-navigation/native";
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { atom, useAtom, useAtomValue } from "jotai";
+import { atom, useAtom, useAtomValue, useStore } from "jotai";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { type PickedResult, saveResults } from "@/actions/saveResults";
 import FilterChips from "@/components/FilterChips";
+import PlaceBox from "@/components/finder/PlaceBox";
+import { townRoute } from "@/components/finder/townRoute";
+import { useResults } from "@/components/finder/useResults";
 import PlaceRow from "@/components/PlaceRow";
-import { BUILT_IN } from "@/domain/categories/builtIn";
+import { readBox } from "@/domain/places/boxText";
+import { keyOfHit } from "@/domain/places/results";
 import type { Place } from "@/domain/places/schema";
 import { filterPlaces, NO_FILTERS } from "@/domain/places/search/filter";
-import { NEWEST_FIRST, sortPlaces } from "@/domain/places/search/sort";
-import { listName } from "@/domain/trips/dates";
-import { anchorsOf, nearestFirst } from "@/domain/trips/nearby";
-import { counted, formatCount, formatDistance } from "@/domain/wording";
+import { counted, formatCount } from "@/domain/wording";
+import { useAction } from "@/hooks/useAction";
 import { useBatches } from "@/hooks/useBatches";
 import { useSelection } from "@/hooks/useSelection";
 import { useEditor } from "@/screens/tripEditor/editor";
-import { categoriesAtom, placesAtom } from "@/store/atoms";
+import { categoriesAtom, placesByIdAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
-import SearchBox from "@/ui/components/SearchBox";
 import Sheet from "@/ui/components/Sheet";
-import Text from "@/ui/components/Text";
+import { showToast } from "@/ui/toast";
 import { GUTTER, space } from "@/ui/tokens/spacing";
-
-/** Further off than this, a distance says less than the city does. */
-const TOLD_METERS = 200_000;
+import NewPlaces from "./placePicker/NewPlaces";
+import { useNearestPlaces } from "./placePicker/useNearestPlaces";
+import { useNewPlaceScreens } from "./placePicker/useNewPlaceScreens";
 
 interface Props {
   title: string;
@@ -35,6 +37,7 @@ interface Props {
   onPickMany?: (ids: readonly string[]) => void;
 }
 
+/** The one box inside a trip: saved places first, then any other, saved on the way. */
 export default function PlacePicker({
   dayIndex,
   putsStaysFirst,
@@ -42,49 +45,28 @@ export default function PlacePicker({
   onPickMany,
   ...titles
 }: Props) {
-  const navigation = useNavigation();
+  const store = useStore();
   const editor = useEditor();
+  const save = useAction(saveResults);
   const [plan] = useState(editor.plan);
-  const all = useAtomValue(placesAtom);
+  const nearest = useNearestPlaces(plan, dayIndex, putsStaysFirst);
   const categories = useAtomValue(categoriesAtom);
   const [filtersAtom] = useState(() => atom(NO_FILTERS));
   const [filters, setFilters] = useAtom(filtersAtom);
   const { selected = [], setSelected, toggle } = useSelection();
+  const [ticked, setTicked] = useState<readonly PickedResult[]>([]);
   const list = useRef<FlashListRef<Place>>(null);
 
-  const { ordered, remarks, used } = useMemo(() => {
-    const used = new Map(
-      [...plan.backup, ...plan.days.flatMap(day => day.stops)].map(
-        ({ stop }) => [stop.placeId, stop.dayIndex],
-      ),
-    );
-    const anchors = anchorsOf(plan, dayIndex);
-    const near = anchors.length > 0 ? nearestFirst(all, anchors) : undefined;
-    const places =
-      near?.map(({ item }) => item) ?? sortPlaces(all, NEWEST_FIRST);
-    // What is already planned would otherwise always be the nearest.
-    const leads = (place: Place) =>
-      putsStaysFirst
-        ? place.categoryId === BUILT_IN.stay.id
-        : !used.has(place.id) ||
-          (dayIndex !== null && used.get(place.id) === null);
-    return {
-      used,
-      ordered: [
-        ...places.filter(leads),
-        ...places.filter(place => !leads(place)),
-      ],
-      remarks: new Map(
-        near
-          ?.filter(({ meters }) => meters > 0 && meters < TOLD_METERS)
-          .map(({ item, meters }) => [item.id, meters]),
-      ),
-    };
-  }, [all, plan, dayIndex, putsStaysFirst]);
-  const places = useMemo(
-    () => filterPlaces(ordered, filters, categories).places,
-    [ordered, filters, categories],
-  );
+  const content = useMemo(() => readBox(filters.query), [filters.query]);
+  const words = content.kind === "words" ? content.words : "";
+  const results = useResults(words, nearest.anchor);
+  const matches = useMemo(() => {
+    if (content.kind === "link" || content.kind === "coordinates") return [];
+    const found = filterPlaces(nearest.ordered, filters, categories);
+    // Loose matches would push the new place that is meant out of sight.
+    return found.isClose ? [] : found.places;
+  }, [nearest, content, filters, categories]);
+  const places = matches.length > 0 ? matches : [...new Set(results.saved)];
   const { batch, more } = useBatches(places);
   // biome-ignore lint/correctness/useExhaustiveDependencies: a new search starts at the top
   useEffect(
@@ -92,19 +74,35 @@ export default function PlacePicker({
     [filters],
   );
 
-  function remarkOn({ id }: Place) {
-    const [meters, where] = [remarks.get(id), used.get(id)];
-    return [
-      meters && formatDistance(meters),
-      where !== undefined && listName(where),
-    ]
-      .filter(Boolean)
-      .join(" · ");
+  /** Saves the results, and hands them on with all that is selected. */
+  function finish(
+    picked: readonly PickedResult[],
+    newIds: readonly string[] = [],
+  ) {
+    const saved = save(picked);
+    if (!saved.ok) return showToast(saved.reason);
+    const ids = [...new Set([...selected, ...saved.placeIds, ...newIds])];
+    const first = store.get(placesByIdAtom).get(ids[0] ?? "");
+    if (first) onPickOne?.(first);
+    onPickMany?.(ids);
+  }
+  const screens = useNewPlaceScreens(newIds => finish(ticked, newIds));
+
+  const isTicked = (hit: GeocodeHit) =>
+    ticked.some(other => keyOfHit(other.hit) === keyOfHit(hit));
+
+  async function choose(hit: GeocodeHit) {
+    if (!onPickMany) return finish([{ hit, typed: words }]);
+    const town = await townRoute(hit);
+    if (town) return screens.openTown(town);
+    const others = ticked.filter(each => keyOfHit(each.hit) !== keyOfHit(hit));
+    setTicked(isTicked(hit) ? others : [...others, { hit, typed: words }]);
   }
 
   const fresh = onPickMany
-    ? places.filter(({ id }) => !used.has(id) && id !== plan.home?.id)
+    ? places.filter(({ id }) => !nearest.isInTrip(id))
     : [];
+  const count = selected.length + ticked.length;
   return (
     <Sheet
       holdsList
@@ -113,49 +111,35 @@ export default function PlacePicker({
       footer={
         onPickMany && (
           <View style={styles.footer}>
+            {fresh.length > 0 && (
+              <Button
+                label={`Select all ${formatCount(fresh.length)}`}
+                tone="link"
+                size="medium"
+                onPress={() =>
+                  setSelected([
+                    ...new Set([...selected, ...fresh.map(({ id }) => id)]),
+                  ])
+                }
+              />
+            )}
             <Button
-              label={`Select all ${formatCount(fresh.length)}`}
-              tone="link"
-              size="medium"
-              disabled={fresh.length === 0}
-              onPress={() =>
-                setSelected([
-                  ...new Set([...selected, ...fresh.map(({ id }) => id)]),
-                ])
-              }
-            />
-            <Button
-              label={`Add ${counted(selected.length, "stop")}`}
-              disabled={selected.length === 0}
+              label={`Add ${counted(count, "stop")}`}
+              disabled={count === 0}
               style={styles.fill}
-              onPress={() => onPickMany(selected)}
+              onPress={() => finish(ticked)}
             />
           </View>
         )
       }
     >
-      <SearchBox
-        label="Search saved places"
-        placeholder="Search saved places"
+      <PlaceBox
+        placeholder="Saved or new: a name or a link"
         value={filters.query}
         onChangeText={query => setFilters({ ...filters, query })}
         style={styles.search}
       />
-      <FilterChips filtersAtom={filtersAtom} />
-      {places.length === 0 && (
-        <View style={styles.empty}>
-          <Text tone="secondary" centered>
-            {all.length === 0
-              ? "You have no saved places yet."
-              : "No saved place matches."}
-          </Text>
-          <Button
-            label="Save a new place"
-            tone="neutral"
-            onPress={() => navigation.navigate("AddPlace", { mode: "manual" })}
-          />
-        </View>
-      )}
+      {nearest.ordered.length > 0 && <FilterChips filtersAtom={filtersAtom} />}
       <FlashList
         ref={list}
         data={batch}
@@ -169,11 +153,26 @@ export default function PlacePicker({
         renderItem={({ item }) => (
           <PlaceRow
             place={item}
-            remark={remarkOn(item)}
+            remark={nearest.remarkOn(item.id)}
             isSelected={selected.includes(item.id)}
             onPress={onPickOne ? () => onPickOne(item) : toggle}
           />
         )}
+        ListFooterComponent={
+          <NewPlaces
+            text={filters.query}
+            content={content}
+            results={results}
+            hasSavedMatch={places.length > 0}
+            isTicked={hit =>
+              onPickMany && (!hit.isTown || isTicked(hit))
+                ? isTicked(hit)
+                : undefined
+            }
+            onChoose={choose}
+            onOpenForm={screens.openForm}
+          />
+        }
       />
     </Sheet>
   );
@@ -182,7 +181,6 @@ export default function PlacePicker({
 const styles = StyleSheet.create({
   search: { marginHorizontal: GUTTER, marginBottom: space.xs },
   rows: { paddingHorizontal: space.sm },
-  empty: { padding: GUTTER, gap: space.lg },
   footer: { flexDirection: "row", gap: space.xl },
   fill: { flex: 1 },
 });
