@@ -20,7 +20,7 @@ export const PACKED_DIR = "common/src/gazetteer/packed";
 
 /** The least people of a town that is kept: fewer where travelers go to villages. */
 const LEAST_PEOPLE: [countries: RegExp, people: number][] = [
-  [/CH|GR|HR|IE|IS|ME|MT|NO|NZ|SI/, 500],
+  [/AD|CH|FO|GR|HR|IE|IS|LI|LU|MC|ME|MT|NO|NZ|SI|SM/, 500],
   [/AT|ES|FR|GB|IT|NL|PT|DK|SE|JP/, 1_000],
   [/BE|CZ|DE|CA/, 2_000],
   [/US/, 3_000],

@@ -5,6 +5,7 @@ import { type Entry, isArea, isSettlement, type Locality } from "./entry";
 const REACH_METERS = 30_000;
 /** A sight this small says what city its surroundings are in. */
 const SMALL_SIGHT_METERS = 1_000;
+const AT_ROW_METERS = 20;
 const SIGHT_SPREAD_METERS = 900;
 /** Past this a city is drawn by its districts, and would swallow its neighbours. */
 const LARGEST_SIZE = 6.2;
@@ -21,6 +22,8 @@ const PARENTS: Record<string, string> = {
 };
 
 type Neighbour = { item: Entry; meters: number };
+
+const countryOf = ({ item }: Neighbour) => item.region.country.code;
 
 /** About how far a town spreads: 1 km for 3,000 people, 10 km for a million. */
 export const spreadMeters = (size: number) => 40 * 10 ** (0.4 * size);
@@ -44,12 +47,29 @@ function remoteness({ item, meters }: Neighbour): number {
 
 function leastBy(near: Neighbour[], measure: (each: Neighbour) => number) {
   let least = Infinity;
-  let found: Entry | undefined;
+  let found: Neighbour | undefined;
   for (const each of near) {
     const value = measure(each);
-    if (value < least) [least, found] = [value, each.item];
+    if (value >= least) continue;
+    least = value;
+    found = each;
   }
   return found;
+}
+
+/** The outlines are rough, and depart from ISO 3166-1 in a few places. */
+function findCountry(near: Neighbour[], outlined: string | null) {
+  const nearest = leastBy(near, each => each.meters);
+  const nearestCode = nearest && countryOf(nearest);
+  const isAtRow = nearest?.item.visit && nearest.meters < AT_ROW_METERS;
+  const isCrimea =
+    outlined === "RU" &&
+    nearestCode === "UA" &&
+    !near.some(each => countryOf(each) === "RU");
+  const isBaseInCyprus = outlined === "GB" && nearestCode === "CY";
+  return !outlined || isAtRow || isCrimea || isBaseInCyprus
+    ? nearestCode
+    : (PARENTS[outlined] ?? outlined);
 }
 
 /** `outlined` is the territory whose outline holds the point, if any does. */
@@ -59,16 +79,7 @@ export function findLocality(
   outlined: string | null,
 ): Locality {
   const near = grid.within(point, REACH_METERS);
-  const nearest = leastBy(near, each => each.meters)?.region.country.code;
-  const inCountry = (code?: string) =>
-    near.filter(({ item }) => item.region.country.code === code);
-  // The outlines depart from ISO 3166-1 in Ukraine, and lack northern Cyprus.
-  const isUkraine =
-    outlined === "RU" && nearest === "UA" && inCountry("RU").length === 0;
-  const countryCode =
-    !outlined || isUkraine ? nearest : (PARENTS[outlined] ?? outlined);
-  return {
-    city: leastBy(inCountry(countryCode), remoteness)?.city,
-    countryCode,
-  };
+  const countryCode = findCountry(near, outlined);
+  const inCountry = near.filter(each => countryOf(each) === countryCode);
+  return { city: leastBy(inCountry, remoteness)?.item.city, countryCode };
 }

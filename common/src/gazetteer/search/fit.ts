@@ -1,7 +1,7 @@
 import { toWord, type Word } from "./commonWords";
 import type { Listing } from "./nameIndex";
 import { doubtOfWhere, type TypedWord } from "./query";
-import { loosen, spell } from "./spelling";
+import { joinWords, spell } from "./spelling";
 
 const COMMON_WEIGHT = 0.35;
 const KIND_DOUBT = 0.4;
@@ -47,14 +47,14 @@ function pairRun(
   while (typed !== letters) {
     if (typed.startsWith(letters)) {
       if (covered[++wordEnd] !== 0) return false;
-      letters = loosen(letters + name[wordEnd]?.text);
+      letters = joinWords(letters, name[wordEnd]?.text);
     } else if (!letters.startsWith(typed)) return false;
     else if (query[typedEnd]?.isOpen) {
       share = 0.3 + (0.5 * typed.length) / letters.length;
       break;
     } else {
       if (used[++typedEnd] !== false) return false;
-      typed = loosen(typed + query[typedEnd]?.text);
+      typed = joinWords(typed, query[typedEnd]?.text);
     }
   }
   used.fill(true, typedAt, typedEnd + 1);
@@ -77,7 +77,10 @@ function pairWords(query: TypedWord[], name: Word[]): Pairing {
         (word, at) => !covered[at] && isSameWord(typed, word),
       );
       if (same >= 0) {
-        covered[same] = 1;
+        // "St Peter" is St Peter's, but Comillas is not Comilla.
+        const isLoose =
+          name.length === 1 && !typed.senses && name[0]?.text !== typed.text;
+        covered[same] = isLoose ? 0.8 : 1;
         used[typedAt] = true;
       }
       for (let at = 0; at < name.length && !used[typedAt]; at++)
@@ -94,7 +97,7 @@ function doubtOfExtra(typed: TypedWord, listing: Listing): number {
   if (typed.isFiller) return 0.1;
   if (namesItsKind(typed, listing)) return KIND_DOUBT;
   const doubt = doubtOfWhere(typed, listing);
-  if (doubt === 0) return 0;
+  if (doubt <= 0.5) return doubt;
   // "Kinkakuji golden pavilion" gives two of its names.
   const isInAnotherName =
     listing.letters.includes(`|${typed.text}|`) ||
@@ -139,7 +142,10 @@ function fitName(
   if (doubt === Infinity) return undefined;
   const share = typedWeight / weight;
   // Half a word and a kind is thin evidence: "wat po" is not Pompeii.
-  if (own > 0 && typedOwn < 1 && doubt >= KIND_DOUBT) doubt += 1.5;
+  const addsKind = query.some(
+    (typed, at) => !used[at] && namesItsKind(typed, listing),
+  );
+  if (own > 0 && typedOwn < 1 && addsKind) doubt += 1.5;
   const isFull = own > 0 ? typedOwn === own : share > 0.99;
   const quality =
     2 * share + (isFull ? 1.3 : 0) + (share > 0.99 ? 0.7 : 0) - doubt;

@@ -3,7 +3,7 @@ import { type Country, type Entry, isArea, type Region } from "../entry";
 import { forEachInSlices } from "../slices";
 import { COMMON_WORDS, type Word } from "./commonWords";
 import { Shelves } from "./shelves";
-import { loosen, spell } from "./spelling";
+import { joinWords, spell } from "./spelling";
 
 const KEY_LETTERS = 3;
 
@@ -38,8 +38,7 @@ export interface NameIndex {
 
 export const keyOf = (letters: string) => letters.slice(0, KEY_LETTERS);
 
-export const runTogether = (words: string[]) =>
-  words.length === 1 ? (words[0] ?? "") : loosen(words.join(""));
+export const runTogether = (words: string[]) => words.reduce(joinWords, "");
 
 function file<Item>(lists: Map<string, Item[]>, key: string, item: Item) {
   const list = lists.get(key);

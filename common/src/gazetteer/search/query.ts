@@ -1,11 +1,11 @@
 import { distanceMeters } from "../../geo";
-import { type Entry, isSettlement } from "../entry";
+import { type Entry, isArea, isSettlement } from "../entry";
 import { toWord, type Word } from "./commonWords";
 import { type Listing, type NameIndex, runTogether } from "./nameIndex";
 
 const LONGEST_AREA_NAME = 4;
 const IN_TOWN_METERS = 20_000;
-const BESIDE_METERS = 4_000;
+const BESIDE_METERS = 1_500;
 const DAY_TRIP_METERS = 130_000;
 const DAY_TRIP_FAME = 6;
 
@@ -52,22 +52,31 @@ export function readQuery(
 
 function doubtOfArea(entry: Entry, area: Entry): number {
   if (entry === area || Math.abs(entry.lat - area.lat) > 3) return Infinity;
+  // "Soho London" is not London, though London's centre is next to Soho.
+  const isTooSmall = isSettlement(area)
+    ? area.size < entry.size
+    : !isArea(area);
+  if (
+    isArea(entry) &&
+    (isTooSmall || (area.city === entry.name && area.name !== entry.name))
+  )
+    return Infinity;
   const meters = distanceMeters(entry, area);
   if (!isSettlement(area)) {
     const reach = 2 * (area.visit?.radiusMeters ?? 0) + BESIDE_METERS;
-    return meters <= reach ? 0.3 : Infinity;
+    return meters <= reach ? 0.8 : Infinity;
   }
   if (meters > DAY_TRIP_METERS) return Infinity;
-  if (entry.city === area.name) return 0;
+  if (entry.city === area.name) return 0.1;
   if (meters <= IN_TOWN_METERS) return 0.6;
   // "Versailles Paris", "Great Wall Beijing".
   return Math.min(entry.fame, area.fame) >= DAY_TRIP_FAME ? 1.5 : Infinity;
 }
 
-/** 0 if the word says where this place is, and Infinity if it cannot. */
+/** Near 0 if the word says where this place is, and Infinity if it cannot. */
 export function doubtOfWhere(word: TypedWord, listing: Listing): number {
-  if (listing.cityWords.includes(word.spaced)) return 0;
-  if (listing.regionWords.includes(word.spaced)) return 0.1;
+  if (listing.cityWords.includes(word.spaced)) return 0.1;
+  if (listing.regionWords.includes(word.spaced)) return 0.5;
   let least = Infinity;
   for (let at = 0; at < word.areas.length; at++)
     least = Math.min(

@@ -5,13 +5,20 @@ const BREAKS = /[ -/:-@[-`{-~¡¿·、。・「」]+/;
 const LETTERS = "abcdefghijklmnopqrstuvwxyz";
 
 /** Evens out what people spell either way: Colloseum, Muenchen, Sofia. */
-export const loosen = (folded: string) =>
+const loosen = (folded: string) =>
   /([a-z])\1|[aou]e|ph/.test(folded)
     ? folded
         .replace(/ph/g, "f")
-        .replace(/([aou])e/g, "$1")
+        .replace(/([aou])e+/g, "$1")
         .replace(/([a-z])\1+/g, "$1")
     : folded;
+
+/** Two spelled words as one, with no letter doubled where they meet. */
+export const joinWords = (first: string, second = "") =>
+  first +
+  (first.endsWith(second[0] ?? "") && !/\d/.test(second)
+    ? second.slice(1)
+    : second);
 
 /** The words of a name or a query, as they are compared. */
 export function spell(text: string): string[] {
