@@ -1,5 +1,5 @@
 import type { EntryKind } from "../kinds";
-import { spell } from "./spelling";
+import { spell, splitWords } from "./spelling";
 
 /** A word that many names share. Words of one sense stand for each other. */
 export interface Sense {
@@ -52,7 +52,7 @@ const SENSES: [words: string, kinds: EntryKind[]][] = [
   ["palace palacio palazzo palais palau", GRAND],
   ["fort fortress citadel fortaleza", GRAND],
   ["ruins ruin archaeological site", ["ruins", "temple"]],
-  ["tower towers torre tour turm", ["tower", ...BUILT]],
+  ["tower towers torre tour turm", ["tower", "landmark"]],
   ["building skyscraper", ["tower", ...BUILT]],
   ["monument memorial", [...BUILT, "cemetery"]],
   ["statue", [...BUILT, "temple"]],
@@ -117,7 +117,9 @@ for (const [words, kinds] of SENSES) {
 for (const word of spell(FILLERS))
   senses.set(word, [{ isFiller: true, kinds: [] }]);
 
-export const COMMON_WORDS = [...senses.keys()];
+export const COMMON_WORDS = splitWords(
+  SENSES.map(([words]) => words).join(" "),
+);
 
 export interface Word {
   text: string;

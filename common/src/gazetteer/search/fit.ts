@@ -105,56 +105,64 @@ function doubtOfExtra(typed: TypedWord, listing: Listing): number {
   return isInAnotherName ? Math.min(doubt, 0.5) : doubt;
 }
 
+/** How much of a name was typed, by the weight of its words. */
+function measure(name: Word[], covered: number[], { cityWords }: Listing) {
+  const sums = { all: 0, typed: 0, own: 0, typedOwn: 0, city: 0, typedCity: 0 };
+  for (let at = 0; at < name.length; at++) {
+    const word = name[at] as Word;
+    const share = covered[at] ?? 0;
+    if (word.isFiller && name.length > 1) continue;
+    const isCity = !word.senses && cityWords.includes(` ${word.text} `);
+    const weight = word.senses || (isCity && share === 0) ? COMMON_WEIGHT : 1;
+    sums.all += weight;
+    sums.typed += share * weight;
+    if (isCity) {
+      sums.city += 1;
+      sums.typedCity += share;
+    } else if (!word.senses) {
+      // The words that set it apart: neither common, nor its city's name.
+      sums.own += 1;
+      sums.typedOwn += share;
+    }
+  }
+  return sums;
+}
+
 function fitName(
   query: TypedWord[],
   listing: Listing,
   name: Word[],
   nameAt: number,
-) {
+): Fit | undefined {
   const { covered, used } = pairWords(query, name);
-  let weight = 0;
-  let typedWeight = 0;
-  // The words that set it apart: neither common, nor its city's name.
-  let own = 0;
-  let typedOwn = 0;
-  let typedTelling = 0;
-  name.forEach((word, at) => {
-    const share = covered[at] ?? 0;
-    if (word.isFiller && (share === 0 || name.length > 1)) return;
-    const isOwn = !word.senses && !listing.cityWords.includes(` ${word.text} `);
-    const isImplied = !isOwn && !word.senses && share === 0;
-    const wordWeight = word.senses || isImplied ? COMMON_WEIGHT : 1;
-    weight += wordWeight;
-    typedWeight += share * wordWeight;
-    if (!word.senses) typedTelling += share;
-    if (isOwn) own += 1;
-    if (isOwn) typedOwn += share;
-  });
+  const { all, typed, own, typedOwn, city, typedCity } = measure(
+    name,
+    covered,
+    listing,
+  );
+  if (typed === 0) return undefined;
+  const extras = query.filter((word, at) => !used[at] && !word.isFiller);
+  const addsKind = extras.some(word => namesItsKind(word, listing));
+  // Half a name and a kind is too thin: "wat po" is not Pompeii.
+  if (addsKind && own > 0 && typedOwn <= own / 2) return undefined;
+  // Nor is a kind and a place: "Fukuoka Castle" is not the next town's castle.
+  const isElsewhere = (word: TypedWord) =>
+    !word.senses && !listing.cityWords.includes(word.spaced);
   if (
-    typedWeight === 0 ||
-    (own > 0 && typedTelling === 0 && query.length > 1 && used.includes(false))
+    typedOwn + typedCity === 0 &&
+    (own > 0 ? extras.length > 0 : city > 0 && extras.some(isElsewhere))
   )
     return undefined;
-  let doubt = 0;
-  query.forEach((typed, at) => {
-    if (!used[at]) doubt += doubtOfExtra(typed, listing);
-  });
+  let doubt = nameAt > 0 ? 0.1 : 0;
+  for (let at = 0; at < query.length; at++)
+    if (!used[at]) doubt += doubtOfExtra(query[at] as TypedWord, listing);
   if (doubt === Infinity) return undefined;
-  const share = typedWeight / weight;
-  // Half a word and a kind is thin evidence: "wat po" is not Pompeii.
-  const addsKind = query.some(
-    (typed, at) => !used[at] && namesItsKind(typed, listing),
-  );
-  if (own > 0 && typedOwn < 1 && addsKind) doubt += 1.5;
-  const isFull = own > 0 ? typedOwn === own : share > 0.99;
-  const quality =
-    2 * share + (isFull ? 1.3 : 0) + (share > 0.99 ? 0.7 : 0) - doubt;
-  return {
-    quality: quality - (nameAt > 0 ? 0.1 : 0),
-    isFull,
-    isWhole: share > 0.99,
-    nameAt,
-  };
+  const share = typed / all;
+  const isWhole = share > 0.99;
+  const isFull = isWhole || (own > 0 && typedOwn === own);
+  const quality = 2 * share + (isFull ? 1.3 : 0) + (isWhole ? 0.7 : 0) - doubt;
+  // One kind typed for another, as a cathedral for a church, may be another place.
+  return { quality, isFull: isFull && (isWhole || !addsKind), isWhole, nameAt };
 }
 
 /** The best fit among the place's names. None if a typed word has no part in it. */

@@ -3,7 +3,7 @@ import { type Country, type Entry, isArea, type Region } from "../entry";
 import { forEachInSlices } from "../slices";
 import { COMMON_WORDS, type Word } from "./commonWords";
 import { Shelves } from "./shelves";
-import { joinWords, spell } from "./spelling";
+import { joinWords, loosen, splitWords } from "./spelling";
 
 const KEY_LETTERS = 3;
 
@@ -30,7 +30,7 @@ export interface NameIndex {
   areas: Map<string, Entry[]>;
   /** The words of cities, regions and countries. */
   whereWords: Set<string>;
-  /** The words that a slip may be put right to. */
+  /** The words that a slip may be put right to, as written and as spelled. */
   vocabulary: Set<string>;
   /** Lists the small towns that these words could name. A search needs them. */
   listSmallTowns(words: string[]): Promise<unknown>;
@@ -62,11 +62,14 @@ export async function indexNames({ entries }: Atlas): Promise<NameIndex> {
     let text = spelled.get(place);
     if (text !== undefined) return text;
     const isCity = typeof place === "string";
-    const words = spell(isCity ? place : place.names.join(" "));
-    for (const word of words) {
-      whereWords.add(word);
-      vocabulary.add(word);
-    }
+    const words = splitWords(isCity ? place : place.names.join(" ")).map(
+      written => {
+        const word = loosen(written);
+        whereWords.add(word);
+        vocabulary.add(word).add(written);
+        return word;
+      },
+    );
     text = ` ${words.join(" ")} `;
     if (!isCity && "country" in place) text += whereText(place.country);
     spelled.set(place, text);
@@ -75,7 +78,8 @@ export async function indexNames({ entries }: Atlas): Promise<NameIndex> {
 
   function addName(listing: Listing, name: string) {
     const { entry } = listing;
-    const words = spell(name);
+    const written = splitWords(name);
+    const words = written.map(loosen);
     const letters = runTogether(words);
     const isNotable = entry.fame >= NOTABLE_FAME;
     listing.letters += `${letters}|`;
@@ -86,7 +90,7 @@ export async function indexNames({ entries }: Atlas): Promise<NameIndex> {
       if (isShort) file(listings, keyOf(runTogether(words.slice(at))), listing);
       else file(listings, keyOf(word), listing);
       if (!isNotable) continue;
-      vocabulary.add(word);
+      vocabulary.add(word).add(written[at] ?? "");
       file(listings, word.slice(0, 2), listing);
       if (entry.fame >= FAMOUS) file(listings, word.slice(0, 1), listing);
     }

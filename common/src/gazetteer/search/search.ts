@@ -3,28 +3,27 @@ import { type LatLng, RADIANS_PER_DEGREE } from "../../geo";
 import { MAX_QUERY_LENGTH } from "../../wire/geocode";
 import type { Entry } from "../entry";
 import { findCandidates } from "./candidates";
-import { fitListing } from "./fit";
+import { findCorrections } from "./corrections";
+import { type Fit, fitListing } from "./fit";
 import { type Listing, type NameIndex, NOTABLE_FAME } from "./nameIndex";
 import { readQuery, type TypedWord } from "./query";
-import { slipsOf, spell } from "./spelling";
+import { loosen, splitWords } from "./spelling";
 
 const MOST_HITS = 10;
 const MOST_WORDS = 14;
 const MOST_FITTED = 24;
-const MOST_CORRECTIONS = 8;
-const LONGEST_SLIPPED_WORD = 24;
 /** Being next door counts like being some 150 times better known. */
 const NEXT_DOOR = 2.2;
+/** With a slip, nearly the whole name must have been typed. */
+const LEAST_SLIPPED_QUALITY = 2.55;
 const SLIP_COST = 2.8;
 /** A hit this far behind the best is noise. */
 const WIDEST_GAP = 5;
 
-export interface Match {
+export interface Match extends Fit {
   entry: Entry;
   /** The name that fitted. */
   name: string;
-  isFull: boolean;
-  isWhole: boolean;
   score: number;
 }
 
@@ -71,66 +70,50 @@ function findMatches(index: NameIndex, query: TypedWord[], near?: LatLng) {
     const { entry } = listing;
     if (fit)
       matches.push({
+        ...fit,
         entry,
         name: entry.otherNames[fit.nameAt - 1] ?? entry.name,
-        isFull: fit.isFull,
-        isWhole: fit.isWhole,
         score: fit.quality + entry.fame + nearness(entry, near),
       });
   }
   return matches;
 }
 
-/** The query with one slip put right, in each way that makes a known word. */
-function corrections({ vocabulary }: NameIndex, words: string[]): string[][] {
-  const unknown = words.filter(word => !vocabulary.has(word));
-  // A short word alone is one slip away from too many others.
-  const shortest = words.length > 1 ? 3 : 5;
-  return words
-    .flatMap((word, at) => {
-      const isSuspect = unknown.length === 0 || word === unknown[0];
-      if (!isSuspect || word.length < shortest) return [];
-      if (word.length > LONGEST_SLIPPED_WORD || /\d/.test(word)) return [];
-      const firstLetter = words.length > 1 || word.length > 7 ? 0 : 1;
-      const known = slipsOf(word, firstLetter).filter(
-        slip => vocabulary.has(slip) && slip !== word,
-      );
-      return [...new Set(known)].map(slip =>
-        words.map((other, place) => (place === at ? slip : other)),
-      );
-    })
-    .slice(0, MOST_CORRECTIONS);
-}
-
-function withSlips(index: NameIndex, words: string[], near?: LatLng) {
-  const matches = findMatches(index, readQuery(index, words, true), near);
-  if (!matches.some(({ entry }) => entry.fame >= NOTABLE_FAME))
-    for (const corrected of corrections(index, words)) {
-      const isLastOpen = corrected.at(-1) === words.at(-1);
-      const query = readQuery(index, corrected, isLastOpen);
-      for (const match of findMatches(index, query, near))
-        if (match.entry.fame >= NOTABLE_FAME && (match.isFull || isLastOpen))
-          matches.push({
-            ...match,
-            isFull: false,
-            score: match.score - SLIP_COST,
-          });
+function withSlips(index: NameIndex, written: string[], near?: LatLng) {
+  const typed = readQuery(index, written.map(loosen), true);
+  const matches = findMatches(index, typed, near);
+  if (matches.some(({ entry }) => entry.fame >= NOTABLE_FAME)) return matches;
+  for (const { words, at, leastFame } of findCorrections(index, written)) {
+    const query = readQuery(index, words, at < words.length - 1);
+    for (const match of findMatches(index, query, near)) {
+      const isKnown = match.entry.fame >= Math.max(leastFame, NOTABLE_FAME);
+      if (isKnown && match.quality >= LEAST_SLIPPED_QUALITY)
+        matches.push({
+          ...match,
+          isFull: false,
+          score: match.score - SLIP_COST,
+        });
     }
+  }
   return matches;
 }
 
-function rank(matches: Match[], text: string) {
-  // Bonn and Bon are spelled alike for the search, but not for the user.
+/** What the spelling hides: Bonn is not Bon, and "san" is seldom the airport SAN. */
+function exactness(
+  { entry, name, isFull }: Match,
+  text: string,
+  folded: string,
+): number {
+  if (entry.kind !== "airport" || name !== entry.otherNames[0])
+    return isFull && foldText(name) === folded ? 0.6 : 0;
+  if (!folded.includes(name.toLowerCase())) return -Infinity;
+  return folded.length === name.length && !text.includes(name) ? -3 : 0.6;
+}
+
+function rank(found: Match[], text: string) {
   const folded = foldText(text);
-  for (const match of matches) {
-    if (!match.isFull) continue;
-    const { entry, name } = match;
-    const isCode = entry.kind === "airport" && name === entry.otherNames[0];
-    // "san" is more often the start of a name than San Diego's airport.
-    if (isCode && folded.length === name.length && !text.includes(name))
-      match.score -= 3;
-    else if (foldText(name) === folded) match.score += 0.6;
-  }
+  for (const match of found) match.score += exactness(match, text, folded);
+  const matches = found.filter(match => match.score > -Infinity);
   matches.sort((a, b) => b.score - a.score);
   const bar = (matches[0]?.score ?? 0) - WIDEST_GAP;
   return matches
@@ -147,8 +130,8 @@ export async function search(
   text: string,
   near?: LatLng,
 ): Promise<Match[]> {
-  const words = text.length > MAX_QUERY_LENGTH ? [] : spell(text);
+  const words = text.length > MAX_QUERY_LENGTH ? [] : splitWords(text);
   if (words.length === 0 || words.length > MOST_WORDS) return [];
-  await index.listSmallTowns(words);
+  await index.listSmallTowns(words.map(loosen));
   return rank(withSlips(index, words, near), text);
 }
