@@ -48,7 +48,7 @@ export async function shortCodePoints(
   for (let from = 0; from < parts.length; from++) {
     const text = parts.slice(from).join(" ");
     const points = contenders(await search(index, text, near))
-      .filter(({ entry, isWhole }) => entry.size > 0 || isWhole)
+      .filter(({ isWhole }) => isWhole)
       .flatMap(({ entry }) => locateShortCode(code, entry) ?? []);
     const distinct = points.filter(
       (point, at) =>
