@@ -1,7 +1,7 @@
 import { BUILT_IN_CATEGORIES } from "../src/domain/categories/builtIn";
 import { type Data, EMPTY_DATA } from "../src/domain/data/data";
 import type { Place } from "../src/domain/places/schema";
-import { seededRandom } from "../src/domain/planning/seededRandom";
+import { seededRandom } from "../src/domain/planning/solver/seededRandom";
 import type { Trip, TripStop } from "../src/domain/trips/schema";
 
 export const THEN = "2026-11-02T09:00:00.000Z";

@@ -5,7 +5,6 @@ import type { Place } from "../src/domain/places/schema";
 import { fillDays } from "../src/domain/planning/fillDays";
 import { planTrip } from "../src/domain/schedule/plan";
 import type { Trip, TripStop } from "../src/domain/trips/schema";
-import { editStops } from "../src/domain/trips/stopChanges";
 import {
   aPlace,
   aTrip,
@@ -55,13 +54,8 @@ export const planOf = ({ trips, tripStops, places }: Data) =>
 export const emptyDays = (count: number) =>
   Array.from({ length: count }, (): Place[] => []);
 
-export function filled(data: Data, limitHours = 10): Data {
-  const plan = planOf(data);
-  return editStops(plan.trip.id, finish(fillDays(plan, limitHours)).patches)(
-    data,
-    context,
-  );
-}
+export const filled = (data: Data, limitHours = 10): Data =>
+  finish(fillDays(planOf(data), { limitHours })).change(data, context);
 
 /** Places in a few towns, which lie up to `regionKm` apart. */
 export function clusteredPlaces(

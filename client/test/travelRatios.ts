@@ -13,8 +13,29 @@ function nearestNeighbourTour([first, ...left]: Place[]): Place[] {
   return tour;
 }
 
+/** Reverses stretches of a path, its two ends included, while that shortens it. */
+function improvedByTwoOpt(places: Place[]): Place[] {
+  const table = places.map(a => places.map(b => distanceMeters(a, b)));
+  const path = [...places.keys()];
+  const meters = (a: number, b: number) =>
+    table[path[a] ?? -1]?.[path[b] ?? -1] ?? 0;
+  for (let isImproved = true; isImproved; ) {
+    isImproved = false;
+    for (let first = 0; first < path.length; first++)
+      for (let last = first + 1; last < path.length; last++) {
+        const now = meters(first - 1, first) + meters(last, last + 1);
+        if (meters(first - 1, last) + meters(first, last + 1) > now - 0.01)
+          continue;
+        const stretch = path.slice(first, last + 1).reverse();
+        path.splice(first, stretch.length, ...stretch);
+        isImproved = true;
+      }
+  }
+  return path.flatMap(at => places[at] ?? []);
+}
+
 /**
- * Fill days against a nearest-neighbour tour of the places that it scheduled,
+ * Fill days against a nearest-neighbour tour, improved by 2-opt, of the places that it scheduled,
  * as mean ratios. Both count transfers and drive their legs over 3 km.
  */
 export function travelRatios(collections: Place[][], travelMode: TravelMode) {
@@ -38,8 +59,8 @@ export function travelRatios(collections: Place[][], travelMode: TravelMode) {
     const ours = planOf(
       filled(tripOf(days, { travelMode }, places)),
     ).days.flatMap(day => day.stops.map(({ place }) => place));
-    const theirs = nearestNeighbourTour(
-      places.filter(place => ours.includes(place)),
+    const theirs = improvedByTwoOpt(
+      nearestNeighbourTour(places.filter(place => ours.includes(place))),
     );
     for (const unit of ["meters", "seconds"] as const)
       means[unit] +=

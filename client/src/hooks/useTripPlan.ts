@@ -1,12 +1,13 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useAtomValue, useSetAtom } from "jotai";
+import { useAtomValue, useSetAtom, useStore } from "jotai";
 import { useEffect, useMemo } from "react";
+import { estimatedLegs, legQueueOf } from "@/actions/planning/roads";
 import { planTrip, type TripPlan } from "@/domain/schedule/plan";
 import { onSecondChance } from "@/services/connectivity/onSecondChance";
+import { router } from "@/services/router";
 import { placesByIdAtom, stopsByTripAtom, tripsByIdAtom } from "@/store/atoms";
 import { legCacheAtom } from "@/store/legCache";
 import { loadConditionsAtom, planConditionsAtom } from "@/store/planConditions";
-import { estimatedLegs, useLegQueue } from "./useLegQueue";
 
 /** A trip's plan, with the road times that are known and estimates elsewhere. */
 export function useTripPlan(tripId: string): TripPlan | undefined {
@@ -28,7 +29,7 @@ export function useRoadTimes(
   dayInView: number,
   isPaused = false,
 ) {
-  const queue = useLegQueue();
+  const queue = legQueueOf(useStore(), router);
   const hasCache = useAtomValue(legCacheAtom) !== undefined;
   const isActive = useIsFocused() && hasCache && !isPaused;
 

@@ -1,6 +1,6 @@
+import type { Change } from "@/domain/data/change";
 import type { Job } from "@/domain/data/job";
-import type { Place } from "@/domain/places/schema";
-import { type RoadTimes, resolveLeg } from "@/domain/schedule/legs";
+import { fixedStops } from "@/domain/schedule/fixedStops";
 import {
   hotelOf,
   type PlannedDay,
@@ -9,71 +9,125 @@ import {
   secondsWithTransfer,
   type TripPlan,
 } from "@/domain/schedule/plan";
-import { findOrder } from "./shortestOrder";
+import { type TimeWarning, timeWarnings } from "@/domain/schedule/warnings";
+import {
+  allowanceFor,
+  allowanceOf,
+  type DayQuestion,
+  solveDay,
+  splitAtDone,
+  stopAtFault,
+} from "./posing/dayProblem";
+import { changeInto, idOf, isHarmless, revise } from "./revision";
 
 export const MAX_OPTIMIZED_STOPS = 300;
-const LEAST_SAVING_SECONDS = 30;
+export const LEAST_SAVING_SECONDS = 30;
 
-/** Last night's hotel, or home on the first day that has stops. */
-function morningOf(plan: TripPlan, day: PlannedDay): Place | undefined {
+export interface Optimized {
+  /** Absent when no order is better than the present one. */
+  change?: Change;
+  /** Negative when a longer way was needed to keep the day's times. */
+  savedSeconds: number;
+  mendedCount: number;
+  /** The day as it would be, and the warnings that no order clears. */
+  day: PlannedDay;
+  causes: TimeWarning[];
+}
+
+/** Whether the day sets out from last night's hotel or from home. */
+function hasMorningBase(plan: TripPlan, dayIndex: number) {
   const earlier = plan.days
-    .slice(0, day.dayIndex)
-    .filter(each => each.stops.length > 0)
+    .slice(0, dayIndex)
+    .filter(day => day.stops.length > 0)
     .pop();
-  return earlier ? hotelOf(earlier.stops)?.place : plan.home;
+  return !!(earlier ? hotelOf(earlier.stops) : plan.home);
 }
 
 /**
- * A shorter order for a day, if there is one. Every order is judged by the
- * same `roadTimes`, since a road time against an estimate proves nothing.
+ * The order with the least travel that keeps the day's hours, bookings and
+ * whatever else is fixed. `hasAllRoads` says that every pair of its places has
+ * a road time, since a road time against an estimate proves nothing.
  */
 export function* optimizeDay(
   plan: TripPlan,
   day: PlannedDay,
-  roadTimes?: RoadTimes,
-): Job<{ stops: PlannedStop[]; savedSeconds: number } | undefined> {
-  const { trip } = plan;
-  const { stops, end } = day;
-  const judged = (order: PlannedStop[]) =>
-    planDay({ ...plan, roadTimes }, day, order);
-  const before = judged(stops);
-  const hotel = hotelOf(stops);
+  limitHours: number,
+  hasAllRoads = false,
+): Job<Optimized> {
+  const { settled, rest } = splitAtDone(plan, day);
+  const warnings = timeWarnings(day);
+  const compared = (stops: readonly PlannedStop[]) =>
+    planDay(hasAllRoads ? plan : { ...plan, roadTimes: undefined }, day, stops);
+  const before = compared(day.stops);
+  const question: Omit<DayQuestion, "isExcused"> = {
+    day: rest,
+    fixings: fixedStops(plan),
+    allowance: allowanceFor(rest, day, allowanceOf(day, limitHours)),
+    // Less travel is no gain if it means waiting into the night.
+    until:
+      warnings.length > 0
+        ? Infinity
+        : Math.max(day.endsAt, day.startsAt + limitHours * 60),
+    comparesEstimates: !hasAllRoads,
+  };
 
-  function* reorder(morning?: Place): Job<PlannedStop[]> {
-    // The two points after the stops are where the day begins and ends.
-    const places = [...stops.map(({ place }) => place), morning, end];
-    const [begin, finish] = [stops.length, stops.length + 1];
-    const seconds = (a: number, b: number) => {
-      const [from, to] = [places[a], places[b]];
-      if (a === begin && !morning) return b === 0 ? 0 : Infinity;
-      if (b === finish && hotel) return stops[a] === hotel ? 0 : Infinity;
-      if (!from || !to) return 0;
-      const choice = b === finish ? trip.returnLeg : stops[b]?.stop.arrivalLeg;
-      return resolveLeg(
-        trip,
-        { from, to, choice, isTransfer: a === begin || b === finish },
-        roadTimes,
-      ).seconds;
-    };
-    const order = yield* findOrder(places.length, seconds, {
-      first: begin,
-      last: finish,
-    });
-    return order.flatMap(point => stops[point] ?? []);
-  }
-
-  // A shorter transfer may not be bought with a longer badge, so keeping the
-  // first stop is the second try.
-  for (const morning of new Set([morningOf(plan, day), undefined])) {
-    const order = yield* reorder(morning);
-    const after = judged(order);
+  function judge(order: PlannedStop[]): Optimized | undefined {
+    const stops = [...settled, ...order];
+    const revised = revise(plan, [[day.dayIndex, stops]]);
+    const after = revised.days[day.dayIndex] ?? day;
+    const causes = timeWarnings(after);
+    const mendedCount = warnings.length - causes.length;
+    const { totalSeconds } = compared(stops);
     const savedSeconds =
-      secondsWithTransfer(before) - secondsWithTransfer(after);
-    const isNoLonger =
-      after.totalSeconds <= before.totalSeconds &&
-      planDay(plan, day, order).totalSeconds <= day.totalSeconds;
-    if (savedSeconds >= LEAST_SAVING_SECONDS && isNoLonger)
-      return { stops: order, savedSeconds };
+      secondsWithTransfer(before) - secondsWithTransfer(compared(stops));
+    const isShorter =
+      savedSeconds >= LEAST_SAVING_SECONDS &&
+      totalSeconds <= before.totalSeconds &&
+      after.totalSeconds <= day.totalSeconds;
+    if (!(isShorter || mendedCount > 0)) return undefined;
+    if (!isHarmless(plan, revised, limitHours)) return undefined;
+    const change = changeInto(plan, revised);
+    return { change, savedSeconds, mendedCount, day: after, causes };
   }
-  return undefined;
+
+  /** The first and last stops are held in turn, since moving them changes a transfer. */
+  function* bestOrder(excused: Set<string>): Job<Optimized | undefined> {
+    const isExcused = (entry: PlannedStop) => excused.has(idOf(entry));
+    const isFirstFree =
+      settled.length > 0 || hasMorningBase(plan, day.dayIndex);
+    const firsts = isFirstFree
+      ? [false, true]
+      : [true, ...(warnings.length > 0 ? [false] : [])];
+    for (const keepsFirst of firsts)
+      for (const keepsLast of [false, true]) {
+        const asked = { ...question, isExcused, keepsFirst, keepsLast };
+        const order = yield* solveDay(plan, asked);
+        if (!order) break;
+        const found = judge(order);
+        if (found) return found;
+        const isSame = order.every((entry, at) => entry === rest.stops[at]);
+        if (isSame) return undefined;
+      }
+    return undefined;
+  }
+
+  const atFault = new Set(
+    warnings.flatMap(warning => stopAtFault(day, warning)?.stop.id ?? []),
+  );
+  let found = yield* bestOrder(new Set());
+  // When no order works, find the fewest stops that it fails for.
+  if (!found && atFault.size > 1) {
+    const working = yield* solveDay(plan, {
+      ...question,
+      isExcused: () => false,
+      worthOf: ({ stop }) =>
+        atFault.has(stop.id) ? (stop.bookedTime ? 2 : 1) : undefined,
+    });
+    const causes = new Set(atFault);
+    for (const entry of working ?? []) causes.delete(idOf(entry));
+    if (causes.size < atFault.size) found = yield* bestOrder(causes);
+  }
+  if (!found && atFault.size > 0)
+    found = yield* bestOrder(new Set(day.stops.map(idOf)));
+  return found ?? { savedSeconds: 0, mendedCount: 0, day, causes: warnings };
 }

@@ -6,6 +6,9 @@ import { Tables } from "./solver/Tables";
 
 export type { Day, Problem, Span, Tour, Visit } from "./solver/problem";
 
+/** A short search gives the exact one a tour to beat, which spares it most of its work. */
+const EFFORT_BEFORE_EXACT = 0.03;
+
 /**
  * Each day's visits in order: the most worth and, for that, the least travel.
  * Small problems are solved exactly, and larger ones by a search of fixed
@@ -14,6 +17,16 @@ export type { Day, Problem, Span, Tour, Visit } from "./solver/problem";
 export function* solve(problem: Problem): Job<Tour> {
   if (problem.days.length === 0) return [];
   const tables = new Tables(problem);
-  const exact = isExactlySolvable(tables) && (yield* solveExactly(tables));
-  return exact || (yield* search(tables));
+  const isSmall = isExactlySolvable(tables);
+  const effort = isSmall ? EFFORT_BEFORE_EXACT : (problem.effort ?? 1);
+  const found = yield* search(tables, effort);
+  if (!isSmall) return found.tour();
+
+  const worth = found.faultCount > 0 ? -Infinity : found.worth;
+  const floor = problem.needsRequired ? tables.requiredWorth : -Infinity;
+  const bar =
+    worth >= floor
+      ? { worth, cost: found.cost }
+      : { worth: floor, cost: Infinity };
+  return (yield* solveExactly(tables, bar)) ?? found.tour();
 }

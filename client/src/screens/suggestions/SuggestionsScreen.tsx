@@ -1,10 +1,16 @@
+import { StackActions } from "@react-navigation/native";
 import Lightbulb from "lucide-react-native/icons/lightbulb";
+import { useRef, useState } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { createDraftTrip } from "@/actions/createDraftTrip";
 import {
   CLUSTER_STEP_METERS,
   MIN_CLUSTER_PLACES,
+  type Proposal,
 } from "@/domain/planning/suggestions";
 import { counted, formatDistance } from "@/domain/wording";
+import { useAction } from "@/hooks/useAction";
+import { announceCommit } from "@/hooks/useCommit";
 import { useProposals } from "@/hooks/useProposals";
 import type { ScreenProps } from "@/navigation/routes";
 import Badge from "@/ui/components/Badge";
@@ -16,7 +22,6 @@ import Page from "@/ui/components/Page";
 import PageHeader from "@/ui/components/PageHeader";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
-import { useCreateTrip } from "./useCreateTrip";
 
 const NAMED_PLACES = 6;
 
@@ -24,7 +29,23 @@ export default function SuggestionsScreen({
   navigation,
 }: ScreenProps<"Suggestions">) {
   const proposals = useProposals();
-  const { create, busyId } = useCreateTrip();
+  const createDraft = useAction(createDraftTrip);
+  const [busyId, setBusyId] = useState<string>();
+  const isStarted = useRef(false);
+
+  async function create(proposal: Proposal) {
+    if (isStarted.current) return;
+    isStarted.current = true;
+    setBusyId(proposal.id);
+    const draft = await createDraft(proposal, navigation.isFocused);
+    if (draft && announceCommit(draft.result, draft).ok)
+      return navigation.dispatch(
+        StackActions.replace("TripEditor", { tripId: draft.tripId }),
+      );
+    isStarted.current = false;
+    setBusyId(undefined);
+  }
+
   return (
     <Page>
       <PageHeader

@@ -19,7 +19,7 @@ import TripList from "./list/TripList";
 import { usePosition } from "./list/usePosition";
 import EditorSheet from "./sheets/EditorSheet";
 import { useEditHistory } from "./useEditHistory";
-import { usePlanningTools } from "./usePlanningTools";
+import { useToolButtons } from "./useToolButtons";
 
 interface Props {
   plan: TripPlan;
@@ -36,7 +36,7 @@ export default function TripEditor({ plan }: Props) {
   const history = useEditHistory(tripId);
   const clock = useDeviceClock();
   const columns = useColumns(clock.uses24Hours);
-  const tools = usePlanningTools(plan, history.edit);
+  const tools = useToolButtons(tripId, { ...history, show, clock });
   const whereabouts = usePosition(today);
   useRoadTimes(plan, inView ?? trip.dayCount, tools.busyWith === "fill");
 

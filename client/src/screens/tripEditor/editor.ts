@@ -1,8 +1,10 @@
 import { createContext, use } from "react";
 import type { Change } from "@/domain/data/change";
 import type { Place } from "@/domain/places/schema";
+import type { LeftOut } from "@/domain/planning/leftOut";
 import type { LegAt, TripPlan } from "@/domain/schedule/plan";
 import type { DeviceClock } from "@/hooks/useDeviceClock";
+import type { CommitResult } from "@/store/dataStore";
 import type { DayMove } from "./dayMoves";
 import type { Columns } from "./list/columns";
 
@@ -14,6 +16,7 @@ export type OpenSheet =
   | { kind: "route"; dayIndex?: number }
   | { kind: "sleep"; dayIndex: number; place?: Place }
   | { kind: "stop" | "move"; stopId: string }
+  | { kind: "leftOut"; leftOut: LeftOut[] }
   | ({ kind: "leg" } & LegAt);
 
 /** What every part of the editor reads and can do. */
@@ -26,6 +29,8 @@ export interface Editor {
   today?: number;
   /** Commits a change that can be undone, and says what it did. */
   edit: (change: Change, notice: string) => void;
+  /** The same for what an action has committed. */
+  announce: (result: CommitResult, notice: string) => void;
   lastEdit?: { notice: string; undo: () => void };
   /** With no sheet, it closes the open one. */
   show: (sheet?: OpenSheet) => void;

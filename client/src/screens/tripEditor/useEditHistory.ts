@@ -1,6 +1,7 @@
 import { useState } from "react";
-import type { Change } from "@/domain/data/change";
+import { announceCommit } from "@/hooks/useCommit";
 import { useEditPlan } from "@/hooks/useEditPlan";
+import type { CommitResult } from "@/store/dataStore";
 import type { Editor } from "./editor";
 
 const KEPT_EDITS = 50;
@@ -8,12 +9,15 @@ const KEPT_EDITS = 50;
 /** Each edit can be undone from its toast, or later from the trip's menu. */
 export function useEditHistory(
   tripId: string,
-): Pick<Editor, "edit" | "lastEdit"> {
+): Pick<Editor, "edit" | "announce" | "lastEdit"> {
   const editPlan = useEditPlan();
   const [edits, setEdits] = useState<NonNullable<Editor["lastEdit"]>[]>([]);
 
-  function edit(change: Change, notice: string) {
-    const result = editPlan(tripId, change, notice, () =>
+  function remember(
+    notice: string,
+    make: (onUndo: () => void) => CommitResult,
+  ) {
+    const result = make(() =>
       setEdits(now => now.filter(other => other !== entry)),
     );
     if (!result.ok) return;
@@ -21,5 +25,11 @@ export function useEditHistory(
     setEdits(now => [...now, entry].slice(-KEPT_EDITS));
   }
 
-  return { edit, lastEdit: edits.at(-1) };
+  return {
+    edit: (change, notice) =>
+      remember(notice, onUndo => editPlan(tripId, change, notice, onUndo)),
+    announce: (result, notice) =>
+      remember(notice, onUndo => announceCommit(result, { notice, onUndo })),
+    lastEdit: edits.at(-1),
+  };
 }

@@ -31,6 +31,7 @@ export class Tables {
   readonly stay: Float64Array;
   /** A required visit is worth more than all others together. */
   readonly worth: Float64Array;
+  readonly requiredWorth: number;
   /** The visit that must come straight after, or NONE. */
   readonly follower: Int32Array;
   readonly isKept: Uint8Array;
@@ -83,6 +84,10 @@ export class Tables {
     this.worth = Float64Array.from(
       visits,
       visit => visit.worth + (visit.isRequired ? allWorth : 0),
+    );
+    this.requiredWorth = this.worth.reduce(
+      (sum, worth, visit) => sum + (visits[visit]!.isRequired ? worth : 0),
+      0,
     );
     this.follower = new Int32Array(width).fill(NONE);
     visits.forEach(({ mustFollow }, visit) => {

@@ -60,6 +60,8 @@ export interface Problem {
   waitingCost?: number;
   /** A day's visits come in the order in which they are listed. */
   keepsOrder?: boolean;
+  /** A tour that lacks a required visit is of no use, so the best such one is not sought. */
+  needsRequired?: boolean;
   /** How long to search, as a multiple of the usual. */
   effort?: number;
 }

@@ -56,9 +56,9 @@ function* adopt(routes: Routes, tour: Tour): Job<void> {
 }
 
 /** Ruin and recreate, with a threshold for worse tours that falls as it goes. */
-function* improve(routes: Routes): Job<void> {
+function* improve(routes: Routes, effort: number): Job<void> {
   const { tables } = routes;
-  const { costs, width, visits, problem } = tables;
+  const { costs, width, visits } = tables;
   const rework = new Rework(routes);
   const snapshot = () => ({
     tour: routes.tour(),
@@ -93,7 +93,7 @@ function* improve(routes: Routes): Job<void> {
     );
   }
 
-  const budget = stepsFor(tables.free.length) * (problem.effort ?? 1);
+  const budget = stepsFor(tables.free.length) * effort;
   const end = tables.steps + budget;
   function runRounds() {
     while (tables.steps < end && !tables.isPauseDue()) {
@@ -110,20 +110,20 @@ function* improve(routes: Routes): Job<void> {
   routes.load(best.tour);
 }
 
-/** A good tour for a problem that is too large to solve exactly. */
-export function* search(tables: Tables): Job<Tour> {
+/** A good tour, though not always the best. */
+export function* search(tables: Tables, effort: number): Job<Routes> {
   const { problem, visits } = tables;
   const routes = new Routes(tables);
   for (const route of routes.days)
     yield routes.set(route, problem.days[route.day]!.keeps ?? []);
-  if (tables.free.length === 0) return routes.tour();
+  if (tables.free.length === 0) return routes;
   const isOnePath =
     problem.journey ||
     (problem.days.length === 1 && visits.every(visit => visit.isRequired));
   if (isOnePath && !problem.keepsOrder)
     yield* adopt(routes, yield* sketch(routes));
   yield* placeRest(routes);
-  yield* improve(routes);
+  yield* improve(routes, effort);
   yield* placeRest(routes);
-  return routes.tour();
+  return routes;
 }

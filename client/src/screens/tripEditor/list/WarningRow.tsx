@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
+import { type Remedy, remediesFor } from "@/domain/planning/remedies";
 import type { PlannedDay } from "@/domain/schedule/plan";
 import type { Warning } from "@/domain/schedule/warnings";
 import { describeWarning } from "@/domain/schedule/warningWords";
-import { remediesFor } from "@/domain/trips/remedies";
 import { useEditor } from "@/screens/tripEditor/editor";
 import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
@@ -20,9 +20,18 @@ export default function WarningRow({ day, warning, isUnderStop }: Props) {
   const { plan, limitHours, clock, edit, show } = useEditor();
   const { formatTime } = clock;
   const remedies = useMemo(
-    () => (isUnderStop ? [] : remediesFor(plan, day, warning, limitHours)),
-    [plan, day, warning, limitHours, isUnderStop],
+    () =>
+      remediesFor(plan, day, warning, limitHours, {
+        now: new Date(),
+        formatTime,
+      }),
+    [plan, day, warning, limitHours, formatTime],
   );
+  function apply(remedy: Remedy) {
+    if ("change" in remedy) edit(remedy.change, remedy.notice);
+    else if ("stopId" in remedy) show({ kind: "stop", stopId: remedy.stopId });
+    else show({ kind: "leg", ...remedy });
+  }
   const { title, detail } = describeWarning(
     warning,
     day,
@@ -36,11 +45,7 @@ export default function WarningRow({ day, warning, isUnderStop }: Props) {
       tone="floating"
       size="small"
       style={isUnderStop ? styles.beside : styles.below}
-      onPress={() =>
-        "change" in remedy
-          ? edit(remedy.change, remedy.notice)
-          : show({ kind: "leg", ...remedy })
-      }
+      onPress={() => apply(remedy)}
     />
   ));
   const isOnlyWithTransfer =
@@ -51,7 +56,7 @@ export default function WarningRow({ day, warning, isUnderStop }: Props) {
         isQuiet
         hue={isOnlyWithTransfer ? "caution" : "danger"}
         title={title}
-        message={detail}
+        message={detail ?? remedies[0]?.detail}
         trailing={isUnderStop && buttons[0]}
       >
         {!isUnderStop && buttons.length > 0 && (

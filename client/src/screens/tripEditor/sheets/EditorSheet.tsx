@@ -17,6 +17,7 @@ import DayForm from "./DayForm";
 import DayMenu from "./DayMenu";
 import DayPicker from "./DayPicker";
 import DeleteTripDialog from "./DeleteTripDialog";
+import LeftOutSheet from "./LeftOutSheet";
 import LegSheet from "./LegSheet";
 import PlacePicker from "./PlacePicker";
 import SleepSheet from "./SleepSheet";
@@ -38,6 +39,8 @@ export default function EditorSheet({ sheet }: Props) {
   switch (sheet.kind) {
     case "menu":
       return <TripMenu />;
+    case "leftOut":
+      return <LeftOutSheet leftOut={sheet.leftOut} />;
     case "leg":
       return <LegSheet leg={sheet.leg} arriving={sheet.arriving} />;
     case "sleep":
