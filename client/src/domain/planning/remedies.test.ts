@@ -57,7 +57,7 @@ test.each([
     tripOf([row(1), row(8, 0.1, 100)]),
     1,
     "transfer",
-    ["Move last stop to Day 1", "Move last stop to backup"],
+    ["Move last stop to backup"],
   ],
 ])("%s: each remedy clears the warning", (_, data, dayIndex, kind, labels) => {
   const plan = planOf(data);
