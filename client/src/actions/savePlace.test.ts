@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { editPlaces } from "@/domain/places/changes";
 import { actionContext } from "../../test/actionContext";
 import { aPlace, nextId } from "../../test/sampleData";
+import { fillLocalities } from "./fillLocalities";
 import { keepExistingPlace } from "./keepExistingPlace";
 import { savePlace } from "./savePlace";
 import { saveResults } from "./saveResults";
@@ -76,4 +77,14 @@ test("ticked sights are saved with their stays, and none twice", async () => {
     { id: placeIds[0] },
     { id: placeIds[1], city: "Kyoto", stayMinutes: market.stayMinutes },
   ]);
+});
+
+test("a place gets the city that it lacks, unless the user emptied it", async () => {
+  const lacking = aPlace();
+  const context = await actionContext({ places: [lacking] });
+  await save(context, { typed: { name: "Tea", city: "" }, pin });
+  await fillLocalities(context);
+  const [filled, emptied] = context.readData().places;
+  expect(filled).toEqual({ ...lacking, city: "Kyoto", countryCode: "JP" });
+  expect(emptied.city).toBeUndefined();
 });

@@ -9,6 +9,7 @@ import { findDuplicate, isDuplicate } from "@/domain/places/duplicates";
 import { checkDraft } from "@/domain/places/form/draft";
 import { EMPTY_FORM, type PlaceForm } from "@/domain/places/form/reducer";
 import { draftOf, pointToLocate } from "@/domain/places/form/values";
+import { LOCALITY_FIELDS } from "@/domain/places/locality";
 import type { Place } from "@/domain/places/schema";
 import { justSavedAtom } from "@/store/justSaved";
 import type { ActionContext } from "./context";
@@ -50,9 +51,12 @@ export async function savePlace(
   if (!categories.some(({ id }) => id === fields.categoryId))
     fields.categoryId = BUILT_IN.other.id;
   const opened = checkDraft(draftOf({ ...EMPTY_FORM, saved })).fields;
+  const emptied = LOCALITY_FIELDS.filter(
+    field => field in form.typed && !fields[field],
+  );
   const change = saved
     ? editPlaces([placeId], changedFields(opened ?? {}, fields))
-    : addPlace(placeId, fields);
+    : addPlace(placeId, fields, emptied);
   const result = commit(inOneStep(change, alongWith));
   if (!result.ok) return { type: "refused", reason: result.reason };
   atoms.set(justSavedAtom, [placeId]);

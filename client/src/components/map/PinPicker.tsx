@@ -74,7 +74,8 @@ export default function PinPicker({
         focus={focus}
         onPress={setPoint}
         onLongPress={setPoint}
-        onViewChange={setLastView}
+        // Searches send the last view, and an earlier pin may be where the user stands.
+        onViewChange={initial ? undefined : setLastView}
         markers={
           point
             ? [

@@ -1,6 +1,7 @@
 import { type Change, editRecords } from "@/domain/data/change";
 import type { Data } from "@/domain/data/data";
 import { mendReferences } from "@/domain/data/references";
+import type { LocalityField } from "./locality";
 import type { Place } from "./schema";
 
 export type PlaceFields = Omit<
@@ -8,12 +9,25 @@ export type PlaceFields = Omit<
   "id" | "isFavorite" | "visitedAt" | "createdAt" | "updatedAt" | "editedAt"
 >;
 
-/** Adding the same id twice adds one place, so a double tap is harmless. */
+/**
+ * Adding the same id twice adds one place, so a double tap is harmless. Fields
+ * that the user `emptied` count as edited, so that nothing fills them in.
+ */
 export const addPlace =
-  (id: string, fields: PlaceFields): Change =>
+  (
+    id: string,
+    fields: PlaceFields,
+    emptied: readonly LocalityField[] = [],
+  ): Change =>
   (data, { now }) => {
     if (data.places.some(place => place.id === id)) return data;
-    const stamps = { createdAt: now, updatedAt: now };
+    const stamps = {
+      createdAt: now,
+      updatedAt: now,
+      ...(emptied.length > 0 && {
+        editedAt: Object.fromEntries(emptied.map(field => [field, now])),
+      }),
+    };
     const place = { id, ...fields, isFavorite: false, ...stamps };
     return { ...data, places: [...data.places, place] };
   };

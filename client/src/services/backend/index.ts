@@ -19,13 +19,15 @@ interface BackendRequest {
   query?: Record<string, string>;
   /** Makes it a POST. */
   json?: unknown;
+  /** The language to answer in. Android sends none by itself. */
+  language?: string;
 }
 
 /** Never rejects, and never carries a token, cookie or user id. */
 export async function askBackend<Value>(
   path: string,
   schema: z.ZodType<Value>,
-  { query, json }: BackendRequest,
+  { query, json, language }: BackendRequest,
 ): Promise<BackendAnswer<Value>> {
   if (!backendUrl) return { ok: false, reason: "unreachable" };
   const timeout = new AbortController();
@@ -35,9 +37,12 @@ export async function askBackend<Value>(
     const response = await fetch(backendUrl + path + search, {
       signal: timeout.signal,
       credentials: "omit",
+      headers: {
+        ...(language && { "accept-language": language }),
+        ...(json !== undefined && { "content-type": "application/json" }),
+      },
       ...(json !== undefined && {
         method: "POST",
-        headers: { "content-type": "application/json" },
         body: JSON.stringify(json),
       }),
     });

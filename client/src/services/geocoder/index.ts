@@ -6,6 +6,7 @@ import {
   MAX_QUERY_LENGTH,
 } from "@saved-places/common/wire/geocode";
 import type { RequestFailure } from "@saved-places/common/wire/links";
+import { getLocales } from "expo-localization";
 import { askBackend, backendUrl } from "@/services/backend";
 import { failureOf } from "@/services/backend/failureOf";
 
@@ -26,6 +27,7 @@ const backendGeocoder: Geocoder = {
     const q = query.slice(0, MAX_QUERY_LENGTH);
     const answer = await askBackend("/geocode", geocodeAnswerSchema, {
       query: near ? { q, near: formatPoint(near) } : { q },
+      language: getLocales()[0]?.languageTag,
     });
     return answer.ok
       ? { hits: answer.value }

@@ -3,7 +3,7 @@ import { foldWords } from "@/domain/places/foldName";
 import { oncePer } from "@/domain/places/oncePer";
 import type { Place } from "@/domain/places/schema";
 
-const PLACES_PER_STEP = 50;
+const PLACES_PER_STEP = 20;
 /** Parts the fields, so that no word runs from one into the next. */
 const BREAK = " | ";
 

@@ -1,0 +1,43 @@
+import type { Locality } from "@saved-places/common/gazetteer";
+import { editRecords } from "@/domain/data/change";
+import type { Job } from "@/domain/data/job";
+import { LOCALITY_FIELDS, lacksField } from "@/domain/places/locality";
+import type { Place } from "@/domain/places/schema";
+import type { ActionContext } from "./context";
+
+const LOOK_UPS_PER_STEP = 20;
+
+function* pause(): Job<void> {}
+
+/** Gives places the city and country that could not be looked up when they were saved. */
+export async function fillLocalities({
+  readData,
+  commit,
+  services,
+}: ActionContext): Promise<void> {
+  const lacking = readData().places.filter(place =>
+    LOCALITY_FIELDS.some(field => lacksField(place, field)),
+  );
+  const found = new Map<Place, Locality>();
+  for (const [index, place] of lacking.entries()) {
+    if (index % LOOK_UPS_PER_STEP === 0) await services.runJob(pause());
+    const locality = await services.findLocality(place);
+    // A city across the border from the place's own country would be wrong.
+    if ((place.countryCode ?? locality.countryCode) !== locality.countryCode)
+      continue;
+    const gained = LOCALITY_FIELDS.filter(
+      field => locality[field] && lacksField(place, field),
+    ).map(field => [field, locality[field]]);
+    if (gained.length > 0) found.set(place, Object.fromEntries(gained));
+  }
+  if (found.size === 0) return;
+  // A place that was edited meanwhile is a new object, and waits for the next time.
+  const ids = [...found.keys()].map(place => place.id);
+  commit(
+    data => ({
+      ...data,
+      places: editRecords(data.places, ids, place => found.get(place) ?? {}),
+    }),
+    { keepsTimestamps: true },
+  );
+}
