@@ -1,4 +1,4 @@
-import { clipPolyline } from "lineclip";
+import { clipPolygon, clipPolyline } from "lineclip";
 import {
   type Box,
   firstOf,
@@ -104,4 +104,13 @@ export function seaWithin(box: Box, coastPieces: Line[]): Polygon[] {
   if (waters.length === 0 && islands.length > 0)
     waters.push([...corners, firstOf(corners)]);
   return polygonsOf(waters, islands);
+}
+
+/** The part of a polygon that lies in a box, if any does. */
+export function clipToBox(polygon: Polygon, box: Box): Polygon[] {
+  const rings = polygon.map(ring => clipPolygon(ring, box));
+  if (!rings[0]?.length) return [];
+  return [
+    rings.filter(ring => ring.length > 0).map(ring => [...ring, firstOf(ring)]),
+  ];
 }

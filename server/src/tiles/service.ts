@@ -12,7 +12,7 @@ import type { Feature, Geometry } from "geojson";
 import { LRUCache } from "lru-cache";
 import { type Box, type Polygon, padBox } from "../core/rings";
 import type { ShapeStore } from "./repository";
-import { seaWithin } from "./sea";
+import { clipToBox, seaWithin } from "./sea";
 import type { Shape } from "./shapes";
 
 /** Tiles reach this far beyond a region's streets, for the sea beside them. */
@@ -98,7 +98,11 @@ export function createStreetMap(version: string, stores: ShapeStore[]) {
   function seaAround({ z, x, y }: Tile): Shape[] {
     const up = Math.max(0, z - SEA_ZOOM);
     const context = { z: z - up, x: x >> up, y: y >> up };
-    const parts = seas.memo(JSON.stringify(context), { context });
+    const sea = seas.memo(JSON.stringify(context), { context });
+    // Further from a region, the coast would be a guess.
+    const parts = regionsAt(boundsOfTile({ z, x, y })).flatMap(({ bounds }) =>
+      sea.flatMap(polygon => clipToBox(polygon, bounds)),
+    );
     return parts.length > 0
       ? [{ key: 0, layer: "water", parts, minZoom: z }]
       : [];

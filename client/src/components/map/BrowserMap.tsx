@@ -1,3 +1,4 @@
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import {
   getVersion,
   LngLat,
@@ -11,9 +12,13 @@ import { env } from "@/core/env";
 import { boundsOf, wrapLng } from "@/domain/map/viewport";
 import BrowserMarker from "./BrowserMarker";
 import MapNotice from "./MapNotice";
+import SightSheet from "./SightSheet";
+import SightTargets from "./style/SightTargets";
+import StreetsLine from "./style/StreetsLine";
+import { useMapStyle } from "./style/useMapStyle";
+import { useSurroundings } from "./style/useSurroundings";
 import type { MapProps } from "./surface";
 import { useBrowserLines } from "./useBrowserLines";
-import { useMapStyle } from "./useMapStyle";
 
 const LONG_PRESS_MS = 550;
 const MAX_LAT = 85;
@@ -39,6 +44,7 @@ export default function BrowserMap({
   markers,
   lines,
   isStill,
+  offersSights,
   ...handlers
 }: MapProps) {
   const container = useRef<HTMLDivElement>(null);
@@ -102,6 +108,8 @@ export default function BrowserMap({
   }, [isStill]);
 
   useMapStyle(map);
+  const { sights, ...streets } = useSurroundings(map, markers);
+  const [tapped, setTapped] = useState<GeocodeHit>();
   useEffect(
     () => void map?.fitBounds(boundsOf(focus), { animate: false }),
     [map, focus],
@@ -114,12 +122,21 @@ export default function BrowserMap({
       <MapNotice message="This browser can't draw maps. Search and typed coordinates still work." />
     );
   return (
-    <div ref={container} style={FILL}>
-      {map &&
-        markers.map(marker => (
-          <BrowserMarker key={marker.id} map={map} marker={marker} />
-        ))}
-    </div>
+    <>
+      <div ref={container} style={FILL}>
+        {map &&
+          markers.map(marker => (
+            <BrowserMarker key={marker.id} map={map} marker={marker} />
+          ))}
+        {map && offersSights && (
+          <SightTargets map={map} sights={sights} onPress={setTapped} />
+        )}
+      </div>
+      <StreetsLine {...streets} isStill={isStill} />
+      {tapped && (
+        <SightSheet sight={tapped} onClose={() => setTapped(undefined)} />
+      )}
+    </>
   );
 }
 

@@ -1,4 +1,3 @@
-import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type {
   FeatureCollection,
   MultiPolygon,
@@ -49,16 +48,5 @@ export function landShape(): MultiPolygon {
       .map(rings =>
         rings.filter(ring => (ring[0]?.[1] ?? 0) > -89).map(unwrapRing),
       ),
-  };
-}
-
-export function townLabels(towns: readonly GeocodeHit[]): FeatureCollection {
-  return {
-    type: "FeatureCollection",
-    features: towns.map(({ name, lat, lng }, rank) => ({
-      type: "Feature",
-      properties: { name, rank },
-      geometry: { type: "Point", coordinates: [lng, lat] },
-    })),
   };
 }

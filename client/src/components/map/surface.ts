@@ -28,6 +28,8 @@ export interface MapProps {
   markers: readonly MapMarker[];
   lines?: readonly MapLine[];
   isStill?: boolean;
+  /** In a browser, a tap on a well-known sight's label offers to save it. */
+  offersSights?: boolean;
   onViewChange?: (view: Viewport) => void;
   onPress?: (point: LatLng) => void;
   onLongPress?: (point: LatLng) => void;

@@ -3,6 +3,7 @@ import {
   type Box,
   type Locality,
   localityAt,
+  sightsIn,
   townsIn,
 } from "@saved-places/common/gazetteer";
 import type { LatLng } from "@saved-places/common/geo";
@@ -14,3 +15,6 @@ export const findTownsIn = (
   area: Box | { countryCode: string },
   limit: number,
 ) => townsIn(area, limit).catch(() => []);
+
+export const findSightsIn = (box: Box, limit: number) =>
+  sightsIn(box, limit).catch(() => []);

@@ -1,21 +1,25 @@
 import type { StyleSpecification } from "maplibre-gl";
 import type { Theme } from "@/ui/theme";
+import { labelLayout, labelPaint, mapColorsOf } from "./labels";
+import { STREETS_SOURCE, streetLabels, streetLayers } from "./streetLayers";
+import { streetsSource } from "./streetTiles";
 
 /** The coast is too coarse for street zoom, so the sea fades out before it. */
 export const COAST_MAX_ZOOM = 9;
 
-export const seaColor = ({ colors, isDark }: Theme) =>
-  isDark ? colors.hues.blue.tint : "#C9DFF2";
+export const SIGHTS = "sights";
 
-/** Its two sources start empty. */
-export function offlineStyle(theme: Theme): StyleSpecification {
-  const { field: ground, outline, textSecondary } = theme.colors;
+/** Outlines and labels that are fed from the device, and the streets of added regions. */
+export function ownStyle(theme: Theme): StyleSpecification {
+  const { field: ground, outline } = theme.colors;
   const data = { type: "FeatureCollection" as const, features: [] };
   return {
     version: 8,
     sources: {
       land: { type: "geojson", data, maxzoom: COAST_MAX_ZOOM - 1 },
       towns: { type: "geojson", data },
+      [SIGHTS]: { type: "geojson", data },
+      [STREETS_SOURCE]: streetsSource(),
     },
     layers: [
       {
@@ -27,7 +31,7 @@ export function offlineStyle(theme: Theme): StyleSpecification {
             ["linear"],
             ["zoom"],
             COAST_MAX_ZOOM - 2,
-            seaColor(theme),
+            mapColorsOf(theme).water,
             COAST_MAX_ZOOM,
             ground,
           ],
@@ -47,23 +51,32 @@ export function offlineStyle(theme: Theme): StyleSpecification {
         maxzoom: COAST_MAX_ZOOM,
         paint: { "line-color": outline, "line-opacity": 0.4 },
       },
+      ...streetLayers(theme),
+      ...streetLabels(theme),
+      {
+        id: SIGHTS,
+        type: "symbol",
+        source: SIGHTS,
+        layout: {
+          ...labelLayout(11),
+          // The dot is the label's first line, so that neither shows without the other.
+          "text-field": ["concat", "●\n", ["get", "name"]],
+          "text-anchor": "top",
+          "text-offset": [0, -0.6],
+          "text-padding": 10,
+        },
+        paint: labelPaint(theme),
+      },
       {
         id: "towns",
         type: "symbol",
         source: "towns",
         minzoom: 1,
         layout: {
-          "text-field": ["get", "name"],
-          "text-font": ["Pretendard-Regular"],
-          "text-size": 12,
+          ...labelLayout(12, "Pretendard-SemiBold"),
           "text-padding": 12,
-          "symbol-sort-key": ["get", "rank"],
         },
-        paint: {
-          "text-color": textSecondary,
-          "text-halo-color": ground,
-          "text-halo-width": 1,
-        },
+        paint: labelPaint(theme),
       },
     ],
   };
