@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     baseURL,
     viewport: { width: 390, height: 844 },
+    // It would copy the app a few seconds into each test. offline.spec.ts lets it.
+    serviceWorkers: "block",
     launchOptions: browserOptions(),
   },
   webServer: {

@@ -1,6 +1,8 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { build } from "esbuild";
+import { getManifest } from "workbox-build";
 import { run } from "./shell";
 import { whenStale } from "./stamps.mjs";
 
@@ -25,6 +27,25 @@ function compress(file: string, quality: number): void {
   writeFileSync(`${file}.gz`, gzipSync(bytes));
 }
 
+async function buildServiceWorker(outDir: string): Promise<void> {
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: outDir,
+    globPatterns: ["**/*"],
+    // Sentry is not fetched until diagnostics are turned on, and is of no use offline.
+    globIgnores: ["metadata.json", "**/sentry-*"],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\.|^maplibre-/,
+    maximumFileSizeToCacheInBytes: 50_000_000,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join("\n"));
+  await build({
+    entryPoints: ["client/serviceWorker/index.ts"],
+    outfile: join(outDir, "serviceWorker.js"),
+    bundle: true,
+    minify: true,
+    define: { APP_FILES: JSON.stringify(manifestEntries) },
+  });
+}
+
 /** Builds the browser app, unless its sources and settings are unchanged. */
 export async function buildWeb(
   outDir = WEB_DIR,
@@ -40,7 +61,7 @@ export async function buildWeb(
     .sort();
   const inputs = sources.flatMap(file => [file, readFileSync(file)]);
 
-  await whenStale(`${outDir}.stamp`, [...settings, ...inputs], () => {
+  await whenStale(`${outDir}.stamp`, [...settings, ...inputs], async () => {
     console.log("Building the browser app...");
     run(`expo export --platform web --output-dir ../${outDir}`, "client");
     // Metro does not bundle the map's worker, and its styles load with it.
@@ -53,6 +74,7 @@ export async function buildWeb(
         `node_modules/maplibre-gl/dist/${file}`,
         join(outDir, `maplibre-${version}`, file),
       );
+    await buildServiceWorker(outDir);
     for (const file of filesUnder(outDir))
       if (COMPRESSIBLE.test(file)) compress(file, brotliQuality);
   });

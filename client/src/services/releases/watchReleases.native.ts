@@ -1,0 +1,2 @@
+/** A phone's store brings its releases. */
+export function watchReleases(_onNewRelease: (reload: () => void) => void) {}
