@@ -19,10 +19,6 @@ export function distanceMeters(from: LatLng, to: LatLng): number {
   return 2 * EARTH_RADIUS_METERS * Math.asin(Math.min(1, halfChord));
 }
 
-/** The least of these names a point's town. The nearest is often a suburb, so size counts too. */
-export const townRemoteness = (meters: number, population = 0) =>
-  (meters + 300) / Math.sqrt(population + 500);
-
 export type Vector = readonly [x: number, y: number, z: number];
 
 /** In metres from the Earth's centre, where the date line is nothing special. */

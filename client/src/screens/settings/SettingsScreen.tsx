@@ -46,7 +46,8 @@ export default function SettingsScreen() {
         </Text>
         <Text variant="caption" tone="secondary" centered>
           Roads and addresses © OpenStreetMap contributors (ODbL). Towns from
-          GeoNames (CC BY 4.0). Outlines from Natural Earth.
+          GeoNames (CC BY 4.0). Sights are model-labelled. Outlines from Natural
+          Earth.
         </Text>
       </PageBody>
     </Page>

@@ -7,6 +7,7 @@ function anchorsOf(index: NameIndex, query: TypedWord[]): TypedWord[] {
     word =>
       !word.senses &&
       !word.isOpen &&
+      !word.isPart &&
       word.text.length > 2 &&
       word.areas.length === 0 &&
       !index.whereWords.has(word.text),
@@ -18,7 +19,7 @@ function anchorsOf(index: NameIndex, query: TypedWord[]): TypedWord[] {
 
 /** The places that may fit, by a quick look at their letters. */
 export function findCandidates(index: NameIndex, query: TypedWord[]) {
-  const telling = query.filter(word => !word.senses);
+  const telling = query.filter(word => !word.senses && !word.isPart);
   const found = new Set<Listing>();
   const holdsAll = (listing: Listing) => {
     for (let at = 0; at < telling.length; at++) {

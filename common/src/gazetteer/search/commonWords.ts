@@ -53,7 +53,7 @@ const SENSES: [words: string, kinds: EntryKind[]][] = [
   ["fort fortress citadel fortaleza", GRAND],
   ["ruins ruin archaeological site", ["ruins", "temple"]],
   ["tower towers torre tour turm", ["tower", "landmark"]],
-  ["building skyscraper", ["tower", ...BUILT]],
+  ["building bldg skyscraper", ["tower", ...BUILT]],
   ["monument memorial", [...BUILT, "cemetery"]],
   ["statue", [...BUILT, "temple"]],
   ["fountain fontana fuente fontaine", BUILT],
@@ -107,6 +107,14 @@ const SENSES: [words: string, kinds: EntryKind[]][] = [
   ["centre center centro", []],
   ["city town village", [...TOWNS, "ruins"]],
 ];
+
+/** A part of a famous sight, or a way to see it: "Louvre pyramid", "Alcatraz ferry". */
+export const PART_WORDS = new Set(
+  spell(`entrance pyramid pyramids clock prison tomb mausoleum dome steps stairs
+  walls crossing fountains cable car gondola funicular summit top observation
+  deck view sunrise sunset complex grounds amphitheatre amphitheater ferry boat
+  cruise tour tours walk experience exhibition visitor opening hours`),
+);
 
 const senses = new Map<string, Sense[]>();
 for (const [words, kinds] of SENSES) {

@@ -1,3 +1,4 @@
+import { isSettlement } from "../entry";
 import { toWord, type Word } from "./commonWords";
 import type { Listing } from "./nameIndex";
 import { doubtOfWhere, type TypedWord } from "./query";
@@ -5,6 +6,8 @@ import { joinWords, spell } from "./spelling";
 
 const COMMON_WEIGHT = 0.35;
 const KIND_DOUBT = 0.4;
+const PART_DOUBT = 2;
+const FAME_FOR_PARTS = 6;
 
 /** How well a query fits one name of a place. */
 export interface Fit {
@@ -93,7 +96,11 @@ const namesItsKind = (typed: TypedWord, { entry }: Listing) =>
   typed.senses?.some(sense => sense.kinds.includes(entry.kind));
 
 /** What a typed word that is not in the name costs. Infinity rules the place out. */
-function doubtOfExtra(typed: TypedWord, listing: Listing): number {
+function doubtOfExtra(
+  typed: TypedWord,
+  listing: Listing,
+  isWhole: boolean,
+): number {
   if (typed.isFiller) return 0.1;
   if (namesItsKind(typed, listing)) return KIND_DOUBT;
   const doubt = doubtOfWhere(typed, listing);
@@ -102,7 +109,11 @@ function doubtOfExtra(typed: TypedWord, listing: Listing): number {
   const isInAnotherName =
     listing.letters.includes(`|${typed.text}|`) ||
     listing.names?.some(name => name.some(word => isSameWord(typed, word)));
-  return isInAnotherName ? Math.min(doubt, 0.5) : doubt;
+  if (isInAnotherName) return 0.5;
+  const { entry } = listing;
+  const mayHaveParts =
+    isWhole && entry.fame >= FAME_FOR_PARTS && !isSettlement(entry);
+  return typed.isPart && mayHaveParts ? PART_DOUBT : doubt;
 }
 
 /** How much of a name was typed, by the weight of its words. */
@@ -153,16 +164,18 @@ function fitName(
     (own > 0 ? extras.length > 0 : city > 0 && extras.some(isElsewhere))
   )
     return undefined;
-  let doubt = nameAt > 0 ? 0.1 : 0;
-  for (let at = 0; at < query.length; at++)
-    if (!used[at]) doubt += doubtOfExtra(query[at] as TypedWord, listing);
-  if (doubt === Infinity) return undefined;
   const share = typed / all;
   const isWhole = share > 0.99;
+  let doubt = nameAt > 0 ? 0.1 : 0;
+  for (let at = 0; at < query.length; at++)
+    if (!used[at])
+      doubt += doubtOfExtra(query[at] as TypedWord, listing, isWhole);
+  if (doubt === Infinity) return undefined;
   const isFull = isWhole || (own > 0 && typedOwn === own);
   const quality = 2 * share + (isFull ? 1.3 : 0) + (isWhole ? 0.7 : 0) - doubt;
-  // One kind typed for another, as a cathedral for a church, may be another place.
-  return { quality, isFull: isFull && (isWhole || !addsKind), isWhole, nameAt };
+  // A part of it, or a cathedral typed for a church, may be another place.
+  const isItself = doubt < PART_DOUBT && (isWhole || !addsKind);
+  return { quality, isFull: isFull && isItself, isWhole, nameAt };
 }
 
 /** The best fit among the place's names. None if a typed word has no part in it. */

@@ -1,6 +1,6 @@
 import { distanceMeters } from "../../geo";
 import { type Entry, isArea, isSettlement } from "../entry";
-import { toWord, type Word } from "./commonWords";
+import { PART_WORDS, toWord, type Word } from "./commonWords";
 import { type Listing, type NameIndex, runTogether } from "./nameIndex";
 
 const LONGEST_AREA_NAME = 4;
@@ -12,6 +12,8 @@ const DAY_TRIP_FAME = 6;
 export interface TypedWord extends Word {
   /** It may still be half typed. */
   isOpen: boolean;
+  /** It may name a part of a sight, and so be in none of its names. */
+  isPart: boolean;
   /** What a name that holds it contains, whether or not it ends in "s". */
   stem: string;
   /** What a text of words between spaces contains, if it holds this one. */
@@ -33,6 +35,7 @@ export function readQuery(
       senses,
       isFiller,
       isOpen,
+      isPart: texts.length > 1 && PART_WORDS.has(text),
       stem: text.length > 3 && text.endsWith("s") ? text.slice(0, -1) : text,
       spaced: isOpen ? ` ${text}` : ` ${text} `,
       areas: [],
