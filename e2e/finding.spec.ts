@@ -15,6 +15,29 @@ const checkbox = (page, name) => page.getByRole("checkbox", { name });
 const stored = (page, list) =>
   expect.poll(async () => (await storedData(page))[list]);
 
+test("with no connection, Kyoto's eight best-known sights become a planned trip", async ({
+  page,
+  context,
+}) => {
+  await context.route(/\/(geocode|route|matrix)\b/, route => route.abort());
+  await page.goto("/");
+  await button(page, "Add manually").click();
+  await box(page).pressSequentially("Kyoto");
+  await button(page, /^Kyoto Town/).click();
+  for (let sight = 0; sight < 8; sight++)
+    await page.getByRole("checkbox").nth(sight).click();
+  await button(page, "Save 8 places").click();
+  await button(page, "Plan a trip").click();
+  await expect(page.getByRole("heading", { name: "Kyoto" })).toBeVisible();
+  await stored(page, "tripStops").toHaveLength(8);
+  const { places, tripStops } = await storedData(page);
+  expect(tripStops.filter(stop => stop.dayIndex === null)).toEqual([]);
+  for (const { placeId, dwellMinutes } of tripStops)
+    expect(places.find(({ id }) => id === placeId).stayMinutes).toBe(
+      dwellMinutes,
+    );
+});
+
 test("a second result replaces the first, and is then listed as saved", async ({
   page,
 }) => {

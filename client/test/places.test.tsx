@@ -72,6 +72,21 @@ test("with no Google key, only Android leaves the map out, and says why", async 
   expect(screen.queryByText(/no Google Maps key/) !== null).toBe(isAndroid);
 });
 
+test("with no connection, a town's ticked sights become a planned trip", async () => {
+  await startApp();
+  await tap("Add manually");
+  await typeInto(/^Search, or paste/, "Kyoto");
+  await screen.findByText(/^Town · /, {}, { timeout: 60_000 });
+  await tap(/^Kyoto.*Town · /);
+  for (const sight of (await screen.findAllByRole("checkbox")).slice(0, 8))
+    fireEvent.press(sight);
+  await tap("Save 8 places");
+  await tap("Plan a trip");
+  await screen.findByLabelText("Trip menu", {}, { timeout: 60_000 });
+  const { tripStops } = await storedData();
+  expect(tripStops.filter(stop => stop.dayIndex !== null)).toHaveLength(8);
+});
+
 test("Place Detail opens as a sheet, and shows an edit on coming back", async () => {
   await startApp({ places: [aPlace({ name: "Tea House" })] });
   await tap(/^Tea House/);

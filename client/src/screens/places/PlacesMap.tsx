@@ -34,6 +34,7 @@ import NoMatch from "./NoMatch";
 import PinCard from "./PinCard";
 import PlaceSearch from "./PlaceSearch";
 import { placeMarkers } from "./placeMarkers";
+import TripOffer from "./TripOffer";
 
 const NEIGHBOURHOOD_SPAN = 0.03;
 /** Zooming cannot part places this close, so they are listed instead. */
@@ -145,6 +146,7 @@ export default function PlacesMap({ onShowList }: Props) {
       <FilterChips filtersAtom={filtersAtom} />
       <CloseMatchesNote />
       <HiddenNotice />
+      <TripOffer />
       <View style={styles.side}>
         <IconButton
           icon={LocateFixed}

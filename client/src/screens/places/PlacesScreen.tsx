@@ -25,6 +25,8 @@ import SelectionBar from "./SelectionBar";
 import SelectionHeader from "./SelectionHeader";
 import SortSheet from "./SortSheet";
 import { pickedIdsAtom, selectedIdsAtom } from "./selection";
+import TripOffer from "./TripOffer";
+import { useLocalityFill } from "./useLocalityFill";
 import { usePreparedSearch } from "./usePreparedSearch";
 
 const placeCountAtom = atom(get => get(placesAtom).length);
@@ -35,6 +37,7 @@ export default function PlacesScreen() {
   const selected = useAtomValue(selectedIdsAtom);
   const setPicked = useSetAtom(pickedIdsAtom);
   usePreparedSearch(count);
+  useLocalityFill();
   const [showsMap, setShowsMap] = useState(false);
   const [showsMenu, setShowsMenu] = useState(false);
   const backToList = useCallback(() => {
@@ -99,6 +102,7 @@ export default function PlacesScreen() {
           <FilterChips filtersAtom={filtersAtom} />
           <CloseMatchesNote />
           <HiddenNotice />
+          <TripOffer />
           <PlaceList selected={selected} />
         </>
       )}
