@@ -57,6 +57,12 @@ export const sightsNear = async (point: LatLng, meters: number) =>
     .sort((a, b) => a.meters - b.meters)
     .map(({ item }) => toHit(item));
 
+export const townNamesNear = async (point: LatLng, meters: number) =>
+  (await loadAtlas()).grid
+    .within(point, meters)
+    .filter(({ item }) => isSettlement(item) || item.kind === "quarter")
+    .flatMap(({ item }) => [item.name, ...item.otherNames]);
+
 export async function sightsIn(box: Box, limit: number) {
   const passes = (entry: Entry) => isSight(entry) && isInBox(entry, box);
   return bestKnown((await loadAtlas()).sights, passes, limit).map(toHit);

@@ -56,6 +56,12 @@ export const sightsNear = async (
   meters: number,
 ): Promise<GeocodeHit[]> => (await load()).sightsNear(point, meters);
 
+/** Every name of the towns, villages and quarters within this distance. */
+export const townNamesNear = async (
+  point: LatLng,
+  meters: number,
+): Promise<string[]> => (await load()).townNamesNear(point, meters);
+
 /** Sights, stations and airports in a map's view, best known first. */
 export const sightsIn = async (
   box: Box,

@@ -9,6 +9,7 @@ export type FaultCode =
   | "storage-write"
   | "backend-answer"
   | "file-save"
+  | "import"
   | "share-read"
   | "sign-in"
   | "test"

@@ -9,3 +9,6 @@ export function textToAdd(url: string): string | undefined {
   const query = /^(?:savedplaces:\/\/)?\/?add\/?\?([^#]*)/i.exec(url)?.[1];
   return new URLSearchParams(query).get("text") || undefined;
 }
+
+/** A file that another app hands over, as opposed to text or a link. */
+export const isFileUri = (text: string) => /^(?:file|content):\/\//.test(text);

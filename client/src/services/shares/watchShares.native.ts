@@ -3,14 +3,15 @@ import { addEventListener, getInitialURL } from "expo-linking";
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
 import { AppState } from "react-native";
 import { diagnostics } from "@/services/diagnostics";
-import { type ReceiveShare, textToAdd } from "./source";
+import { isFileUri, type ReceiveShare, textToAdd } from "./source";
 
 // The "resolved" calls of expo-sharing would fetch whatever was shared.
 const readPayloads = () =>
   joinShare(
     getSharedPayloads()
       .filter(({ shareType }) => shareType === "text" || shareType === "url")
-      .map(({ value }) => value),
+      .map(({ value }) => value)
+      .filter(value => !isFileUri(value)),
   );
 
 export function watchShares(receive: ReceiveShare): () => void {

@@ -1,9 +1,14 @@
 // What placing asks of the gazetteer. A browser that cannot load it knows nothing.
 import { countryNamed } from "@saved-places/common/addressParts";
-import { findByName, sightsNear } from "@saved-places/common/gazetteer";
+import {
+  findByName,
+  sightsNear,
+  townNamesNear,
+} from "@saved-places/common/gazetteer";
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type { Address } from "@/domain/shares/placing/fitAddress";
+import { wordsOfName } from "@/domain/shares/placing/fitName";
 import { VIEW_REACH_METERS } from "@/domain/shares/placing/judgeHits";
 import { isSettlement } from "@/domain/shares/placing/placeKinds";
 
@@ -27,19 +32,60 @@ function remembering<Answer>() {
   };
 }
 const rememberSights = remembering<GeocodeHit>();
+const rememberTowns = remembering<GeocodeHit>();
+const rememberTownWords = remembering<string>();
 
-export function findSightsAround({ lat, lng }: LatLng) {
+function cellOf({ lat, lng }: LatLng) {
   const snap = (degrees: number) =>
     Math.round(degrees * CELLS_PER_DEGREE) / CELLS_PER_DEGREE;
   const centre = { lat: snap(lat), lng: snap(lng) };
-  return rememberSights(`${centre.lat} ${centre.lng}`, () =>
-    sightsNear(centre, CELL_REACH_METERS),
-  );
+  return { centre, key: `${centre.lat} ${centre.lng}` };
 }
 
+export function findSightsAround(point: LatLng) {
+  const { centre, key } = cellOf(point);
+  return rememberSights(key, () => sightsNear(centre, CELL_REACH_METERS));
+}
+
+const tellingWords = new Map<string, string>();
+
+/** The longest word of its own, which any spelling of the name holds. */
+function tellingWordOf(name: string) {
+  let word = tellingWords.get(name);
+  if (word === undefined) {
+    const [longest] = wordsOfName(name).sort(
+      (a, b) =>
+        Number(!b.senses) - Number(!a.senses) || b.text.length - a.text.length,
+    );
+    word = longest?.text ?? name;
+    tellingWords.set(name, word);
+  }
+  return word;
+}
+
+/** Spares most rows of a long list a search of the whole world. */
+async function mayNameTown(
+  name: string,
+  { centre, key }: ReturnType<typeof cellOf>,
+) {
+  const words = await rememberTownWords(key, async () =>
+    (await townNamesNear(centre, CELL_REACH_METERS)).map(tellingWordOf),
+  );
+  const letters = wordsOfName(name)
+    .map(word => word.text)
+    .join("");
+  return words.some(word => letters.includes(word));
+}
+
+/** With `near`, towns far from it may be left out. */
 export async function findTownsNamed(name: string, near?: LatLng) {
-  const hits = await findByName(name, near).catch(() => []);
-  return hits.filter(hit => hit.isFullMatch && isSettlement(hit));
+  const cell = near && cellOf(near);
+  if (cell && !(await mayNameTown(name, cell))) return [];
+  return rememberTowns(`${cell?.key} ${name}`, async () =>
+    (await findByName(name, cell?.centre)).filter(
+      hit => hit.isFullMatch && isSettlement(hit),
+    ),
+  );
 }
 
 /** The smallest known town that the address names, near the hint if there is one. */

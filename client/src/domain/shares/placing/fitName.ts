@@ -157,15 +157,29 @@ function fitWords(
   return isLead ? NAME_FIT.related : NAME_FIT.none;
 }
 
+/** The words that are the name's own: they say neither what nor where it is. */
+const ownWordsOf = oncePer(({ head, townWords, nearbyWords }: SoughtName) =>
+  head.filter(
+    ({ text, senses, isFiller }) =>
+      !senses && !isFiller && !townWords.has(text) && !nearbyWords.has(text),
+  ),
+);
+
+/** A name with words of its own fits only a place that has one of its plain words. */
+function mayFit(sought: SoughtName, hit: GeocodeHit) {
+  const theirInitials = initialsOf(hit);
+  return (
+    ownWordsOf(sought).length === 0 ||
+    sought.whole.some(
+      (word, at) =>
+        (!word.senses || at === 0) && theirInitials.has(initials(word)),
+    )
+  );
+}
+
 /** How well the best of a place's names fits, in any order and language. */
 export function fitName(sought: SoughtName, hit: GeocodeHit): NameFit {
-  const theirInitials = initialsOf(hit);
-  if (
-    !sought.whole.some(word =>
-      word.senses ? !word.isFiller : theirInitials.has(initials(word)),
-    )
-  )
-    return NAME_FIT.none;
+  if (!mayFit(sought, hit)) return NAME_FIT.none;
   let best: NameFit = NAME_FIT.none;
   const hasHead = isBusiness(hit) && sought.head.length < sought.whole.length;
   for (const theirs of namesOf(hit)) {
