@@ -9,6 +9,7 @@ import { categoriesAtom } from "@/store/atoms";
 import Chip from "@/ui/components/Chip";
 import ChipRow from "@/ui/components/ChipRow";
 import CityChip from "./CityChip";
+import ListChips from "./lists/ListChips";
 
 interface Props {
   filtersAtom: PrimitiveAtom<PlaceFilters>;
@@ -21,6 +22,7 @@ export default memo(function FilterChips({ filtersAtom }: Props) {
       isFavorite: atom(get => get(filtersAtom).isFavorite),
       isVisited: atom(get => get(filtersAtom).isVisited),
       city: atom(get => get(filtersAtom).city),
+      lists: atom(get => get(filtersAtom).lists),
       categoryIds: atom(get => get(filtersAtom).categoryIds),
     }),
     [filtersAtom],
@@ -28,6 +30,7 @@ export default memo(function FilterChips({ filtersAtom }: Props) {
   const isFavorite = useAtomValue(parts.isFavorite);
   const isVisited = useAtomValue(parts.isVisited);
   const city = useAtomValue(parts.city);
+  const lists = useAtomValue(parts.lists);
   const categoryIds = useAtomValue(parts.categoryIds);
   const categories = useAtomValue(categoriesAtom);
   const lookOf = useCategoryLook();
@@ -68,6 +71,7 @@ export default memo(function FilterChips({ filtersAtom }: Props) {
           />
         ))}
       </ChipRow>
+      <ListChips chosen={lists} onChange={lists => set({ lists })} />
     </>
   );
 });

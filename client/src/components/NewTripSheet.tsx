@@ -1,33 +1,45 @@
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { inOneStep } from "@/domain/data/change";
+import { ideasOf, type TripSource } from "@/domain/lists/tripSources";
 import { createTrip } from "@/domain/trips/changes";
+import { MAX_TRIP_NAME_LENGTH } from "@/domain/trips/schema";
 import { addStops } from "@/domain/trips/stopChanges";
+import { cutText } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
 import { newId } from "@/services/ids";
-import { settingsAtom } from "@/store/atoms";
+import { placesAtom, settingsAtom } from "@/store/atoms";
+import TripSourceField from "./lists/TripSourceField";
 import TripForm from "./TripForm";
 
 interface Props {
   /** They go on its only day, or else wait on its backup list. */
   placeIds?: readonly string[];
+  source?: TripSource;
   onCreated: (tripId: string) => void;
   onClose: () => void;
 }
 
+const nameAfter = (source?: TripSource) =>
+  cutText(source?.name ?? "", MAX_TRIP_NAME_LENGTH);
+
 export default function NewTripSheet({
   placeIds = [],
+  source: givenSource,
   onCreated,
   onClose,
 }: Props) {
   const commit = useCommit();
   const { defaultMode, longLegMode } = useAtomValue(settingsAtom);
   const [id] = useState(newId);
+  const places = useAtomValue(placesAtom);
+  const [source, setSource] = useState(givenSource);
+  const ideaIds = source ? ideasOf(places, source).map(({ id }) => id) : [];
   return (
     <TripForm
       isNew
       initial={{
-        name: "",
+        name: nameAfter(givenSource),
         dayCount: 1,
         travelMode: defaultMode,
         longLegMode,
@@ -38,13 +50,31 @@ export default function NewTripSheet({
         const dayIndex = values.dayCount === 1 ? 0 : null;
         if (
           !commit(
-            inOneStep(createTrip(id, values), addStops(id, dayIndex, placeIds)),
+            inOneStep(
+              createTrip(id, values),
+              source
+                ? addStops(id, null, ideaIds)
+                : addStops(id, dayIndex, placeIds),
+            ),
           ).ok
         )
           return;
         onClose();
         onCreated(id);
       }}
-    />
+    >
+      {suggestName =>
+        placeIds.length === 0 && (
+          <TripSourceField
+            source={source}
+            ideaCount={ideaIds.length}
+            onChange={chosen => {
+              setSource(chosen);
+              suggestName(nameAfter(chosen));
+            }}
+          />
+        )
+      }
+    </TripForm>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { changedFields } from "@/domain/data/change";
 import { isSameValue } from "@/domain/data/recordParts";
 import { MAX_DAY_COUNT, type Trip, tripSchema } from "@/domain/trips/schema";
@@ -58,14 +58,23 @@ interface Props {
   /** `changed` holds only what the user changed since the form opened. */
   onSave: (values: TripFormValues, changed: Partial<TripFormValues>) => void;
   onClose: () => void;
+  /** More fields. `suggestName` fills in the name, unless the user has typed one. */
+  children?: (suggestName: (name: string) => void) => ReactNode;
 }
 
-export default function TripForm({ initial, isNew, onSave, onClose }: Props) {
+export default function TripForm({
+  initial,
+  isNew,
+  onSave,
+  onClose,
+  children,
+}: Props) {
   const [opened] = useState(() => draftOf(initial));
   const [draft, setDraft] = useState(opened);
   const [showsErrors, setShowsErrors] = useState(false);
   const edit = (patch: Partial<typeof opened>) =>
     setDraft(now => ({ ...now, ...patch }));
+  const [isNameTyped, setNameTyped] = useState(false);
   const values = valuesOf(draft);
   const nameError = tripSchema.shape.name.safeParse(values.name).error;
 
@@ -86,9 +95,13 @@ export default function TripForm({ initial, isNew, onSave, onClose }: Props) {
         label="Name"
         isRequired
         value={draft.name}
-        onChangeText={name => edit({ name })}
+        onChangeText={name => {
+          setNameTyped(name !== "");
+          edit({ name });
+        }}
         error={showsErrors ? nameError?.issues[0]?.message : undefined}
       />
+      {children?.(name => isNameTyped || edit({ name }))}
       <DateField
         label="Start date"
         value={draft.startDate}

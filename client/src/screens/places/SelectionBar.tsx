@@ -1,11 +1,13 @@
 import { useAtomValue } from "jotai";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import ListPlus from "lucide-react-native/icons/list-plus";
 import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AddToTripSheet from "@/components/AddToTripSheet";
 import DeletePlacesDialog from "@/components/DeletePlacesDialog";
+import PlaceListsSheet from "@/components/lists/PlaceListsSheet";
 import type { Change } from "@/domain/data/change";
 import { editPlaces, setVisited } from "@/domain/places/changes";
 import { counted } from "@/domain/wording";
@@ -26,7 +28,7 @@ export default function SelectionBar({ placeIds, onDone }: Props) {
   const commit = useCommit();
   const categories = useAtomValue(categoriesAtom);
   const lookOf = useCategoryLook();
-  const [open, setOpen] = useState<"trip" | "category" | "delete">();
+  const [open, setOpen] = useState<"trip" | "category" | "lists" | "delete">();
   const close = () => setOpen(undefined);
   const disabled = placeIds.length === 0;
 
@@ -54,6 +56,13 @@ export default function SelectionBar({ placeIds, onDone }: Props) {
         onPress={() => setOpen("category")}
       />
       <IconButton
+        icon={ListPlus}
+        tone="neutral"
+        label="Change lists"
+        disabled={disabled}
+        onPress={() => setOpen("lists")}
+      />
+      <IconButton
         icon={CircleCheck}
         tone="neutral"
         label="Mark visited"
@@ -69,6 +78,9 @@ export default function SelectionBar({ placeIds, onDone }: Props) {
       />
       {open === "trip" && (
         <AddToTripSheet placeIds={placeIds} onClose={close} />
+      )}
+      {open === "lists" && (
+        <PlaceListsSheet placeIds={placeIds} onClose={close} />
       )}
       {open === "delete" && (
         <DeletePlacesDialog
@@ -99,7 +111,7 @@ export default function SelectionBar({ placeIds, onDone }: Props) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
-    gap: space.sm,
+    gap: space.xs,
     paddingHorizontal: GUTTER,
     paddingVertical: space.sm,
   },

@@ -1,4 +1,5 @@
 import type { Category } from "@/domain/categories/schema";
+import { onAnyList } from "@/domain/lists/lists";
 import { allCountries } from "@/domain/places/countries";
 import { foldWords } from "@/domain/places/foldName";
 import type { Place } from "@/domain/places/schema";
@@ -14,6 +15,7 @@ import {
 export interface PlaceFilters {
   query: string;
   categoryIds: readonly string[];
+  lists: readonly string[];
   city?: City;
   isFavorite: boolean;
   isVisited: boolean;
@@ -21,6 +23,7 @@ export interface PlaceFilters {
 export const NO_FILTERS: PlaceFilters = {
   query: "",
   categoryIds: [],
+  lists: [],
   isFavorite: false,
   isVisited: false,
 };
@@ -99,12 +102,12 @@ export function filterPlaces(
   filters: PlaceFilters,
   categories: readonly Category[],
 ): Matches {
-  const { city, isFavorite, isVisited } = filters;
+  const { city, lists, isFavorite, isVisited } = filters;
   // A deleted category has no chip left to turn it off with.
   const categoryIds = filters.categoryIds.filter(id =>
     categories.some(category => category.id === id),
   );
-  let passed = places;
+  let passed = lists.length > 0 ? onAnyList(places, lists) : places;
   if (isFavorite) passed = passed.filter(place => place.isFavorite);
   if (isVisited) passed = passed.filter(place => place.visitedAt);
   if (city) passed = passed.filter(isInCity(city));

@@ -1,0 +1,90 @@
+import { type Change, editRecords } from "@/domain/data/change";
+import type { Place } from "@/domain/places/schema";
+
+type Names = readonly string[] | undefined;
+
+const isSameName = (a: string, b: string) =>
+  a === b || a.toLowerCase() === b.toLowerCase();
+
+/** These lists too, each once. Undefined for none, as a place stores it. */
+export function withLists(own: Names, added: readonly string[]) {
+  const names = [...(own ?? [])];
+  for (const name of added)
+    if (!names.some(other => isSameName(other, name))) names.push(name);
+  return names.length > 0 ? names : undefined;
+}
+
+export interface List {
+  name: string;
+  count: number;
+}
+
+/** A list exists for as long as a place is on it. */
+export function listsOf(places: readonly Place[]): List[] {
+  const counts = new Map<string, number>();
+  for (const { lists } of places)
+    if (lists)
+      for (const name of lists) counts.set(name, (counts.get(name) ?? 0) + 1);
+  const { compare } = new Intl.Collator();
+  return [...counts]
+    .map(([name, count]) => ({ name, count }))
+    .sort((a, b) => compare(a.name, b.name));
+}
+
+/** The spelling that a typed name already has among the lists. */
+export const spelledAsIn = (lists: readonly List[], name: string) =>
+  lists.find(list => isSameName(list.name, name))?.name ?? name;
+
+const without = (own: Names, name: string) =>
+  own?.filter(other => other !== name);
+
+export const setOnList =
+  (placeIds: readonly string[], name: string, isOn: boolean): Change =>
+  data => ({
+    ...data,
+    places: editRecords(data.places, placeIds, ({ lists }) => ({
+      lists: isOn
+        ? withLists(lists, [name])
+        : withLists(without(lists, name), []),
+    })),
+  });
+
+/** Waiting places carry their lists too. */
+const replaceList =
+  (name: string, replacements: string[]): Change =>
+  data => {
+    const replaceIn = <Item extends { id: string; lists?: string[] }>(
+      items: readonly Item[],
+    ) =>
+      items.map(item =>
+        item.lists?.includes(name)
+          ? {
+              ...item,
+              lists: withLists(without(item.lists, name), replacements),
+            }
+          : item,
+      );
+    return {
+      ...data,
+      places: replaceIn(data.places),
+      keptLinks: replaceIn(data.keptLinks),
+    };
+  };
+
+/** Taking another list's name joins the two. */
+export const renameList = (name: string, newName: string) =>
+  replaceList(name, [newName]);
+
+/** Its places stay. */
+export const removeList = (name: string) => replaceList(name, []);
+
+export const isOnList = (name: string) => (place: Place) =>
+  place.lists?.includes(name) ?? false;
+
+/** The places on any of these lists. A list that is gone has no chip to turn off, so it is ignored. */
+export function onAnyList(places: readonly Place[], names: readonly string[]) {
+  const found = places.filter(({ lists }) =>
+    lists?.some(name => names.includes(name)),
+  );
+  return found.length > 0 ? found : places;
+}
