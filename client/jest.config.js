@@ -15,6 +15,9 @@ const TRANSFORMED = [
   "@rapideditor",
   "@sentry",
   "@exodus",
+  "htmlparser2",
+  "entities",
+  "dom",
 ];
 
 const project = platform => {

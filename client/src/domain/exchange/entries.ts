@@ -1,0 +1,115 @@
+import type { Data } from "@/domain/data/data";
+import { type Comparable, indexDuplicates } from "@/domain/places/duplicates";
+import { foldName } from "@/domain/places/foldName";
+import { identifyLink } from "@/domain/places/linkIdentity";
+import type { Place } from "@/domain/places/schema";
+import type { KeptLink } from "@/domain/shares/schema";
+import { forEachPaced, type Pace, partOf } from "./pace";
+import {
+  isUntouchedGuess,
+  type PlacedRow,
+  rowOfWaiting,
+  titleOf,
+} from "./placedRow";
+import type { Row } from "./row";
+
+/** The rows that mean one place, the best pin first, and what the app has of it. */
+export interface Entry {
+  rows: PlacedRow[];
+  saved?: Place;
+  waiting?: KeptLink;
+}
+
+/** Waiting rows are the same by their map link, or else by name and address. */
+function waitingKey({ name = "", address = "", link }: Row) {
+  const identity = link ? identifyLink(link) : undefined;
+  if (identity) return identity.id ? `#${identity.id.number}` : identity.link;
+  // A blog's page may name many places.
+  const where = foldName(address) || link || "";
+  return `${foldName(name) || name}\n${where}`;
+}
+
+/** A row with no position can still share an id or an address with a place. */
+const comparable = (row: PlacedRow): Comparable => ({
+  name: titleOf(row),
+  lat: row.point?.lat ?? Number.NaN,
+  lng: row.point?.lng ?? Number.NaN,
+  address: row.address,
+  sourceUrl: row.link,
+  isPinApproximate: row.isApproximate || !row.point,
+});
+
+const spotOf = ({ lat, lng }: Comparable) => `${lat},${lng}`;
+/** How a name that once waited is known again after the user has pinned it. */
+const namesakeKeys = (name: string, { lists = [], note }: Partial<Row>) =>
+  [...lists, note].flatMap(mark => (mark ? `${name}\n${mark}` : []));
+
+/** Finds the rows that repeat each other or what the app already holds. */
+export async function gatherEntries(
+  rows: readonly PlacedRow[],
+  { places, keptLinks }: Pick<Data, "places" | "keptLinks">,
+  pace: Pace,
+): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  const pinned = indexDuplicates<Comparable>();
+  const entryOf = new Map<Comparable, Entry>();
+  const bySpot = new Map<string, Comparable>();
+  const byNamesake = new Map<string, Comparable>();
+  /** Saved guesses whose exact pin a row has brought. */
+  const outdated = new Set<Comparable>();
+  const unpinned = new Map<string, Entry>();
+
+  function addPin(pin: Comparable, entry: Entry) {
+    pinned.add(pin);
+    entryOf.set(pin, entry);
+    bySpot.set(spotOf(pin), pin);
+  }
+
+  function findPin(row: PlacedRow, pin: Comparable) {
+    const duplicate = pinned.find(pin, other => !outdated.has(other));
+    if (duplicate) return duplicate;
+    if (!row.point && !row.address && !row.link)
+      return namesakeKeys(pin.name, row)
+        .map(key => byNamesake.get(key))
+        .find(Boolean);
+    // Two names of one well-known sight lead to the very same point.
+    const other = row.best?.rank ? bySpot.get(spotOf(pin)) : undefined;
+    return other?.sourceUrl && row.link ? undefined : other;
+  }
+
+  function take(row: PlacedRow) {
+    const pin = comparable(row);
+    const found = findPin(row, pin);
+    const key = !row.point || unpinned.size > 0 ? waitingKey(row) : "";
+    const waiter = unpinned.get(key);
+    const isFree = !row.point || waiter?.rows.length === 0;
+    const entry = (found && entryOf.get(found)) ??
+      (isFree ? waiter : undefined) ?? { rows: [] };
+    if (entry.rows.push(row) === 1) entries.push(entry);
+    if (!row.point) return void unpinned.set(key, entry);
+    // A repeat too may bring the name or link by which a later row is known.
+    addPin(pin, entry);
+    const { saved } = entry;
+    if (!saved || row.isApproximate || entry.rows.length > 1) return;
+    if (!isUntouchedGuess(saved)) return;
+    outdated.add(saved);
+    addPin({ ...saved, ...row.point, isPinApproximate: false }, entry);
+  }
+
+  await forEachPaced(places, partOf(pace, 0, 0.3), saved => {
+    addPin(saved, { rows: [], saved });
+    for (const key of namesakeKeys(saved.name, saved))
+      byNamesake.set(key, saved);
+  });
+  await forEachPaced(keptLinks, partOf(pace, 0.3, 0.3), waiting =>
+    unpinned.set(waitingKey(rowOfWaiting(waiting)), { rows: [], waiting }),
+  );
+  const bestFirst = rows
+    .filter(row => row.point && !row.isApproximate)
+    .concat(
+      rows.filter(row => row.point && row.isApproximate),
+      rows.filter(row => !row.point),
+    );
+  await forEachPaced(bestFirst, partOf(pace, 0.3, 1), take);
+  return entries;
+}

@@ -1,0 +1,37 @@
+import { formatPoint } from "@saved-places/common/geo";
+import type { Place } from "@/domain/places/schema";
+import type { KeptLink } from "@/domain/shares/schema";
+import type { Placement } from "@/domain/shares/sharedPlace";
+import type { Row } from "./row";
+
+/** A row, and where it was found to lie. It has a `point` unless it must wait. */
+export type PlacedRow = Row &
+  Pick<Placement, "isApproximate" | "best" | "city" | "countryCode">;
+
+export const titleOf = ({ name, address, point, link }: Row) =>
+  name ?? address ?? (point ? formatPoint(point) : (link ?? ""));
+
+/** A waiting place's `text`: its address and link, or else its name. */
+export const waitingText = (row: Row) =>
+  [row.address, row.link].filter(Boolean).join("\n") || titleOf(row);
+
+const LINK = /^(?:[a-z.]+:(?:\/\/)?|www\.|maps\.)\S+$/i;
+
+/** The reverse of `waitingText`. */
+export function rowOfWaiting({ text, name, note, lists = [] }: KeptLink): Row {
+  const lines = text === name ? [] : text.split("\n");
+  const address = lines.filter(line => !LINK.test(line)).join(", ");
+  const link = lines.find(line => LINK.test(line));
+  return { name, address: address || undefined, link, note, lists };
+}
+
+export const rowOfPlace = ({ name, address, sourceUrl }: Place): Row => ({
+  name,
+  address,
+  link: sourceUrl,
+  lists: [],
+});
+
+/** Only such a pin may be improved without asking. */
+export const isUntouchedGuess = (place: Place) =>
+  Boolean(place.isPinApproximate) && !place.isPinMoved;

@@ -1,0 +1,179 @@
+import { parseCoordinates } from "@saved-places/common/coordinates";
+import { findLinks } from "@saved-places/common/links/findLinks";
+import { MAX_SHARED_TEXT_LENGTH } from "@saved-places/common/wire/links";
+import {
+  emptyReading,
+  joinNotes,
+  type Reading,
+  type Row,
+} from "@/domain/exchange/row";
+
+const BULLET =
+  /^(?:(?:[-*+](?=\s|\p{L})|[•·‣◦▪●○■□☐☑✓✔–—→>・①-⑳]|\[[ xX]?\]|[(#]?\d{1,3}(?:[.)．、](?!\d)|\s?[-–:]\s)|[a-z]\)|\d\ufe0f?\u20e3)\s*)+/u;
+const EMOJI = String.raw`(?:[\u2600-\u27bf\u2b50\u{1f000}-\u{1faff}]|\ufe0f|\u200d)`;
+const EMOJI_AT_ENDS = new RegExp(
+  `^(?:\\s|${EMOJI})+|(?:\\s?${EMOJI}){1,12}$`,
+  "gu",
+);
+const MARKDOWN_LINK = /\[([^[\]]+)\]\((https?:\S+)\)/g;
+const WEB_LINK = /https?:\/\/\S+/g;
+const WHEN =
+  "day \\d+|morning|afternoon|evening|breakfast|lunch|dinner|(?:mon|tues|wednes|thurs|fri|satur|sun)day|\\d\\d?:\\d\\d(?: ?[ap]m)?|\\d\\d? ?[ap]m";
+const HEADING = new RegExp(`^#+ |[:：]$|^(?:${WHEN})$`, "i");
+/** Words before the name that belong in the note. */
+const LEAD_IN = new RegExp(
+  `^(?:(?:${WHEN})(?: ?[-–—:]| at) |\\d\\d?:\\d\\d |(?:(?:also|definitely|you (?:must|have to|should)) )?(?:visit|check out|go to|don['’]t miss) )`,
+  "i",
+);
+/** A dash, a colon, a bracket, or the end of a clause or sentence. */
+const NOTE_START =
+  /\s[-–—|]+\s|\s?—\s?|:\s|：|\s(?=\()|(?=（)|,\s(?=\p{Ll})|[.!]\s(?=\S+\s\S+\s)/gu;
+const SHORT_WORD_AT_END = /(?:^|[\s.])\p{L}{1,3}$/u;
+const ADDRESS =
+  /\b\d{4,6}\b|\d.*,|,.*\d|^\d+\w? \S+ (?:st|street|ave|road|rd)\b/i;
+const MOST_LINES_OF_A_SHARE = 3;
+
+interface Line {
+  words: string;
+  /** Its first map link. Other links stay among `otherLinks`. */
+  link?: string;
+  otherLinks: string[];
+  isBulleted: boolean;
+  indent: number;
+  followsGap: boolean;
+}
+
+function readLine(raw: string, followsGap: boolean): Line {
+  const unmarked = raw.trim().replace(/\*\*|__/g, "");
+  const bare = unmarked.replace(BULLET, "").replace(MARKDOWN_LINK, "$1 $2 ");
+  const link = findLinks(bare)[0]?.link.text;
+  const rest = link ? bare.replace(link, "") : bare;
+  const words = rest.replace(WEB_LINK, "").replace(/\s+/g, " ");
+  return {
+    words: (words === bare ? words : words.replace(/\( ?\)|[-–—: ]{1,4}$/g, ""))
+      .replace(EMOJI_AT_ENDS, "")
+      .trim(),
+    link,
+    otherLinks: rest.match(WEB_LINK) ?? [],
+    isBulleted: BULLET.test(unmarked),
+    indent: raw.search(/\S/),
+    followsGap,
+  };
+}
+
+const readLines = (text: string) =>
+  text
+    .split(/\r\n?|\n/)
+    .flatMap((raw, at, all) =>
+      /[\p{L}\p{N}]/u.test(raw) ? readLine(raw, !all[at - 1]?.trim()) : [],
+    );
+
+/** "Name - why to go". The full stop of "St." or "Mt." ends nothing. */
+function splitNote(words: string): [name: string, note?: string] {
+  for (const { 0: mark, index } of words.matchAll(NOTE_START)) {
+    const name = words.slice(0, index);
+    if (!name || (mark[0] === "." && SHORT_WORD_AT_END.test(name))) continue;
+    const note = words.slice(index + mark.length);
+    return [name, note.replace(/^[(（]([^()（）]*)[)）]$/, "$1")];
+  }
+  return [words.replace(/(\p{L}{4})[.!,]{1,3}$/u, "$1")];
+}
+
+function toRow({ words, link, otherLinks }: Line): Row {
+  const point = parseCoordinates(words);
+  if (point) return { point, link, lists: [] };
+  const leadIn = LEAD_IN.exec(words)?.[0] ?? "";
+  const [name, note] = splitNote(words.slice(leadIn.length));
+  const notedPoint = note ? parseCoordinates(note) : undefined;
+  const when = new RegExp(WHEN, "i").exec(leadIn)?.[0];
+  const isOnlyALink = !name && !link;
+  return {
+    name: name.trim() || undefined,
+    point: notedPoint,
+    link: isOnlyALink ? otherLinks[0] : link,
+    note: joinNotes([
+      when,
+      notedPoint ? undefined : note,
+      ...otherLinks.slice(isOnlyALink ? 1 : 0),
+    ]),
+    lists: [],
+  };
+}
+
+/** Adds a line to the row above, if it only says more about that place. */
+function continues(row: Row, opening: Line, line: Line): boolean {
+  if (line.followsGap || (line.link && row.link)) return false;
+  const isBelow = line.indent > opening.indent;
+  if (line.isBulleted && !isBelow) return false;
+  const isAddress = !row.address && !row.link && ADDRESS.test(line.words);
+  if (isAddress && !line.link && splitNote(line.words)[1] === undefined)
+    row.address = line.words;
+  else if (!line.words || isBelow || (opening.isBulleted && !line.link))
+    row.note = joinNotes([row.note, line.words, ...line.otherLinks]);
+  else return false;
+  row.link ??= line.link;
+  return true;
+}
+
+export interface PastedList extends Reading {
+  /** The heading above each row, which may name its town. */
+  headings: (string | undefined)[];
+}
+
+/** Reads lines as a friend or a blog writes them. */
+export function readPastedList(text: string): PastedList {
+  const lines = readLines(text);
+  const list: PastedList = { ...emptyReading(), headings: [] };
+  const hasBullets = lines.some(line => line.isBulleted);
+  let heading: string | undefined;
+  let opening: Line | undefined;
+  lines.forEach((line, at) => {
+    const next = lines[at + 1];
+    const introducesBullets =
+      next?.isBulleted &&
+      (line.isBulleted
+        ? next.indent > line.indent && /^day \d+\b/i.test(line.words)
+        : line.followsGap && !line.link);
+    const namesLinkBelow = next?.link && !next.words && !next.followsGap;
+    const isGreeting =
+      at === 0 &&
+      hasBullets &&
+      !line.isBulleted &&
+      !line.link &&
+      next?.followsGap;
+    if (
+      isGreeting ||
+      introducesBullets ||
+      (HEADING.test(line.words) && !namesLinkBelow)
+    ) {
+      heading = line.words.replace(/^#+ |[:：]$/g, "");
+      list.skipped.heading += 1;
+      opening = undefined;
+      return;
+    }
+    const above = list.rows[list.rows.length - 1];
+    if (above && opening && continues(above, opening, line)) return;
+    opening = line;
+    list.rows.push(toRow({ ...line, words: line.words.replace(/:$/, "") }));
+    list.headings.push(heading);
+  });
+  return list;
+}
+
+/** Whether a text names several places, and is not just what map apps share. */
+export function isPastedList(text: string): boolean {
+  if (!text.includes("\n") || /^\s*BEGIN:VCARD/i.test(text)) return false;
+  // The link reader is the one to refuse a text that is too long.
+  if (text.length > MAX_SHARED_TEXT_LENGTH) return false;
+  const lines = readLines(text);
+  const { rows } = readPastedList(text);
+  if (rows.length < 2) return false;
+  if (lines.some(line => line.isBulleted)) return true;
+  const linkCount = lines.filter(line => line.link).length;
+  if (linkCount === 0) return !parseCoordinates(text.replace(/\s+/g, " "));
+  const areShares =
+    lines.length <= linkCount * MOST_LINES_OF_A_SHARE &&
+    lines.every(line => !(line.link && line.words)) &&
+    !lines[lines.length - 1]?.words;
+  return !areShares && rows.some(row => !row.link || row.note);
+}
