@@ -24,7 +24,6 @@ export default function TimeField({
       label={label}
       placeholder={placeholder}
       autoCorrect={false}
-      selectTextOnFocus
       value={text}
       onChangeText={onChangeText}
       onFocus={() => setTyping(true)}

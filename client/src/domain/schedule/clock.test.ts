@@ -97,6 +97,14 @@ test.each([
   expect([times(day), warned(day)]).toEqual([[begins], warnings]);
 });
 
+test("a booking cannot wait out a lunch break", () => {
+  const data = tripOf([[aPlace({ hours: LUNCH_BREAK })]], {
+    startDate: MONDAY,
+  });
+  const [day] = planOf(withStops(data, [{ bookedTime: "11:30" }])).days;
+  expect(warned(day)).toEqual(["Closes at 12:00 30 min before your stay ends"]);
+});
+
 test("the starts given to the solver are exactly those without a warning", () => {
   const time = fc.nat(47).map(half => clockTimeOf(half * 30));
   const week = fc.array(fc.array(fc.tuple(time, time), { maxLength: 2 }), {

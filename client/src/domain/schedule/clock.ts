@@ -114,11 +114,12 @@ export function timeVisit(
   // A booking is kept to the minute, even one before opening time.
   const startIn = ([opens]: Span) =>
     stop.bookedTime ? ready : Math.max(ready, opens);
-  const fitting = spans.find(span => startIn(span) + stay <= span[1]);
+  const next = spans.find(([, closes]) => closes > ready);
+  const choices = stop.bookedTime && next ? [next] : spans;
+  const fitting = choices.find(span => startIn(span) + stay <= span[1]);
   if (!fitting && isClosedOn(hours, weekday))
     return { ...visit, closedWeekday: (weekday + 7) % 7 };
-  const span =
-    fitting ?? spans.find(([, closes]) => closes > ready) ?? spans.at(-1);
+  const span = fitting ?? next ?? spans.at(-1);
   if (!span) return visit;
   visit.startsAt = midnight + startIn(span);
   visit.leavesAt = visit.startsAt + stay;

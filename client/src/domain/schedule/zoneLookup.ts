@@ -1,6 +1,10 @@
 // The two tables here are large, so the app loads this file with `import()`.
 import lookUpZone from "@photostructure/tz-lookup";
-import { getCountry, getTimezone } from "countries-and-timezones";
+import {
+  getAllTimezones,
+  getCountry,
+  getTimezone,
+} from "countries-and-timezones";
 import { isKnownZone, type ZoneOf } from "./zones";
 
 /** The zone map is coarse: a border town may lie this far inside its neighbour. */
@@ -30,10 +34,24 @@ function zoneInCountry({ lat, lng, countryCode }: Spot): string {
   return only && !another ? only : mapped;
 }
 
-/** A zone of nautical time, for a device that does not know a recent zone's name. */
-function zoneByStandardOffset(zone: string): string {
-  const hours = Math.round((getTimezone(zone)?.utcOffset ?? 0) / 60);
-  return `Etc/GMT${hours > 0 ? "-" : "+"}${Math.abs(hours)}`;
+/**
+ * A stand-in for a zone whose name this device lacks: an older name for it, else
+ * a zone with the same offsets. Hermes on iOS may know Calcutta but not Kolkata.
+ */
+function knownTwin(zone: string): string {
+  const wanted = getTimezone(zone);
+  const twins = Object.values(getAllTimezones({ deprecated: true })).filter(
+    ({ utcOffset, dstOffset }) =>
+      utcOffset === wanted?.utcOffset && dstOffset === wanted.dstOffset,
+  );
+  const region = zone.split("/")[0] ?? "";
+  return (
+    [
+      ...twins.filter(({ aliasOf }) => aliasOf === zone),
+      ...twins.filter(({ name }) => name.startsWith(region)),
+      ...twins,
+    ].find(({ name }) => isKnownZone(name))?.name ?? zone
+  );
 }
 
 const zones = new WeakMap<Spot, string>();
@@ -43,7 +61,7 @@ export const zoneOf: ZoneOf = place => {
   let zone = zones.get(place);
   if (!zone) {
     zone = zoneInCountry(place);
-    if (!isKnownZone(zone)) zone = zoneByStandardOffset(zone);
+    if (!isKnownZone(zone)) zone = knownTwin(zone);
     zones.set(place, zone);
   }
   return zone;

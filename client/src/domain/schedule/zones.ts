@@ -36,8 +36,8 @@ function formatFor(timeZone: string) {
 export const isKnownZone = (zone: string) => formatFor(zone) !== undefined;
 
 /**
- * Minutes ahead of UTC. It is read from a formatted date, since Hermes has no
- * `timeZoneName: "longOffset"`. An iPhone may write that date in 24 hours.
+ * Minutes ahead of UTC. It is read from a formatted date, which every version of
+ * Hermes can give. An iPhone may write that date in 24 hours.
  */
 export function utcOffsetMinutes(zone: string, instantMs: number): number {
   const at = Math.floor(instantMs / OFFSET_STEP_MS) * OFFSET_STEP_MS;

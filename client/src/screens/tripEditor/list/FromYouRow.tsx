@@ -1,6 +1,6 @@
 import { distanceMeters } from "@saved-places/common/geo";
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { defaultLegMode, legBy } from "@/domain/schedule/legs";
 import type { PlannedDay } from "@/domain/schedule/plan";
 import { MODE_NAMES } from "@/domain/schedule/planWords";
@@ -10,6 +10,8 @@ import Text from "@/ui/components/Text";
 import Touchable from "@/ui/components/Touchable";
 import { useTheme } from "@/ui/theme";
 import { space } from "@/ui/tokens/spacing";
+import { COLUMN_GAP, RAIL_WIDTH } from "./columns";
+import TimeCell from "./TimeCell";
 
 interface Props {
   day: PlannedDay;
@@ -34,11 +36,14 @@ export default function FromYouRow({ day: { stops, dayIndex } }: Props) {
 
   return (
     <Touchable onPress={() => locate(dayIndex)} style={styles.row}>
-      <LocateFixed size={16} color={colors.hues.accent.ink} />
+      <TimeCell />
+      <View style={styles.lead}>
+        <LocateFixed size={16} color={colors.hues.accent.ink} />
+      </View>
       <Text
         variant="captionStrong"
         tone="accent"
-        numberOfLines={1}
+        numberOfLines={2}
         style={styles.words}
       >
         {describeWayFromYou()}
@@ -51,9 +56,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     alignItems: "center",
-    gap: 18,
-    paddingLeft: 22,
+    gap: COLUMN_GAP,
     paddingRight: space.lg,
   },
+  lead: { width: RAIL_WIDTH, alignItems: "center" },
   words: { flex: 1 },
 });

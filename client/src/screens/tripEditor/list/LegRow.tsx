@@ -61,7 +61,8 @@ export default function LegRow({ kind, leg, arriving }: LegContent) {
             {lead}
           </Text>{" "}
           · {detail}
-          {kind === "return" && ` · home ${clock.formatTime(leg.arrivesAt)}`}
+          {kind === "return" &&
+            ` · arrives\u00a0${clock.formatTime(leg.arrivesAt)}`}
         </Text>
       </View>
       <ChevronsUpDown size={14} color={colors.outline} />

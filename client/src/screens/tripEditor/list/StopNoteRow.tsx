@@ -21,7 +21,7 @@ interface Props {
 export default function StopNoteRow({ note, lines, thread, isOnDay }: Props) {
   const { colors } = useTheme();
   const { fontScale } = useEditor().columns;
-  const minHeight = lines * typeScale.meta.lineHeight * fontScale;
+  const minHeight = lines * typeScale.meta.lineHeight * fontScale + space.xs;
   return (
     <View style={[styles.row, !isOnDay && styles.idea, { minHeight }]}>
       {isOnDay && <TimeCell />}

@@ -35,11 +35,13 @@ export function useColumns(uses24Hours: boolean): Columns {
 
 /** A generous share of the font size, by kind of character. */
 const NARROW_LETTER = /[iljtfrI .,'’-]/;
+const WIDE_LETTER = /[mwMWжшщю]/;
 const FIRST_FULL_WIDTH_CODE = 0x2e80;
 function letterWidth(letter: string) {
   if (letter.charCodeAt(0) >= FIRST_FULL_WIDTH_CODE) return 1;
-  if (NARROW_LETTER.test(letter)) return 0.33;
-  return letter === letter.toLowerCase() ? 0.61 : 0.74;
+  if (NARROW_LETTER.test(letter)) return 0.3;
+  if (WIDE_LETTER.test(letter)) return 0.88;
+  return letter === letter.toLowerCase() ? 0.57 : 0.7;
 }
 
 /**

@@ -12,7 +12,7 @@ const USUAL_HEIGHTS: Record<Row["kind"], number> = {
   below: 6,
   transfer: 44,
   stop: 52,
-  stopNote: 20,
+  stopNote: 24,
   timeWarning: 66,
   free: 34,
   leg: 44,
@@ -38,6 +38,7 @@ const MAY_WRAP = new Set<Row["kind"]>([
   "dayNote",
   "limitWarning",
   "timeWarning",
+  "you",
   "transfer",
   "return",
 ]);
