@@ -54,7 +54,8 @@ test("moving a place's pin refreshes its legs, and only those", async ({
   await button(page, "Edit").click();
   await box(page).fill("20.015, 20.005");
   await button(page, "Save").click();
-  await button(page, "Close").click();
+  await expect(button(page, "Save")).toHaveCount(0);
+  await page.getByRole("dialog").getByRole("button", { name: "Close" }).click();
   await expect(button(page, "Walk 21 min · 1.7 km")).toBeVisible();
   expect(asked).toEqual(["20,20.005;20.015,20.005"]);
 });

@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   line: { flexDirection: "row", alignItems: "center", gap: space.sm },
   date: { flexShrink: 1 },
-  menu: { marginLeft: -space.md, marginRight: -space.lg },
+  menu: { marginLeft: -space.md, marginRight: -space.md },
 });
