@@ -85,10 +85,12 @@ export default function PlacesMap({ onShowList }: Props) {
 
   function openCluster(members: Place[], centre: LatLng) {
     if (
-      members.every(place => distanceMeters(place, centre) < SAME_SPOT_METERS)
+      members.some(place => distanceMeters(place, centre) >= SAME_SPOT_METERS)
     )
-      setStacked(members.map(place => place.id));
-    else setFocus(fitBelowControls(members));
+      return setFocus(fitBelowControls(members));
+    // In the order of the list.
+    const isMember = new Set(members);
+    setStacked(places.filter(place => isMember.has(place)).map(({ id }) => id));
   }
 
   const shownView = view ?? focus;

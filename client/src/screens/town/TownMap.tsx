@@ -9,7 +9,7 @@ import { fitPoints, type Viewport, WORLD } from "@/domain/map/viewport";
 import { keyOfHit } from "@/domain/places/results";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { radius } from "@/ui/tokens/radii";
-import { COLUMN_WIDTH, GUTTER } from "@/ui/tokens/spacing";
+import { COLUMN_WIDTH, GUTTER, space } from "@/ui/tokens/spacing";
 
 /** The best-known few outline the town; one far sight would shrink it to a dot. */
 const OUTLINING_SIGHTS = 8;
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
   frame: {
     height: 168,
     marginHorizontal: GUTTER,
+    marginBottom: space.sm,
     borderRadius: radius.small,
     overflow: "hidden",
     pointerEvents: "none",

@@ -27,7 +27,7 @@ export default function Scrim({ opacity, align, onPress, children }: Props) {
           aria-hidden
           tabIndex={-1}
           onPress={event => isSecondTap(event) || onPress()}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, styles.unringed]}
         />
       </Animated.View>
       {children}
@@ -37,5 +37,7 @@ export default function Scrim({ opacity, align, onPress, children }: Props) {
 
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, alignItems: "center" },
+  // A browser puts the focus here first, and would draw a ring round the window.
+  unringed: { outlineStyle: "solid", outlineWidth: 0 },
   scrim: { backgroundColor: colors.scrim },
 }));
