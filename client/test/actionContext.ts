@@ -16,6 +16,10 @@ const offlineServices = () => ({
   files: { removeCopies: async () => {} },
   geocoder: { search: async () => ({ hits: [] }) },
   findLocality,
+  findKeptPlace: async () => ({
+    failure: "offline",
+    requestFailure: "offline",
+  }),
   router: {
     route: async (...leg) => ({ ...estimateLeg(...leg), isEstimate: true }),
     matrix: async () => undefined,

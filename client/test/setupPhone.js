@@ -54,6 +54,13 @@ jest.mock("react-native-maps", () => {
   const Marker = props => createElement(View, { accessible: true, ...props });
   return { __esModule: true, default: MapView, Marker, Polyline: View };
 });
+jest.mock("react-native-webview", () => {
+  const { createElement } = require("react");
+  const { View } = require("react-native");
+  return {
+    WebView: props => createElement(View, { testID: "web-view", ...props }),
+  };
+});
 jest.mock("expo-constants", () => ({
   __esModule: true,
   default: {

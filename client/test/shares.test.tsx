@@ -135,7 +135,7 @@ test("a link kept offline is read when the app is next active", async () => {
   await startApp();
   await tap("Keep for later");
   await act(async () => becomeActive());
-  await tap(/1 ready to review/);
+  await tap("1 needs a pin");
   await tap(/^Eiffel Tower/);
   await tap("Cancel");
   expect(await storedData()).toMatchObject({

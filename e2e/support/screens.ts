@@ -14,7 +14,11 @@ export const awkward = {
   ...sample,
   places: sample.places.map((place, at) =>
     at % 3 === 0 || place.id === firstStop.placeId
-      ? { ...place, name: `${place.name} ${LONG}`.slice(0, 120) }
+      ? {
+          ...place,
+          name: `${place.name} ${LONG}`.slice(0, 120),
+          isPinApproximate: at % 2 === 0,
+        }
       : place,
   ),
   trips: sample.trips.map(each =>
@@ -41,7 +45,9 @@ const share = text => `/add?text=${encodeURIComponent(text)}`;
 /** Every screen and sheet: its address, and the buttons that lead on from there. */
 export const SCREENS = {
   places: ["/"],
-  keptLinks: ["/", /^1 kept link/],
+  waiting: ["/", "1 needs a pin"],
+  checkPins: ["/", /^Check pins/],
+  exactSpot: ["/", /^Check pins/, "Get the exact spot"],
   placesMap: ["/", "Map"],
   placeDetail: [`/places/${firstStop.placeId}`],
   addToTrip: [`/places/${firstStop.placeId}`, "Add to trip"],

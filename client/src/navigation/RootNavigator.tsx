@@ -9,6 +9,7 @@ import { Platform, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import AddPlaceScreen from "@/screens/addPlace/AddPlaceScreen";
 import EditPlaceScreen from "@/screens/addPlace/EditPlaceScreen";
+import CheckPinsScreen from "@/screens/checkPins/CheckPinsScreen";
 import TemplateScreen from "@/screens/packing/TemplateScreen";
 import TripPackingScreen from "@/screens/packing/TripPackingScreen";
 import PlaceDetailScreen from "@/screens/placeDetail/PlaceDetailScreen";
@@ -18,6 +19,7 @@ import SuggestionsScreen from "@/screens/suggestions/SuggestionsScreen";
 import TownScreen from "@/screens/town/TownScreen";
 import TripEditorScreen from "@/screens/tripEditor/TripEditorScreen";
 import TripMapScreen from "@/screens/tripMap/TripMapScreen";
+import WaitingScreen from "@/screens/waiting/WaitingScreen";
 import { diagnostics } from "@/services/diagnostics";
 import { useTheme } from "@/ui/theme";
 import { linking } from "./linking";
@@ -72,6 +74,8 @@ export default function RootNavigator() {
 
         <Stack.Screen name="AddPlace" component={AddPlaceScreen} />
         <Stack.Screen name="Town" component={TownScreen} />
+        <Stack.Screen name="Waiting" component={WaitingScreen} />
+        <Stack.Screen name="CheckPins" component={CheckPinsScreen} />
         <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
         <Stack.Screen
           name="PlaceDetail"

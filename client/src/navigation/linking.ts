@@ -22,6 +22,8 @@ export const linking: LinkingOptions<StackParams> = {
 
       AddPlace: "places/new",
       Town: { path: "places/town", parse: { lat: Number, lng: Number } },
+      Waiting: "places/waiting",
+      CheckPins: "places/check",
       EditPlace: "places/:placeId/edit",
       PlaceDetail: "places/:placeId",
 

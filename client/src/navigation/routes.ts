@@ -28,6 +28,8 @@ export type StackParams = {
       }
     | undefined;
   Town: { name: string; lat: number; lng: number; isForTrip?: boolean };
+  Waiting: undefined;
+  CheckPins: undefined;
   EditPlace: { placeId: string };
   PlaceDetail: { placeId: string };
 

@@ -2,17 +2,17 @@ import {
   type NavigationContainerRefWithCurrent,
   StackActions,
 } from "@react-navigation/native";
-import { MAX_SHARED_TEXT_LENGTH } from "@saved-places/common/wire/links";
-import { useAtomValue, useStore } from "jotai";
+import { useStore } from "jotai";
 import { useCallback, useEffect, useRef } from "react";
 import { AppState } from "react-native";
-import { removeKeptLink, storeLinks } from "@/domain/shares/keptLinks";
-import { formatCount } from "@/domain/wording";
-import { useCommit } from "@/hooks/useCommit";
+import { receiveShare } from "@/actions/receiveShare";
+import { retryWaitingLinks } from "@/actions/retryWaitingLinks";
+import { takeNextShare } from "@/actions/takeNextShare";
+import { counted } from "@/domain/wording";
+import { useAction } from "@/hooks/useAction";
 import { onSecondChance } from "@/services/connectivity/onSecondChance";
 import { watchShares } from "@/services/shares/watchShares";
-import { dataStoreAtom } from "@/store/connection";
-import { newLinksAtom, retryLinksAtom } from "@/store/sharedPlaces";
+import { newLinksAtom } from "@/store/sharedPlaces";
 import { showToast } from "@/ui/toast";
 import type { StackParams } from "./routes";
 
@@ -24,8 +24,9 @@ export function useShareInbox(
   navigator: NavigationContainerRefWithCurrent<StackParams>,
 ) {
   const store = useStore();
-  const commit = useCommit();
-  const { flush } = useAtomValue(dataStoreAtom);
+  const receive = useAction(receiveShare);
+  const takeNext = useAction(takeNextShare);
+  const retry = useAction(retryWaitingLinks);
   const shownId = useRef<string>(undefined);
 
   const showNext = useCallback(() => {
@@ -39,37 +40,33 @@ export function useShareInbox(
     const closedId = shownId.current;
     shownId.current = openId;
     if (openId) return;
-    const links = store.get(newLinksAtom);
-    // Closing a new link's form, unsaved and not kept, lets the link go.
-    if (links.some(link => link.id === closedId))
-      return void commit(removeKeptLink(closedId));
-    // A browser tab in the background leaves the link to the tab that got it.
-    if (links[0] && AppState.currentState !== "background")
-      navigator.dispatch(
-        StackActions.push("AddPlace", { keptLinkId: links[0].id }),
+    const { nextId, waitingCount } = takeNext(closedId);
+    if (waitingCount)
+      showToast(
+        `${counted(waitingCount, "link")} kept for later, on the Places tab`,
       );
-  }, [navigator, store, commit]);
+    // A browser tab in the background leaves the link to the tab that got it.
+    if (nextId && AppState.currentState !== "background")
+      navigator.dispatch(StackActions.push("AddPlace", { keptLinkId: nextId }));
+  }, [navigator, takeNext]);
 
   useEffect(() => {
-    const retry = () => void store.set(retryLinksAtom);
-    retry();
+    void retry();
     const stops = [
       onSecondChance(retry),
       onSecondChance(showNext),
-      store.sub(newLinksAtom, showNext),
+      // The screen that stored the links gets to close itself first.
+      store.sub(newLinksAtom, () => setTimeout(showNext)),
       watchShares(async text => {
-        if (text.length <= MAX_SHARED_TEXT_LENGTH)
-          return commit(storeLinks(text, "now")).ok && flush();
-        showToast(
-          `Couldn't read this share: it is over ${formatCount(MAX_SHARED_TEXT_LENGTH)} characters.`,
-        );
-        return true;
+        const { isSettled, refusal } = await receive(text);
+        if (refusal) showToast(refusal);
+        return isSettled;
       }),
     ];
     return () => {
       for (const stop of stops) stop();
     };
-  }, [store, commit, flush, showNext]);
+  }, [store, receive, retry, showNext]);
 
   return showNext;
 }

@@ -9,6 +9,7 @@ import { newId } from "./ids";
 import { runJob } from "./jobs/runJob";
 import { findLocality } from "./locality";
 import { router } from "./router";
+import { findKeptPlace } from "./shares/findSharedPlace";
 
 /** The outside world, as actions are handed it. */
 export const services = {
@@ -18,6 +19,7 @@ export const services = {
   files: { pickFile, removeCopies, saveFile },
   geocoder,
   findLocality,
+  findKeptPlace,
   router,
   newId,
   runJob,

@@ -1,9 +1,6 @@
 import { atom } from "jotai";
-import {
-  findSharedPlace,
-  type SharedPlace,
-} from "@/services/shares/findSharedPlace";
-import { keptLinksAtom } from "./atoms";
+import type { SharedPlace } from "@/domain/shares/sharedPlace";
+import { keptLinksAtom, placesAtom } from "./atoms";
 
 export const newLinksAtom = atom(get =>
   get(keptLinksAtom).filter(link => link.isNew),
@@ -11,22 +8,15 @@ export const newLinksAtom = atom(get =>
 export const waitingLinksAtom = atom(get =>
   get(keptLinksAtom).filter(link => !link.isNew),
 );
+export const approximateCountAtom = atom(get =>
+  get(placesAtom).reduce(
+    (count, place) => (place.isPinApproximate ? count + 1 : count),
+    0,
+  ),
+);
 
-/** What a retry learned of each kept link, by its text. */
+/** What the last try learned of each waiting link, by its id. The latest comes last. */
 export const retriedLinksAtom = atom<ReadonlyMap<string, SharedPlace>>(
   new Map(),
 );
-const isRetryingAtom = atom(false);
-
-/** Reads the kept links in turn, until one finds no connection. */
-export const retryLinksAtom = atom(null, async (get, set) => {
-  if (get(isRetryingAtom)) return;
-  set(isRetryingAtom, true);
-  for (const { text } of get(waitingLinksAtom)) {
-    if (get(retriedLinksAtom).has(text)) continue;
-    const found = await findSharedPlace(text);
-    if (found.isOffline) break;
-    set(retriedLinksAtom, known => new Map(known).set(text, found));
-  }
-  set(isRetryingAtom, false);
-});
+export const isRetryingLinksAtom = atom(false);

@@ -20,6 +20,7 @@ function withLines(
     return {
       ...known,
       type: "lookup",
+      hasOnlyId: true,
       query: [name, ...rest].join(", "),
       name,
       address,

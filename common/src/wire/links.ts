@@ -36,6 +36,8 @@ export const linkReadingSchema = z.discriminatedUnion("type", [
     query: z.string(),
     /** The words were searched for, and may mean no one place. */
     isSearch: z.boolean().optional(),
+    /** The link has only an id, and the words are from the lines above it. */
+    hasOnlyId: z.boolean().optional(),
   }),
   hinted.extend({
     type: z.literal("unreadable"),

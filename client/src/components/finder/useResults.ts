@@ -57,7 +57,7 @@ export function useResults(words: string, near?: LatLng, keepsSaved = false) {
   return {
     ...groups,
     isSearching: known.words !== words || (asked !== "" && !answer),
-    isBackendOut: answer?.hasFailed,
+    isBackendOut: answer?.failure !== undefined,
   };
 }
 export type Results = ReturnType<typeof useResults>;

@@ -1,5 +1,7 @@
+import { readLinkOffline } from "@saved-places/common/links";
 import { splitShare } from "@saved-places/common/links/findLinks";
 import { type Change, editRecords } from "@/domain/data/change";
+import type { KeptLink } from "./schema";
 
 /** Stores each link of a text once, to open in turn or to wait on Places. */
 export const storeLinks =
@@ -25,14 +27,19 @@ export const storeLinks =
     };
   };
 
-export const keepAllForLater: Change = data => ({
-  ...data,
-  keptLinks: editRecords(
-    data.keptLinks,
-    data.keptLinks.filter(link => link.isNew).map(link => link.id),
-    () => ({ isNew: undefined }),
-  ),
-});
+/** Moves one new link, or else all of them, to the waiting list. */
+export const letWait =
+  (id?: string): Change =>
+  data => ({
+    ...data,
+    keptLinks: editRecords(
+      data.keptLinks,
+      data.keptLinks
+        .filter(link => link.isNew && link.id === (id ?? link.id))
+        .map(link => link.id),
+      () => ({ isNew: undefined }),
+    ),
+  });
 
 export const removeKeptLink =
   (id?: string): Change =>
@@ -40,3 +47,19 @@ export const removeKeptLink =
     data.keptLinks.some(link => link.id === id)
       ? { ...data, keptLinks: data.keptLinks.filter(link => link.id !== id) }
       : data;
+
+/** Its text as a map app would have shared it, with the name on the first line. */
+export const sharedTextOf = ({ name, text }: KeptLink) =>
+  name && text.split("\n", 1)[0] !== name ? `${name}\n${text}` : text;
+
+/** What to call it in a list, with no request. */
+export const titleOf = ({ name, text }: KeptLink) =>
+  name ?? readLinkOffline(text).name ?? text.split("\n", 1).join();
+
+/** Whether only a request can tell where its link leads. */
+export function hasShortLink({ text }: KeptLink): boolean {
+  const reading = readLinkOffline(text);
+  return reading.type === "unreadable" && reading.reason === "offline";
+}
+
+export const holdsWebAddress = (line: string) => /:\/\/|\bwww\./i.test(line);

@@ -13,6 +13,8 @@ export interface Clues {
   near?: LatLng;
   /** `near` is only a map's view, or the other places of a list. */
   isNearAView?: boolean;
+  /** A well-known namesake far from that view is not meant. */
+  mustBeNear?: boolean;
 }
 
 /** Where clues lead. With no `point`, the place has to wait for a pin. */
@@ -36,7 +38,6 @@ export interface Placement {
 export interface SharedPlace extends Placement {
   /** Set when there is nothing to fill the form with. */
   failure?: UnreadableReason;
-  isOffline?: boolean;
   name?: string;
   address?: string;
   note?: string;

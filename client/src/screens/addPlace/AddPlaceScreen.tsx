@@ -2,7 +2,7 @@ import { parseCoordinates, toPoint } from "@saved-places/common/coordinates";
 import { useEffect, useEffectEvent, useState } from "react";
 import { findingOfWords } from "@/domain/places/form/finding";
 import { EMPTY_FORM, isEdited } from "@/domain/places/form/reducer";
-import { keepAllForLater, removeKeptLink } from "@/domain/shares/keptLinks";
+import { removeKeptLink, sharedTextOf } from "@/domain/shares/keptLinks";
 import { counted } from "@/domain/wording";
 import type { ScreenProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
@@ -17,6 +17,7 @@ import { useBox } from "./useBox";
 import { usePlaceForm } from "./usePlaceForm";
 
 export default function AddPlaceScreen({
+  navigation,
   route: { params = {} },
 }: ScreenProps<"AddPlace">) {
   const [placeId] = useState(newId);
@@ -28,14 +29,20 @@ export default function AddPlaceScreen({
     words: params.name ? findingOfWords(params.name) : undefined,
   });
   const { form, draft } = control;
-  const box = useBox(control, kept?.text ?? params.text, kept !== undefined);
+  const box = useBox(
+    control,
+    kept ? sharedTextOf(kept) : params.text,
+    kept !== undefined,
+  );
   const [isManual, setManual] = useState(params.mode === "manual");
   const [isSearching, setSearching] = useState(false);
 
   const text = box.content.kind === "link" ? box.content.text : "";
   const isSeveral = holdsSeveralLinks(text);
-  const link = useLink(control, isSeveral ? "" : text, !box.isAsShared);
-  const openInTurn = useEffectEvent(() => queue.openInTurn(text));
+  const link = useLink(control, isSeveral ? "" : text, kept, box.isAsShared);
+  const openInTurn = useEffectEvent(
+    () => queue.openInTurn(text) && box.clear(),
+  );
   useEffect(() => void (isSeveral && openInTurn()), [isSeveral]);
 
   function enterManually() {
@@ -45,12 +52,12 @@ export default function AddPlaceScreen({
   }
 
   function searchInstead() {
-    box.clear();
+    box.type(draft.point ? "" : draft.name);
     setSearching(true);
   }
 
   const shared = form.link && link.filled;
-  const isInDoubt = !draft.point || shared?.matches || shared?.isApproximate;
+  const isInDoubt = !draft.point || shared?.best || shared?.isApproximate;
   const showsBox = !box.isAsShared || link.answer?.failure !== undefined;
   const showsFields = text
     ? !link.isPending && !isSeveral
@@ -62,11 +69,12 @@ export default function AddPlaceScreen({
       placeId={placeId}
       control={control}
       announcesSave={kept !== undefined}
-      cancelLabel={queued > 0 ? "Skip" : undefined}
+      onSkip={queued > 0 ? () => queue.keepForLater() : undefined}
       alongWith={removeKeptLink(kept?.id)}
       hidesFields={!showsFields}
       shared={shared}
       onPin={box.setPin}
+      onSpot={text ? link.settle : undefined}
       onSearch={text && isInDoubt ? searchInstead : undefined}
     >
       {queued > 0 && (
@@ -78,9 +86,7 @@ export default function AddPlaceScreen({
               label="Keep all for later"
               tone="link"
               size="medium"
-              onPress={() =>
-                queue.keepForLater(kept?.text ?? text, keepAllForLater)
-              }
+              onPress={navigation.goBack}
             />
           }
         />
@@ -100,6 +106,7 @@ export default function AddPlaceScreen({
         isEdited={isEdited(form)}
         onKeep={() => queue.keepForLater(text)}
         onManual={enterManually}
+        onRemove={queue.remove}
       />
     </FormPage>
   );

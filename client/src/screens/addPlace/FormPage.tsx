@@ -30,7 +30,8 @@ interface Props extends FieldsProps {
   title: string;
   placeId: string;
   hidesFields: boolean;
-  cancelLabel?: string;
+  /** With more links to go, "Skip" stands in for "Cancel". */
+  onSkip?: () => void;
   /** For a share, which may close onto a screen that does not show the place. */
   announcesSave?: boolean;
   /** Lands with the place, or with "Open existing". */
@@ -50,7 +51,7 @@ export default function FormPage({
   title,
   placeId,
   hidesFields,
-  cancelLabel = "Cancel",
+  onSkip,
   announcesSave,
   alongWith,
   children,
@@ -124,9 +125,9 @@ export default function FormPage({
       )}
       <ButtonRow>
         <Button
-          label={cancelLabel}
+          label={onSkip ? "Skip" : "Cancel"}
           tone="neutral"
-          onPress={navigation.goBack}
+          onPress={onSkip ?? navigation.goBack}
         />
         <Button label="Save" isBusy={isSaving} onPress={() => submit(false)} />
       </ButtonRow>

@@ -1,28 +1,30 @@
 import type { LatLng } from "@saved-places/common/geo";
 import Search from "lucide-react-native/icons/search";
 import { StyleSheet } from "react-native";
+import MatchList from "@/components/exactSpot/MatchList";
+import PinButtons from "@/components/finder/PinButtons";
+import PinField from "@/components/map/PinField";
 import type { DraftErrors } from "@/domain/places/form/draft";
 import { findingOfHit } from "@/domain/places/form/finding";
 import type { TypedFields } from "@/domain/places/form/reducer";
 import { lostAddressOf } from "@/domain/places/form/values";
-import type { SharedPlace } from "@/services/shares/findSharedPlace";
+import type { Spot } from "@/domain/shares/exactSpot";
+import type { SharedPlace } from "@/domain/shares/sharedPlace";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";
 import Field from "@/ui/components/Field";
 import Text from "@/ui/components/Text";
 import CategoryPicker from "./CategoryPicker";
 import CountryField from "./CountryField";
-import MatchList from "./link/MatchList";
 import PinBanner from "./link/PinBanner";
-import PinField from "./PinField";
 import type { FormControl } from "./usePlaceForm";
-
-const LISTED_MATCHES = 4;
 
 export interface FieldsProps {
   control: FormControl;
   shared?: SharedPlace;
   onPin: (point: LatLng) => void;
+  /** Without this, the exact spot is set like a pin by hand. */
+  onSpot?: (spot: Spot) => void;
   /** Frees the box of its link, to look for the link's place. */
   onSearch?: () => void;
 }
@@ -32,15 +34,15 @@ export default function PlaceFields({
   errors,
   shared,
   onPin,
+  onSpot = spot => onPin(spot.point),
   onSearch,
 }: FieldsProps & { errors: DraftErrors }) {
   const type = (fields: TypedFields) => dispatch({ type: "type", fields });
-  const matches = shared?.matches?.slice(0, LISTED_MATCHES) ?? [];
-  const hasMatches = matches.length > (shared?.best ? 1 : 0);
+  const matches = shared?.matches ?? [];
   const lostAddress = lostAddressOf(form);
   return (
     <>
-      <PinBanner draft={draft} shared={shared} hasMatches={hasMatches} />
+      <PinBanner draft={draft} shared={shared} onSpot={onSpot} />
       {draft.point && (
         <PinField
           draft={draft}
@@ -49,16 +51,22 @@ export default function PlaceFields({
           onPin={onPin}
         />
       )}
+      {onSearch && !draft.point && (
+        <PinButtons categoryId={draft.categoryId} onPin={onPin} />
+      )}
       {errors.point && (
         <Text role="alert" variant="caption" tone="danger">
           {errors.point}
         </Text>
       )}
-      {hasMatches && (
+      {matches.length > 0 && (
         <MatchList
           matches={matches}
           hint={shared?.isApproximate ? shared.point : undefined}
           pin={draft.point}
+          onTakeBack={
+            form.result && (() => dispatch({ type: "choose", isMatch: true }))
+          }
           onChoose={hit =>
             dispatch({
               type: "choose",

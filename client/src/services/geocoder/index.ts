@@ -17,7 +17,6 @@ export interface Geocoder {
     near?: LatLng,
   ): Promise<{
     hits: GeocodeHit[];
-    hasFailed?: boolean;
     failure?: RequestFailure;
   }>;
 }
@@ -31,7 +30,7 @@ const backendGeocoder: Geocoder = {
     });
     return answer.ok
       ? { hits: answer.value }
-      : { hits: [], hasFailed: true, failure: failureOf(answer) };
+      : { hits: [], failure: failureOf(answer) };
   },
 };
 

@@ -1,15 +1,17 @@
+import { findLinks } from "@saved-places/common/links/findLinks";
 import { parseLink } from "@saved-places/common/links/link";
 import {
   isRequestFailure,
   type LinkReading,
 } from "@saved-places/common/wire/links";
+import type { Place } from "@/domain/places/schema";
+import { holdsWebAddress, sharedTextOf } from "@/domain/shares/keptLinks";
+import type { KeptLink } from "@/domain/shares/schema";
 import type { Placement, SharedPlace } from "@/domain/shares/sharedPlace";
 import { diagnostics } from "@/services/diagnostics";
 import { geocoder } from "@/services/geocoder";
-import { placeReading } from "./placeClues";
+import { placeClues, placeReading } from "./placeClues";
 import { readSharedText } from "./readSharedText";
-
-export type { SharedPlace };
 
 /** A short link that leads to an unknown host may be a new form of link. */
 function reportStrangeLink(reading: LinkReading) {
@@ -39,23 +41,42 @@ export async function findSharedPlace(text: string): Promise<SharedPlace> {
     return {
       ...said,
       failure,
-      ...(isRequestFailure(failure) && {
-        requestFailure: failure,
-        isOffline: true,
-      }),
+      ...(isRequestFailure(failure) && { requestFailure: failure }),
     };
   }
   const placement = await placeReading(reading, geocoder);
+  const { best, matches, requestFailure } = placement;
   const isOpenSearch =
-    reading.type === "lookup" &&
-    reading.isSearch &&
-    !placement.best &&
-    !placement.matches?.length;
+    reading.type === "lookup" && reading.isSearch && !best && !matches?.length;
   return isOpenSearch
-    ? { ...said, failure: "search", requestFailure: placement.requestFailure }
-    : {
-        ...said,
-        ...withFirstPin(placement),
-        isOffline: placement.requestFailure !== undefined,
-      };
+    ? { ...said, failure: "search", requestFailure }
+    : { ...said, ...withFirstPin(placement) };
+}
+
+/** The same for a stored link, or for a file's row that has only a name and perhaps an address. */
+export async function findKeptPlace(kept: KeptLink): Promise<SharedPlace> {
+  const { name, text } = kept;
+  if (!name || findLinks(text).length > 0)
+    return findSharedPlace(sharedTextOf(kept));
+  const lines = text.split("\n").filter(line => line !== name);
+  const address =
+    lines.filter(line => !holdsWebAddress(line)).join(", ") || undefined;
+  const note = lines.filter(holdsWebAddress).join("\n") || undefined;
+  return {
+    name,
+    address,
+    note,
+    ...withFirstPin(await placeClues({ name, address }, geocoder)),
+  };
+}
+
+/** The known places that a saved, approximate one may be, the surest first. */
+export async function findMatchesFor({ name, address, lat, lng }: Place) {
+  const { best, matches = [] } = await placeClues(
+    { name, address, near: { lat, lng } },
+    geocoder,
+  );
+  return [...(best ? [best] : []), ...matches].filter(
+    hit => !hit.isApproximate,
+  );
 }

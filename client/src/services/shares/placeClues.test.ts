@@ -232,3 +232,10 @@ test("the backend is asked only when the gazetteer is unsure, and its failure is
     requestFailure: "busy",
   });
 });
+
+test.each([
+  "Taj Mahal\nhttps://maps.google.com/?cid=1234567",
+  "https://www.google.com/maps/place/Taj+Mahal/@51.52,-0.14,17z",
+])("a restaurant is not taken for its famous namesake: %s", async text => {
+  expect((await placeReading(readLinkOffline(text))).point).toBeUndefined();
+});

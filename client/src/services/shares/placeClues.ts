@@ -11,7 +11,9 @@ import { readAddress } from "@/domain/shares/placing/fitAddress";
 import {
   HINT_REACH_METERS,
   judgeHits,
+  VIEW_REACH_METERS,
 } from "@/domain/shares/placing/judgeHits";
+import { radiusMeters } from "@/domain/shares/placing/placeKinds";
 import { fullAddress, prepareSought } from "@/domain/shares/placing/sought";
 import type { Clues, Placement } from "@/domain/shares/sharedPlace";
 import type { Geocoder } from "@/services/geocoder";
@@ -49,10 +51,17 @@ async function placeByName({
   address,
   near,
   isNearAView,
+  mustBeNear,
 }: Clues): Promise<Placement | undefined> {
   if (!name || address || (near && !isNearAView)) return undefined;
   const best = await findSureMatch(name, near).catch(() => undefined);
-  if (!best) return undefined;
+  if (
+    !best ||
+    (near &&
+      mustBeNear &&
+      distanceMeters(near, best) > VIEW_REACH_METERS + radiusMeters(best))
+  )
+    return undefined;
   const { city, countryCode, isApproximate } = best;
   return { best, point: best, city, countryCode, isApproximate };
 }
@@ -161,9 +170,22 @@ export async function placeReading(
     near &&
     (await correctPoint(near, reading.near && reading.isFromGoogle)).point;
   const placement = await placeClues(
-    { name, address, near: hint, isNearAView },
+    {
+      name,
+      address,
+      near: hint,
+      isNearAView,
+      mustBeNear: reading.near !== undefined,
+    },
     geocoder,
   );
+  // An id may be any namesake's: a "Taj Mahal" is as often a restaurant.
+  const hasOnlyId =
+    reading.type === "lookup"
+      ? reading.hasOnlyId
+      : reading.reason === "no-place";
+  if (hasOnlyId && !reading.near && !address && placement.best)
+    return { matches: [placement.best, ...(placement.matches ?? [])] };
   // Google works out its plus codes from its own, shifted points.
   const isCoded =
     placement.point && !placement.best && splitShortCode(address ?? "");

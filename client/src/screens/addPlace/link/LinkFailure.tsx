@@ -1,55 +1,77 @@
-import type { UnreadableReason } from "@saved-places/common/wire/links";
+import {
+  isRequestFailure,
+  type UnreadableReason,
+} from "@saved-places/common/wire/links";
 import Clock from "lucide-react-native/icons/clock";
 import Pencil from "lucide-react-native/icons/pencil";
 import RotateCw from "lucide-react-native/icons/rotate-cw";
+import Search from "lucide-react-native/icons/search";
 import Unlink from "lucide-react-native/icons/unlink";
+import ExactSpotButton from "@/components/exactSpot/ExactSpotButton";
 import Button from "@/ui/components/Button";
 import EmptyState from "@/ui/components/EmptyState";
+import type { LinkState } from "./useLink";
 
 const CAUSES: Record<UnreadableReason, string> = {
-  "not-a-map-link": "It is not a map link from Google Maps or Apple Maps.",
+  "not-a-map-link": "It is not a link from a map app.",
   "no-place": "It doesn't say where the place is.",
   list: "It is a list, not a place. Share its places one by one.",
-  search: "It is a search, not a place. Choose a result, and share that.",
+  search: "Choose one of its results in the map app, and share that.",
   offline: "There is no connection, and a short link needs one.",
   busy: "The server is busy. Try again in a minute.",
   "server-error": "The server answered with an error.",
-  "dead-link": "The short link leads nowhere.",
+  "dead-link": "The short link leads nowhere just now.",
   "too-long": "The text is over 20,000 characters.",
 };
 
-interface Props {
-  reason: UnreadableReason;
-  onRetry: () => void;
+export interface WaysOn {
   onKeep?: () => void;
   onManual: () => void;
+  /** Only a stored link can be removed. */
+  onRemove?: () => void;
+}
+
+interface Props extends WaysOn {
+  reason: UnreadableReason;
+  link: LinkState;
 }
 
 export default function LinkFailure({
   reason,
-  onRetry,
+  link,
   onKeep,
   onManual,
+  onRemove,
 }: Props) {
+  const isSearch = reason === "search";
+  const mayPass = reason === "dead-link" || isRequestFailure(reason);
   return (
     <EmptyState
-      icon={Unlink}
-      hue="danger"
-      title="Couldn't read this link"
+      icon={isSearch ? Search : Unlink}
+      hue={isSearch ? "caution" : "danger"}
+      title={
+        isSearch
+          ? "This link is a search, not a place"
+          : "Couldn't read this link"
+      }
       message={`${CAUSES[reason]} Your link is still in the box above.`}
     >
-      {reason === "offline" && (
-        <>
-          <Button label="Retry" icon={RotateCw} onPress={onRetry} />
-          {onKeep && (
-            <Button
-              label="Keep for later"
-              icon={Clock}
-              tone="neutral"
-              onPress={onKeep}
-            />
-          )}
-        </>
+      {mayPass && (
+        <Button label="Retry" icon={RotateCw} onPress={link.askAgain} />
+      )}
+      {reason === "no-place" && (
+        <ExactSpotButton
+          place={{ sourceUrl: link.answer?.url }}
+          onFound={link.settle}
+        />
+      )}
+      {onKeep && reason !== "too-long" && (
+        <Button
+          label="Keep for later"
+          icon={Clock}
+          tone="neutral"
+          onPress={onKeep}
+        />
       )}
       <Button
         label="Add manually"
@@ -57,6 +79,7 @@ export default function LinkFailure({
         tone="neutral"
         onPress={onManual}
       />
+      {onRemove && <Button label="Remove" tone="danger" onPress={onRemove} />}
     </EmptyState>
   );
 }

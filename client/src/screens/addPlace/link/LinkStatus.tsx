@@ -2,42 +2,39 @@ import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";
 import Text from "@/ui/components/Text";
-import LinkFailure from "./LinkFailure";
+import LinkFailure, { type WaysOn } from "./LinkFailure";
 import type { LinkState } from "./useLink";
 
-interface Props {
+const CAUSES = {
+  offline: "No connection",
+  busy: "The server is busy",
+  "server-error": "The server answered with an error",
+};
+
+interface Props extends WaysOn {
   link: LinkState;
   /** Another try would then replace what the user has done. */
   isEdited: boolean;
-  onKeep?: () => void;
-  onManual: () => void;
 }
 
 /** How reading the link is going, and the ways on if it failed. */
-export default function LinkStatus({
-  link: { answer, isPending, askAgain },
-  isEdited,
-  onKeep,
-  onManual,
-}: Props) {
+export default function LinkStatus({ link, isEdited, ...waysOn }: Props) {
+  const { answer, isPending, askAgain } = link;
+  const { onKeep } = waysOn;
   if (answer?.failure)
-    return (
-      <LinkFailure
-        reason={answer.failure}
-        onRetry={askAgain}
-        onKeep={onKeep}
-        onManual={onManual}
-      />
-    );
+    return <LinkFailure reason={answer.failure} link={link} {...waysOn} />;
   if (isPending)
     return (
       <Text role="status" variant="meta" tone="secondary">
         Reading the link…
       </Text>
     );
-  if (!answer?.isOffline || isEdited || !onKeep) return null;
+  if (!answer?.requestFailure || isEdited || !onKeep) return null;
   return (
-    <Banner hue="neutral" title="No connection, so it was not looked up">
+    <Banner
+      hue="neutral"
+      title={`${CAUSES[answer.requestFailure]}, so it was not looked up`}
+    >
       <ButtonRow>
         <Button
           label="Retry"

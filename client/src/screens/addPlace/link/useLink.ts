@@ -1,57 +1,60 @@
 import { useAtomValue } from "jotai";
-import { useEffect, useEffectEvent, useState } from "react";
-import { fitName } from "@/domain/places/form/draft";
-import { type Finding, findingOfHit } from "@/domain/places/form/finding";
+import { useEffect, useEffectEvent, useMemo, useState } from "react";
+import type { Spot } from "@/domain/shares/exactSpot";
+import {
+  findingOfShare,
+  salvageShare,
+  withSpot,
+} from "@/domain/shares/findingOfShare";
+import type { KeptLink } from "@/domain/shares/schema";
+import type { SharedPlace } from "@/domain/shares/sharedPlace";
 import { useLatestAnswer } from "@/hooks/useLatestAnswer";
 import type { FormControl } from "@/screens/addPlace/usePlaceForm";
 import {
+  findKeptPlace,
   findSharedPlace,
-  type SharedPlace,
 } from "@/services/shares/findSharedPlace";
 import { retriedLinksAtom } from "@/store/sharedPlaces";
 
 const TYPING_DELAY_MS = 150;
 
-function findingOfShare(shared: SharedPlace): Finding {
-  const { name, address, url, point, best, isApproximate } = shared;
-  return {
-    ...(best && findingOfHit(best)),
-    ...(name && fitName(name)),
-    ...(address && { address }),
-    point: point && { lat: point.lat, lng: point.lng },
-    sourceUrl: url,
-    isPinApproximate: isApproximate,
-  };
-}
-
-/** Reads the link in the box, if `text` is one, and puts its place in the form. */
+/**
+ * Reads the link in the box, if `text` is one, and puts its place in the form.
+ * `kept` is the stored link that the form is for, which `isAsShared` says is still in the box.
+ */
 export function useLink(
   { dispatch }: FormControl,
   text: string,
-  isTyped: boolean,
+  kept: KeptLink | undefined,
+  isAsShared: boolean,
 ) {
   const retried = useAtomValue(retriedLinksAtom);
   /** The answer whose place is in the form. */
   const [filled, setFilled] = useState<SharedPlace>();
-  const { answer, askAgain } = useLatestAnswer(
+  const [settled, setSettled] = useState<{ read?: SharedPlace; spot: Spot }>();
+  const { answer: read, askAgain } = useLatestAnswer(
     text,
-    isTyped ? TYPING_DELAY_MS : 0,
-    async question => retried.get(question) ?? findSharedPlace(question),
+    isAsShared ? 0 : TYPING_DELAY_MS,
+    async question => {
+      if (!kept || !isAsShared) return findSharedPlace(question);
+      const known = retried.get(kept.id);
+      return known && !known.failure && !known.requestFailure
+        ? known
+        : findKeptPlace(kept);
+    },
+  );
+  const answer = useMemo(
+    () =>
+      read && settled?.read === read ? withSpot(read, settled.spot) : read,
+    [read, settled],
   );
 
   const take = useEffectEvent(() => {
     if (!answer || answer.failure) return;
-    dispatch({ type: "link", link: findingOfShare(answer) });
+    dispatch({ type: "link", link: findingOfShare(answer, kept) });
     setFilled(answer);
   });
   useEffect(() => void (answer && take()), [answer]);
-
-  /** Leaves an unreadable link for the form, with nothing of any link before it. */
-  function giveUp() {
-    const url = answer?.isOffline ? answer.url : undefined;
-    dispatch({ type: "link", link: findingOfShare({ ...answer, url }) });
-    setFilled(undefined);
-  }
 
   return {
     answer,
@@ -59,7 +62,16 @@ export function useLink(
     /** The form must not be shown, since it is not about this link yet. */
     isPending: text !== "" && (!answer || answer !== filled),
     askAgain,
-    giveUp,
+    /** Takes the exact spot that the map app's own page gave. */
+    settle: (spot: Spot) => setSettled({ read, spot }),
+    /** Leaves an unreadable link for the form, with nothing of any link before it. */
+    giveUp() {
+      dispatch({
+        type: "link",
+        link: findingOfShare(salvageShare(text, answer), kept),
+      });
+      setFilled(undefined);
+    },
   };
 }
 export type LinkState = ReturnType<typeof useLink>;

@@ -4,7 +4,12 @@ import { MAX_SHARED_TEXT_LENGTH } from "@saved-places/common/wire/links";
 import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { type Change, inOneStep } from "@/domain/data/change";
-import { removeKeptLink, storeLinks } from "@/domain/shares/keptLinks";
+import {
+  letWait,
+  removeKeptLink,
+  sharedTextOf,
+  storeLinks,
+} from "@/domain/shares/keptLinks";
 import { useCommit } from "@/hooks/useCommit";
 import { keptLinksAtom } from "@/store/atoms";
 import { showToast } from "@/ui/toast";
@@ -18,23 +23,31 @@ export function useShareQueue(keptLinkId?: string) {
   const commit = useCommit();
   const links = useAtomValue(keptLinksAtom);
   const [kept] = useState(links.find(link => link.id === keptLinkId));
+
+  function leaveWith(change: Change, notice?: string) {
+    const { ok } = commit(change, { notice });
+    if (ok) navigation.goBack();
+    return ok;
+  }
+
   return {
     kept,
     queued: kept
       ? links.filter(link => link.isNew && link.id !== kept.id).length
       : 0,
     /** Each link then opens in a form of its own. */
-    openInTurn(text: string) {
-      const change = inOneStep(
-        removeKeptLink(kept?.id),
-        storeLinks(text, "now"),
-      );
-      if (commit(change).ok) navigation.goBack();
+    openInTurn: (text: string) =>
+      leaveWith(inOneStep(removeKeptLink(kept?.id), storeLinks(text, "now"))),
+    /** It waits on Places, and the next link opens. */
+    keepForLater(text = "") {
+      const isStored = kept && text === sharedTextOf(kept).trim();
+      const changes = [
+        ...(kept ? [letWait(kept.id)] : []),
+        ...(isStored ? [] : [storeLinks(text, "later")]),
+      ];
+      if (leaveWith(inOneStep(...changes)))
+        showToast("Kept for later, on the Places tab");
     },
-    keepForLater(text: string, ...others: Change[]) {
-      if (!commit(inOneStep(storeLinks(text, "later"), ...others)).ok) return;
-      navigation.goBack();
-      showToast("Kept for later, on the Places tab");
-    },
+    remove: kept && (() => leaveWith(removeKeptLink(kept.id), "Link removed")),
   };
 }

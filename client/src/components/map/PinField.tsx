@@ -3,16 +3,16 @@ import Check from "lucide-react-native/icons/check";
 import Move from "lucide-react-native/icons/move";
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import MiniMap from "@/components/map/MiniMap";
-import PinPicker from "@/components/map/PinPicker";
 import type { PlaceDraft } from "@/domain/places/form/draft";
 import Button from "@/ui/components/Button";
 import IconButton from "@/ui/components/IconButton";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
+import MiniMap from "./MiniMap";
+import PinPicker from "./PinPicker";
 
 interface Props {
-  draft: PlaceDraft;
+  draft: Pick<PlaceDraft, "categoryId" | "isPinApproximate" | "address">;
   point: LatLng;
   /** Drawn as A, B and C around an approximate pin. */
   matches?: readonly LatLng[];

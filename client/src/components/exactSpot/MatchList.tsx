@@ -2,6 +2,7 @@ import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { StyleSheet, View } from "react-native";
 import { letterAt } from "@/components/map/MiniMap";
+import { isSamePoint } from "@/domain/places/form/finding";
 import { formatDistance } from "@/domain/wording";
 import Card from "@/ui/components/Card";
 import ChoiceRow from "@/ui/components/ChoiceRow";
@@ -15,9 +16,17 @@ interface Props {
   hint?: LatLng;
   pin?: LatLng;
   onChoose: (hit: GeocodeHit) => void;
+  /** Given while one is chosen. */
+  onTakeBack?: () => void;
 }
 
-export default function MatchList({ matches, hint, pin, onChoose }: Props) {
+export default function MatchList({
+  matches,
+  hint,
+  pin,
+  onChoose,
+  onTakeBack,
+}: Props) {
   return (
     <View style={styles.list}>
       <Text variant="label">Is it one of these?</Text>
@@ -33,10 +42,15 @@ export default function MatchList({ matches, hint, pin, onChoose }: Props) {
             ]
               .filter(Boolean)
               .join(" · ")}
-            isOn={hit.lat === pin?.lat && hit.lng === pin.lng}
-            onPress={() => onChoose(hit)}
+            isOn={isSamePoint(hit, pin)}
+            onPress={() =>
+              onTakeBack && isSamePoint(hit, pin) ? onTakeBack() : onChoose(hit)
+            }
           />
         ))}
+        {onTakeBack && (
+          <ChoiceRow title="None of these" isOn={false} onPress={onTakeBack} />
+        )}
       </Card>
     </View>
   );
