@@ -90,3 +90,13 @@ test("Check pins goes through 2,000 places one after another, with Undo", async 
     ["Unknown Bar", 20.0123],
   ]);
 });
+
+test("an approximate place is marked in the list, and Place Detail gets its exact spot", async ({
+  page,
+}) => {
+  await openApp(page, { places: [rough("Unknown Bar")] });
+  await button(page, /^Unknown Bar Approximate/).click();
+  await pasteBack(page, await openMapPage(page));
+  await stored(page, "places").toMatchObject([{ lat: 20.0123, lng: 20.0456 }]);
+  await expect(page.getByText(/approximate|Check pins/i)).toHaveCount(0);
+});

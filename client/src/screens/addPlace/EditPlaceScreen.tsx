@@ -18,7 +18,8 @@ export default function EditPlaceScreen({ route }: ScreenProps<"EditPlace">) {
   const link = useLink(
     control,
     content.kind === "link" ? content.text : "",
-    true,
+    undefined,
+    false,
   );
 
   return (

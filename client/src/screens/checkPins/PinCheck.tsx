@@ -1,12 +1,10 @@
-import { settlePin } from "@/actions/settlePin";
+import { StyleSheet, View } from "react-native";
 import ApproximateBanner from "@/components/exactSpot/ApproximateBanner";
 import MatchList from "@/components/exactSpot/MatchList";
+import { useSettlePin } from "@/components/exactSpot/useSettlePin";
 import PinField from "@/components/map/PinField";
 import PlaceSummary from "@/components/PlaceSummary";
 import type { Place } from "@/domain/places/schema";
-import type { Spot } from "@/domain/shares/exactSpot";
-import { useAction } from "@/hooks/useAction";
-import { announceCommit } from "@/hooks/useCommit";
 import { useLatestAnswer } from "@/hooks/useLatestAnswer";
 import { findMatchesFor } from "@/services/shares/findSharedPlace";
 
@@ -18,36 +16,39 @@ interface Props {
 }
 
 export default function PinCheck({ place }: Props) {
-  const settle = useAction(settlePin);
+  const settle = useSettlePin();
   const { answer: matches = [] } = useLatestAnswer(
     place.id,
     LOOK_UP_DELAY_MS,
     () => findMatchesFor(place),
   );
-  const take = async (spot: Spot, isByHand = false) =>
-    announceCommit(await settle(place.id, spot, { isByHand }), {
-      notice: `${place.name} has its exact pin`,
-    });
 
   return (
     <>
-      <PlaceSummary place={place} />
-      <ApproximateBanner place={{ ...place, point: place }} onFound={take} />
+      <View style={styles.summary}>
+        <PlaceSummary place={place} />
+      </View>
+      <ApproximateBanner
+        place={{ ...place, point: place }}
+        onFound={spot => settle(place, spot)}
+      />
       <PinField
         draft={place}
         point={place}
         matches={matches}
-        onPin={point => take({ point }, true)}
+        onPin={point => settle(place, { point }, true)}
       />
       {matches.length > 0 && (
         <MatchList
           matches={matches}
           hint={place}
           onChoose={hit =>
-            take({ point: hit, address: hit.address, city: hit.city })
+            settle(place, { point: hit, address: hit.address, city: hit.city })
           }
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ summary: { flexDirection: "row" } });

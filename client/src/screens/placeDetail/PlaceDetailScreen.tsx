@@ -10,6 +10,8 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import AddToTripSheet from "@/components/AddToTripSheet";
 import DeletePlacesDialog from "@/components/DeletePlacesDialog";
+import ApproximateBanner from "@/components/exactSpot/ApproximateBanner";
+import { useSettlePin } from "@/components/exactSpot/useSettlePin";
 import HoursRow from "@/components/hours/HoursRow";
 import MiniMap from "@/components/map/MiniMap";
 import OpenPlaceButton from "@/components/OpenPlaceButton";
@@ -22,7 +24,6 @@ import { useCommit } from "@/hooks/useCommit";
 import type { ScreenProps } from "@/navigation/routes";
 import { dataAtom } from "@/store/atoms";
 import Badge from "@/ui/components/Badge";
-import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";
 import Chip from "@/ui/components/Chip";
@@ -39,6 +40,7 @@ export default function PlaceDetailScreen({
 }: ScreenProps<"PlaceDetail">) {
   const { placeId } = route.params;
   const commit = useCommit();
+  const settle = useSettlePin();
   const data = useAtomValue(dataAtom);
   const lookOf = useCategoryLook();
   const [open, setOpen] = useState<"trip" | "delete">();
@@ -121,10 +123,9 @@ export default function PlaceDetailScreen({
           ) : null}
           {place.note ? <LinkedText selectable>{place.note}</LinkedText> : null}
           {place.isPinApproximate && (
-            <Banner
-              hue="caution"
-              title="This pin is approximate"
-              message="Edit the place to move or confirm it."
+            <ApproximateBanner
+              place={{ ...place, point: place }}
+              onFound={spot => settle(place, spot)}
             />
           )}
           <MiniMap

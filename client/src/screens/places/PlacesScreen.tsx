@@ -17,7 +17,7 @@ import CloseMatchesNote from "./CloseMatchesNote";
 import FirstRun from "./FirstRun";
 import { filtersAtom } from "./filters";
 import HiddenNotice from "./HiddenNotice";
-import KeptLinks from "./KeptLinks";
+import PinChores from "./PinChores";
 import PlaceList from "./PlaceList";
 import PlaceSearch from "./PlaceSearch";
 import PlacesMap from "./PlacesMap";
@@ -90,7 +90,7 @@ export default function PlacesScreen() {
           />
         </PageHeader>
       )}
-      <KeptLinks />
+      <PinChores />
       {count === 0 ? (
         <FirstRun />
       ) : (

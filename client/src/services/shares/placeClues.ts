@@ -13,7 +13,7 @@ import {
   judgeHits,
   VIEW_REACH_METERS,
 } from "@/domain/shares/placing/judgeHits";
-import { radiusMeters } from "@/domain/shares/placing/placeKinds";
+import { isTradeWord, radiusMeters } from "@/domain/shares/placing/placeKinds";
 import { fullAddress, prepareSought } from "@/domain/shares/placing/sought";
 import type { Clues, Placement } from "@/domain/shares/sharedPlace";
 import type { Geocoder } from "@/services/geocoder";
@@ -106,7 +106,10 @@ export async function placeClues(
     around,
   );
   const mayBeTown =
-    name && (centre || address) && !sought.address?.hasHouseNumber;
+    name &&
+    (centre || address) &&
+    !sought.address?.hasHouseNumber &&
+    (sought.name.whole.length === 1 || !sought.name.whole.some(isTradeWord));
   const known = [
     ...sights,
     ...(mayBeTown ? await findTownsNamed(name, centre) : []),

@@ -23,11 +23,24 @@ export interface SoughtName {
 
 const SUFFIX = /(?: [-–—|/] | ?[(（]|, | by ).*$/;
 const NATIONAL = toWord("national");
+const MUSEUM = toWord("museum");
+const OFTEN_MUSEUMS = ["palace", "gallery"];
+/** A restaurant puts one of these before the name of its sight. */
+const ARTICLES = ["le", "les", "il"];
 const LONGEST_RUN = 3;
 const SHARED_STEM = 8;
 
+/** Spelled loosely, "Inn" and "Lee" would pass for the small words "in" and "le". */
+const LIKE_A_FILLER = /\b(?:inn|lee|dee|ann|all|due|doe)\b/gi;
+
 export const wordsOfName = (name: string) =>
-  spell(name.replace(/[’`´]/g, "'")).map(toWord);
+  spell(
+    name
+      .replace(/[’`´]/g, "'")
+      .replace(LIKE_A_FILLER, word =>
+        /inn/i.test(word) ? "hotel" : `${word}h`,
+      ),
+  ).map(toWord);
 export const headOfName = (name: string) =>
   wordsOfName(name.replace(SUFFIX, ""));
 
@@ -90,6 +103,7 @@ function sharedWords(name: Word[], other: Word[]): Set<Word> {
 /** A sight that calls itself a cathedral is not the church of the same saint. */
 function suitsSight(word: Word, hit: GeocodeHit) {
   if (isSameWord(word, NATIONAL)) return true;
+  if (isSameWord(word, MUSEUM) && OFTEN_MUSEUMS.includes(hit.kind)) return true;
   const itsOwn = namesOf(hit)
     .flat()
     .filter(each => namesKind(each, hit));
@@ -152,7 +166,9 @@ function fitWords(
     !(unexplained.some(isWhere) && omitted.some(isWhere));
   if (isAlike) return NAME_FIT.alike;
   const isLead = telling.some(
-    word => !word.senses && !sought.nearbyWords.has(word.text),
+    word =>
+      !word.senses &&
+      (omitted.length === 0 || !sought.nearbyWords.has(word.text)),
   );
   return isLead ? NAME_FIT.related : NAME_FIT.none;
 }
@@ -204,6 +220,10 @@ export function isNickname({ whole }: SoughtName, hit: GeocodeHit): boolean {
   const [main = []] = namesOf(hit);
   const has = (words: Word[], { text }: Word) =>
     words.some(word => word.text === text);
+  const [first] = whole;
+  const addsArticle =
+    first && ARTICLES.includes(first.text) && !has(namesOf(hit).flat(), first);
+  if (addsArticle && !ours.some(word => word.senses)) return true;
   const omitted = main.filter(word => !word.isFiller && !has(ours, word));
   if (omitted.length === 0 || !ours.every(word => has(main, word)))
     return false;

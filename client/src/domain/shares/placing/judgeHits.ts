@@ -62,15 +62,16 @@ function isInTown(
 
 function weigh(hit: GeocodeHit, sought: Sought): Candidate[] {
   const { near, isNearAView, address, town } = sought;
+  const name =
+    hit.kind === "address" ? NAME_FIT.none : fitName(sought.name, hit);
+  const street =
+    address && !isWellKnown(hit) ? fitStreet(address, hit) : undefined;
+  if (!name && street !== "door" && street !== "street") return [];
   const centre = near ?? town;
   const metersFromHint = centre ? distanceMeters(centre, hit) : 0;
   const isHinted = near !== undefined && !isNearAView;
   const reach = isHinted && !hit.isTown ? HINT_REACH_METERS : VIEW_REACH_METERS;
   if (metersFromHint > reach + radiusMeters(hit)) return [];
-  const name =
-    hit.kind === "address" ? NAME_FIT.none : fitName(sought.name, hit);
-  const street = address && fitStreet(address, hit);
-  if (!name && street !== "door" && street !== "street") return [];
   const isOnTheSpot = isHinted && metersFromHint <= ON_THE_SPOT_METERS;
   return [
     {
@@ -155,7 +156,9 @@ function certainty(
         : street === "street" && hit.kind !== "street"
           ? 2
           : 0;
-    return 2 + name + agreement - (hit.isApproximate ? 1.5 : 0);
+    // A village is often named after its sight.
+    const doubt = isSettlement(hit) ? 0.25 : 0;
+    return 2 + name + agreement - doubt - (hit.isApproximate ? 1.5 : 0);
   }
   // A street and number that agree are a match without the name.
   return street === "door" && isInTown && !hit.isApproximate

@@ -43,7 +43,7 @@ const TRADE_WORDS = new Map<string, Set<string>>([
   [
     BUILT_IN.stay.id,
     spelled(
-      `hotel hostel hostal inn suites apartments apartaments aparthotel resort
+      `hotel hostel hostal suites apartments apartaments aparthotel resort
     spa guesthouse residence lodge motel camping albergo pension gasthof`.replace(
         /\s+/g,
         " ",
@@ -67,6 +67,11 @@ const GAZETTEER_KINDS: Record<string, string[]> = {
 /** A word with many senses, such as "museum" or "park", is safe only on these. */
 const PLAIN_KINDS = setOf("museum gallery park garden nationalpark themepark");
 const MANY_SENSES = 5;
+
+const ANY_TRADE_WORD = new Set(
+  [...TRADE_WORDS.values()].flatMap(words => [...words]),
+);
+export const isTradeWord = ({ text }: Word) => ANY_TRADE_WORD.has(text);
 
 export const isSettlement = ({ kind }: GeocodeHit) => SETTLEMENTS.has(kind);
 export const isFixture = ({ kind }: GeocodeHit) => FIXTURES.has(kind);

@@ -11,7 +11,7 @@ import Row from "@/ui/components/Row";
 import { GUTTER, space } from "@/ui/tokens/spacing";
 
 /** The ways to the places that lack a pin, and to those whose pin is in doubt. */
-export default function KeptLinks() {
+export default function PinChores() {
   const navigation = useNavigation();
   const waiting = useAtomValue(waitingLinksAtom).length;
   const approximate = useAtomValue(approximateCountAtom);
