@@ -8,8 +8,10 @@ import { geocoder } from "./geocoder";
 import { newId } from "./ids";
 import { runJob } from "./jobs/runJob";
 import { findLocality } from "./locality";
+import { printPage } from "./printing/printPage";
 import { router } from "./router";
 import { findKeptPlace } from "./shares/findSharedPlace";
+import { shareText } from "./textSharing/shareText";
 
 /** The outside world, as actions are handed it. */
 export const services = {
@@ -21,6 +23,8 @@ export const services = {
   findLocality,
   findKeptPlace,
   router,
+  printPage,
+  shareText,
   newId,
   runJob,
 };

@@ -1,5 +1,4 @@
 import { addDays } from "date-fns/addDays";
-import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import type { Trip } from "./schema";
@@ -33,13 +32,6 @@ export function formatTripDates({ startDate, dayCount }: Trip): string {
   return first.getMonth() === last.getMonth()
     ? `${first.getDate()}–${end}`
     : `${format(first, "d MMM")} – ${end}`;
-}
-
-/** The day that a trip under way has reached, by the device's calendar. */
-export function dayUnderWay({ startDate, dayCount, status }: Trip, now: Date) {
-  if (!startDate || status === "done") return undefined;
-  const dayIndex = differenceInCalendarDays(now, dateOfDay(startDate, 0));
-  return dayIndex >= 0 && dayIndex < dayCount ? dayIndex : undefined;
 }
 
 export const listName = (dayIndex: number | null) =>

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 import { placeUrl, routeUrl } from "@/domain/map/mapLinks";
 import { routeParts } from "@/domain/map/routeParts";
+import { dayUnderWay } from "@/domain/schedule/tripDay";
 import { dayWarnings } from "@/domain/schedule/warnings";
 import {
   describeWarning,
@@ -10,7 +11,7 @@ import {
 import { aPlace, aTrip, manyPlaces, nextId } from "../../../test/sampleData";
 import { context, placeAt, planOf, tripOf } from "../../../test/sampleTrips";
 import { duplicateTrip, editTrip } from "./changes";
-import { dayUnderWay, formatDay, formatTripDates } from "./dates";
+import { formatDay, formatTripDates } from "./dates";
 import {
   addStops,
   chooseLeg,
@@ -114,8 +115,12 @@ test.each(["Asia/Tokyo", "America/Los_Angeles", "Pacific/Kiritimati"])(
     expect(formatDay(trip, 0)).toBe("Thu 1 Apr");
     expect(formatTripDates(trip)).toBe("1–3 Apr 2027");
     expect(
-      [0, 1, 3, 4].map(day =>
-        dayUnderWay(trip, new Date(2027, 3, day, 23, 59)),
+      [0, 1, 3, 4].map(
+        day =>
+          dayUnderWay(
+            planOf(tripOf([[], [], []], trip)),
+            new Date(2027, 3, day, 23, 59),
+          )?.dayIndex,
       ),
     ).toEqual([undefined, 0, 2, undefined]);
   },

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import ListPlus from "lucide-react-native/icons/list-plus";
+import Share from "lucide-react-native/icons/share";
 import Tag from "lucide-react-native/icons/tag";
 import Trash from "lucide-react-native/icons/trash";
 import { useState } from "react";
@@ -8,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import AddToTripSheet from "@/components/AddToTripSheet";
 import DeletePlacesDialog from "@/components/DeletePlacesDialog";
 import PlaceListsSheet from "@/components/lists/PlaceListsSheet";
+import SharePlacesSheet from "@/components/sharing/SharePlacesSheet";
 import type { Change } from "@/domain/data/change";
 import { editPlaces, setVisited } from "@/domain/places/changes";
 import { counted } from "@/domain/wording";
@@ -28,7 +30,9 @@ export default function SelectionBar({ placeIds, onDone }: Props) {
   const commit = useCommit();
   const categories = useAtomValue(categoriesAtom);
   const lookOf = useCategoryLook();
-  const [open, setOpen] = useState<"trip" | "category" | "lists" | "delete">();
+  const [open, setOpen] = useState<
+    "trip" | "category" | "lists" | "share" | "delete"
+  >();
   const close = () => setOpen(undefined);
   const disabled = placeIds.length === 0;
 
@@ -70,6 +74,13 @@ export default function SelectionBar({ placeIds, onDone }: Props) {
         onPress={() => apply(setVisited(placeIds, true), "marked visited")}
       />
       <IconButton
+        icon={Share}
+        tone="neutral"
+        label="Share selected"
+        disabled={disabled}
+        onPress={() => setOpen("share")}
+      />
+      <IconButton
         icon={Trash}
         tone="danger"
         label="Delete selected"
@@ -81,6 +92,9 @@ export default function SelectionBar({ placeIds, onDone }: Props) {
       )}
       {open === "lists" && (
         <PlaceListsSheet placeIds={placeIds} onClose={close} />
+      )}
+      {open === "share" && (
+        <SharePlacesSheet placeIds={placeIds} onClose={close} />
       )}
       {open === "delete" && (
         <DeletePlacesDialog

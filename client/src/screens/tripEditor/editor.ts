@@ -9,7 +9,7 @@ import type { DayMove } from "./dayMoves";
 import type { Columns } from "./list/columns";
 
 export type OpenSheet =
-  | { kind: "menu" | "details" | "home" | "delete" }
+  | { kind: "menu" | "share" | "details" | "home" | "delete" }
   | { kind: "day" | "editDay" | "swapDay" | "moveDay"; dayIndex: number }
   | { kind: "confirmDays"; move: DayMove }
   | { kind: "add"; dayIndex: number | null }

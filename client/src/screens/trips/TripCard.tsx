@@ -3,9 +3,9 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Repeat from "lucide-react-native/icons/repeat";
 import { View } from "react-native";
 import { STATUS_NAMES } from "@/components/TripForm";
-import { dayUnderWay, formatTripDates } from "@/domain/trips/dates";
+import { formatTripDates } from "@/domain/trips/dates";
 import type { Trip, TripStop } from "@/domain/trips/schema";
-import { formatCount } from "@/domain/wording";
+import { counted, formatCount } from "@/domain/wording";
 import Badge from "@/ui/components/Badge";
 import Card from "@/ui/components/Card";
 import IconTile from "@/ui/components/IconTile";
@@ -24,15 +24,16 @@ const STATUS_HUES = {
 interface Props {
   trip: Trip;
   stops: readonly TripStop[];
+  /** Until its first day. */
+  daysLeft?: number;
   onPress: () => void;
 }
 
-export default function TripCard({ trip, stops, onPress }: Props) {
+export default function TripCard({ trip, stops, daysLeft, onPress }: Props) {
   const styles = useStyles();
   const { name, startDate, isRoundTrip, status, dayCount } = trip;
   const ideas = stops.filter(stop => stop.dayIndex === null).length;
   const scheduled = stops.length - ideas;
-  const isUnderWay = dayUnderWay(trip, new Date()) !== undefined;
   const figures = [
     [dayCount, dayCount === 1 ? "day" : "days"],
     [scheduled, scheduled === 1 ? "stop" : "stops"],
@@ -52,13 +53,12 @@ export default function TripCard({ trip, stops, onPress }: Props) {
             </Text>
             <Text variant="meta" tone="secondary">
               {formatTripDates(trip)}
+              {daysLeft &&
+                ` · ${daysLeft === 1 ? "tomorrow" : `in ${counted(daysLeft, "day")}`}`}
               {isRoundTrip && " · Round trip"}
             </Text>
           </View>
-          <Badge
-            label={isUnderWay ? "Under way" : STATUS_NAMES[status]}
-            hue={isUnderWay ? "water" : STATUS_HUES[status]}
-          />
+          <Badge label={STATUS_NAMES[status]} hue={STATUS_HUES[status]} />
         </View>
         <View style={styles.figures}>
           {figures.map(([count, noun], index) => (

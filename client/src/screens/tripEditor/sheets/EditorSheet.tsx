@@ -1,4 +1,5 @@
 import RouteSheet from "@/components/RouteSheet";
+import SharePlanSheet from "@/components/sharing/SharePlanSheet";
 import TripForm from "@/components/TripForm";
 import { editTrip } from "@/domain/trips/changes";
 import { listName } from "@/domain/trips/dates";
@@ -41,6 +42,8 @@ export default function EditorSheet({ sheet }: Props) {
       return <TripMenu />;
     case "leftOut":
       return <LeftOutSheet leftOut={sheet.leftOut} />;
+    case "share":
+      return <SharePlanSheet plan={plan} onClose={close} />;
     case "leg":
       return <LegSheet leg={sheet.leg} arriving={sheet.arriving} />;
     case "sleep":

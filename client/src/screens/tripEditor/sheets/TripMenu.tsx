@@ -3,6 +3,7 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
+import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import { duplicateTrip } from "@/domain/trips/changes";
@@ -66,6 +67,12 @@ export default function TripMenu() {
           icon: CalendarPlus,
           disabled: plan.backup.length === 0,
           onPress: fill,
+        },
+        {
+          title: "Share plan",
+          detail: "Text, print, calendar or map file",
+          icon: Share,
+          onPress: () => show({ kind: "share" }),
         },
         { title: "Duplicate trip", icon: Copy, onPress: duplicate },
         {
