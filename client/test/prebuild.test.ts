@@ -89,6 +89,26 @@ test("both phones take shares, and may ask whether Google Maps is installed", ()
     expect(read(file)).toContain("group.app.savedplaces.planner");
 });
 
+test("both phones take files of places, shared or opened", () => {
+  const filters = read(MANIFEST).split("<intent-filter");
+  for (const action of ["SEND", "VIEW"])
+    expect(
+      filters.find(
+        filter =>
+          filter.includes(`.${action}"`) && filter.includes("application/zip"),
+      ),
+    ).toMatch(/gpx\+xml[\s\S]*kml\+xml[\s\S]*text\/csv/);
+  const app = read("ios/SavedPlaces/Info.plist");
+  expect(app).toMatch(
+    /LSItemContentTypes[\s\S]*public\.zip-archive[\s\S]*com\.topografix\.gpx/,
+  );
+  expect(app).toMatch(/UTImportedTypeDeclarations[\s\S]*<string>kmz</);
+  expect(app).toMatch(/OpeningDocumentsInPlace<\/key>\s*<false/);
+  expect(read("ios/expo-sharing-extension/Info.plist")).toContain(
+    "SupportsFileWithMaxCount",
+  );
+});
+
 test("Android's map key reaches the manifest", () => {
   expect(readConfigured(MANIFEST)).toContain(
     `"${KEY_ENTRY}" android:value="a-test-key"`,

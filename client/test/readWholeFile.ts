@@ -3,7 +3,7 @@ import { finish } from "../src/domain/data/job";
 
 export const readWholeFile = (
   file: string | Uint8Array,
-  onProgress?: (reached: string) => void,
+  onProgress?: (share: number) => void,
 ) =>
   finish(
     readExportFile(

@@ -32,7 +32,8 @@ const FOREIGN = "This is not a file that Export data made in Saved Places.";
 const NOT_UTF8 =
   "This file is not UTF-8 text. If it was saved again in another encoding, such as Latin-1, save it as UTF-8, or pick the file that Export data made.";
 const PROGRESS_STEP = 1_000;
-type OnProgress = (reached: string) => void;
+/** Hears how much of the list in hand has been checked, from 0 to 1. */
+type OnProgress = (share: number) => void;
 type RawFile = Record<string, unknown>;
 
 function* readList(
@@ -54,9 +55,7 @@ function* readList(
   const records: object[] = [];
   for (const [index, raw] of raws.entries()) {
     if (index % PROGRESS_STEP === 0 && index > 0)
-      yield onProgress?.(
-        `${noun} ${formatCount(index)} of ${formatCount(raws.length)}`,
-      );
+      yield onProgress?.(index / raws.length);
     const tidied = tidyRecord(raw);
     const parsed = recordSchema(name).safeParse(tidied);
     if (!parsed.success)

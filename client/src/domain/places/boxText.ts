@@ -12,6 +12,8 @@ export type BoxText =
   | { kind: "link"; text: string }
   /** With no point they are half typed, can be read two ways, or need their town found. */
   | { kind: "coordinates"; point?: LatLng }
+  /** Several places. Only Add Place takes these, so `readBox` does not look for them. */
+  | { kind: "list"; text: string }
   | { kind: "words"; words: string };
 
 const WEB_ADDRESS = /https?:\/\/|^www\./i;

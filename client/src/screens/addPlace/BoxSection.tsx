@@ -10,6 +10,7 @@ import { findingOfHit } from "@/domain/places/form/finding";
 import { ownNameOf } from "@/domain/places/form/values";
 import Button from "@/ui/components/Button";
 import { showToast } from "@/ui/toast";
+import PastedList from "./PastedList";
 import PointChoice from "./PointChoice";
 import SearchResults from "./SearchResults";
 import type { Box } from "./useBox";
@@ -88,7 +89,8 @@ export default function BoxSection({
       {content.kind === "coordinates" && !content.point && (
         <PointChoice text={box.text.trim()} onChoose={box.setPin} />
       )}
-      {content.kind !== "link" && (
+      {content.kind === "list" && <PastedList text={content.text} />}
+      {content.kind !== "link" && content.kind !== "list" && (
         <PinButtons
           pin={draft.point}
           categoryId={draft.categoryId}

@@ -1,5 +1,6 @@
 import type { LatLng } from "@saved-places/common/geo";
 import { useMemo, useState } from "react";
+import { isPastedList } from "@/domain/exchange/readers/pastedList";
 import { type BoxText, readBox } from "@/domain/places/boxText";
 import { findingOfWords } from "@/domain/places/form/finding";
 import type { FormControl } from "./usePlaceForm";
@@ -15,11 +16,13 @@ export function useBox(
 ) {
   const [text, setText] = useState(initialText);
   const isAsShared = wasShared && text === initialText;
-  const content = useMemo(
-    (): BoxText =>
-      isAsShared ? { kind: "link", text: text.trim() } : readBox(text),
-    [text, isAsShared],
-  );
+  const takesLists = !form.saved && !wasShared;
+  const content = useMemo((): BoxText => {
+    if (isAsShared) return { kind: "link", text: text.trim() };
+    return takesLists && isPastedList(text)
+      ? { kind: "list", text }
+      : readBox(text);
+  }, [text, isAsShared, takesLists]);
 
   function type(next: string) {
     setText(next);

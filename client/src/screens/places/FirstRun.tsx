@@ -1,8 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
+import Download from "lucide-react-native/icons/download";
 import Link from "lucide-react-native/icons/link";
 import Pencil from "lucide-react-native/icons/pencil";
 import { Platform, StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
+import ImportStatus from "@/components/importing/ImportStatus";
+import { useImport } from "@/components/importing/useImport";
 import Pin from "@/components/map/Pin";
 import { BUILT_IN } from "@/domain/categories/builtIn";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
@@ -25,6 +28,7 @@ export default function FirstRun() {
   const navigation = useNavigation();
   const { colors } = useTheme();
   const lookOf = useCategoryLook();
+  const importing = useImport();
   return (
     <PageBody>
       <Card flush style={styles.card}>
@@ -73,6 +77,14 @@ export default function FirstRun() {
             tone="neutral"
             onPress={() => navigation.navigate("AddPlace", { mode: "manual" })}
           />
+          <Button
+            label="Import file"
+            icon={Download}
+            tone="neutral"
+            disabled={importing.isBusy}
+            onPress={importing.pick}
+          />
+          <ImportStatus of={importing} />
           {Platform.OS !== "web" && (
             <Text variant="meta" tone="secondary" centered>
               Or tap Share in Google Maps or Apple Maps, and choose Saved

@@ -4,17 +4,15 @@ import Trash from "lucide-react-native/icons/trash";
 import Upload from "lucide-react-native/icons/upload";
 import { useState } from "react";
 import { ActivityIndicator } from "react-native";
-import { type PickedFile, readImportFile } from "@/actions/readImportFile";
-import { useAction } from "@/hooks/useAction";
+import ImportStatus from "@/components/importing/ImportStatus";
+import { useImport } from "@/components/importing/useImport";
 import { useExportData } from "@/hooks/useExportData";
 import { useSetAside } from "@/hooks/useSetAside";
 import { afterDrawing } from "@/services/jobs/runJob";
-import Banner from "@/ui/components/Banner";
 import Card from "@/ui/components/Card";
 import Divider from "@/ui/components/Divider";
 import Row, { ROW_TEXT_INSET } from "@/ui/components/Row";
 import EraseRow from "./EraseRow";
-import ImportSheet from "./ImportSheet";
 import RestoreRow from "./RestoreRow";
 
 const SPINNER = <ActivityIndicator aria-label="Working" />;
@@ -22,23 +20,15 @@ const SPINNER = <ActivityIndicator aria-label="Working" />;
 export default function DataCard() {
   const exportData = useExportData();
   const setAside = useSetAside();
-  const readFile = useAction(readImportFile);
+  const importing = useImport();
   const [isExporting, setExporting] = useState(false);
-  const [reached, setReached] = useState<string>();
-  const [picked, setPicked] = useState<PickedFile>();
-  const isBusy = isExporting || reached !== undefined;
+  const isBusy = isExporting || importing.isBusy;
 
   async function exportFile() {
     setExporting(true);
     await afterDrawing();
     await exportData();
     setExporting(false);
-  }
-
-  async function importFile() {
-    setPicked(undefined);
-    setPicked(await readFile(setReached));
-    setReached(undefined);
   }
 
   return (
@@ -56,14 +46,9 @@ export default function DataCard() {
         <Row
           icon={Download}
           title="Import file"
-          detail={
-            reached
-              ? `Checking: ${reached}`
-              : "Merge with or replace what is here"
-          }
-          trailing={reached ? SPINNER : undefined}
+          detail="Google Takeout, KML, GPX, CSV or your own export"
           disabled={isBusy}
-          onPress={importFile}
+          onPress={importing.pick}
         />
         <RestoreRow />
         {setAside.count > 0 && (
@@ -88,21 +73,7 @@ export default function DataCard() {
         <Divider inset={ROW_TEXT_INSET} />
         <EraseRow />
       </Card>
-      {picked?.ok === false && (
-        <Banner
-          hue="danger"
-          title="Nothing was imported"
-          message={picked.reason}
-        />
-      )}
-      {picked?.ok && (
-        <ImportSheet
-          name={picked.name ?? ""}
-          file={picked.data}
-          unreadableCount={picked.unreadableCount}
-          onClose={() => setPicked(undefined)}
-        />
-      )}
+      <ImportStatus of={importing} />
     </>
   );
 }

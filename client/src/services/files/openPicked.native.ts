@@ -1,6 +1,19 @@
-import type { DocumentPickerAsset } from "expo-document-picker";
-import { File } from "expo-file-system";
+import { File, FileMode } from "expo-file-system";
+import type { Bytes } from "@/domain/exchange/readers/zip";
 
-export const openPicked = (
-  asset: DocumentPickerAsset,
-): Pick<Blob, "size" | "arrayBuffer"> => new File(asset.uri);
+export function openPicked({ uri }: { uri: string }): Bytes {
+  const file = new File(uri);
+  return {
+    size: file.size,
+    // `File.slice` would load the whole file.
+    async read(start, end) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}

@@ -1,5 +1,12 @@
-import type { DocumentPickerAsset } from "expo-document-picker";
+import type { Bytes } from "@/domain/exchange/readers/zip";
 
-export const openPicked = (
-  asset: DocumentPickerAsset,
-): Pick<Blob, "size" | "arrayBuffer"> => asset.file ?? new Blob();
+export const openPicked = ({
+  file = new Blob(),
+}: {
+  uri: string;
+  file?: Blob;
+}): Bytes => ({
+  size: file.size,
+  read: async (start, end) =>
+    new Uint8Array(await file.slice(start, end).arrayBuffer()),
+});

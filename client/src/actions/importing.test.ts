@@ -1,0 +1,376 @@
+import { readdirSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import fc from "fast-check";
+import { describe, expect, it, vi } from "vitest";
+import { BUILT_IN } from "@/domain/categories/builtIn";
+import { createPace } from "@/domain/exchange/pace";
+import { listsIn, tally } from "@/domain/exchange/review";
+import { editPlaces } from "@/domain/places/changes";
+import { unmatchedIdsAtom } from "@/store/importing";
+import { actionContext } from "../../test/actionContext";
+import {
+  collection,
+  feature,
+  fileOf,
+  IDS,
+  listLink,
+  longList,
+  TAKEOUT,
+  zipOf,
+} from "../../test/sampleFiles";
+import { addReviewedPlaces } from "./addReviewedPlaces";
+import { matchImportedPlace } from "./matchImportedPlace";
+import { readImport } from "./readImport";
+
+vi.setConfig({ testTimeout: 120_000 });
+
+const takeout = fileOf("takeout.zip", zipOf(TAKEOUT));
+
+async function reviewOf(context, source) {
+  const outcome = await readImport(context, source, createPace());
+  expect(outcome.reason).toBeUndefined();
+  return outcome.review;
+}
+
+async function bringIn(context, source, unticked = []) {
+  const review = await reviewOf(context, source);
+  const added = await addReviewedPlaces(
+    context,
+    review,
+    new Set(unticked),
+    createPace(),
+  );
+  expect(added.result.reason).toBeUndefined();
+  return { ...context.readData(), ...added };
+}
+
+function countsOf(review, unticked = []) {
+  const { ready, approximate, saved, waiting, repeatedCount, untickedCount } =
+    tally(review, new Set(unticked));
+  return [
+    ready.length,
+    approximate.length,
+    saved.length,
+    waiting.length,
+    repeatedCount,
+    untickedCount,
+  ];
+}
+const named = (places, name) => places.find(place => place.name === name);
+
+describe("a Takeout zip", () => {
+  it("accounts for every row, with no request", async () => {
+    const search = vi.fn();
+    const context = await actionContext({}, { geocoder: { search } });
+    expect(countsOf(await reviewOf(context, takeout))).toEqual([
+      4, 2, 0, 1, 1, 0,
+    ]);
+    const { places, keptLinks } = await bringIn(context, takeout);
+    expect(named(places, "Moss Tea House")).toMatchObject({
+      lat: 35.0011,
+      isFavorite: true,
+      lists: ["Want to go"],
+      note: "Go early,\nbefore the coaches",
+      createdAt: "2023-04-02T08:15:00.000Z",
+      city: "Kyoto",
+    });
+    const tower = named(places, "Eiffel Tower");
+    expect(tower).toMatchObject({
+      city: "Paris",
+      categoryId: BUILT_IN.sights.id,
+    });
+    expect(tower.lng).toBeCloseTo(2.2945, 2);
+    expect(places.filter(place => place.isPinApproximate)).toMatchObject(
+      Array(2).fill({
+        name: "Menya Example Ramen",
+        countryCode: "JP",
+        categoryId: BUILT_IN.food.id,
+      }),
+    );
+    expect(named(places, "38.7139,-9.1334").city).toBe("Lisbon");
+    expect(keptLinks).toMatchObject([
+      { name: "Old Bookshop", note: "Ask for maps", lists: ["Want to go"] },
+    ]);
+    expect(search).not.toHaveBeenCalled();
+  });
+
+  it("adds nothing the second time, and is undone whole", async () => {
+    const context = await actionContext();
+    const first = await bringIn(context, takeout);
+    expect(countsOf(await reviewOf(context, takeout))).toEqual([
+      0, 0, 7, 0, 1, 0,
+    ]);
+    const second = await bringIn(context, takeout);
+    expect([second.places, second.keptLinks]).toEqual([
+      first.places,
+      first.keptLinks,
+    ]);
+    first.result.undo();
+    expect(context.readData()).toMatchObject({ places: [], keptLinks: [] });
+  });
+
+  it("leaves out an unticked list with its notes, until it is imported too", async () => {
+    const context = await actionContext();
+    const { places } = await bringIn(context, takeout, ["Want to go"]);
+    expect(places.map(place => place.note)).toEqual([
+      undefined,
+      undefined,
+      "Röstet selbst",
+    ]);
+    const later = await bringIn(context, takeout);
+    expect(named(later.places, "Moss Tea House").lists).toEqual(["Want to go"]);
+    expect(later.places).toHaveLength(6);
+  });
+
+  it("gives a guessed pin the exact one of a later file", async () => {
+    const context = await actionContext();
+    await bringIn(
+      context,
+      fileOf("A.csv", TAKEOUT["Takeout/Saved/Want to go.csv"]),
+    );
+    const { places } = await bringIn(context, takeout);
+    const teaHouse = named(places, "Moss Tea House");
+    expect([
+      teaHouse.lat,
+      teaHouse.isPinApproximate,
+      teaHouse.isFavorite,
+    ]).toEqual([35.0011, undefined, true]);
+  });
+});
+
+it("puts right Google's points in China, and no other file's", async () => {
+  const at = properties =>
+    fileOf("a.json", collection([feature([116.4, 39.9], properties)]));
+  const latOf = async file =>
+    (await bringIn(await actionContext(), file)).places[0].lat;
+  expect(await latOf(at({ name: "A" }))).toBe(39.9);
+  expect(
+    await latOf(at({ google_maps_url: "http://maps.google.com/?cid=5" })),
+  ).toBeCloseTo(39.8986, 3);
+});
+
+it("cuts what is too long, and counts the notes", async () => {
+  const context = await actionContext();
+  const file = fileOf(
+    "a.csv",
+    `name,lat,lng,note\n${"n".repeat(130)},1,1,\nB,2,2,${"😀".repeat(2_100)}`,
+  );
+  expect(tally(await reviewOf(context, file), new Set()).cutNoteCount).toBe(1);
+  const [long, noted] = (await bringIn(context, file)).places;
+  expect([long.name.length, long.note.length]).toEqual([120, 130]);
+  expect(noted.note).toBe("😀".repeat(2_000));
+});
+
+it("adds no duplicate of what was saved during the review", async () => {
+  const context = await actionContext();
+  const review = await reviewOf(context, takeout);
+  await bringIn(context, takeout);
+  const again = await addReviewedPlaces(
+    context,
+    review,
+    new Set(),
+    createPace(),
+  );
+  expect([again.placeCount, again.waitingCount]).toEqual([0, 0]);
+});
+
+it("stops when it is cancelled", async () => {
+  const controller = new AbortController();
+  const onProgress = vi.fn(() => controller.abort());
+  const onEnd = vi.fn();
+  const file = fileOf("a.csv", longList(20_000));
+  readImport(
+    await actionContext(),
+    file,
+    createPace(onProgress, controller.signal),
+  ).then(onEnd);
+  await vi.waitUntil(() => controller.signal.aborted, 60_000);
+  await new Promise(done => setTimeout(done, 200));
+  expect(onProgress).toHaveBeenCalledOnce();
+  expect(onEnd).not.toHaveBeenCalled();
+});
+
+describe("a pasted list", () => {
+  it("places the sure names among their neighbours, and keeps the rest waiting", async () => {
+    const context = await actionContext();
+    const list = `My tips:
+1. Fushimi Inari - go before 8
+2. the Golden Pavilion
+3. Imperial Palace (free)
+4. Nishiki Market
+5. Kinkaku-ji: really
+6. Paris
+7. that ramen place near the river`;
+    const { places, keptLinks } = await bringIn(context, list);
+    expect(places.map(({ name, city, note }) => [name, city, note])).toEqual([
+      ["Fushimi Inari", "Kyoto", "go before 8"],
+      ["the Golden Pavilion", "Kyoto", "really"],
+      ["Imperial Palace", "Kyoto", "free"],
+      ["Nishiki Market", "Kyoto", undefined],
+    ]);
+    expect(keptLinks.map(link => link.name)).toEqual([
+      "Paris",
+      "that ramen place near the river",
+    ]);
+    expect(await bringIn(context, list)).toMatchObject({
+      placeCount: 0,
+      waitingCount: 0,
+    });
+  });
+
+  it("takes a heading's town, and a list of the world's wonders", async () => {
+    const citiesOf = async list =>
+      (await bringIn(await actionContext(), list)).places.map(
+        place => place.city,
+      );
+    expect(
+      await citiesOf("Madrid:\n- Royal Palace\n\nAmsterdam:\n- Royal Palace"),
+    ).toEqual(["Madrid", "Amsterdam"]);
+    expect(
+      await citiesOf("Louvre\nEiffel Tower\nTaj Mahal\nColosseum"),
+    ).toEqual(["Paris", "Paris", "Agra", "Rome"]);
+  });
+});
+
+describe("matching in the background", () => {
+  const NAME = "Menya Example Ramen";
+  const list = fileOf(
+    "a.csv",
+    `Title,Note,URL\n${NAME},,${listLink(NAME, IDS.noodles)}`,
+  );
+  const ramen = {
+    name: NAME,
+    address: "Kyoto",
+    lat: 35.005,
+    lng: 135.77,
+    kind: "restaurant",
+    city: "Kyoto",
+    countryCode: "JP",
+  };
+  const withAnswer = search => actionContext({}, { geocoder: { search } });
+
+  it("improves a guessed pin, and asks again only after no answer", async () => {
+    const search = vi.fn(async () => ({ hits: [], failure: "offline" }));
+    const context = await withAnswer(search);
+    await bringIn(context, list);
+    expect(await matchImportedPlace(context)).toBe("unanswered");
+    search.mockResolvedValue({ hits: [ramen] });
+    expect(await matchImportedPlace(context)).toBe("asked");
+    const [place] = context.readData().places;
+    expect([place.lat, place.isPinApproximate, place.editedAt]).toEqual([
+      35.005,
+      undefined,
+      undefined,
+    ]);
+    expect(await matchImportedPlace(context)).toBe("finished");
+  });
+
+  it("leaves a pin that the user moved while it asked", async () => {
+    const context = await withAnswer(async () => {
+      const ids = context.atoms.get(unmatchedIdsAtom);
+      context.commit(
+        editPlaces(ids, { lat: 35.02, isPinApproximate: undefined }),
+      );
+      return { hits: [ramen] };
+    });
+    await bringIn(context, list);
+    await matchImportedPlace(context);
+    expect(context.readData().places[0].lat).toBe(35.02);
+  });
+
+  it("pins a waiting address, which Undo and a second import still know", async () => {
+    const context = await withAnswer(async () => ({ hits: [ramen] }));
+    const file = fileOf(
+      "Food.csv",
+      `name,address,note\n${NAME},"Kyoto, Japan",Queue`,
+    );
+    const { result, waitingCount } = await bringIn(context, file);
+    expect(waitingCount).toBe(1);
+    await matchImportedPlace(context);
+    expect(await bringIn(context, file)).toMatchObject({
+      places: [{ name: NAME, lat: 35.005, note: "Queue", lists: ["Food"] }],
+      keptLinks: [],
+    });
+    result.undo();
+    expect(context.readData()).toMatchObject({ places: [], keptLinks: [] });
+  });
+});
+
+it("counts add up to the rows read and to what is added, and a second import adds nothing", async () => {
+  const row = fc.tuple(
+    fc.constantFrom("", "Aaq", "aaq", "Bbq", "Eiffel Tower"),
+    fc.constantFrom(
+      ",",
+      "0,0",
+      "35,135.7",
+      "35.0001,135.7",
+      "95,1",
+      "48.8,2.3",
+    ),
+    fc.constantFrom("", "1 Qq Road"),
+    fc.constantFrom(
+      "",
+      "https://blog.example",
+      "https://maps.google.com/?cid=4369",
+      listLink("Aaq", IDS.noodles),
+      listLink("Aaq", IDS.otherNoodles),
+    ),
+    fc.constantFrom("x", "y"),
+    fc.constantFrom("", "A", "B", "A;B"),
+  );
+  const fileWith = rows =>
+    fileOf(
+      "f.csv",
+      `name,lat,lng,address,url,note,list\nZzq,1,1\n${rows.join("\n")}`,
+    );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(row),
+      fc.array(row),
+      fc.subarray(["A", "B", "f"]),
+      async (earlier, rows, unticked) => {
+        const context = await actionContext();
+        const before = await bringIn(context, fileWith(earlier));
+        const review = await reviewOf(context, fileWith(rows));
+        const counts = countsOf(review, unticked);
+        expect(
+          counts.reduce((sum, count) => sum + count, review.skipped.unnamed),
+        ).toBe(rows.length + 1);
+        expect(listsIn(review).length).toBeGreaterThan(0);
+        const after = await bringIn(context, fileWith(rows), unticked);
+        expect(after.places.length - before.places.length).toBe(
+          counts[0] + counts[1],
+        );
+        expect(after.waitingCount).toBe(counts[3]);
+        expect(await bringIn(context, fileWith(rows), unticked)).toMatchObject({
+          placeCount: 0,
+          waitingCount: 0,
+        });
+      },
+    ),
+    { numRuns: 150 },
+  );
+});
+
+// IMPORT_SAMPLES names a folder of real files, which are not ours to ship.
+const folder = process.env.IMPORT_SAMPLES;
+const samples = folder
+  ? readdirSync(folder).filter(name => !name.endsWith(".txt"))
+  : [];
+for (const name of samples)
+  it(`accounts for every row of ${name}`, async () => {
+    const context = await actionContext();
+    const file = fileOf(name, readFileSync(join(folder, name)));
+    const { review, reason } = await readImport(context, file, createPace());
+    if (!review) return expect(reason).toMatch(/holds only/);
+    const [ready, approximate, , waiting, repeated] = countsOf(review);
+    const { places, keptLinks } = await bringIn(context, file);
+    expect([places.length, keptLinks.length]).toEqual([
+      ready + approximate,
+      waiting,
+    ]);
+    expect(places.length + keptLinks.length + repeated).toBe(
+      review.rows.length,
+    );
+    expect(await bringIn(context, file)).toMatchObject({ places, keptLinks });
+  });
