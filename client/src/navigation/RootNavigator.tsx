@@ -22,6 +22,11 @@ import TripMapScreen from "@/screens/tripMap/TripMapScreen";
 import WaitingScreen from "@/screens/waiting/WaitingScreen";
 import { diagnostics } from "@/services/diagnostics";
 import { useTheme } from "@/ui/theme";
+import { useState } from "react";
+import OpenFileScreen from "@/screens/review/OpenFileScreen";
+import ReviewScreen from "@/screens/review/ReviewScreen";
+import { useImportMatching } from "./useImportMatching";
+import { useOpenedFiles } from "./useOpenedFiles";
 import { linking } from "./linking";
 import type { StackParams } from "./routes";
 import ScreenFrame from "./ScreenFrame";
@@ -36,8 +41,12 @@ export default function RootNavigator() {
   const base = isDark ? DarkTheme : DefaultTheme;
   const navigator = useNavigationContainerRef<StackParams>();
   const showNextShare = useShareInbox(navigator);
+  const [isReady, setReady] = useState(false);
+  useOpenedFiles(navigator, isReady);
+  useImportMatching();
 
   function onScreenChange() {
+    setReady(true);
     const message = navigator.getCurrentRoute()?.name;
     if (message) diagnostics.note({ category: "screen", message });
     showNextShare();
@@ -76,6 +85,8 @@ export default function RootNavigator() {
         <Stack.Screen name="Town" component={TownScreen} />
         <Stack.Screen name="Waiting" component={WaitingScreen} />
         <Stack.Screen name="CheckPins" component={CheckPinsScreen} />
+<Stack.Screen name="Review" component={ReviewScreen} />
+<Stack.Screen name="OpenFile" component={OpenFileScreen} />
         <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
         <Stack.Screen
           name="PlaceDetail"

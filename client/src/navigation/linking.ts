@@ -24,6 +24,7 @@ export const linking: LinkingOptions<StackParams> = {
       Town: { path: "places/town", parse: { lat: Number, lng: Number } },
       Waiting: "places/waiting",
       CheckPins: "places/check",
+      Review: "places/review",
       EditPlace: "places/:placeId/edit",
       PlaceDetail: "places/:placeId",
 

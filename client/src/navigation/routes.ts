@@ -30,6 +30,8 @@ export type StackParams = {
   Town: { name: string; lat: number; lng: number; isForTrip?: boolean };
   Waiting: undefined;
   CheckPins: undefined;
+  Review: undefined;
+  OpenFile: { uri: string };
   EditPlace: { placeId: string };
   PlaceDetail: { placeId: string };
 
