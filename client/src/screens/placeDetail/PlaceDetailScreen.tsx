@@ -13,6 +13,7 @@ import DeletePlacesDialog from "@/components/DeletePlacesDialog";
 import ApproximateBanner from "@/components/exactSpot/ApproximateBanner";
 import { useSettlePin } from "@/components/exactSpot/useSettlePin";
 import HoursRow from "@/components/hours/HoursRow";
+import ListsRow from "@/components/lists/ListsRow";
 import MiniMap from "@/components/map/MiniMap";
 import OpenPlaceButton from "@/components/OpenPlaceButton";
 import { setFavorite, setVisited, tripsUsing } from "@/domain/places/changes";
@@ -116,6 +117,7 @@ export default function PlaceDetailScreen({
             detail={place.address && formatPoint(place)}
           />
           <HoursRow place={place} />
+          <ListsRow place={place} />
           {place.otherNames?.length ? (
             <Text variant="meta" tone="secondary" selectable>
               Also called {place.otherNames.join(", ")}
