@@ -40,6 +40,7 @@ export const awkward = {
 };
 
 const editor = `/trips/${trip.id}`;
+const pasted = `/places/new?text=${encodeURIComponent(`- Louvre\n- ${LONG}`)}`;
 const share = text => `/add?text=${encodeURIComponent(text)}`;
 
 /** Every screen and sheet: its address, and the buttons that lead on from there. */
@@ -55,6 +56,11 @@ export const SCREENS = {
   manual: ["/places/new?mode=manual", "Save"],
   results: ["/places/new?text=fushimi"],
   town: ["/places/new?text=kyoto", /^Kyoto Town/],
+  review: [pasted],
+  reviewed: [pasted, /^1 ready/],
+  lists: ["/", "Lists", /^Someday/],
+  placeLists: [`/places/${firstStop.placeId}`, /Change lists$/],
+  tripSource: ["/trips", "New trip", /change start from$/],
   dropPin: ["/places/new?mode=manual", "Drop a pin"],
   trips: ["/trips"],
   newTrip: ["/trips", "New trip", /change start date$/],

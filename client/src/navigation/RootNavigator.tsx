@@ -5,6 +5,7 @@ import {
   useNavigationContainerRef,
 } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
+import { useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 import AddPlaceScreen from "@/screens/addPlace/AddPlaceScreen";
@@ -13,6 +14,8 @@ import CheckPinsScreen from "@/screens/checkPins/CheckPinsScreen";
 import TemplateScreen from "@/screens/packing/TemplateScreen";
 import TripPackingScreen from "@/screens/packing/TripPackingScreen";
 import PlaceDetailScreen from "@/screens/placeDetail/PlaceDetailScreen";
+import OpenFileScreen from "@/screens/review/OpenFileScreen";
+import ReviewScreen from "@/screens/review/ReviewScreen";
 import ReportsScreen from "@/screens/settings/ReportsScreen";
 import SignInScreen from "@/screens/signIn/SignInScreen";
 import SuggestionsScreen from "@/screens/suggestions/SuggestionsScreen";
@@ -22,15 +25,12 @@ import TripMapScreen from "@/screens/tripMap/TripMapScreen";
 import WaitingScreen from "@/screens/waiting/WaitingScreen";
 import { diagnostics } from "@/services/diagnostics";
 import { useTheme } from "@/ui/theme";
-import { useState } from "react";
-import OpenFileScreen from "@/screens/review/OpenFileScreen";
-import ReviewScreen from "@/screens/review/ReviewScreen";
-import { useImportMatching } from "./useImportMatching";
-import { useOpenedFiles } from "./useOpenedFiles";
 import { linking } from "./linking";
 import type { StackParams } from "./routes";
 import ScreenFrame from "./ScreenFrame";
 import Tabs from "./Tabs";
+import { useImportMatching } from "./useImportMatching";
+import { useOpenedFiles } from "./useOpenedFiles";
 import { useShareInbox } from "./useShareInbox";
 
 const Stack = createStackNavigator<StackParams>();
@@ -85,8 +85,8 @@ export default function RootNavigator() {
         <Stack.Screen name="Town" component={TownScreen} />
         <Stack.Screen name="Waiting" component={WaitingScreen} />
         <Stack.Screen name="CheckPins" component={CheckPinsScreen} />
-<Stack.Screen name="Review" component={ReviewScreen} />
-<Stack.Screen name="OpenFile" component={OpenFileScreen} />
+        <Stack.Screen name="Review" component={ReviewScreen} />
+        <Stack.Screen name="OpenFile" component={OpenFileScreen} />
         <Stack.Screen name="EditPlace" component={EditPlaceScreen} />
         <Stack.Screen
           name="PlaceDetail"
