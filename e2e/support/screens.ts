@@ -17,6 +17,7 @@ export const awkward = {
       ? {
           ...place,
           name: `${place.name} ${LONG}`.slice(0, 120),
+          lists: [`Someday ${LONG}`],
           isPinApproximate: at % 2 === 0,
         }
       : place,
@@ -56,8 +57,7 @@ export const SCREENS = {
   manual: ["/places/new?mode=manual", "Save"],
   results: ["/places/new?text=fushimi"],
   town: ["/places/new?text=kyoto", /^Kyoto Town/],
-  review: [pasted],
-  reviewed: [pasted, /^1 ready/],
+  review: [pasted, /^1 ready/],
   lists: ["/", "Lists", /^Someday/],
   placeLists: [`/places/${firstStop.placeId}`, /Change lists$/],
   tripSource: ["/trips", "New trip", /change start from$/],
