@@ -9,7 +9,14 @@ const firstStop = sample.tripStops.find(
   stop => stop.tripId === trip.id && stop.dayIndex === 0 && stop.position === 0,
 );
 
-/** The sample, with long and non-Latin names, warnings, a kept link and an account. */
+const underWay = {
+  ...trip,
+  id: nextId(),
+  name: `Now ${LONG}`.slice(0, 80),
+  startDate: new Date(Date.now() - 15 * 3_600_000).toISOString().slice(0, 10),
+};
+
+/** The sample, with a trip under way, long and non-Latin names, warnings, a kept link and an account. */
 export const awkward = {
   ...sample,
   places: sample.places.map((place, at) =>
@@ -22,8 +29,16 @@ export const awkward = {
         }
       : place,
   ),
-  trips: sample.trips.map(each =>
-    each === trip ? { ...trip, name: LONG.slice(0, 80) } : each,
+  trips: [
+    ...sample.trips.map(each =>
+      each === trip ? { ...trip, name: LONG.slice(0, 80) } : each,
+    ),
+    underWay,
+  ],
+  tripStops: sample.tripStops.flatMap(stop =>
+    stop.tripId === trip.id
+      ? [stop, { ...stop, id: nextId(), tripId: underWay.id }]
+      : stop,
   ),
   keptLinks: [
     {
@@ -41,6 +56,7 @@ export const awkward = {
 };
 
 const editor = `/trips/${trip.id}`;
+const today = `/trips/${underWay.id}/today`;
 const pasted = `/places/new?text=${encodeURIComponent(`- Louvre\n- ${LONG}`)}`;
 const share = text => `/add?text=${encodeURIComponent(text)}`;
 
@@ -73,6 +89,10 @@ export const SCREENS = {
   leg: [editor, /^Walk/],
   picker: [editor, "Add stops to Day 1"],
   route: [editor, "Open whole trip"],
+  sharePlan: [editor, "Trip menu", /^Share plan/],
+  today: [today],
+  todayStop: [today, /Next$/],
+  replan: [today, "Today's menu", /^Replan the rest/],
   tripMap: [editor, "Trip map"],
   tripPacking: [`${editor}/packing`],
   packing: ["/packing"],

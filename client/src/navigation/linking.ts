@@ -30,6 +30,7 @@ export const linking: LinkingOptions<StackParams> = {
 
       TripEditor: "trips/:tripId",
       TripMap: { path: "trips/:tripId/map", parse: { dayIndex: Number } },
+      Today: "trips/:tripId/today",
       Suggestions: "suggestions",
 
       SignIn: "settings/sign-in",

@@ -37,6 +37,7 @@ export type StackParams = {
 
   TripEditor: { tripId: string };
   TripMap: { tripId: string; dayIndex?: number };
+  Today: { tripId: string };
   Suggestions: undefined;
 
   SignIn: undefined;
