@@ -77,7 +77,7 @@ test("with no connection, a town's ticked sights become a planned trip", async (
   await tap("Add manually");
   await typeInto(/^Search, or paste/, "Kyoto");
   await screen.findByText(/^Town · /, {}, { timeout: 60_000 });
-  await tap(/^Kyoto.*Town · /);
+  await tap(/^Town · /);
   for (const sight of (await screen.findAllByRole("checkbox")).slice(0, 8))
     fireEvent.press(sight);
   await tap("Save 8 places");
