@@ -1,6 +1,23 @@
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
 import type { ConfigContext } from "expo/config";
 
-export default ({ config }: ConfigContext): ConfigContext["config"] => {
+/**
+ * Each Android build reads this config anew, but only prebuild writes the key
+ * into the manifest. So the manifest says whether the map can be drawn.
+ */
+function manifestHasMapKey(projectRoot: string): boolean {
+  const path = join(projectRoot, "android/app/src/main/AndroidManifest.xml");
+  return (
+    existsSync(path) &&
+    readFileSync(path, "utf8").includes("com.google.android.geo.API_KEY")
+  );
+}
+
+export default ({
+  config,
+  projectRoot,
+}: ConfigContext): ConfigContext["config"] => {
   const androidGoogleMapsApiKey =
     process.env.GOOGLE_MAPS_ANDROID_KEY || undefined;
   return {
@@ -13,7 +30,7 @@ export default ({ config }: ConfigContext): ConfigContext["config"] => {
     ],
     extra: {
       ...config.extra,
-      hasAndroidMapKey: Boolean(androidGoogleMapsApiKey),
+      hasAndroidMapKey: manifestHasMapKey(projectRoot),
     },
   };
 };
