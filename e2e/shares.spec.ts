@@ -59,7 +59,10 @@ test("an approximate share, made twice, gets the duplicate warning", async ({
 test("a likely match is offered, and the choice can be taken back", async ({
   page,
 }) => {
-  await share(page, appShare("Zéphyrine Rooftop, Testhaven", 20.01, 20));
+  await share(
+    page,
+    appShare("Café Zéphyrine, Low Road 3, Testhaven", 20.01, 20),
+  );
   const match = page.getByRole("radio", { name: /^A Café Zéphyrine/ });
   await match.click();
   await expect(page.getByText("Ready to save")).toBeVisible();
@@ -68,7 +71,7 @@ test("a likely match is offered, and the choice can be taken back", async ({
   await match.click();
   await button(page, "Save").click();
   await stored(page, "places").toMatchObject([
-    { name: "Zéphyrine Rooftop", lat: 20.0003 },
+    { name: "Café Zéphyrine", lat: 20.0003 },
   ]);
   expect((await storedData(page)).places[0].isPinApproximate).toBeUndefined();
 });

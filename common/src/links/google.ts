@@ -88,7 +88,8 @@ export function readGoogleLink({ host, path, param }: Link): LinkReading {
   const { view, isWide } = readView(segments, param);
   const reading = describeTerm(term, {
     pin,
-    isNameAlone: kind === "place",
+    // What the Android app shares has an address after the name.
+    isNameAlone: kind === "place" && !param("utm_source"),
     ...(near ? { near } : viewHint(term && isWide ? undefined : view)),
   });
   if (kind === "search" && terms[0] && !near) return asSearch(reading);
