@@ -168,7 +168,7 @@ test("a browser holds 25,000 places", async ({ page }) => {
   await button(page, "Merge").click();
   await page.getByText("Merged the file").waitFor();
   await page.goto("/");
-  await expect(page.getByText("25,000 places")).toBeVisible();
+  await expect(page.getByText("25,000 saved")).toBeVisible();
 });
 
 test("an edit is kept when the page closes before it is saved", async ({
@@ -183,7 +183,7 @@ test("an edit is kept when the page closes before it is saved", async ({
   });
   await button(page, "Increase daily hour limit").click();
   await openTab(page, "Places");
-  await page.getByLabel("Favorite Ryōan-ji").click();
+  await page.getByLabel("Favorite: Ryōan-ji").click();
   await page.reload();
   await expect
     .poll(() => storedData(page))
