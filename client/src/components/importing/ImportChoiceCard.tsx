@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from "react";
+import { useState } from "react";
 import type { ImportPreview } from "@/domain/backup/preview";
 import { formatCount } from "@/domain/wording";
 import Button from "@/ui/components/Button";
@@ -9,16 +9,15 @@ const FIRST_TEXTS = 3;
 const MORE_TEXTS = 50;
 
 interface Props {
+  title: string;
   explanation: string;
   preview: ImportPreview;
-  /** The button that makes the choice. */
-  children: ReactNode;
 }
 
 export default function ImportChoiceCard({
   explanation,
   preview,
-  children,
+  title,
 }: Props) {
   const { summary, replannedTrips, replacedTexts } = preview;
   const [shownCount, setShownCount] = useState(FIRST_TEXTS);
@@ -26,6 +25,9 @@ export default function ImportChoiceCard({
   const isSame = summary.length + replannedTrips.length === 0;
   return (
     <Card>
+      <Text role="heading" variant="subheading">
+        {title}
+      </Text>
       <Text tone="secondary">{explanation}</Text>
       {isSame && <Text>Changes no places, trips or templates.</Text>}
       {summary.map(sentence => (
@@ -49,7 +51,6 @@ export default function ImportChoiceCard({
           onPress={() => setShownCount(shownCount + MORE_TEXTS)}
         />
       )}
-      {children}
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { announceCommit } from "@/hooks/useCommit";
 import { afterDrawing } from "@/services/jobs/runJob";
 import { dataAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
+import ButtonRow from "@/ui/components/ButtonRow";
 import Sheet from "@/ui/components/Sheet";
 import Text from "@/ui/components/Text";
 import ImportChoiceCard from "./ImportChoiceCard";
@@ -59,7 +60,17 @@ export default function ImportSheet({
   });
 
   return (
-    <Sheet title="Import file" subtitle={name} onClose={onClose}>
+    <Sheet
+      title="Import file"
+      subtitle={name}
+      onClose={onClose}
+      footer={
+        <ButtonRow>
+          <Button label="Replace" tone="danger" {...buttonFor("replace")} />
+          <Button label="Merge" {...buttonFor("merge")} />
+        </ButtonRow>
+      }
+    >
       <Text>
         This file holds{" "}
         {describeHoldings(file) || "no places, trips or templates"}.
@@ -72,17 +83,15 @@ export default function ImportSheet({
         </Text>
       ) : null}
       <ImportChoiceCard
-        explanation="Keeps both, with the newer edit of each thing. Stops that only the older plan has go to the backup list."
+        title="Keeping both"
+        explanation="Merge takes the newer edit of each thing. Stops that only the older plan has go to the backup list."
         preview={merging}
-      >
-        <Button label="Merge" {...buttonFor("merge")} />
-      </ImportChoiceCard>
+      />
       <ImportChoiceCard
-        explanation="Keeps only the file, with its planning settings."
+        title="Keeping only the file"
+        explanation="Replace also takes the file's planning settings."
         preview={replacing}
-      >
-        <Button label="Replace" tone="danger" {...buttonFor("replace")} />
-      </ImportChoiceCard>
+      />
     </Sheet>
   );
 }
