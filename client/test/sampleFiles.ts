@@ -1,10 +1,12 @@
 // Invented files in the shapes that other apps write.
 import { strToU8, zipSync } from "fflate";
 
-export const bytesOf = content =>
+type Content = string | Uint8Array;
+
+export const bytesOf = (content: Content) =>
   typeof content === "string" ? strToU8(content) : content;
 
-export const zipOf = (files, options = {}) =>
+export const zipOf = (files: Record<string, Content>, options = {}) =>
   zipSync(
     Object.fromEntries(
       Object.entries(files).map(([path, content]) => [path, bytesOf(content)]),
@@ -13,25 +15,25 @@ export const zipOf = (files, options = {}) =>
   );
 
 /** As the picker hands a file over. */
-export function fileOf(name, content) {
+export function fileOf(name: string, content: Content) {
   const bytes = bytesOf(content);
   return {
     name,
     size: bytes.length,
-    read: async (start, end) => bytes.subarray(start, end),
+    read: async (start: number, end: number) => bytes.subarray(start, end),
   };
 }
 
-export const collection = features =>
+export const collection = (features: object[]) =>
   JSON.stringify({ type: "FeatureCollection", features }, null, 2);
 
-export const feature = (coordinates, properties) => ({
+export const feature = (coordinates: number[], properties: object) => ({
   geometry: { coordinates, type: "Point" },
   properties,
   type: "Feature",
 });
 
-export const listLink = (name, id) =>
+export const listLink = (name: string, id: string) =>
   `https://www.google.com/maps/place/${encodeURIComponent(name).replace(/%20/g, "+")}/data=!4m2!3m1!1s${id}`;
 
 /** Ids whose first half is a cell in Kyoto, and one 2.5 km from the Eiffel Tower. */
@@ -45,7 +47,7 @@ export const IDS = {
 export const STARS = collection([
   feature([135.7788, 35.0011], {
     date: "2023-04-02T08:15:00Z",
-    google_maps_url: `http://maps.google.com/?cid=${BigInt(IDS.teaHouse.split(":")[1])}`,
+    google_maps_url: `http://maps.google.com/?cid=${BigInt(IDS.teaHouse.replace(/.*:/, ""))}`,
     location: {
       address: "1 Example-cho, Higashiyama Ward, Kyoto, 605-0000, Japan",
       country_code: "JP",
@@ -88,17 +90,17 @@ export const TAKEOUT = {
   "Takeout/Google Photos/IMG_1.jpg.json": '{"geoData":{"latitude":1}}',
 };
 
-export const kml = body =>
+export const kml = (body: string) =>
   `<?xml version="1.0" encoding="UTF-8"?>
 <kml xmlns="http://www.opengis.net/kml/2.2"><Document><name>Portugal</name>${body}</Document></kml>`;
 
-export const placemark = (name, coordinates, more = "") =>
+export const placemark = (name: string, coordinates: string, more = "") =>
   `<Placemark><name>${name}</name>${more}<Point><coordinates>
     ${coordinates}
   </coordinates></Point></Placemark>`;
 
 /** A Takeout list of this many different places around Kyoto. */
-export const longList = (count, from = 0) =>
+export const longList = (count: number, from = 0) =>
   `Title,Note,URL\n${Array.from({ length: count }, (_, at) => {
     const n = from + at + 1;
     const name = `Example ${["Café", "Hall", "Garden", "Store"][n % 4]} ${n}`;
