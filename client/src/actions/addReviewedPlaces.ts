@@ -4,6 +4,7 @@ import { type Pace, partOf } from "@/domain/exchange/pace";
 import { isUntouchedGuess, rowOfWaiting } from "@/domain/exchange/placedRow";
 import type { Review } from "@/domain/exchange/review";
 import { deletePlaces } from "@/domain/places/changes";
+import { hasShortLink } from "@/domain/shares/keptLinks";
 import type { CommitResult } from "@/store/dataStore";
 import { unmatchedIdsAtom } from "@/store/importing";
 import { commitImport } from "./commitImport";
@@ -36,16 +37,18 @@ export async function addReviewedPlaces(
   });
   if (!result.ok) return { result, ...counts };
 
-  const addressed = waiting.filter(link => rowOfWaiting(link).address);
-  const unmatched = [...places.filter(isUntouchedGuess), ...addressed];
+  const findable = waiting.filter(
+    link => rowOfWaiting(link).address || hasShortLink(link),
+  );
+  const unmatched = [...places.filter(isUntouchedGuess), ...findable];
   context.atoms.set(unmatchedIdsAtom, ids =>
     ids.concat(unmatched.map(({ id }) => id)),
   );
   function undo() {
     const undone = result.ok ? result.undo() : result;
     // A waiting place that has been matched since is a place under the same id.
-    if (undone.ok && addressed.length > 0)
-      context.commit(deletePlaces(addressed.map(({ id }) => id)));
+    if (undone.ok && findable.length > 0)
+      context.commit(deletePlaces(findable.map(({ id }) => id)));
     return undone;
   }
   return { result: { ok: true, undo }, ...counts };

@@ -265,6 +265,22 @@ describe("matching in the background", () => {
     expect(await matchImportedPlace(context)).toBe("finished");
   });
 
+  it("lets a short link, not the name beside it, say which place is meant", async () => {
+    const point = { lat: 51.52, lng: -0.07 };
+    const context = await actionContext(
+      {},
+      { findKeptPlace: async () => ({ point }) },
+    );
+    const lines =
+      "- Taj Mahal - curry https://maps.app.goo.gl/AbCdEf123\n- Zzq";
+    expect((await bringIn(context, lines)).waitingCount).toBe(2);
+    await matchImportedPlace(context);
+    expect(await bringIn(context, lines)).toMatchObject({
+      places: [{ ...point, name: "Taj Mahal", note: "curry", city: "London" }],
+      keptLinks: [{ name: "Zzq" }],
+    });
+  });
+
   it("leaves a pin that the user moved while it asked", async () => {
     const context = await withAnswer(async () => {
       const ids = context.atoms.get(unmatchedIdsAtom);

@@ -7,6 +7,8 @@ import {
   rowOfWaiting,
 } from "@/domain/exchange/placedRow";
 import { findDuplicate } from "@/domain/places/duplicates";
+import { hasShortLink } from "@/domain/shares/keptLinks";
+import type { KeptLink } from "@/domain/shares/schema";
 import { placeRow } from "@/services/imports/placeRows";
 import { unmatchedIdsAtom } from "@/store/importing";
 import type { ActionContext } from "./context";
@@ -33,6 +35,20 @@ const applyMatch =
     };
   };
 
+async function followLink({ services }: ActionContext, waiting: KeptLink) {
+  const row = rowOfWaiting(waiting);
+  const shared = await services.findKeptPlace(waiting);
+  const local = shared.point ? await services.findLocality(shared.point) : {};
+  return {
+    ...row,
+    ...shared,
+    name: row.name ?? shared.name,
+    address: row.address ?? shared.address,
+    city: shared.city ?? local.city,
+    countryCode: shared.countryCode ?? local.countryCode,
+  };
+}
+
 /** Asks the backend about the next imported place whose pin is a guess, or missing. */
 export async function matchImportedPlace(
   context: ActionContext,
@@ -50,7 +66,10 @@ export async function matchImportedPlace(
     return "finished";
   }
 
-  const found = await placeRow(row, { geocoder: services.geocoder });
+  const found =
+    waiting && hasShortLink(waiting)
+      ? await followLink(context, waiting)
+      : await placeRow(row, { geocoder: services.geocoder });
   if (found.requestFailure) return "unanswered";
   const isNews =
     found.point && !(found.isApproximate && found.point.lat === place?.lat);

@@ -2,7 +2,6 @@ import { useStore } from "jotai";
 import { useEffect } from "react";
 import type { ActionContext } from "@/actions/context";
 import { useAction } from "@/hooks/useAction";
-import { backendUrl } from "@/services/backend";
 import { onSecondChance } from "@/services/connectivity/onSecondChance";
 import { unmatchedIdsAtom } from "@/store/importing";
 import { rememberUnmatchedIds } from "@/store/rememberUnmatchedIds";
@@ -21,7 +20,6 @@ export function useImportMatching() {
   const match = useAction(matchNext);
 
   useEffect(() => {
-    if (!backendUrl) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
     let isAsking = false;
     let isStopped = false;

@@ -46,7 +46,10 @@ export async function placeRow(
       ? reading.address
       : undefined);
   const saysWhere = reading.type === "place" || reading.near || address;
-  if (!saysWhere && !hint) return { ...row, name };
+  // A short link will tell which place is meant: a "Taj Mahal" may be a restaurant.
+  const isShortLink =
+    reading.type === "unreadable" && reading.reason === "offline";
+  if (isShortLink || (!saysWhere && !hint)) return { ...row, name };
 
   const given = { name, address, ...hint };
   const placement = await placeReading(reading, geocoder, given);
