@@ -57,7 +57,8 @@ export async function gatherEntries(
   const byNamesake = new Map<string, Comparable>();
   /** Saved guesses whose exact pin a row has brought. */
   const outdated = new Set<Comparable>();
-  const unpinned = new Map<string, Entry>();
+  const byWaitingKey = new Map<string, Entry>();
+  const anyWaits = keptLinks.length > 0 || rows.some(row => !row.point);
 
   function addPin(pin: Comparable, entry: Entry) {
     pinned.add(pin);
@@ -80,13 +81,14 @@ export async function gatherEntries(
   function take(row: PlacedRow) {
     const pin = comparable(row);
     const found = findPin(row, pin);
-    const key = !row.point || unpinned.size > 0 ? waitingKey(row) : "";
-    const waiter = unpinned.get(key);
+    const key = anyWaits ? waitingKey(row) : "";
+    const waiter = byWaitingKey.get(key);
     const isFree = !row.point || waiter?.rows.length === 0;
     const entry = (found && entryOf.get(found)) ??
       (isFree ? waiter : undefined) ?? { rows: [] };
     if (entry.rows.push(row) === 1) entries.push(entry);
-    if (!row.point) return void unpinned.set(key, entry);
+    if (anyWaits && !waiter) byWaitingKey.set(key, entry);
+    if (!row.point) return;
     // A repeat too may bring the name or link by which a later row is known.
     addPin(pin, entry);
     const { saved } = entry;
@@ -102,7 +104,7 @@ export async function gatherEntries(
       byNamesake.set(key, saved);
   });
   await forEachPaced(keptLinks, partOf(pace, 0.3, 0.3), waiting =>
-    unpinned.set(waitingKey(rowOfWaiting(waiting)), { rows: [], waiting }),
+    byWaitingKey.set(waitingKey(rowOfWaiting(waiting)), { rows: [], waiting }),
   );
   const bestFirst = rows
     .filter(row => row.point && !row.isApproximate)
