@@ -21,6 +21,10 @@ export const CANNOT_OPEN: ImportOutcome = {
 
 const READING_SHARE = 0.2;
 
+/** Adding loads too, so that a browser needs no connection once the review is shown. */
+const loadReviewing = () =>
+  import("./addReviewedPlaces").then(() => import("./reviewPlaces"));
+
 async function readBackup(file: OpenFile, pace: Pace): Promise<ImportOutcome> {
   if (file.size > MAX_DATA_BYTES) return { type: "refused", reason: TOO_LARGE };
   const { readExportFile } = await import("@/domain/backup/readFile");
@@ -43,7 +47,7 @@ export async function readImport(
 ): Promise<ImportOutcome> {
   try {
     if (typeof source === "string") {
-      const { reviewPastedList } = await import("./reviewPlaces");
+      const { reviewPastedList } = await loadReviewing();
       const review = await reviewPastedList(context, source, pace);
       return { type: "review", review };
     }
@@ -52,7 +56,7 @@ export async function readImport(
     const found = await readPlacesFile(source, source.name, reading);
     if (found.type === "refused") return found;
     if (found.type === "ownExport") return await readBackup(source, pace);
-    const { reviewFileRows } = await import("./reviewPlaces");
+    const { reviewFileRows } = await loadReviewing();
     const rest = partOf(pace, READING_SHARE, 1);
     const review = await reviewFileRows(
       context,
