@@ -155,7 +155,8 @@ test("lists filter, are edited, renamed and removed, and a city starts a trip", 
     .toEqual(["Coffee", "Want to go"]);
 
   await page.goto("/");
-  await button(page, "Select").click();
+  await button(page, "Sort and select").click();
+  await button(page, "Select places").click();
   await button(page, "Select all").click();
   await button(page, "Change lists").click();
   await tick(page, /^Coffee, 1 of these/).click();
