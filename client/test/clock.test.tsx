@@ -124,7 +124,7 @@ test("swapping a day with a booking asks first", async () => {
   );
   await tap("Day 1 menu");
   await tap("Swap with another day");
-  await tap(/^Day 2$/);
+  await tap(/Tue 8 Apr · 2 stops/);
   await shows(
     "Your 10:00 booking at Stop A moves from Mon 7 Apr to Tue 8 Apr.",
   );
