@@ -87,6 +87,8 @@ export const SCREENS = {
   tripMenu: [editor, "Trip menu"],
   stop: [editor, /Stay \d/],
   leg: [editor, /^Walk/],
+  dayMenu: [editor, "Day 1 menu"],
+  editDay: [editor, /^Starts /],
   picker: [editor, "Add stops to Day 1"],
   route: [editor, "Open whole trip"],
   sharePlan: [editor, "Trip menu", /^Share plan/],
