@@ -14,8 +14,9 @@ export function useBox(
   initialText = "",
   wasShared = false,
 ) {
-  const [text, setText] = useState(initialText);
-  const isAsShared = wasShared && text === initialText;
+  const [typed, setText] = useState<string>();
+  const text = typed ?? initialText;
+  const isAsShared = wasShared && typed === undefined;
   const takesLists = !form.saved && !wasShared;
   const content = useMemo((): BoxText => {
     if (isAsShared) return { kind: "link", text: text.trim() };
