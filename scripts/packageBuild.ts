@@ -1,24 +1,5 @@
-import { copyFileSync, rmSync } from "node:fs";
-import { build } from "esbuild";
-import { dependencies, optionalDependencies } from "../package.json";
+import { buildServer } from "./serverBuild";
 import { buildWeb } from "./webBuild";
 
-const SERVER_DIR = "dist/server";
-
 await buildWeb();
-rmSync(SERVER_DIR, { recursive: true, force: true });
-await build({
-  entryPoints: ["server/src/main.ts"],
-  outdir: SERVER_DIR,
-  bundle: true,
-  // So that --help and the data command do not load the server.
-  splitting: true,
-  platform: "node",
-  format: "esm",
-  target: "node20",
-  external: Object.keys({ ...dependencies, ...optionalDependencies }),
-});
-copyFileSync(
-  "server/src/route/valhallaWorker.mjs",
-  `${SERVER_DIR}/valhallaWorker.mjs`,
-);
+await buildServer();

@@ -10,12 +10,13 @@ Usage: saved-places
        saved-places ${DATA_USAGE}
        saved-places --help | --version
 
-"data" manages the regions that have road times and street addresses. It takes
-OpenStreetMap extracts (.osm.pbf) and unzipped GeoNames dumps.
+"data" manages the regions that have road times, addresses and a street map. It
+takes OpenStreetMap extracts (.osm.pbf) and unzipped GeoNames dumps. "rebuild"
+mends what is damaged or out of date.
 
 Settings come from the environment:
   PORT, HOST   where to listen (8080, 127.0.0.1)
-  DATA_DIR     the search index and road tiles (./data)
+  DATA_DIR     the regions' indexes, roads and maps (./data)
 The rest, for proxies, sign-in and engines of your own, are in docs/backend.md.`;
 
 /** In the package, the browser build lies beside this file's folder. */
