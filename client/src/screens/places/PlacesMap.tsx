@@ -113,6 +113,7 @@ export default function PlacesMap({ onShowList }: Props) {
   return (
     <Page>
       <MapSurface
+        offersSights
         focus={focus}
         markers={markers}
         onViewChange={next => {

@@ -4,10 +4,15 @@
  */
 export type ReceiveShare = (text: string) => Promise<boolean>;
 
-/** The text of an address that ends in `add?text=…`. */
+/** The text of an address that ends in `add?text=…`. A browser's share may part it in three. */
 export function textToAdd(url: string): string | undefined {
   const query = /^(?:savedplaces:\/\/)?\/?add\/?\?([^#]*)/i.exec(url)?.[1];
-  return new URLSearchParams(query).get("text") || undefined;
+  const given = new URLSearchParams(query);
+  const text = given.get("text") ?? "";
+  const unlessInText = (name: string) =>
+    text.includes(given.get(name) ?? "") ? "" : given.get(name);
+  const parts = [unlessInText("title"), text, unlessInText("url")];
+  return [...new Set(parts.filter(Boolean))].join("\n") || undefined;
 }
 
 /** A file that another app hands over, as opposed to text or a link. */
