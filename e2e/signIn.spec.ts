@@ -50,6 +50,25 @@ test("closing the provider's window is a cancel", async ({ page }) => {
   await expectUnchanged(page, "Sign-in cancelled");
 });
 
+test("Cancel closes the provider's window, and a later sign-in works", async ({
+  page,
+}) => {
+  const popup = await openApple(page);
+  await button(page, "Cancel").click();
+  await expectUnchanged(page, "Sign-in cancelled");
+  await expect.poll(() => popup.isClosed()).toBe(true);
+  await signIn(page);
+});
+
+test("a provider that is down is not called a refusal", async ({ page }) => {
+  const popup = await openApple(page);
+  await popup.locator("[name=id_token]").evaluate(input => {
+    Object.assign(input, { name: "error", value: "temporarily_unavailable" });
+  });
+  await button(popup, "Continue").click();
+  await expectUnchanged(page, "Couldn't reach Apple. Try again later.");
+});
+
 for (const name of ["id_token", "state"])
   test(`an answer with a wrong ${name} is refused`, async ({ page }) => {
     const popup = await openApple(page);

@@ -114,10 +114,36 @@ test("nothing is set up by default, and half a set-up stops the start", async ()
   expect(() => readConfig({ APPLE_CLIENT_ID: "id" })).toThrow(/AUTH_SECRET/);
 });
 
-test("a provider that is down is not a refusal", async () => {
-  const gone = await startIdentityProvider();
-  const cut = await start(gone.settings);
-  onTestFinished(() => cut.close());
-  await new Promise(done => gone.stop().once("close", done));
-  expect((await signIn(await token(), "google", cut)).statusCode).toBe(502);
+const returnWith = async (code, on = app) => {
+  const { headers } = await on.inject({
+    url: "/auth/google/return",
+    query: { state: `${"a".repeat(20)}.app`, code },
+  });
+  return new URLSearchParams(headers.location.split("#")[1]);
+};
+
+test("a code becomes an ID token, and one that the provider rejects a refusal", async () => {
+  const idToken = (await returnWith("good")).get("id_token");
+  expect(decodeJwt(idToken).aud).toBe("google-client");
+  provider.answerNextWith(400, { error: "invalid_grant" });
+  expect((await returnWith("used")).get("error")).toBe("invalid_grant");
+  provider.answerNextWith(503, {});
+  expect((await returnWith("good")).get("error")).toBe(
+    "temporarily_unavailable",
+  );
 });
+
+test.each(["before", "after"])(
+  "a provider that goes down %s its page opens is not a refusal",
+  async when => {
+    const gone = await startIdentityProvider();
+    const cut = await start(gone.settings);
+    onTestFinished(() => cut.close());
+    if (when === "after") await cut.inject("/auth/google");
+    await new Promise(done => gone.stop().once("close", done));
+    expect((await signIn(await token(), "google", cut)).statusCode).toBe(502);
+    expect((await returnWith("good", cut)).get("error")).toBe(
+      "temporarily_unavailable",
+    );
+  },
+);

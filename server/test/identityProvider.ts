@@ -46,6 +46,11 @@ export async function startIdentityProvider(port = 0) {
   issuer.url = `http://127.0.0.1:${(server.address() as { port: number }).port}`;
   return {
     tokenWith,
+    /** Replaces the token endpoint's next answer. */
+    answerNextWith: (statusCode: number, body: object) =>
+      service.once("beforeResponse", answer =>
+        Object.assign(answer, { statusCode, body }),
+      ),
     stop: () => server.close(),
     settings: {
       AUTH_SECRET: "a secret that is only for these tests",

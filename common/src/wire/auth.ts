@@ -9,6 +9,10 @@ export const PROVIDER_NAMES: Record<Provider, string> = {
 
 /** The backend's answer for a provider that its operator has not set up. */
 export const NOT_SET_UP = 501;
+/** The backend's answer when it cannot reach the provider. */
+export const PROVIDER_DOWN = 502;
+/** OAuth's error for the same, which is passed on to the app after the provider's page. */
+export const PROVIDER_DOWN_ERROR = "temporarily_unavailable";
 
 /** The only two places that a provider's answer is passed on to. */
 export const RETURN_ADDRESSES = {

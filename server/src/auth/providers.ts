@@ -1,28 +1,25 @@
 import {
   NOT_SET_UP,
+  PROVIDER_DOWN,
   PROVIDER_NAMES,
   type Provider,
 } from "@saved-places/common/wire/auth";
 import { createRemoteJWKSet } from "jose";
-import * as z from "zod";
+import { allowInsecureRequests, discovery } from "openid-client";
 import type { Config } from "../core/config";
 import { HttpError } from "../core/errors";
-import { askUpstream } from "../core/upstream";
 
-const discoverySchema = z.object({
-  authorization_endpoint: z.url(),
-  token_endpoint: z.url(),
-  jwks_uri: z.url(),
-});
+/** Under the app's own 8 s, so that it hears why. */
+const TIMEOUT_SECONDS = 6;
 
 export const providerFailure = (name: Provider) =>
-  new HttpError(502, `${PROVIDER_NAMES[name]} did not answer.`);
+  new HttpError(PROVIDER_DOWN, `${PROVIDER_NAMES[name]} did not answer.`);
 
-function describe(config: Config, name: Provider) {
+function settingsOf(config: Config, name: Provider) {
   if (name === "apple")
     return {
       clientId: config.APPLE_CLIENT_ID,
-      issuers: [config.APPLE_ISSUER],
+      issuer: config.APPLE_ISSUER,
       // Asking for the name makes Apple answer with a form post.
       params: {
         response_type: "code id_token",
@@ -33,11 +30,7 @@ function describe(config: Config, name: Provider) {
   return {
     clientId: config.GOOGLE_CLIENT_ID,
     clientSecret: config.GOOGLE_CLIENT_SECRET,
-    // Google writes its own name with or without the scheme.
-    issuers: [
-      config.GOOGLE_ISSUER,
-      config.GOOGLE_ISSUER.replace(/^https:\/\//, ""),
-    ],
+    issuer: config.GOOGLE_ISSUER,
     params: {
       response_type: "code",
       scope: "openid profile",
@@ -47,27 +40,40 @@ function describe(config: Config, name: Provider) {
 }
 
 async function discover(config: Config, name: Provider) {
-  const { clientId, ...provider } = describe(config, name);
+  const { clientId, clientSecret, issuer, params } = settingsOf(config, name);
   const { AUTH_SECRET, PUBLIC_URL } = config;
   if (!clientId || !AUTH_SECRET || !PUBLIC_URL)
     throw new HttpError(
       NOT_SET_UP,
       `Sign-in with ${PROVIDER_NAMES[name]} is not set up on this server.`,
     );
-  const answer = await askUpstream(
-    `${provider.issuers[0]}/.well-known/openid-configuration`,
-  ).catch(() => undefined);
-  const found = discoverySchema.safeParse(answer?.body).data;
-  if (!found) throw providerFailure(name);
-  return {
-    ...provider,
-    name,
+  const client = await discovery(
+    new URL(issuer),
     clientId,
+    clientSecret,
+    undefined,
+    {
+      timeout: TIMEOUT_SECONDS,
+      execute: issuer.startsWith("http:") ? [allowInsecureRequests] : [],
+    },
+  ).catch(() => undefined);
+  const { authorization_endpoint: endpoint, jwks_uri: keysUrl } =
+    client?.serverMetadata() ?? {};
+  if (!client || !endpoint || !keysUrl) throw providerFailure(name);
+  return {
+    name,
+    client,
+    clientId,
+    params,
+    // Google writes its own name with or without the scheme.
+    issuers:
+      name === "google"
+        ? [issuer, issuer.replace(/^https:\/\//, "")]
+        : [issuer],
     secret: AUTH_SECRET,
     redirectUri: new URL(`/auth/${name}/return`, PUBLIC_URL).href,
-    endpoint: found.authorization_endpoint,
-    tokenEndpoint: found.token_endpoint,
-    keys: createRemoteJWKSet(new URL(found.jwks_uri)),
+    endpoint,
+    keys: createRemoteJWKSet(new URL(keysUrl)),
   };
 }
 export type IdentityProvider = Awaited<ReturnType<typeof discover>>;

@@ -13,7 +13,7 @@ import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import * as z from "zod";
 import type { Config } from "../core/config";
 import { openProviders } from "./providers";
-import { providerAnswerSchema, relay, signIn } from "./service";
+import { answerForApp, providerAnswerSchema, signIn } from "./service";
 
 const params = z.object({ provider: providerSchema });
 const returnSchema = providerAnswerSchema.extend({ state: stateSchema });
@@ -60,7 +60,7 @@ export const authRouter: FastifyPluginAsyncZod<{ config: Config }> = async (
   ) {
     const told = new URLSearchParams({
       state,
-      ...(await relay(await providerNamed(name), answer)),
+      ...(await answerForApp(() => providerNamed(name), answer)),
     });
     return reply.redirect(
       `${RETURN_ADDRESSES[state.endsWith(".app") ? "app" : "web"]}#${told}`,

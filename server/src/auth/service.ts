@@ -1,13 +1,14 @@
 import { createHash, createHmac } from "node:crypto";
 import {
   type Account,
+  PROVIDER_DOWN_ERROR,
   PROVIDER_NAMES,
   type signInRequestSchema,
 } from "@saved-places/common/wire/auth";
 import { errors, jwtVerify, SignJWT } from "jose";
+import { genericGrantRequest, ResponseBodyError } from "openid-client";
 import * as z from "zod";
 import { HttpError } from "../core/errors";
-import { askUpstream } from "../core/upstream";
 import { type IdentityProvider, providerFailure } from "./providers";
 
 const CLOCK_TOLERANCE_SECONDS = 30;
@@ -43,34 +44,34 @@ function nameIn(user = ""): string {
   }
 }
 
-async function exchange(
-  { tokenEndpoint, clientId, clientSecret = "", redirectUri }: IdentityProvider,
-  code: string,
-) {
-  const body = new URLSearchParams({
-    grant_type: "authorization_code",
-    code,
-    client_id: clientId,
-    client_secret: clientSecret,
-    redirect_uri: redirectUri,
-  });
-  const answer = await askUpstream(tokenEndpoint, {
-    method: "POST",
-    body,
-  }).catch(() => undefined);
-  return providerAnswerSchema.safeParse(answer?.body).data?.id_token;
-}
-
-/** What the app is told of a provider's answer: an ID token, or an error. */
-export async function relay(
-  provider: IdentityProvider,
+/**
+ * What the app is told of a provider's answer: an ID token, or an error.
+ * Only the app knows the nonce, so the token is verified when the app posts it.
+ */
+export async function answerForApp(
+  findProvider: () => Promise<IdentityProvider>,
   { code, id_token, error, user }: z.infer<typeof providerAnswerSchema>,
 ): Promise<Record<string, string>> {
   if (error) return { error };
-  const token = id_token ?? (code && (await exchange(provider, code)));
-  return token
-    ? { id_token: token, name: nameIn(user) }
-    : { error: "server_error" };
+  if (id_token) return { id_token, name: nameIn(user) };
+  if (!code) return { error: "invalid_request" };
+  try {
+    const { client, redirectUri } = await findProvider();
+    const tokens = await genericGrantRequest(client, "authorization_code", {
+      code,
+      redirect_uri: redirectUri,
+    });
+    return tokens.id_token
+      ? { id_token: tokens.id_token }
+      : { error: "invalid_grant" };
+  } catch (failure) {
+    return {
+      error:
+        failure instanceof ResponseBodyError
+          ? failure.error
+          : PROVIDER_DOWN_ERROR,
+    };
+  }
 }
 
 export async function signIn(

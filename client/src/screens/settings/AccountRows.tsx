@@ -3,10 +3,9 @@ import { useAtomValue } from "jotai";
 import CircleUser from "lucide-react-native/icons/circle-user";
 import LogOut from "lucide-react-native/icons/log-out";
 import { useEffect, useState } from "react";
-import { editSettings } from "@/domain/settings/changes";
-import { useCommit } from "@/hooks/useCommit";
-import { forgetToken, readToken } from "@/services/auth/tokenStore";
-import { diagnostics } from "@/services/diagnostics";
+import { signOut } from "@/actions/signOut";
+import { useAction } from "@/hooks/useAction";
+import { readToken } from "@/services/auth/tokenStore";
 import { settingsAtom } from "@/store/atoms";
 import Row from "@/ui/components/Row";
 import { showToast } from "@/ui/toast";
@@ -15,7 +14,7 @@ const SHOWN_CHARACTERS = 4;
 
 export default function AccountRows() {
   const navigation = useNavigation();
-  const commit = useCommit();
+  const leaveAccount = useAction(signOut);
   const { userId, displayName } = useAtomValue(settingsAtom);
   const [masked, setMasked] = useState("");
 
@@ -33,9 +32,8 @@ export default function AccountRows() {
       );
   }, [userId]);
 
-  function signOut() {
-    commit(editSettings({ userId: undefined, displayName: undefined }));
-    forgetToken().catch(error => diagnostics.capture(error, "storage-write"));
+  function onSignOut() {
+    void leaveAccount();
     showToast("Signed out. Your places and trips are still here.");
   }
 
@@ -60,7 +58,7 @@ export default function AccountRows() {
         tone="danger"
         title="Sign out"
         trailing={null}
-        onPress={signOut}
+        onPress={onSignOut}
       />
     </>
   );

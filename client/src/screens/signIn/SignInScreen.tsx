@@ -3,15 +3,12 @@ import {
   type Provider,
   providerSchema,
 } from "@saved-places/common/wire/auth";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { editSettings } from "@/domain/settings/changes";
-import { useCommit } from "@/hooks/useCommit";
+import { signIn } from "@/actions/signIn";
+import { useAction } from "@/hooks/useAction";
 import type { ScreenProps } from "@/navigation/routes";
-import { auth } from "@/services/auth";
 import type { SignInFailure } from "@/services/auth/auth";
-import { keepToken } from "@/services/auth/tokenStore";
-import { diagnostics } from "@/services/diagnostics";
 import Button from "@/ui/components/Button";
 import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
@@ -20,9 +17,11 @@ import Text from "@/ui/components/Text";
 import { showToast } from "@/ui/toast";
 import { space } from "@/ui/tokens/spacing";
 
-const FAILURES: Record<SignInFailure, (name: string) => string> = {
+const FAILURES: Record<SignInFailure | "not-kept", (name: string) => string> = {
   cancelled: () => "Sign-in cancelled",
   unreachable: () => "Couldn't sign in: no connection to the server.",
+  "provider-down": name => `Couldn't reach ${name}. Try again later.`,
+  "not-kept": () => "Couldn't keep the sign-in on this device.",
   refused: name => `The sign-in with ${name} was refused.`,
   "not-set-up": name =>
     `Sign-in with ${name} is not set up on this app's server.`,
@@ -31,29 +30,26 @@ const FAILURES: Record<SignInFailure, (name: string) => string> = {
 };
 
 export default function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
-  const commit = useCommit();
+  const startSignIn = useAction(signIn);
   const [busyWith, setBusyWith] = useState<Provider>();
+  const [leaving] = useState(() => new AbortController());
 
-  async function attempt(provider: Provider): Promise<string> {
-    const result = await auth.signIn(provider);
-    if (typeof result === "string")
-      return FAILURES[result](PROVIDER_NAMES[provider]);
-    const { sessionToken, userId, displayName } = result;
-    try {
-      await keepToken(sessionToken);
-    } catch (error) {
-      void diagnostics.capture(error, "storage-write");
-      return "Couldn't keep the sign-in on this device.";
-    }
-    const saved = commit(editSettings({ userId, displayName }));
-    return saved.ok ? `Signed in as ${displayName}` : saved.reason;
-  }
+  // Cancel, Back and a swipe all remove the screen.
+  useEffect(
+    () => navigation.addListener("beforeRemove", () => leaving.abort()),
+    [navigation, leaving],
+  );
 
-  async function signIn(provider: Provider) {
+  async function signInWith(provider: Provider) {
     setBusyWith(provider);
-    showToast(await attempt(provider));
+    const outcome = await startSignIn(provider, leaving.signal);
+    showToast(
+      outcome.ok
+        ? `Signed in as ${outcome.displayName}`
+        : FAILURES[outcome.failure](PROVIDER_NAMES[provider]),
+    );
     setBusyWith(undefined);
-    if (navigation.isFocused())
+    if (!leaving.signal.aborted && navigation.isFocused())
       navigation.popTo("Tabs", { screen: "Settings" });
   }
 
@@ -82,7 +78,7 @@ export default function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
             tone={provider === "apple" ? "strong" : "neutral"}
             isBusy={busyWith === provider}
             disabled={busyWith !== undefined && busyWith !== provider}
-            onPress={() => signIn(provider)}
+            onPress={() => signInWith(provider)}
           />
         ))}
         <Button

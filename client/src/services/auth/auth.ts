@@ -1,11 +1,19 @@
 import type { Account, Provider } from "@saved-places/common/wire/auth";
 
 export type SignInFailure =
-  "cancelled" | "unreachable" | "refused" | "not-set-up" | "blocked";
+  | "cancelled"
+  | "unreachable"
+  | "provider-down"
+  | "refused"
+  | "not-set-up"
+  | "blocked";
 
 export interface Auth {
-  /** Never rejects. */
-  signIn(provider: Provider): Promise<Account | SignInFailure>;
+  /** Never rejects. After an abort it opens and sends nothing more, and may never settle. */
+  signIn(
+    provider: Provider,
+    signal: AbortSignal,
+  ): Promise<Account | SignInFailure>;
 }
 
 const LOCAL_DELAY_MS = 400;
