@@ -4,6 +4,7 @@ import { estimateLeg } from "../src/domain/schedule/estimate";
 import { createLocalAuth } from "../src/services/auth/auth";
 import { createLocalDiagnostics } from "../src/services/diagnostics/diagnostics";
 import { findLocality } from "../src/services/locality";
+import { systemBackup } from "../src/services/systemBackup";
 import { dataAtom } from "../src/store/atoms";
 import { openDataStore } from "../src/store/dataStore";
 import { memoryStorage, storedForm } from "./memoryStorage";
@@ -14,6 +15,7 @@ const offlineServices = () => ({
   tokens: { keepToken: async () => {}, forgetToken: async () => {} },
   diagnostics: createLocalDiagnostics(),
   files: { removeCopies: async () => {} },
+  systemBackup,
   geocoder: { search: async () => ({ hits: [] }) },
   findLocality,
   findKeptPlace: async () => ({

@@ -113,7 +113,7 @@ test("both phones take files of places, shared or opened", () => {
   expect(app).toMatch(/UTImportedTypeDeclarations[\s\S]*<string>kmz</);
   expect(app).toMatch(/OpeningDocumentsInPlace<\/key>\s*<false/);
   expect(read("ios/expo-sharing-extension/Info.plist")).toContain(
-    "SupportsFileWithMaxCount",
+    "public.zip-archive",
   );
 });
 

@@ -22,10 +22,13 @@ export async function saveDataFile(
   }
 }
 
-export const exportData = (context: ActionContext) =>
-  saveDataFile(context, "saved-places", now =>
+export async function exportData(context: ActionContext) {
+  const isSaved = await saveDataFile(context, "saved-places", now =>
     writeExportFile(context.readData(), now),
   );
+  if (isSaved) context.services.systemBackup.noteExport();
+  return isSaved;
+}
 
 export const exportSetAside = (context: ActionContext) =>
   saveDataFile(context, "saved-places-set-aside", now =>

@@ -11,6 +11,7 @@ import { findLocality } from "./locality";
 import { printPage } from "./printing/printPage";
 import { router } from "./router";
 import { findKeptPlace } from "./shares/findSharedPlace";
+import { systemBackup } from "./systemBackup";
 import { shareText } from "./textSharing/shareText";
 
 /** The outside world, as actions are handed it. */
@@ -19,6 +20,7 @@ export const services = {
   tokens: { keepToken, forgetToken },
   diagnostics,
   files: { pickFile, removeCopies, saveFile },
+  systemBackup,
   geocoder,
   findLocality,
   findKeptPlace,

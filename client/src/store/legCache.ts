@@ -7,7 +7,7 @@ import {
 import { atom } from "jotai";
 import * as z from "zod";
 import type { RoadTimes } from "@/domain/schedule/legs";
-import { device } from "./device";
+import { cacheStorage } from "./device";
 
 const KEY = "savedPlacesLegs";
 const LIFETIME_MS = 7 * 24 * 3600 * 1000;
@@ -41,7 +41,7 @@ export const legCacheAtom = atom<
 /** Comes before any asking, or the first answer would replace what is stored. */
 export const loadLegsAtom = atom(null, async (get, set) => {
   if (get(legCacheAtom)) return;
-  const entries = await device.storage
+  const entries = await cacheStorage
     .getItem(KEY)
     .then(text => entriesSchema.parse(JSON.parse(text ?? "[]")))
     .catch((): Entries => []);
@@ -72,7 +72,7 @@ export const rememberLegsAtom = atom(
     }
     set(legCacheAtom, cache);
     // Losing the cache only means asking again.
-    device.storage
+    cacheStorage
       .setItem(KEY, JSON.stringify([...cache].slice(-MAX_STORED_LEGS)))
       .catch(() => {});
   },

@@ -22,6 +22,7 @@ export function followChange(before: Data, after: Data) {
     category: "action",
     message: touched.join(", ") || "edit settings",
   });
+  diagnostics.setPlaceCount(after.places.length);
   obey(after.settings);
 }
 

@@ -12,7 +12,7 @@ import type { Viewport } from "@/domain/map/viewport";
 import { durationMs } from "@/ui/tokens/motion";
 import Caption from "./Caption";
 import MapNotice from "./MapNotice";
-import type { MapProps } from "./surface";
+import type { MapMarker, MapProps } from "./surface";
 
 const toCoordinate = ({ lat, lng }: { lat: number; lng: number }) => ({
   latitude: lat,
@@ -27,6 +27,11 @@ const toRegion = (view: Viewport) => ({
   latitudeDelta: view.latSpan,
   longitudeDelta: view.lngSpan,
 });
+
+const keyOf = ({ id, caption }: MapMarker) => `${id}/${caption}`;
+/** A marker that changes its place among the others is taken off the map and added again. */
+const inStableOrder = (markers: readonly MapMarker[]) =>
+  [...markers].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
 
 export default function MapSurface({
   focus,
@@ -66,6 +71,8 @@ export default function MapSurface({
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
+      // On Android, a tap on one of Google's own sights would not reach `onPress`.
+      poiClickEnabled={false}
       onRegionChangeComplete={region =>
         onViewChange?.({
           ...toPoint(region),
@@ -92,9 +99,9 @@ export default function MapSurface({
           lineDashPattern={[8, 6]}
         />
       ))}
-      {markers.map(marker => (
+      {inStableOrder(markers).map(marker => (
         <Marker
-          key={`${marker.id}/${marker.caption}`}
+          key={keyOf(marker)}
           accessibilityLabel={marker.label}
           coordinate={toCoordinate(marker)}
           anchor={{ x: 0.5, y: 0.5 }}
@@ -106,14 +113,14 @@ export default function MapSurface({
             marker.onDragEnd?.(toPoint(nativeEvent.coordinate))
           }
         >
-          {marker.caption ? (
-            <View style={styles.captioned}>
-              {marker.view}
-              <Caption text={marker.caption} />
-            </View>
-          ) : (
-            marker.view
-          )}
+          {/* A marker takes its size from its first child, which must not be flattened away. */}
+          <View
+            collapsable={false}
+            style={!!marker.caption && styles.captioned}
+          >
+            {marker.view}
+            {!!marker.caption && <Caption text={marker.caption} />}
+          </View>
         </Marker>
       ))}
     </MapView>

@@ -3,6 +3,7 @@ import * as SplashScreen from "expo-splash-screen";
 import { useAtomValue, useSetAtom } from "jotai";
 import { type ReactNode, useEffect } from "react";
 import { AppState } from "react-native";
+import { runMonitor } from "@/services/diagnostics";
 import { newId } from "@/services/ids";
 import { connectAtom, connectionAtom } from "@/store/connection";
 import { guardClosing } from "@/store/device";
@@ -38,7 +39,9 @@ export default function StartupGate({ children }: Props) {
   }, [connection]);
 
   useEffect(() => {
-    if (!isWaiting) SplashScreen.hide();
+    if (isWaiting) return;
+    SplashScreen.hide();
+    runMonitor.endStart();
   }, [isWaiting]);
 
   if (isWaiting) return null;

@@ -12,12 +12,13 @@ import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";
 import { space } from "@/ui/tokens/spacing";
+import { useExportAdvice } from "./useExportAdvice";
 
 interface Props {
   children: ReactNode;
 }
 
-/** Says, above every screen, when data is unsaved or was set aside. */
+/** Says, above every screen, when data is unsaved, was set aside or may outgrow the phone's backup. */
 export default function StorageNotices({ children }: Props) {
   const insets = useSafeAreaInsets();
   const store = useAtomValue(dataStoreAtom);
@@ -25,7 +26,9 @@ export default function StorageNotices({ children }: Props) {
   const exportData = useExportData();
   const setAside = useSetAside();
   const [seenCount, setSeenCount] = useState(0);
-  const hasNotice = isUnsaved || setAside.count > seenCount;
+  const advice = useExportAdvice();
+  const hasNewSetAside = setAside.count > seenCount;
+  const hasNotice = isUnsaved || hasNewSetAside || advice.isShown;
   return (
     <>
       {hasNotice && (
@@ -51,7 +54,7 @@ export default function StorageNotices({ children }: Props) {
                 />
               </ButtonRow>
             </Banner>
-          ) : (
+          ) : hasNewSetAside ? (
             <Banner
               hue="caution"
               title="Some stored data couldn't be read"
@@ -69,6 +72,27 @@ export default function StorageNotices({ children }: Props) {
                   tone="floating"
                   size="medium"
                   onPress={setAside.save}
+                />
+              </ButtonRow>
+            </Banner>
+          ) : (
+            <Banner
+              hue="caution"
+              title="Your data is getting too large for Android's backup"
+              message="Android stops backing up an app at 25 MB. Export your data, and keep the file somewhere safe."
+            >
+              <ButtonRow>
+                <Button
+                  label="Later"
+                  tone="floating"
+                  size="medium"
+                  onPress={advice.dismiss}
+                />
+                <Button
+                  label="Export data"
+                  tone="floating"
+                  size="medium"
+                  onPress={async () => (await exportData()) && advice.dismiss()}
                 />
               </ButtonRow>
             </Banner>

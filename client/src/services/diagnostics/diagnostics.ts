@@ -1,42 +1,30 @@
-import type { Family } from "@saved-places/common/links/link";
-
-export type FaultCode =
-  | "uncaught"
-  | "unhandled-rejection"
-  | "render"
-  | "storage-read"
-  | "storage-damage"
-  | "storage-write"
-  | "backend-answer"
-  | "file-save"
-  | "import"
-  | "share-read"
-  | "sign-in"
-  | "test"
-  | `link-${Family}`;
-
-/** A screen or an action, by its name in our code. Never the user's text. */
-export interface Step {
-  category: "screen" | "action";
-  message: string;
-}
+import {
+  type Circumstances,
+  type Fault,
+  type FaultCode,
+  type Step,
+  sizeBand,
+  withoutWords,
+} from "./faults";
 
 export interface Diagnostics {
   /** Resolves once the report has left or been dropped. Nothing need wait. */
-  capture(error: unknown, code: FaultCode): Promise<void>;
+  capture(
+    error: unknown,
+    code: FaultCode,
+    circumstances?: Partial<Circumstances>,
+  ): Promise<void>;
   setUser(id: string | null): void;
+  setPlaceCount(count: number): void;
   /** It starts off. While off, it keeps nothing and sends nothing. */
   setEnabled(isOn: boolean): void;
   note(step: Step): void;
-}
-
-/** What is known of a fault, besides the error itself. */
-export interface Fault {
-  code: FaultCode;
-  userId: string | null;
-  trail: readonly Step[];
-  /** False once diagnostics have been turned off, even if turned on again. */
-  isAllowed: () => boolean;
+  /** Runs an action, and notes its name. */
+  track<Outcome>(name: string, run: () => Outcome): Outcome;
+  /** The newest action that was running at or after this `performance.now()`. */
+  actionSince(time: number): string | undefined;
+  /** Tells of each new trail, and with undefined that diagnostics went off. */
+  onTrail(listener: (trail: readonly Step[] | undefined) => void): void;
 }
 
 export interface Outlet {
@@ -44,71 +32,93 @@ export interface Outlet {
   send(error: Error, fault: Fault): Promise<void>;
 }
 
+/** All that is gathered between turning diagnostics on and turning them off. */
+interface Gathered {
+  trail: readonly Step[];
+  actions: { name: string; endedAt: number }[];
+  repeats: Map<string, number>;
+  reportCount: number;
+}
+
 const TRAIL_LENGTH = 20;
 const MOST_REPEATS = 3;
 const MOST_REPORTS = 30;
-const ERROR_NAME = /^[A-Za-z]{0,40}(?:Error|Exception|Violation)$/;
-const CODE_LINE = /\.(?:m?[jt]sx?|jsbundle|bundle)\S*:\d+:\d+\)?$/;
-
-/** A message can quote anything, so only the type and the lines of code stay. */
-function withoutWords(thrown: unknown, code: FaultCode): Error {
-  const {
-    name,
-    message,
-    stack = "",
-  } = thrown instanceof Error ? thrown : new Error();
-  const error = new Error(code);
-  error.name = ERROR_NAME.test(name) ? name : "Error";
-  const lines = String(stack)
-    .replace(message, "")
-    .split("\n")
-    .filter(line => CODE_LINE.test(line));
-  error.stack = [`${error.name}: ${code}`, ...lines].join("\n");
-  return error;
-}
 
 /** The rules that hold for every outlet: consent, the cap and the trail. */
 export function createDiagnostics(outlet: Outlet): Diagnostics {
   let userId: string | null = null;
-  /** All that is gathered belongs to one spell of being on. */
-  let spell:
-    | { trail: Step[]; repeats: Map<string, number>; total: number }
-    | undefined;
+  let places: string | undefined;
+  let gathered: Gathered | undefined;
+  let tellTrail: Parameters<Diagnostics["onTrail"]>[0] | undefined;
+
+  function note(step: Step) {
+    if (!gathered || gathered.trail.at(-1)?.message === step.message) return;
+    gathered.trail = [...gathered.trail, step].slice(-TRAIL_LENGTH);
+    tellTrail?.(gathered.trail);
+  }
+
   return {
+    note,
     setUser(id) {
       userId = id;
     },
+    setPlaceCount(count) {
+      places = sizeBand(count);
+    },
     setEnabled(isOn) {
-      if (!isOn) spell = undefined;
-      else if (!spell) {
-        spell = { trail: [], repeats: new Map(), total: 0 };
-        outlet.open();
+      if (isOn === (gathered !== undefined)) return;
+      gathered = isOn
+        ? { trail: [], actions: [], repeats: new Map(), reportCount: 0 }
+        : undefined;
+      if (isOn) outlet.open();
+      tellTrail?.(gathered?.trail);
+    },
+    onTrail(listener) {
+      tellTrail = listener;
+    },
+    track(name, run) {
+      if (!gathered) return run();
+      note({ category: "action", message: name });
+      const action = { name, endedAt: Number.POSITIVE_INFINITY };
+      gathered.actions = [action, ...gathered.actions].slice(0, TRAIL_LENGTH);
+      const end = () => {
+        action.endedAt = performance.now();
+      };
+      let outcome: ReturnType<typeof run> | undefined;
+      try {
+        outcome = run();
+        // The caller gets the chained promise, so a rejection is still unhandled.
+        return outcome instanceof Promise
+          ? (outcome.finally(end) as typeof outcome)
+          : outcome;
+      } finally {
+        if (!(outcome instanceof Promise)) end();
       }
     },
-    note(step) {
-      if (spell && spell.trail.at(-1)?.message !== step.message)
-        spell.trail = [...spell.trail, step].slice(-TRAIL_LENGTH);
-    },
-    async capture(thrown, code) {
-      const own = spell;
+    actionSince: time =>
+      gathered?.actions.find(({ endedAt }) => endedAt >= time)?.name,
+    async capture(thrown, code, circumstances) {
+      const own = gathered;
       if (!own) return;
       const error = withoutWords(thrown, code);
-      const kind = `${error.stack?.split("\n", 2)}`;
+      const kind = `${error.stack?.split("\n", 2)} ${circumstances?.action}`;
       const repeats = own.repeats.get(kind) ?? 0;
       if (
         code !== "test" &&
-        (repeats >= MOST_REPEATS || own.total >= MOST_REPORTS)
+        (repeats >= MOST_REPEATS || own.reportCount >= MOST_REPORTS)
       )
         return;
       own.repeats.set(kind, repeats + 1);
-      own.total += 1;
+      own.reportCount += 1;
       // A failure to report must not itself be reported.
       await outlet
         .send(error, {
           code,
           userId,
+          places,
           trail: own.trail,
-          isAllowed: () => spell === own,
+          ...circumstances,
+          isAllowed: () => gathered === own,
         })
         .catch(() => {});
     },

@@ -4,6 +4,8 @@ import {
   createLocalDiagnostics,
   type Diagnostics,
 } from "./diagnostics";
+import { monitorRun } from "./runMonitor";
+import { runRecord } from "./runRecord";
 import { sentReports } from "./sentReports";
 
 function createSentryDiagnostics(dsn: string): Diagnostics {
@@ -29,3 +31,5 @@ function createSentryDiagnostics(dsn: string): Diagnostics {
 export const diagnostics = env.sentryDsn
   ? createSentryDiagnostics(env.sentryDsn)
   : createLocalDiagnostics();
+
+export const runMonitor = monitorRun(diagnostics, runRecord);

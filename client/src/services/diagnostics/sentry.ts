@@ -8,12 +8,20 @@ import {
 } from "@sentry/react-native";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
-import type { Fault, Outlet } from "./diagnostics";
+import type { Outlet } from "./diagnostics";
+import type { Fault } from "./faults";
 
 /** Only a crash waits for its report, and at most this long. */
 const FLUSH_MS = 1_500;
 const FILE = /^app:\/\/\/[\w.-]+/;
 const FUNCTION = /^[\w$.<>?]{1,80}$/;
+
+/**
+ * Sentry fills an empty `ip_address` and `geo` from the connection, and looks
+ * up a city even when told not to infer the address. It leaves filled ones
+ * alone, and looks up the given address, which belongs to no place or network.
+ */
+const NOWHERE = { ip_address: "0.0.0.0", geo: { region: "Not collected" } };
 
 function allowedFrame({
   filename = "",
@@ -33,7 +41,7 @@ function allowedFrame({
 /** The report is built anew from these fields. Whatever else the SDK adds stays behind. */
 function allowedReport(
   event: ErrorEvent,
-  { code, userId, trail }: Fault,
+  { code, userId, trail, places, action, seconds }: Fault,
 ): ErrorEvent {
   const [exception] = event.exception?.values ?? [];
   return {
@@ -44,8 +52,8 @@ function allowedReport(
     level: code === "test" ? "info" : "error",
     release: event.release,
     environment: event.environment,
-    tags: { code, os: Platform.OS },
-    user: userId ? { id: userId } : undefined,
+    tags: { code, os: Platform.OS, places, action, seconds },
+    user: { id: userId ?? undefined, ...NOWHERE },
     exception: {
       values: [
         {
@@ -57,8 +65,8 @@ function allowedReport(
         },
       ],
     },
-    // Link faults share a stack, so the code has to tell them apart.
-    fingerprint: ["{{ default }}", code],
+    // Faults that throw nothing share a stack, so these have to tell them apart.
+    fingerprint: ["{{ default }}", code, ...(action ? [action] : [])],
     breadcrumbs: [...trail],
     debug_meta: event.debug_meta,
   };

@@ -7,9 +7,13 @@ import { isFileUri } from "@/services/shares/source";
 import { openPicked } from "./openPicked.native";
 import type { OpenFile } from "./pickFile";
 
-// Android calls a shared CSV "text", so only its address shows that it is a file.
-const sharedUri = () =>
-  getSharedPayloads().find(({ value }) => isFileUri(value))?.value;
+function sharedUri() {
+  const payloads = getSharedPayloads();
+  // A file beside a link, such as a place's contact card, is not what was meant.
+  if (payloads.some(({ shareType }) => shareType === "url")) return undefined;
+  // Android calls a shared CSV "text", so only its address shows that it is a file.
+  return payloads.find(({ value }) => isFileUri(value))?.value;
+}
 
 /** Shared, and not yet cleared from the system. */
 let held: string | undefined;

@@ -1,3 +1,5 @@
+import { runMonitor } from "@/services/diagnostics";
+
 /** Kept until the next is printed, since some browsers return from `print` at once. */
 let frame: HTMLIFrameElement | undefined;
 
@@ -15,4 +17,5 @@ export async function printPage(html: string): Promise<void> {
     document.body.append(page);
   });
   page.contentWindow?.print();
+  runMonitor.excuseHoldUp();
 }
