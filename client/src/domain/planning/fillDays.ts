@@ -17,7 +17,9 @@ import { solve } from "./solve";
 /** Real walks took 1.1 to 1.8 times their straight-line estimate. */
 export const USUAL_PADDING = 1.5;
 /** Phones run this without a compiler, and a trip's steps are slower than a plain tour's. */
-const EFFORT = 0.4;
+const EFFORT = 0.25;
+/** A longer list gets no longer a search, since the days cannot hold it anyway. */
+const FULLY_SEARCHED_IDEAS = 500;
 
 export interface FillOptions {
   limitHours: number;
@@ -159,7 +161,8 @@ export function* fillDays(
     limitHours,
     padding,
   });
-  const tour = yield* solve({ ...problem, effort: EFFORT });
+  const effort = EFFORT * Math.min(1, FULLY_SEARCHED_IDEAS / ideas.length);
+  const tour = yield* solve({ ...problem, effort });
   const lists = [
     ...plan.days.slice(0, firstOpenDay).map(day => [...day.stops]),
     ...tour.map(visits =>

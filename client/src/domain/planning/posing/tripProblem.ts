@@ -188,6 +188,7 @@ export function* poseTrip(question: TripQuestion): Job<TripProblem> {
     travel: (from, to) => wayOf(from, to).minutes,
     walked: (from, to) => wayOf(from, to).walkedMeters,
     cost: ways.cost,
+    isSymmetric: true,
     evenness: evennessOf(ideas.length, ways),
     waitingCost: WAITING_COST,
   };

@@ -133,12 +133,16 @@ export class Tables {
     const { costs, width, nowhere, isMeasured, problem } = this;
     if (isMeasured[point]) return;
     const cost = problem.cost ?? problem.travel;
+    const { isSymmetric } = problem;
+    let asked = 0;
     for (let other = 0; other < nowhere; other++) {
       if (isMeasured[other]) continue;
-      costs[point * width + other] = cost(point, other);
-      costs[other * width + point] = cost(other, point);
-      this.steps++;
+      const out = cost(point, other);
+      costs[point * width + other] = out;
+      costs[other * width + point] = isSymmetric ? out : cost(other, point);
+      asked++;
     }
+    this.steps += asked;
     isMeasured[point] = 1;
   }
 

@@ -52,6 +52,8 @@ export interface Problem {
   journey?: Journey;
   /** What to keep least among plans of equal worth, if not `travel`. */
   cost?: (from: number, to: number) => number;
+  /** Whether the cost is the same both ways, which halves the asking. */
+  isSymmetric?: boolean;
   /** How much of a way counts towards `mostWalked`. */
   walked?: (from: number, to: number) => number;
   /** Cost for each squared hour that a day is busy, which evens the days out. */

@@ -2,7 +2,7 @@
 import type { Job } from "@/domain/data/job";
 import type { Tour } from "./problem";
 import type { Route, Routes } from "./Routes";
-import { shortLoop } from "./shortLoop";
+import { shortPath } from "./shortPath";
 import { NONE } from "./Tables";
 
 const SEED_SAMPLES = 24;
@@ -139,14 +139,8 @@ function* threadPath(routes: Routes, picks: Pick[]): Job<number[]> {
     yield;
   }
   const path: number[] = [];
-  for (const { from, to, picked, kept } of gaps) {
-    // Point 0 stands for both ends, which turns the path into a loop.
-    const table: number[][] = [];
-    for (const point of [from, ...picked])
-      yield void table.push([to, ...picked].map(other => cost(point, other)));
-    const loop = yield* shortLoop(table);
-    path.push(...loop.map(point => picked[point - 1]!), ...kept);
-  }
+  for (const { from, to, picked, kept } of gaps)
+    path.push(...(yield* shortPath(tables, from, picked, to)), ...kept);
   return path;
 }
 
