@@ -16,10 +16,12 @@ import { solve } from "./solve";
 
 /** Real walks took 1.1 to 1.8 times their straight-line estimate. */
 export const USUAL_PADDING = 1.5;
-/** Phones run this without a compiler, and a trip's steps are slower than a plain tour's. */
-const EFFORT = 0.25;
-/** A longer list gets no longer a search, since the days cannot hold it anyway. */
-const FULLY_SEARCHED_IDEAS = 500;
+/**
+ * Phones run this without a compiler, so the search is short. A few ideas can
+ * afford more of it, and more ideas than any trip's days hold need no more.
+ */
+const effortFor = (ideaCount: number) =>
+  0.22 * Math.min(3, Math.max(1, 40 / ideaCount), 500 / ideaCount);
 
 export interface FillOptions {
   limitHours: number;
@@ -161,8 +163,7 @@ export function* fillDays(
     limitHours,
     padding,
   });
-  const effort = EFFORT * Math.min(1, FULLY_SEARCHED_IDEAS / ideas.length);
-  const tour = yield* solve({ ...problem, effort });
+  const tour = yield* solve({ ...problem, effort: effortFor(ideas.length) });
   const lists = [
     ...plan.days.slice(0, firstOpenDay).map(day => [...day.stops]),
     ...tour.map(visits =>

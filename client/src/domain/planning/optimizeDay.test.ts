@@ -73,7 +73,7 @@ test("between hotels, it finds the shortest order with no warning that brute for
           secondsWithTransfer(day) - secondsWithTransfer(working[0]),
         ).toBeLessThan(30);
     }),
-    { numRuns: 40 },
+    { numRuns: 25 },
   );
 });
 

@@ -5,6 +5,7 @@ import { search } from "./solver/search";
 import { Tables } from "./solver/Tables";
 
 export type { Day, Problem, Span, Tour, Visit } from "./solver/problem";
+export { ANY_TIME } from "./solver/problem";
 
 /** A short search gives the exact one a tour to beat, which spares it most of its work. */
 const EFFORT_BEFORE_EXACT = 0.03;

@@ -1,4 +1,4 @@
-import type { Span, Visit } from "@/domain/planning/solve";
+import { ANY_TIME, type Span, type Visit } from "@/domain/planning/solve";
 import { arrivalMoment, dayClock, visitStarts } from "@/domain/schedule/clock";
 import type { Fixing } from "@/domain/schedule/fixedStops";
 import { legBy } from "@/domain/schedule/legs";
@@ -9,8 +9,6 @@ import {
   type PlannedStop,
   type TimedStop,
 } from "@/domain/schedule/plan";
-
-export const ANY_TIME: Span[] = [[-Infinity, Infinity]];
 
 /** A problem keeps one clock for a day: that of the place where the day begins. */
 function onDayClock(

@@ -1,7 +1,7 @@
 // biome-ignore-all lint/style/noNonNullAssertion: every index here is in range by construction
 import type { Tables } from "./Tables";
 
-const LISTED = 20;
+const LISTED = 28;
 /** A way is shared with the next visit, so only half of it counts against one. */
 const WAY_SHARE = 0.5;
 

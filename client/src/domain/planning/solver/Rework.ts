@@ -5,10 +5,10 @@ import type { Route, Routes } from "./Routes";
 import { seededRandom } from "./seededRandom";
 import { NONE } from "./Tables";
 
-const MOST_LIFTED = 10;
+const MOST_LIFTED = 12;
 const MOST_RUINED_DAYS = 3;
-/** Days that are not ruined, but may take what was lifted. */
-const NEARBY_DAYS = 2;
+/** By how much chance may raise a visit's appeal. */
+const MOST_NOISE = 1.3;
 const NEAREST_TRIED = 4;
 const STRANGERS_TRIED = 4;
 /** A seed from the whole list is the most promising of this many. */
@@ -144,7 +144,8 @@ export class Rework {
           route.visits.indexOf(visit),
           MOST_LIFTED / Math.sqrt(ruinedCount),
         );
-      if (days.length >= ruinedCount + NEARBY_DAYS) break;
+      // The next nearest day is not ruined, but may take what was lifted.
+      else break;
     }
     // One more day, next in time or any at all, so that empty days get their turn.
     const next = (days[0]?.day ?? NONE) + (this.random() < 1 / 2 ? -1 : 1);
@@ -153,14 +154,16 @@ export class Rework {
       this.anyOf(routes.days);
     if (days.length === 0)
       this.liftRun(other, this.below(other.visits.length), MOST_LIFTED);
-    if (!days.includes(other)) days.push(other);
+    const isWanted =
+      days.length === 0 || other.visits.length === 0 || this.random() < 1 / 2;
+    if (isWanted && !days.includes(other)) days.push(other);
   }
 
   /** Places what was lifted and what is left out nearby, roughly the best first. */
   private refill(seed: number) {
     const { routes, days, appeals, triedIn, round, random } = this;
     const { tables, dayOf } = routes;
-    const noise = 2 * random();
+    const noise = MOST_NOISE * random();
     const detourWeight = 0.3 + 2 * random();
     const candidates: number[] = [];
     const consider = (visit: number, wasLifted: boolean) => {

@@ -5,6 +5,10 @@ import { NONE, ROUNDING, type Tables } from "./Tables";
 /** A journey's transfers cost a little less, so that days break at long legs. */
 export const TRANSFER_SHARE = 0.9;
 
+/** A visit with preferred times earns a day this much, and costs it if the last one was within the spacing. */
+const WELCOME = 20;
+const SPACING_MINUTES = 210;
+
 /** One day of a tour in the making. */
 export interface Route {
   day: number;
@@ -101,7 +105,12 @@ export class Routes {
 
   insert(route: Route, at: number, visits: number[]) {
     const old = route.visits;
-    this.set(route, old.slice(0, at).concat(visits, old.slice(at)));
+    const grown: number[] = [];
+    for (let index = 0; index <= old.length; index++) {
+      if (index === at) for (const visit of visits) grown.push(visit);
+      if (index < old.length) grown.push(old[index]!);
+    }
+    this.set(route, grown);
   }
 
   /** Gives each day of a journey its ends. */
@@ -141,6 +150,7 @@ export class Routes {
     let worth = 0;
     let cost = 0;
     let fault = NONE;
+    let lastTimed = -Infinity;
     for (let at = 0; at < length; at++) {
       const visit = visits[at]!;
       const minutes = travel(here, visit);
@@ -149,7 +159,15 @@ export class Routes {
         begin === Infinity ||
         (hasOrderRules && !tables.mayFollow(at > 0 ? here : NONE, visit));
       if (isFault && fault === NONE) fault = at;
-      if (hasTimeCosts) cost += tables.timeCost(visit, time + minutes, begin);
+      if (hasTimeCosts && begin < Infinity) {
+        cost += tables.timeCost(visit, time + minutes, begin);
+        if (tables.visits[visit]!.prefers) {
+          cost -=
+            WELCOME *
+            Math.min(1, (2 * (begin - lastTimed)) / SPACING_MINUTES - 2);
+          lastTimed = begin;
+        }
+      }
       time = begin + stay[visit]!;
       leaves[visit] = time;
       // The way back over the day needs this leg again.

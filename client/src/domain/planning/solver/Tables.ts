@@ -1,13 +1,10 @@
 // biome-ignore-all lint/style/noNonNullAssertion: every index here is in range by construction
-import type { Problem, Span, Visit } from "./problem";
+import { ANY_TIME, type Problem, type Visit } from "./problem";
 
 export const NONE = -1;
 const STEPS_PER_PAUSE = 4_000;
 const COST_PER_MINUTE_OFF = 0.4;
 const MOST_MINUTES_OFF = 180;
-const UNREAD = 0;
-const ONE_SPAN = 1;
-const SEVERAL_SPANS = 2;
 
 /** Sums of the same numbers in another order may differ by this much. */
 export const ROUNDING = 1e-7;
@@ -49,9 +46,11 @@ export class Tables {
 
   private nextPause = 0;
   private readonly isMeasured: Uint8Array;
-  private readonly spanKind: Uint8Array;
-  private readonly opens: Float64Array;
-  private readonly closes: Float64Array;
+  /** By day and visit: where its spans lie in `opens` and `closes`, once they are read. */
+  private readonly firstSpans: Int32Array;
+  private readonly spanEnds: Int32Array;
+  private readonly opens: number[] = [];
+  private readonly closes: number[] = [];
 
   constructor(readonly problem: Problem) {
     const { visits, days, journey, cost, travel, walked } = problem;
@@ -115,9 +114,8 @@ export class Tables {
       );
     this.isMeasured = new Uint8Array(width);
     this.isMeasured[nowhere] = 1;
-    this.spanKind = new Uint8Array(days.length * count);
-    this.opens = new Float64Array(days.length * count);
-    this.closes = new Float64Array(days.length * count);
+    this.firstSpans = new Int32Array(days.length * count).fill(NONE);
+    this.spanEnds = new Int32Array(days.length * count);
     for (const point of ends) if (point !== NONE) this.measure(point);
   }
 
@@ -146,54 +144,49 @@ export class Tables {
     isMeasured[point] = 1;
   }
 
-  private spansOf = (day: number, visit: number): Span[] =>
-    this.visits[visit]!.starts?.[day] ?? [[-Infinity, Infinity]];
-
   private readSpans(day: number, visit: number) {
-    const spans = this.spansOf(day, visit).filter(span => span[0] <= span[1]);
+    const spans = (this.visits[visit]!.starts?.[day] ?? ANY_TIME).filter(
+      span => span[0] <= span[1],
+    );
     const at = day * this.count + visit;
-    this.opens[at] = spans[0]?.[0] ?? Infinity;
-    this.closes[at] = spans[0]?.[1] ?? -Infinity;
-    this.spanKind[at] = spans.length > 1 ? SEVERAL_SPANS : ONE_SPAN;
+    this.firstSpans[at] = this.opens.length;
+    for (const [opens, closes] of spans) {
+      this.opens.push(opens);
+      this.closes.push(closes);
+    }
+    this.spanEnds[at] = this.opens.length;
   }
 
   /** When a visit begins for someone who arrives then; Infinity if it cannot. */
   earliestBegin(day: number, visit: number, arrival: number): number {
     const at = day * this.count + visit;
-    if (this.spanKind[at] === UNREAD) this.readSpans(day, visit);
-    if (this.spanKind[at] === ONE_SPAN) {
-      if (arrival > this.closes[at]!) return Infinity;
-      const opens = this.opens[at]!;
-      return Math.max(arrival, opens);
-    }
+    if (this.firstSpans[at] === NONE) this.readSpans(day, visit);
     let earliest = Infinity;
-    for (const span of this.spansOf(day, visit)) {
-      const begin = Math.max(arrival, span[0]);
-      if (begin <= span[1] && begin < earliest) earliest = begin;
-    }
+    for (let span = this.firstSpans[at]!; span < this.spanEnds[at]!; span++)
+      if (arrival <= this.closes[span]!) {
+        const opens = this.opens[span]!;
+        if (opens <= arrival) return arrival;
+        if (opens < earliest) earliest = opens;
+      }
     return earliest;
   }
 
   /** The last time up to `limit` at which a visit may begin; -Infinity if none. */
   latestBegin(day: number, visit: number, limit: number): number {
     const at = day * this.count + visit;
-    if (this.spanKind[at] === UNREAD) this.readSpans(day, visit);
-    if (this.spanKind[at] === ONE_SPAN) {
-      if (limit < this.opens[at]!) return -Infinity;
-      const closes = this.closes[at]!;
-      return Math.min(limit, closes);
-    }
+    if (this.firstSpans[at] === NONE) this.readSpans(day, visit);
     let latest = -Infinity;
-    for (const span of this.spansOf(day, visit)) {
-      const begin = Math.min(limit, span[1]);
-      if (begin >= span[0] && begin > latest) latest = begin;
-    }
+    for (let span = this.firstSpans[at]!; span < this.spanEnds[at]!; span++)
+      if (limit >= this.opens[span]!) {
+        const closes = this.closes[span]!;
+        if (closes >= limit) return limit;
+        if (closes > latest) latest = closes;
+      }
     return latest;
   }
 
   /** What it costs to wait for a visit, and to begin it at a time that it does not prefer. */
   timeCost(visit: number, arrival: number, begin: number): number {
-    if (begin === Infinity) return 0;
     const { prefers } = this.visits[visit]!;
     const waiting = (this.problem.waitingCost ?? 0) * (begin - arrival);
     if (!prefers) return waiting;

@@ -38,8 +38,11 @@ export function lift(
   const { tables } = routes;
   const taken: number[] = [];
   for (const visit of visits)
-    if (!tables.isKept[visit]) taken.push(...tables.chainOf(visit));
-  lifted.push(...taken);
+    if (!tables.isKept[visit])
+      for (const tied of tables.chainOf(visit)) {
+        taken.push(tied);
+        lifted.push(tied);
+      }
   routes.set(
     route,
     route.visits.filter(visit => !taken.includes(visit)),

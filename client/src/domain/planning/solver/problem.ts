@@ -1,6 +1,8 @@
 /** `[earliest, latest]`, in minutes on a day's clock. */
 export type Span = [number, number];
 
+export const ANY_TIME: Span[] = [[-Infinity, Infinity]];
+
 export interface Visit {
   stay: number;
   worth: number;
@@ -16,7 +18,7 @@ export interface Visit {
   isLast?: boolean;
   /** Two such visits are never made neighbours. */
   keepsApart?: boolean;
-  /** Each minute away from these times adds to the cost. Nobody waits for them. */
+  /** Each minute away from these times adds to the cost. Nobody waits for them, and such visits are spread out. */
   prefers?: Span[];
 }
 

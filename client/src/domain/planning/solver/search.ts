@@ -9,12 +9,12 @@ import { isBetter, NONE, ROUNDING, type Tables } from "./Tables";
 
 /** The search grows with the visits, levels off, and grows again for long lists. */
 const stepsFor = (count: number) =>
-  Math.max(Math.min(20_000 * count, 1_700_000), 5_000 * count);
+  Math.max(Math.min(20_000 * count, 1_900_000), 5_000 * count);
 /** How much worse a tour may be and still be taken, at first, in typical visits and legs. */
-const WORTH_HEAT = 0.6;
+const WORTH_HEAT = 0.8;
 const COST_HEAT = 0.5;
 /** Worth is still given up now and then at the end; the best tour is kept aside. */
-const LAST_WORTH_HEAT = 0.3;
+const LAST_WORTH_HEAT = 0.1;
 /** Saved time is room for more worth, at this share of the tour's own rate. */
 const TIME_SHARE = 0.1;
 
