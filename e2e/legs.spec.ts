@@ -77,14 +77,25 @@ test("a request is given up after 8 s, and a cached time after 7 days", async ({
   await expect(button(page, /^Walk ≈/)).toBeVisible();
 });
 
-test("Optimize order uses road times where there are roads", async ({
-  page,
-}) => {
+/** Taps Optimize order with the app's clock held, so that it goes on waiting for the roads. */
+async function optimizeWithClockHeld(page) {
+  await page.clock.install({ time: 0 });
   await openTrip(
     page,
     tripOf([[corner("A", 0, 0), corner("C", 2, 2), corner("B", 1, 1)]]),
   );
+  await button(page, "Optimize order").click({ trial: true });
+  await page.clock.pauseAt(600_000);
+  const answer = page.waitForResponse(/matrix/);
   await button(page, "Optimize order").click();
+  await (await answer).finished();
+}
+
+test("Optimize order uses road times where there are roads", async ({
+  page,
+}) => {
+  await optimizeWithClockHeld(page);
+  await page.clock.resume();
   await expect(page.getByText(/^The new order saves 1\d min$/)).toBeVisible();
   await storedPlan(page).toBe("ABC|");
 });
@@ -92,16 +103,9 @@ test("Optimize order uses road times where there are roads", async ({
 test("a notice shows over a sheet that was opened meanwhile, and outlives it", async ({
   page,
 }) => {
-  await openTrip(
-    page,
-    tripOf([[corner("A", 0, 0), corner("C", 2, 2), corner("B", 1, 1)]]),
-  );
-  await page.route("**/matrix*", async route => {
-    await page.getByRole("dialog").waitFor();
-    await route.continue();
-  });
-  await button(page, "Optimize order").click();
+  await optimizeWithClockHeld(page);
   await button(page, "Day 1 menu").click();
+  await page.clock.resume();
   await button(page.getByRole("dialog"), "Undo").click({ trial: true });
   await page.keyboard.press("Escape");
   await button(page.getByRole("main"), "Undo").click();

@@ -1,3 +1,4 @@
+import AxeBuilder from "@axe-core/playwright";
 import { BUILT_IN } from "../client/src/domain/categories/builtIn";
 import {
   emptyDays,
@@ -118,6 +119,9 @@ test("when Fill days can place nothing, it says why", async ({ page }) => {
   await expect(
     page.getByRole("dialog", { name: "1 idea left out" }),
   ).toBeVisible();
+  await button(page, "OK").click({ trial: true });
+  const audit = new AxeBuilder({ page }).include("[role=dialog]");
+  expect((await audit.analyze()).violations).toEqual([]);
   await button(page, "OK").click();
   await storedPlan(page).toBe("|M");
 });
