@@ -1,8 +1,8 @@
 import { StyleSheet } from "react-native";
 import Text from "@/ui/components/Text";
+import TickBox from "@/ui/components/TickBox";
 import Touchable from "@/ui/components/Touchable";
 import { space } from "@/ui/tokens/spacing";
-import TickBox from "./finder/TickBox";
 
 interface Props {
   title: string;

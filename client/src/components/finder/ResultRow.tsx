@@ -3,10 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import IconTile from "@/ui/components/IconTile";
 import Text from "@/ui/components/Text";
+import TickBox from "@/ui/components/TickBox";
 import Touchable from "@/ui/components/Touchable";
 import { useTheme } from "@/ui/theme";
 import { space } from "@/ui/tokens/spacing";
-import TickBox from "./TickBox";
 
 interface Props {
   name: string;

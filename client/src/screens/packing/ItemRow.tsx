@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import Pencil from "lucide-react-native/icons/pencil";
 import X from "lucide-react-native/icons/x";
 import { useState } from "react";
@@ -6,11 +5,11 @@ import { View } from "react-native";
 import { itemProblem } from "@/domain/packing/items";
 import IconButton from "@/ui/components/IconButton";
 import Text from "@/ui/components/Text";
+import TextDialog from "@/ui/components/TextDialog";
+import TickBox from "@/ui/components/TickBox";
 import Touchable from "@/ui/components/Touchable";
-import { themedStyles, useTheme } from "@/ui/theme";
-import { radius } from "@/ui/tokens/radii";
+import { themedStyles } from "@/ui/theme";
 import { space } from "@/ui/tokens/spacing";
-import TextDialog from "./TextDialog";
 
 interface Props {
   text: string;
@@ -30,7 +29,6 @@ export default function ItemRow({
   onRemove,
 }: Props) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const [isEditing, setEditing] = useState(false);
   return (
     <View style={styles.row}>
@@ -41,11 +39,7 @@ export default function ItemRow({
           onPress={() => tick.onChange(!tick.isOn)}
           style={styles.target}
         >
-          <View style={[styles.box, tick.isOn && styles.boxOn]}>
-            {tick.isOn && (
-              <Check size={14} strokeWidth={3} color={colors.onStrong} />
-            )}
-          </View>
+          <TickBox isOn={tick.isOn} />
           <Text
             tone={tick.isOn ? "secondary" : "main"}
             style={[styles.text, tick.isOn && styles.struck]}
@@ -102,16 +96,6 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: "center",
     gap: space.md,
   },
-  box: {
-    width: 20,
-    height: 20,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: radius.tag,
-    borderWidth: 1.5,
-    borderColor: colors.outline,
-  },
-  boxOn: { borderColor: colors.strong, backgroundColor: colors.strong },
   text: { flex: 1 },
   struck: { textDecorationLine: "line-through" },
 }));

@@ -17,7 +17,7 @@ import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
 import Row from "@/ui/components/Row";
-import TextDialog from "./TextDialog";
+import TextDialog from "@/ui/components/TextDialog";
 
 export default function PackingScreen() {
   const navigation = useNavigation();

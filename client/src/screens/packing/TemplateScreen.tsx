@@ -13,9 +13,9 @@ import IconButton from "@/ui/components/IconButton";
 import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
+import TextDialog from "@/ui/components/TextDialog";
 import ItemEntry from "./ItemEntry";
 import ItemRow from "./ItemRow";
-import TextDialog from "./TextDialog";
 
 export default function TemplateScreen({
   navigation,

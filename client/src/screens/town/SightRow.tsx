@@ -1,12 +1,12 @@
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import BookmarkCheck from "lucide-react-native/icons/bookmark-check";
 import { StyleSheet, View } from "react-native";
-import TickBox from "@/components/finder/TickBox";
 import { suggestCategory } from "@/domain/categories/suggestCategory";
 import { nameKind } from "@/domain/places/results";
 import { formatDuration } from "@/domain/wording";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import Text from "@/ui/components/Text";
+import TickBox from "@/ui/components/TickBox";
 import Touchable from "@/ui/components/Touchable";
 import { useTheme } from "@/ui/theme";
 import { space } from "@/ui/tokens/spacing";

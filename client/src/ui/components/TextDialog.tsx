@@ -1,6 +1,6 @@
 import { useState } from "react";
-import Dialog from "@/ui/components/Dialog";
-import Field from "@/ui/components/Field";
+import Dialog from "./Dialog";
+import Field from "./Field";
 
 interface Props {
   title: string;
