@@ -23,8 +23,17 @@ const url = value => ({ shareType: "url", value });
 const pinLink = name => `https://maps.apple.com/?ll=1,2&q=${name}`;
 const hasName = name => screen.findByDisplayValue(name);
 
+const urlListeners = new Set();
+function announceUrl(address) {
+  for (const listener of urlListeners) listener({ url: address });
+}
+
 let payloads;
 beforeEach(() => {
+  addEventListener.mockImplementation((_, listener) => {
+    urlListeners.add(listener);
+    return { remove: () => urlListeners.delete(listener) };
+  });
   payloads = [];
   getSharedPayloads.mockImplementation(() => payloads);
   clearSharedPayloads.mockImplementation(() => {
@@ -37,14 +46,14 @@ beforeEach(() => {
 });
 
 async function openLink(address) {
-  await act(async () => addEventListener.mock.lastCall[1]({ url: address }));
+  await act(async () => announceUrl(address));
   await settle();
 }
 async function shareWarm(items) {
   payloads = items;
   // The link event and the return to the front both announce one share.
   await act(async () => {
-    addEventListener.mock.lastCall[1]({ url: "savedplaces://expo-sharing" });
+    announceUrl("savedplaces://expo-sharing");
     becomeActive();
   });
   await settle();
