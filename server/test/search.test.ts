@@ -31,6 +31,14 @@ street("Boulevard des Lilas", 100);
 street("Avenue Princesse Odile", 150);
 street("Place du Tarot", 200);
 street("Quellenstrasse", 250);
+for (let east = 0; east < 3_000; east += 100)
+  map.way(
+    [
+      [east, 2_000],
+      [east + 100, 2_000],
+    ],
+    { highway: "primary", name: "Route Longue" },
+  );
 map.node([300, 400], { place: "suburb", name: "Monte-Carlo" });
 map.node([10, 110], house("Boulevard des Lilas", "20"));
 map.node([40, 110], house("Boulevard des Lilas", "200"));
@@ -187,6 +195,14 @@ test("a street in pieces and in two regions is one hit, at its middle", async ()
   const found = await search("Avenue Princesse Odile");
   expect(found.map(hit => hit.kind)).toEqual(["street"]);
   expect(distanceMeters(found[0], map.at([150, 150]))).toBeLessThan(60);
+});
+
+test("a long street is found on the stretch that is asked for", async () => {
+  for (const east of [0, 2_900]) {
+    const near = map.at([east, 2_000]);
+    const [street] = await search("Route Longue", near);
+    expect(distanceMeters(street, near)).toBeLessThan(1_000);
+  }
 });
 
 test("a castle comes before its guideposts, at a point within its walls", async () => {

@@ -6,7 +6,8 @@ const isTown = ({ hit }: IndexRow) => hit.isTown || hit.kind === "town";
 
 function sameSpotMeters(a: IndexRow, b: IndexRow): number {
   if (isTown(a)) return 5_000;
-  if (a.hit.kind === "street" && b.hit.kind === "street") return 1_000;
+  if (a.hit.kind === "street" && b.hit.kind === "street")
+    return a.hit.city === b.hit.city ? 10_000 : 150;
   const wellKnown = [a, b].find(row => row.isWellKnown);
   if (!wellKnown) return 150;
   return wellKnown.hit.isApproximate ? 1_500 : 400;

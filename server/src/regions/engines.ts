@@ -1,4 +1,5 @@
 import { unwatchFile, watchFile } from "node:fs";
+import { stat } from "node:fs/promises";
 import { prepareSearch } from "@saved-places/common/gazetteer";
 import type { Config } from "../core/config";
 
@@ -18,6 +19,12 @@ export async function openEngines(config: Config, report: Work["report"]) {
   const { DATA_DIR, PHOTON_URL } = config;
   const closing = new AbortController();
   const work = { report, signal: closing.signal };
+  const publishedAt = () =>
+    stat(pointerFile(DATA_DIR)).then(
+      ({ mtimeMs }) => mtimeMs,
+      () => 0,
+    );
+  const openedAt = await publishedAt();
   let live = await openBuild(config);
   let towns = PHOTON_URL ? undefined : openTowns(DATA_DIR, work);
   /** By the job that met them. */
@@ -46,6 +53,8 @@ export async function openEngines(config: Config, report: Work["report"]) {
   }
   const watching = { interval: 1_000, persistent: false };
   watchFile(pointerFile(DATA_DIR), watching, onPublished);
+  // Checking a large build takes long enough for another to be published.
+  if ((await publishedAt()) !== openedAt) void onPublished();
 
   async function upgradeBuild() {
     report("Indexing the regions again for this release...");

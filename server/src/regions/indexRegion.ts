@@ -1,4 +1,5 @@
-import { appendFileSync, mkdirSync, rmSync } from "node:fs";
+import { mkdirSync, rmSync } from "node:fs";
+import { appendFile } from "node:fs/promises";
 import { join } from "node:path";
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import { type Database, openDatabase, writeDatabase } from "../core/database";
@@ -14,15 +15,15 @@ import { createSituator } from "./situate";
 
 const SPOOLED_TOGETHER = 1_000;
 const REPORT_EVERY = 100_000;
-/** Pieces of one name that lie further apart are different streets. */
-const STREET_GAP_METERS = 1_500;
+/** A long street has a point for each stretch, since it may run through several towns. */
+const STRETCH_METERS = 1_200;
 
-/** A street is mapped in many pieces, and is found once, near its middle. */
+/** A street is mapped in many pieces, and each stretch is found near its middle. */
 function wholeStreets(first: Entry, pieces: LatLng[]): Entry[] {
   const runs: LatLng[][] = [];
   for (const piece of pieces) {
     const run = runs.find(each =>
-      each.some(other => distanceMeters(other, piece) < STREET_GAP_METERS),
+      each.every(other => distanceMeters(other, piece) < STRETCH_METERS),
     );
     if (run) run.push(piece);
     else runs.push([piece]);
@@ -72,13 +73,14 @@ async function* situateAll(
 ) {
   const situator = createSituator();
   const lines: string[] = [];
-  const spool = () => appendFileSync(spoolFile, lines.splice(0).join(""));
+  const spool = () => appendFile(spoolFile, lines.splice(0).join(""));
   for await (const entry of entries) {
     signal?.throwIfAborted();
     situator.learn(entry);
-    if (lines.push(`${JSON.stringify(entry)}\n`) === SPOOLED_TOGETHER) spool();
+    if (lines.push(`${JSON.stringify(entry)}\n`) === SPOOLED_TOGETHER)
+      await spool();
   }
-  spool();
+  await spool();
   let count = 0;
   for await (const line of readLines(spoolFile)) {
     yield situator.situate(JSON.parse(line));
