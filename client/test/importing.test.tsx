@@ -9,6 +9,8 @@ import { bytesOf, kml, placemark, TAKEOUT, zipOf } from "./sampleFiles";
 
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));
 
+afterEach(() => void getInitialURL.mockResolvedValue(null));
+
 /** The first import loads the gazetteer. */
 const shows = text => screen.findByText(text, {}, { timeout: 90_000 });
 
@@ -64,7 +66,6 @@ test("a file that the app is opened with is read, or refused by its cause", asyn
   await startApp();
   await shows("Nothing was imported");
   expect(screen.getByText(/cut short/)).toBeOnTheScreen();
-  getInitialURL.mockResolvedValue(null);
 });
 
 test("a pasted list goes to the review", async () => {

@@ -3,6 +3,10 @@ const { configure } = require("@testing-library/react-native");
 
 configure({ asyncUtilTimeout: 10_000 });
 
+// Seeing Node's Buffer, which no phone has, @exodus/bytes takes Expo's
+// UTF-8-only TextDecoder for Node's own.
+globalThis.TextDecoder = require("node:util").TextDecoder;
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
