@@ -1,5 +1,6 @@
 import { DEFAULT_SETTINGS } from "../client/src/domain/settings/schema";
 import { storedValues } from "../client/test/browserPage";
+import { MARKERS as PLANTED, planted } from "../client/test/planted";
 import { aPlace } from "../client/test/sampleData";
 import { tripOf } from "../client/test/sampleTrips";
 import { signIn } from "./support/account";
@@ -8,11 +9,13 @@ import {
   button,
   expect,
   field,
+  importFile,
   openApp,
   openTab,
   standAt,
 } from "./support/app";
 import { test } from "./support/reports";
+import { awkward, SCREENS, visit } from "./support/screens";
 
 // They share one port for reports.
 test.describe.configure({ mode: "default" });
@@ -164,12 +167,114 @@ test("every kind of failure is reported with the user id, and nothing that was p
     debug_id: expect.any(String),
   });
   expect(render.breadcrumbs.map(step => step.message)).toEqual(
-    expect.arrayContaining(["AddPlace", "add places", "Trips"]),
+    expect.arrayContaining(["AddPlace", "savePlace", "add places", "Trips"]),
   );
   for (const path of ["geocode", "route", "matrix", "links"])
     expect(asked.join()).toContain(`/${path}`);
   for (const secret of [userId, token, "47.6543", "cookie", "authorization"])
     expect(asked.join()).not.toContain(secret);
+});
+
+test("no screen lets a text or a time of any field into a report", async ({
+  page,
+  sentry,
+}) => {
+  test.setTimeout(600_000);
+  const settings = { ...awkward.settings, diagnosticsOn: true };
+  await openApp(page, planted({ ...awkward, settings }), "/settings");
+  await importFile(page, {
+    name: "zqmark.kml",
+    mimeType: "text/xml",
+    buffer: Buffer.from("<kml><Placemark><name>zqmark"),
+  });
+  await expect.poll(sentry.codes).toEqual(["import-kml"]);
+
+  await visit(page, SCREENS.exactSpot);
+  await field(page, "The page's address").fill(
+    "https://www.google.com/maps/place/zqmark",
+  );
+  await page.getByText(/no exact spot, so the pin stays/).waitFor();
+  await page.keyboard.press("Escape");
+  await expect.poll(sentry.codes).toContain("exact-spot");
+
+  const thrown = () => sentry.codes().filter(code => code === "uncaught");
+  for (const [name, screen] of Object.entries(SCREENS))
+    await test.step(name, async () => {
+      const count = thrown().length;
+      await visit(page, screen);
+      await throwLater(page);
+      await expect.poll(thrown).toHaveLength(count + 1);
+    });
+  expect(sentry.wire).not.toMatch(PLANTED);
+  expect(sentry.wire).not.toMatch(/[\u0370-\uffff]/);
+  // Leaving a page for another is no unclean exit.
+  expect(sentry.codes()).not.toContain("unclean-exit");
+});
+
+test("a tab that crashes is reported with its trail; one that is open or was closed is not", async ({
+  page,
+  context,
+  sentry,
+}) => {
+  async function openAnother() {
+    const tab = await context.newPage();
+    await tab.goto("/settings/reports");
+    const count = sentry.codes().length;
+    await button(tab, "Send a test report").click();
+    await expect.poll(() => sentry.codes().slice(count)).toContain("test");
+    return tab;
+  }
+  await openApp(page, { settings: ON });
+  await openTab(page, "Packing");
+  await (await openAnother()).close();
+  await (await openAnother()).close();
+  expect(sentry.codes()).toEqual(["test", "test"]);
+
+  const crashed = page.waitForEvent("crash");
+  const session = await context.newCDPSession(page);
+  session.send("Page.crash").catch(() => {});
+  await crashed;
+  await openAnother();
+  await expect.poll(sentry.codes).toContain("unclean-exit");
+  const exits = sentry.events.filter(
+    ({ tags }) => tags.code === "unclean-exit",
+  );
+  expect(exits).toHaveLength(1);
+  expect(exits[0].breadcrumbs.at(-1).message).toBe("Packing");
+});
+
+test("a slow start and a freeze are reported, with the action's own name and a size band", async ({
+  page,
+  sentry,
+}) => {
+  // The page's clock jumps, as it would if these calls took that long.
+  await page.addInitScript(() => {
+    let skippedMs = 0;
+    const now = performance.now.bind(performance);
+    performance.now = () => now() + skippedMs;
+    for (const [owner, name, ms] of [
+      [IDBFactory.prototype, "open", 6_000],
+      [URL, "createObjectURL", 3_000],
+    ]) {
+      const real = owner[name];
+      owner[name] = function (...args) {
+        skippedMs += ms;
+        return real.apply(this, args);
+      };
+    }
+  });
+  await openApp(page, { settings: ON }, "/settings");
+  await button(page, /^Export data/).click();
+  const tags = () => sentry.events.map(event => event.tags);
+  for (const report of [
+    { code: "slow-start" },
+    { code: "freeze", action: "exportData" },
+  ])
+    await expect
+      .poll(tags)
+      .toContainEqual(
+        expect.objectContaining({ ...report, places: "under 100" }),
+      );
 });
 
 test("nothing is loaded, sent or kept while off; repeats are capped; the id ends at sign-out", async ({

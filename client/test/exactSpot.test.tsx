@@ -1,4 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { DEFAULT_SETTINGS } from "../src/domain/settings/schema";
+import { diagnostics } from "../src/services/diagnostics";
 import { settle, startApp, storedData, tap, typeInto } from "./phoneApp";
 import { aPlace } from "./sampleData";
 
@@ -77,6 +79,31 @@ test("if the page fails, the app says so, keeps the pin and clears the cookies",
   expect((await storedData()).places).toMatchObject([
     { lat: 48.87, isPinApproximate: true },
   ]);
+});
+
+test("a page that never gives a point is reported without its address, and a killed one is not", async () => {
+  const settings = { ...DEFAULT_SETTINGS, diagnosticsOn: true };
+  await startApp({ places: [rough("Deli")], settings });
+  await tap(/^Check pins/);
+  for (const isKilled of [false, true]) {
+    jest.useFakeTimers({
+      doNotFake: ["nextTick", "setImmediate", "setInterval", "performance"],
+    });
+    const press = name => fireEvent.press(screen.getByRole("button", { name }));
+    const wait = ms => act(async () => jest.advanceTimersByTime(ms));
+    press("Get the exact spot");
+    const url = "https://www.google.com/maps/place/Zqmark";
+    await act(async () => page().onNavigationStateChange({ url }));
+    if (isKilled) await act(async () => page().onRenderProcessGone());
+    await wait(16_000);
+    press("Keep the pin as it is");
+    await wait(1_000);
+    jest.useRealTimers();
+  }
+  const reports = diagnostics.captured.filter(({ seconds }) => !seconds);
+  expect(reports.map(({ code }) => code)).toEqual(["exact-spot"]);
+  expect(reports[0].trail.at(-1).message).toBe("getExactSpot");
+  expect(JSON.stringify(reports)).not.toMatch(/zqmark|google|deli/i);
 });
 
 test("a link with only a cid gets its name and spot from the page", async () => {

@@ -3,8 +3,9 @@ import { describeFilling } from "@/domain/planning/toolWords";
 import type { CommitResult } from "@/store/dataStore";
 import { loadConditionsAtom } from "@/store/planConditions";
 import type { ActionContext } from "./context";
+import { reportBrokenPlan } from "./planning/checkTool";
 import { fillByRoads } from "./planning/fillByRoads";
-import { hasTripChanged, TRIP_CHANGED } from "./planning/readPlan";
+import { hasTripChanged, readPlan, TRIP_CHANGED } from "./planning/readPlan";
 
 export interface FillOutcome {
   notice: string;
@@ -24,10 +25,13 @@ export async function fillTrip(
   const filling = await fillByRoads(context, data, tripId);
   if (!filling || hasTripChanged(context, tripId, data))
     return { notice: TRIP_CHANGED };
+  const before = readPlan(context, tripId);
+  const result =
+    filling.placedCount > 0 ? context.commit(filling.change) : undefined;
+  if (before && result?.ok) reportBrokenPlan(context, "fillTrip", before);
   return {
     notice: describeFilling(filling),
-    result:
-      filling.placedCount > 0 ? context.commit(filling.change) : undefined,
+    result,
     firstFilledDay: filling.filledDays[0],
     leftOut: filling.leftOut,
   };

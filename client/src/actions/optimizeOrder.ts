@@ -8,6 +8,7 @@ import { planDays } from "@/domain/schedule/plan";
 import type { CommitResult } from "@/store/dataStore";
 import { loadConditionsAtom } from "@/store/planConditions";
 import type { ActionContext } from "./context";
+import { reportBrokenPlan } from "./planning/checkTool";
 import { hasTripChanged, readPlan, TRIP_CHANGED } from "./planning/readPlan";
 import { askRoadsOfDay, within } from "./planning/roads";
 
@@ -58,8 +59,8 @@ export async function optimizeOrder(
   );
 
   if (hasTripChanged(context, tripId, data)) return { notice: TRIP_CHANGED };
-  return {
-    notice: describeOptimized(found, !roads, formatTime),
-    result: found.change && context.commit(found.change),
-  };
+  const result = found.change && context.commit(found.change);
+  if (result?.ok)
+    reportBrokenPlan(context, "optimizeOrder", { ...conditions, days });
+  return { notice: describeOptimized(found, !roads, formatTime), result };
 }

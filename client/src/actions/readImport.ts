@@ -53,7 +53,13 @@ export async function readImport(
     }
     const { readPlacesFile } = await import("@/domain/exchange/readers");
     const reading = partOf(pace, 0, READING_SHARE);
-    const found = await readPlacesFile(source, source.name, reading);
+    const found = await readPlacesFile(
+      source,
+      source.name,
+      reading,
+      (kind, error) =>
+        context.services.diagnostics.capture(error, `import-${kind}`),
+    );
     if (found.type === "refused") return found;
     if (found.type === "ownExport") return await readBackup(source, pace);
     const { reviewFileRows } = await loadReviewing();

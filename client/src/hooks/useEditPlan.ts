@@ -15,7 +15,7 @@ function withEndedLegs(notice: string, ended: TypedLeg[]) {
 
 /** Commits an edit of a trip. Its notice offers Undo, and names any typed leg that it ended. */
 export function useEditPlan() {
-  const edit = useAction(editPlan);
+  const edit = useAction({ editPlan });
   return (
     tripId: string,
     change: Change,

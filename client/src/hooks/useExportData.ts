@@ -9,6 +9,6 @@ export function announceFileSaved(isSaved: boolean): boolean {
 }
 
 export function useExportData() {
-  const save = useAction(exportData);
+  const save = useAction({ exportData });
   return () => save().then(announceFileSaved);
 }

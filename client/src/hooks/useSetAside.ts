@@ -9,7 +9,7 @@ import { announceFileSaved } from "./useExportData";
 export function useSetAside() {
   const parts = useAtomValue(setAsideAtom);
   const commit = useCommit();
-  const save = useAction(exportSetAside);
+  const save = useAction({ exportSetAside });
   return {
     count: parts.length,
     save: () => save().then(announceFileSaved),

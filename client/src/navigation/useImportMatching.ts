@@ -17,7 +17,7 @@ const matchNext = (context: ActionContext) =>
 /** Improves imported pins through the backend, one at a time, while the app is open. */
 export function useImportMatching() {
   const atoms = useStore();
-  const match = useAction(matchNext);
+  const match = useAction({ matchNext });
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;

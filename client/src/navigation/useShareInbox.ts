@@ -24,9 +24,9 @@ export function useShareInbox(
   navigator: NavigationContainerRefWithCurrent<StackParams>,
 ) {
   const store = useStore();
-  const receive = useAction(receiveShare);
-  const takeNext = useAction(takeNextShare);
-  const retry = useAction(retryWaitingLinks);
+  const receive = useAction({ receiveShare });
+  const takeNext = useAction({ takeNextShare });
+  const retry = useAction({ retryWaitingLinks });
   const shownId = useRef<string>(undefined);
 
   const showNext = useCallback(() => {

@@ -2,18 +2,18 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { File, Paths } from "expo-file-system";
 import type { Device } from "./persistence/storage";
 
-export const device: Device = { storage: AsyncStorage };
-
-/** For what can be fetched again. The cache folder takes no room in the phone's backup. */
-export const cacheStorage = {
-  async getItem(key: string) {
-    // Release 1.0 kept it in the database.
-    await AsyncStorage.removeItem(key);
-    const file = new File(Paths.cache, key);
-    return file.exists ? file.text() : null;
+export const device: Device = {
+  storage: AsyncStorage,
+  // The cache folder takes no room in the phone's backup.
+  cache: {
+    async getItem(key) {
+      // Release 1.0 kept it in the database.
+      await AsyncStorage.removeItem(key);
+      const file = new File(Paths.cache, key);
+      return file.exists ? file.text() : null;
+    },
+    setItem: async (key, text) => new File(Paths.cache, key).write(text),
   },
-  setItem: async (key: string, text: string) =>
-    new File(Paths.cache, key).write(text),
 };
 
 // A phone has one store, and finishes its writes when the app goes to the background.

@@ -13,9 +13,6 @@ export const device: Device = {
   sharing: { transact, onOutsideWrite },
 };
 
-/** For what can be fetched again. */
-export const cacheStorage = indexedStorage;
-
 export { leaveEditsOnClosing as guardClosing } from "./browser/lastEdits";
 
 /** Takes in the edits that an earlier page could not put in IndexedDB. */

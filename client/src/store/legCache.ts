@@ -7,8 +7,9 @@ import {
 import { atom } from "jotai";
 import * as z from "zod";
 import type { RoadTimes } from "@/domain/schedule/legs";
-import { cacheStorage } from "./device";
+import { device } from "./device";
 
+const cacheStorage = device.cache ?? device.storage;
 const KEY = "savedPlacesLegs";
 const LIFETIME_MS = 7 * 24 * 3600 * 1000;
 /** About 140,000 characters, since the cache is written whole each time. */

@@ -1,8 +1,15 @@
-import { type Data, LIST_NAMES } from "@/domain/data/data";
+import {
+  type Data,
+  LIST_NAMES,
+  LIST_SCHEMAS,
+  type ListName,
+} from "@/domain/data/data";
+import { isSameValue } from "@/domain/data/recordParts";
 import { headKey, JOURNAL_KEY } from "@/domain/data/storageKeys";
 import { readCollectionValue, readJournal } from "@/domain/data/storedValue";
 import { type Settings, settingsSchema } from "@/domain/settings/schema";
 import { diagnostics } from "@/services/diagnostics";
+import { MigrationError } from "./persistence/load";
 import type { KeyValueStorage } from "./persistence/storage";
 
 function obey({ diagnosticsOn, userId }: Settings) {
@@ -10,13 +17,27 @@ function obey({ diagnosticsOn, userId }: Settings) {
   diagnostics.setEnabled(diagnosticsOn);
 }
 
-/** Diagnostics follow the settings at once, and note which lists a change touched. */
+const STAMPS = ["updatedAt", "editedAt"];
+
+/** Such as "edit tripStops (doneAt)". The fields are those of the first changed record. */
+function describeChange(name: ListName, before: Data, after: Data) {
+  const olds: readonly Record<string, unknown>[] = before[name];
+  const news: readonly Record<string, unknown>[] = after[name];
+  if (news.length !== olds.length)
+    return `${news.length > olds.length ? "add" : "remove"} ${name}`;
+  const at = news.findIndex((record, index) => record !== olds[index]);
+  const fields = Object.keys(LIST_SCHEMAS[name].shape).filter(
+    field =>
+      !STAMPS.includes(field) &&
+      !isSameValue(olds[at]?.[field], news[at]?.[field]),
+  );
+  return `edit ${name} (${fields.join(" ")})`;
+}
+
+/** Diagnostics follow the settings at once, and note what a change touched. */
 export function followChange(before: Data, after: Data) {
   const touched = LIST_NAMES.filter(name => before[name] !== after[name]).map(
-    name => {
-      const growth = after[name].length - before[name].length;
-      return `${growth > 0 ? "add" : growth < 0 ? "remove" : "edit"} ${name}`;
-    },
+    name => describeChange(name, before, after),
   );
   diagnostics.note({
     category: "action",
@@ -40,5 +61,7 @@ export async function reportFailedLoad(
   } catch {
     return;
   }
-  await diagnostics.capture(error, "storage-read");
+  await (error instanceof MigrationError
+    ? diagnostics.capture(error.cause, "migration")
+    : diagnostics.capture(error, "storage-read"));
 }

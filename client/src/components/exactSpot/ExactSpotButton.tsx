@@ -6,6 +6,7 @@ import {
   type Spot,
   type Unsettled,
 } from "@/domain/shares/exactSpot";
+import { diagnostics } from "@/services/diagnostics";
 import Button from "@/ui/components/Button";
 import ExactSpotSheet from "./ExactSpotSheet";
 
@@ -22,6 +23,7 @@ export default function ExactSpotButton({ place, onFound }: Props) {
 
   function open() {
     Keyboard.dismiss();
+    diagnostics.note({ category: "action", message: "getExactSpot" });
     setOpen(true);
   }
 

@@ -1,6 +1,7 @@
 import { readLinkOffline } from "@saved-places/common/links";
 import { useEffect, useEffectEvent, useState } from "react";
 import { isNearEnough, type Spot } from "@/domain/shares/exactSpot";
+import { diagnostics } from "@/services/diagnostics";
 import { readSpot } from "@/services/shares/readSpot";
 import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
@@ -32,7 +33,12 @@ export default function ExactSpotSheet({
     return () => clearTimeout(timer);
   }, []);
 
-  const finish = useEffectEvent(() => onDone(ending?.spot));
+  const finish = useEffectEvent(() => {
+    // The page loaded and had its time, yet no address of it held a point.
+    if (trouble === "slow" && !ending?.spot && !farSpot)
+      void diagnostics.capture(undefined, "exact-spot");
+    onDone(ending?.spot);
+  });
   useEffect(() => {
     const timer = ending && setTimeout(finish, WIPE_MS);
     return () => clearTimeout(timer);

@@ -1,9 +1,11 @@
+import { mapAppOf } from "@saved-places/common/links/link";
 import { getStringAsync } from "expo-clipboard";
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import ExternalLink from "lucide-react-native/icons/external-link";
 import { useEffect, useEffectEvent, useState } from "react";
 import { isNearEnough } from "@/domain/shares/exactSpot";
 import { useLatestAnswer } from "@/hooks/useLatestAnswer";
+import { diagnostics } from "@/services/diagnostics";
 import { openUrl } from "@/services/mapApps/openUrl";
 import { readSharedText } from "@/services/shares/readSharedText";
 import { readSpot } from "@/services/shares/readSpot";
@@ -46,8 +48,14 @@ export default function ExactSpotSheet({
       showToast("Couldn't read the clipboard. Paste into the box."),
     );
 
+  function giveUp() {
+    if (answer && !spot && mapAppOf(text.trim()) === mapAppOf(page))
+      void diagnostics.capture(undefined, "exact-spot");
+    onDone();
+  }
+
   return (
-    <Sheet title="Get the exact spot" onClose={() => onDone()}>
+    <Sheet title="Get the exact spot" onClose={giveUp}>
       <Text>
         {appNameOf(page)} has opened in a new tab. Once it shows the place, copy
         the page's address and paste it here.

@@ -44,6 +44,9 @@ export default function MapPage({
         mayVisit(url, page) && onAddress(url)
       }
       onError={onFailure}
+      // A page that is killed for memory goes blank, and fires no error.
+      onRenderProcessGone={onFailure}
+      onContentProcessDidTerminate={onFailure}
       renderError={() => <View />}
     />
   );

@@ -6,7 +6,7 @@ import { announceCommit } from "@/hooks/useCommit";
 
 /** Makes a saved place's pin exact, and says so with Undo. */
 export function useSettlePin() {
-  const settle = useAction(settlePin);
+  const settle = useAction({ settlePin });
   return async ({ id, name }: Place, spot: Spot, isByHand = false) =>
     announceCommit(await settle(id, spot, { isByHand }), {
       notice: `${name} has its exact pin`,

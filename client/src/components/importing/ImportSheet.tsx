@@ -33,7 +33,7 @@ export default function ImportSheet({
   unreadableCount,
   onClose,
 }: Props) {
-  const bringIn = useAction(importBackup);
+  const bringIn = useAction({ importBackup });
   const latest = useAtomValue(dataAtom);
   // The previews hold still once a choice is being carried out.
   const [chosen, setChosen] = useState<{

@@ -21,7 +21,7 @@ interface Options {
 /** The one way in for files and pasted lists. `ImportStatus` shows how it goes. */
 export function useImport({ onEnd }: Options = {}) {
   const navigation = useNavigation();
-  const read = useAction(readImport);
+  const read = useAction({ readImport });
   const setReview = useSetAtom(reviewAtom);
   const { percent, run, cancel } = usePacedWork();
   const [outcome, setOutcome] = useState<ImportOutcome>();

@@ -15,7 +15,7 @@ interface Props {
 
 /** Offers to save a sight whose label was tapped on the map. */
 export default function SightSheet({ sight, onClose }: Props) {
-  const save = useAction(saveResults);
+  const save = useAction({ saveResults });
   const isSaved = savedAs(useAtomValue(placesAtom), sight) !== undefined;
 
   function saveSight() {

@@ -15,7 +15,7 @@ interface Props {
 }
 
 export default function SharePlacesSheet({ placeIds, onClose }: Props) {
-  const share = useAction(sharePlaces);
+  const share = useAction({ sharePlaces });
   const isTooLong = placeIds.length > MAX_MESSAGE_PLACES;
   return (
     <Sheet

@@ -24,7 +24,7 @@ interface Props {
 export default function SharePlanSheet({ plan, onClose }: Props) {
   const { trip, days, backup } = plan;
   const commit = useCommit();
-  const share = useAction(sharePlan);
+  const share = useAction({ sharePlan });
   const { formatTime } = useDeviceClock();
   const [isAskingDate, setAskingDate] = useState(false);
   const [startDate, setStartDate] = useState<string>();

@@ -22,7 +22,7 @@ export const setAsideSchema = z.object({
 });
 export type SetAside = z.infer<typeof setAsideSchema>;
 
-const LIST_SCHEMAS = {
+export const LIST_SCHEMAS = {
   places: placeSchema,
   categories: categorySchema,
   trips: tripSchema,

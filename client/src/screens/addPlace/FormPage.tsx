@@ -58,8 +58,8 @@ export default function FormPage({
   ...fieldsProps
 }: Props) {
   const navigation = useNavigation();
-  const save = useAction(savePlace);
-  const keepExisting = useAction(keepExistingPlace);
+  const save = useAction({ savePlace });
+  const keepExisting = useAction({ keepExistingPlace });
   const { form, draft } = fieldsProps.control;
   const { fields, errors } = checkDraft(draft);
   const [showsErrors, setShowsErrors] = useState(false);

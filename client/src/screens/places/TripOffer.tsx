@@ -24,7 +24,7 @@ export default function TripOffer() {
 function Offer({ townName, placeIds }: TripToOffer) {
   const navigation = useNavigation();
   const placesById = useAtomValue(placesByIdAtom);
-  const create = useAction(createDraftTrip);
+  const create = useAction({ createDraftTrip });
   const setOffer = useSetAtom(tripOfferAtom);
   const [isPlanning, setPlanning] = useState(false);
   const places = placeIds.flatMap(id => placesById.get(id) ?? []);

@@ -48,7 +48,7 @@ interface Props {
 }
 
 export default function ReviewBody({ review, onCancel, onAdded }: Props) {
-  const add = useAction(addPlaces);
+  const add = useAction({ addPlaces });
   const { percent, run } = usePacedWork();
   const room = MAX_PLACES - useAtomValue(placesAtom).length;
   const [unticked, setUnticked] = useState<ReadonlySet<string>>(new Set());

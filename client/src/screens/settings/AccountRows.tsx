@@ -14,7 +14,7 @@ const SHOWN_CHARACTERS = 4;
 
 export default function AccountRows() {
   const navigation = useNavigation();
-  const leaveAccount = useAction(signOut);
+  const leaveAccount = useAction({ signOut });
   const { userId, displayName } = useAtomValue(settingsAtom);
   const [masked, setMasked] = useState("");
 

@@ -11,7 +11,7 @@ import Row from "@/ui/components/Row";
 import { showToast } from "@/ui/toast";
 
 export default function EraseRow() {
-  const erase = useAction(eraseEverything);
+  const erase = useAction({ eraseEverything });
   const exportData = useExportData();
   const restart = useRestart();
   const [isAsking, setAsking] = useState(false);

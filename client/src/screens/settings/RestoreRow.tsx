@@ -13,7 +13,7 @@ import Divider from "@/ui/components/Divider";
 import Row, { ROW_TEXT_INSET } from "@/ui/components/Row";
 
 export default function RestoreRow() {
-  const restore = useAction(restoreData);
+  const restore = useAction({ restoreData });
   const store = useAtomValue(dataStoreAtom);
   const data = useAtomValue(dataAtom);
   const isFocused = useIsFocused();

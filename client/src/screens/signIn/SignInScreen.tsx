@@ -30,7 +30,7 @@ const FAILURES: Record<SignInFailure | "not-kept", (name: string) => string> = {
 };
 
 export default function SignInScreen({ navigation }: ScreenProps<"SignIn">) {
-  const startSignIn = useAction(signIn);
+  const startSignIn = useAction({ signIn });
   const [busyWith, setBusyWith] = useState<Provider>();
   const [leaving] = useState(() => new AbortController());
 

@@ -29,7 +29,7 @@ export default function SuggestionsScreen({
   navigation,
 }: ScreenProps<"Suggestions">) {
   const proposals = useProposals();
-  const createDraft = useAction(createDraftTrip);
+  const createDraft = useAction({ createDraftTrip });
   const [busyId, setBusyId] = useState<string>();
   const isStarted = useRef(false);
 

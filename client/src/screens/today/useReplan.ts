@@ -2,6 +2,7 @@ import { useAtomValue } from "jotai";
 import { useEffect, useState } from "react";
 import { type Replan, replanToday } from "@/domain/trips/replanToday";
 import type { Today } from "@/domain/trips/today";
+import { diagnostics } from "@/services/diagnostics";
 import { runJob } from "@/services/jobs/runJob";
 import { settingsAtom } from "@/store/atoms";
 
@@ -11,9 +12,11 @@ export function useReplan(today: Today) {
   const [latest, setLatest] = useState<{ replan: Replan; madeFor: Today }>();
   useEffect(() => {
     const running = new AbortController();
-    void runJob(replanToday(today, limitHours), running.signal).then(replan =>
-      setLatest({ replan, madeFor: today }),
-    );
+    void diagnostics
+      .track("replanToday", () =>
+        runJob(replanToday(today, limitHours), running.signal),
+      )
+      .then(replan => setLatest({ replan, madeFor: today }));
     return () => running.abort();
   }, [today, limitHours]);
   return { replan: latest?.replan, isCurrent: latest?.madeFor === today };

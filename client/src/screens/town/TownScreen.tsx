@@ -30,7 +30,7 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
   const places = useAtomValue(placesAtom);
   const setJustSaved = useSetAtom(justSavedAtom);
   const offerTrip = useSetAtom(tripOfferAtom);
-  const save = useAction(saveResults);
+  const save = useAction({ saveResults });
   const [ticked, setTicked] = useState<readonly GeocodeHit[]>([]);
 
   const { town, sights, dayTrips, saved } = useMemo(() => {

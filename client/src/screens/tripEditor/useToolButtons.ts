@@ -10,8 +10,8 @@ export function useToolButtons(
   tripId: string,
   { announce, show, clock }: Pick<Editor, "announce" | "show" | "clock">,
 ): Pick<Editor, "busyWith" | "optimize" | "fill" | "filled"> {
-  const runFill = useAction(fillTrip);
-  const runOptimize = useAction(optimizeOrder);
+  const runFill = useAction({ fillTrip });
+  const runOptimize = useAction({ optimizeOrder });
   const [busyWith, setBusyWith] = useState<Editor["busyWith"]>();
   const [filled, setFilled] = useState<Editor["filled"]>();
   const isBusy = useRef(false);

@@ -26,6 +26,7 @@ function launch(disk = [], { isOn = true, startMs = 0 } = {}) {
     clear: () => disk.splice(0),
     takeAbandoned: async () => disk.splice(0),
   });
+  run.setInFront(true);
   diagnostics.setPlaceCount(4_321);
   diagnostics.setEnabled(isOn);
   holdThread(startMs);

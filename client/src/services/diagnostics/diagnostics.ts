@@ -44,6 +44,17 @@ const TRAIL_LENGTH = 20;
 const MOST_REPEATS = 3;
 const MOST_REPORTS = 30;
 
+/** An action stands once for each screen, so that repeats cannot push the screens out. */
+function withStep(trail: readonly Step[], step: Step) {
+  const screenAt = trail.map(each => each.category).lastIndexOf("screen");
+  return [
+    ...trail.filter(
+      ({ message }, at) => at <= screenAt || message !== step.message,
+    ),
+    step,
+  ].slice(-TRAIL_LENGTH);
+}
+
 /** The rules that hold for every outlet: consent, the cap and the trail. */
 export function createDiagnostics(outlet: Outlet): Diagnostics {
   let userId: string | null = null;
@@ -53,7 +64,7 @@ export function createDiagnostics(outlet: Outlet): Diagnostics {
 
   function note(step: Step) {
     if (!gathered || gathered.trail.at(-1)?.message === step.message) return;
-    gathered.trail = [...gathered.trail, step].slice(-TRAIL_LENGTH);
+    gathered.trail = withStep(gathered.trail, step);
     tellTrail?.(gathered.trail);
   }
 

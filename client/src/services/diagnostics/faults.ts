@@ -1,5 +1,6 @@
 import type { Family } from "@saved-places/common/links/link";
 import * as z from "zod";
+import type { FileKind } from "@/domain/exchange/readers/fileKind";
 
 export type FaultCode =
   | "uncaught"
@@ -11,12 +12,16 @@ export type FaultCode =
   | "storage-read"
   | "storage-damage"
   | "storage-write"
+  | "migration"
+  | "plan"
+  | "exact-spot"
   | "backend-answer"
   | "file-save"
   | "import"
   | "share-read"
   | "sign-in"
   | "test"
+  | `import-${FileKind}`
   | `link-${Family}`;
 
 /** A screen or an action, by its name in our code. Never the user's text. */

@@ -21,7 +21,7 @@ const inSeconds = (ms: number) => Math.round(ms / 1000);
 /** Notices the faults that throw nothing: an unclean exit, a freeze and a slow start. */
 export function monitorRun(diagnostics: Diagnostics, record: RunRecord) {
   let startedAt: number | undefined = performance.now();
-  let isInFront = true;
+  let isInFront = false;
   let trail: readonly Step[] | undefined;
   let hasLookedBack = false;
   let pulse: ReturnType<typeof setInterval> | undefined;

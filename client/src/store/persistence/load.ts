@@ -26,6 +26,17 @@ import type { KeyValueStorage } from "./storage";
 const schemaOf = (name: CollectionName) =>
   name === "settings" ? settingsSchema : recordSchema(name);
 
+/** Its cause is what the migration threw. */
+export class MigrationError extends Error {}
+
+function migrated(data: Data, formatVersion: number) {
+  try {
+    return migrate(data, formatVersion);
+  } catch (cause) {
+    throw new MigrationError("The migration failed.", { cause });
+  }
+}
+
 /** What this process knows to be in storage. */
 export interface Saved {
   /** The data as last loaded or saved. */
@@ -121,7 +132,7 @@ export async function loadData(
   );
   const isMigrated = formatVersion < FORMAT_VERSION;
   const isDamaged = rejects.length > 0;
-  const data = migrate(
+  const data = migrated(
     isDamaged ? { ...sound, setAside: [...sound.setAside, ...rejects] } : sound,
     formatVersion,
   );

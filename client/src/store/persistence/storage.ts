@@ -8,6 +8,8 @@ export interface KeyValueStorage {
 
 export interface Device {
   storage: KeyValueStorage;
+  /** Set where what can be fetched again has a place of its own. */
+  cache?: Pick<KeyValueStorage, "getItem" | "setItem">;
   /** Set where another tab can write to the same storage. */
   sharing?: {
     /** No other tab reads or writes meanwhile. If it rejects, none of its writes landed. */

@@ -47,7 +47,7 @@ export default function PlacePicker({
 }: Props) {
   const store = useStore();
   const editor = useEditor();
-  const save = useAction(saveResults);
+  const save = useAction({ saveResults });
   const [plan] = useState(editor.plan);
   const nearest = useNearestPlaces(plan, dayIndex, putsStaysFirst);
   const categories = useAtomValue(categoriesAtom);
