@@ -1,4 +1,4 @@
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { openURL } from "expo-linking";
 import { inKyoto, kyotoTrip } from "./kyotoTrip";
 import { becomeActive, startApp, storedData, tap } from "./phoneApp";
@@ -43,7 +43,8 @@ test("a late tick offers a new plan, which is applied and undone", async () => {
   await openTodayAt("13:50", kyotoTrip({ "Kinkaku-ji": "11:10" }));
   const planned = await order();
   expect(screen.queryByText(/behind/)).toBeNull();
-  await tap("Done");
+  // The row of a stop that is done says "Done" too.
+  fireEvent.press(screen.getByLabelText("Done"));
   await shows("You are 50 min behind");
   await shows(/Booking kept/);
   expect(await order()).toEqual(planned);
