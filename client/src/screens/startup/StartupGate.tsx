@@ -7,11 +7,12 @@ import { runMonitor } from "@/services/diagnostics";
 import { newId } from "@/services/ids";
 import { connectAtom, connectionAtom } from "@/store/connection";
 import { guardClosing } from "@/store/device";
-import { FONT_FILES } from "@/ui/tokens/fonts";
+import { addFurtherFaces, FONT_FILES } from "@/ui/tokens/fonts";
 import LoadFailure from "./LoadFailure";
 import StorageNotices from "./StorageNotices";
 
 void SplashScreen.preventAutoHideAsync();
+addFurtherFaces();
 
 interface Props {
   children: ReactNode;

@@ -9,3 +9,6 @@ export const FONT_FILES = {
 };
 
 export const FONT_FALLBACK: string = "";
+
+/** A phone has the whole fonts from the start. */
+export function addFurtherFaces(): void {}
