@@ -1,5 +1,6 @@
 import { type Change, inOneStep } from "@/domain/data/change";
 import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
+import { withLists } from "@/domain/lists/lists";
 import { editPlaces } from "@/domain/places/changes";
 import type { PlaceForm } from "@/domain/places/form/reducer";
 import { draftOf } from "@/domain/places/form/values";
@@ -26,8 +27,6 @@ export function keepExistingPlace(
       ok: false,
       reason: "Both notes together are too long. Shorten yours first.",
     };
-  const lists = draft.lists?.length
-    ? [...new Set([...(twin.lists ?? []), ...draft.lists])]
-    : twin.lists;
+  const lists = withLists(twin.lists, draft.lists ?? []);
   return commit(inOneStep(editPlaces([twinId], { note, lists }), alongWith));
 }

@@ -3,7 +3,12 @@ import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import TickRow from "@/components/TickRow";
-import { listsOf, setOnList, spelledAsIn } from "@/domain/lists/lists";
+import {
+  isSameList,
+  listsOf,
+  setOnList,
+  spelledAsIn,
+} from "@/domain/lists/lists";
 import { counted, formatCount } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
 import { placesByIdAtom } from "@/store/atoms";
@@ -32,7 +37,7 @@ export default function PlaceListsSheet({ placeIds: chosen, onClose }: Props) {
     [placeIds, placesById],
   );
   const countIn = (among: typeof lists, name: string) =>
-    among.find(list => list.name === name)?.count ?? 0;
+    among.find(list => isSameList(list.name, name))?.count ?? 0;
   const subject = counted(placeIds.length, "place");
 
   function set(name: string, isOn: boolean) {

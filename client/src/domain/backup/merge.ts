@@ -14,6 +14,7 @@ import { MAX_DAY_COUNT, type Trip, type TripStop } from "@/domain/trips/schema";
 import { FILE_LISTS } from "./exportFile";
 import { mergeCopies, mergeTwins } from "./mergeRecords";
 import { pairRecords } from "./pairRecords";
+import { settleWaiting } from "./settleWaiting";
 
 /** The device's account, diagnostics choice and set-aside text stay. */
 export const replaceData = (device: Data, file: Data): Data => ({
@@ -112,7 +113,11 @@ export function planMerge(
       ? mergeStops(device, file, combine)
       : mergeList<AnyRecord>(device[name], file[name], combine),
   ]);
-  const merged: Data = { ...device, ...Object.fromEntries(lists) };
+  const merged = settleWaiting(
+    { ...device, ...Object.fromEntries(lists) },
+    device,
+    file,
+  );
   return {
     before: device,
     after: mendReferences({ ...merged, trips: withRoomForStops(merged) }),

@@ -13,6 +13,7 @@ import {
   justAfter,
   lastEditTime,
   latest,
+  PLAN_PART,
   partTime,
   stampsOf,
 } from "@/domain/data/stamps";
@@ -27,11 +28,11 @@ const sideOf = (record: AnyRecord): Side => ({
   parts: splitRecord(record),
 });
 
-/** A latitude is never taken without its longitude. */
+/** A latitude is never taken without its longitude, nor an order of days without its stops. */
 const timeOf = ({ record }: Side, part: string) =>
   part === "lat" || part === "lng"
     ? latest(partTime(record, "lat"), partTime(record, "lng"))
-    : partTime(record, part);
+    : partTime(record, part === "dayKeys" ? PLAN_PART : part);
 
 const newerSide = (ours: Side, theirs: Side, part: string) =>
   timeOf(theirs, part) > timeOf(ours, part) ? theirs : ours;
@@ -75,11 +76,16 @@ function combine<Item extends AnyRecord>(
   } as Item;
 }
 
+const isGuess = (record: AnyRecord) =>
+  "isPinApproximate" in record && Boolean(record.isPinApproximate);
+
 /** Two copies of one record: the newer edit of each part, and ours in a tie. */
 export function mergeCopies<Item extends AnyRecord>(
   ours: Item,
   theirs: Item,
 ): Item {
+  // A match that the app finds raises no time, so the exact pin wins its ties.
+  if (isGuess(ours) && !isGuess(theirs)) return mergeCopies(theirs, ours);
   if (!hasStamps(ours) && !hasStamps(theirs))
     return latest(theirs.updatedAt) > latest(ours.updatedAt) ? theirs : ours;
   const [a, b] = [sideOf(ours), sideOf(theirs)];

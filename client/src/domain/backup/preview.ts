@@ -8,7 +8,9 @@ import {
 } from "@/domain/data/problems";
 import {
   type AnyRecord,
+  dayIndexIn,
   differingParts,
+  type Parts,
   splitRecord,
 } from "@/domain/data/recordParts";
 import type { TripStop } from "@/domain/trips/schema";
@@ -19,6 +21,7 @@ const NAMED_RECORDS = 3;
 /** The parts that the user typed, which the preview quotes before they are lost. */
 const TYPED_PART =
   /^(name|note|address|city|text|items:.*|lists:.*|days:\d+:(title|note))$/s;
+const PLAN_FIELDS = new Set(["dayIndex", "position", "dayKeys"]);
 const PART_WORDS = new Map([
   ["lat", "pin"],
   ["lng", "pin"],
@@ -58,17 +61,17 @@ function partWords(part: string): string {
   return PART_WORDS.get(field) ?? fieldWords(field);
 }
 
-function describeLoss(title: string, part: string, old: string, next: unknown) {
-  const [field = "", dayIndex, dayField] = part.split(":");
+function describeLoss(title: string, part: string, old: Parts, next: unknown) {
+  const [field = "", dayKey, dayField] = part.split(":");
   const what =
     field === "days"
-      ? `day ${Number(dayIndex) + 1}'s ${dayField}`
+      ? `day ${dayIndexIn(old, dayKey) + 1}'s ${dayField}`
       : `the ${fieldWords(field)}`;
   const outcome =
     typeof next === "string" && next
       ? `is replaced by ${quoted(next)}`
       : "is removed";
-  return `${title}: ${what} ${quoted(old)} ${outcome}.`;
+  return `${title}: ${what} ${quoted(String(old.get(part)))} ${outcome}.`;
 }
 
 function someOf(phrases: readonly string[], count: number): string {
@@ -101,11 +104,9 @@ export function previewImport(before: Data, after: Data): ImportPreview {
       if (!old || old === record) continue;
       const [oldParts, newParts] = [splitRecord(old), splitRecord(record)];
       const differing = differingParts(oldParts, newParts);
-      const parts = differing.filter(
-        part => part !== "dayIndex" && part !== "position",
-      );
+      const parts = differing.filter(part => !PLAN_FIELDS.has(part));
       if (parts.length < differing.length)
-        replanned.add((record as TripStop).tripId);
+        replanned.add((record as Partial<TripStop>).tripId ?? record.id);
       if (parts.length === 0) continue;
       changedCount += 1;
       if (examples.length < NAMED_RECORDS)
@@ -117,9 +118,7 @@ export function previewImport(before: Data, after: Data): ImportPreview {
         const isKept =
           part === "note" && String(becomes ?? "").includes(String(was));
         if (was && !isKept)
-          replacedTexts.push(
-            describeLoss(title(old), part, String(was), becomes),
-          );
+          replacedTexts.push(describeLoss(title(old), part, oldParts, becomes));
       }
     }
     if (addedCount > 0) added.push(countOf(name, addedCount));

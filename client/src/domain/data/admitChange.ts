@@ -131,7 +131,8 @@ export function admitChange(
       splitRecord(previous),
       splitRecord(next),
     ).filter(part => part !== "position");
-    if (replanned.has(next.id)) parts.push(PLAN_PART);
+    if (replanned.has(next.id) || parts.includes("dayKeys"))
+      parts.push(PLAN_PART);
     return { ...next, ...stampParts(previous, parts, now) };
   }
 

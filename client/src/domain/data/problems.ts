@@ -46,6 +46,7 @@ const FIELD_WORDS = new Map(
     longLegMode: "travel mode",
     returnLeg: "way home",
     days: "day",
+    dayKeys: "order of days",
     startTime: "start time",
     dayStartTime: "start time",
     tripId: "trip",

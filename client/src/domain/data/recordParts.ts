@@ -1,6 +1,8 @@
 // A record's parts are what is stamped, undone and merged one by one: each
 // field, each entry of a list of texts, and each field of a trip's days.
 
+import { indexOfDay, keyOfDay } from "./dayKeys";
+
 export interface AnyRecord {
   id: string;
   createdAt?: string;
@@ -8,7 +10,7 @@ export interface AnyRecord {
   editedAt?: Record<string, string>;
 }
 
-/** By names such as "note", "items:socks" and "days:2:title". */
+/** By names such as "note", "items:socks" and "days:2:title", where 2 is the day's key. */
 export type Parts = Map<string, unknown>;
 
 const BOOKKEEPING = new Set(["id", "createdAt", "updatedAt", "editedAt"]);
@@ -30,8 +32,9 @@ export function splitRecord(record: object): Parts {
     parts.set(field, isList ? [] : value);
     if (field === "days")
       (value as object[]).forEach((day, dayIndex) => {
+        const { dayKeys } = record as { dayKeys?: number[] };
         for (const [name, text] of splitRecord(day))
-          parts.set(`days:${dayIndex}:${name}`, text);
+          parts.set(`days:${keyOfDay(dayKeys, dayIndex)}:${name}`, text);
       });
     else if (isList)
       for (const text of value as string[])
@@ -40,13 +43,17 @@ export function splitRecord(record: object): Parts {
   return parts;
 }
 
+/** Where the day with this key stands among a trip's parts. */
+export const dayIndexIn = (parts: Parts, key?: string) =>
+  indexOfDay(parts.get("dayKeys") as number[] | undefined, Number(key));
+
 /** The fields that these parts make. An undefined part is left out. */
 export function joinParts(parts: Parts): object {
   const fields: Record<string, unknown> = {};
   const lists: Record<string, unknown[]> = {};
   for (const [name, value] of parts) {
     if (value === undefined) continue;
-    const [field = "", dayIndex, dayField = ""] = name.split(":");
+    const [field = "", dayKey, dayField = ""] = name.split(":");
     if (field === name) {
       fields[field] = value;
       continue;
@@ -55,8 +62,9 @@ export function joinParts(parts: Parts): object {
     lists[field] = list;
     if (field !== "days") list.push(value);
     else {
-      while (list.length <= Number(dayIndex)) list.push({});
-      Object.assign(list[Number(dayIndex)] as object, { [dayField]: value });
+      const dayIndex = dayIndexIn(parts, dayKey);
+      while (list.length <= dayIndex) list.push({});
+      Object.assign(list[dayIndex] as object, { [dayField]: value });
     }
   }
   return { ...fields, ...lists };

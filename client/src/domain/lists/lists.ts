@@ -1,16 +1,32 @@
 import { type Change, editRecords } from "@/domain/data/change";
+import { entryKey } from "@/domain/data/recordParts";
 import type { Place } from "@/domain/places/schema";
 
 type Names = readonly string[] | undefined;
 
-const isSameName = (a: string, b: string) =>
-  a === b || a.toLowerCase() === b.toLowerCase();
+/** Two files or two phones may spell one list "Food" and "food". */
+export const isSameList = (a: string, b: string) =>
+  a === b || entryKey(a) === entryKey(b);
+
+/** Tells whether a record is on one of these lists, comparing each spelling only once. */
+function isOnAny(names: readonly string[]) {
+  const answers = new Map<string, boolean>();
+  function isWanted(name: string) {
+    if (!answers.has(name))
+      answers.set(
+        name,
+        names.some(other => isSameList(other, name)),
+      );
+    return answers.get(name);
+  }
+  return ({ lists }: { lists?: Names }) => lists?.some(isWanted) ?? false;
+}
 
 /** These lists too, each once. Undefined for none, as a place stores it. */
 export function withLists(own: Names, added: readonly string[]) {
   const names = [...(own ?? [])];
   for (const name of added)
-    if (!names.some(other => isSameName(other, name))) names.push(name);
+    if (!names.some(other => isSameList(other, name))) names.push(name);
   return names.length > 0 ? names : undefined;
 }
 
@@ -26,17 +42,20 @@ export function listsOf(places: readonly Place[]): List[] {
     if (lists)
       for (const name of lists) counts.set(name, (counts.get(name) ?? 0) + 1);
   const { compare } = new Intl.Collator();
-  return [...counts]
-    .map(([name, count]) => ({ name, count }))
-    .sort((a, b) => compare(a.name, b.name));
+  const lists = new Map<string, List>();
+  for (const [name, count] of counts) {
+    const list = lists.get(entryKey(name)) ?? { name, count: 0 };
+    lists.set(entryKey(name), { ...list, count: list.count + count });
+  }
+  return [...lists.values()].sort((a, b) => compare(a.name, b.name));
 }
 
 /** The spelling that a typed name already has among the lists. */
 export const spelledAsIn = (lists: readonly List[], name: string) =>
-  lists.find(list => isSameName(list.name, name))?.name ?? name;
+  lists.find(list => isSameList(list.name, name))?.name ?? name;
 
 const without = (own: Names, name: string) =>
-  own?.filter(other => other !== name);
+  own?.filter(other => !isSameList(other, name));
 
 export const setOnList =
   (placeIds: readonly string[], name: string, isOn: boolean): Change =>
@@ -53,11 +72,12 @@ export const setOnList =
 const replaceList =
   (name: string, replacements: string[]): Change =>
   data => {
+    const isOn = isOnList(name);
     const replaceIn = <Item extends { id: string; lists?: string[] }>(
       items: readonly Item[],
     ) =>
       items.map(item =>
-        item.lists?.includes(name)
+        isOn(item)
           ? {
               ...item,
               lists: withLists(without(item.lists, name), replacements),
@@ -78,13 +98,10 @@ export const renameList = (name: string, newName: string) =>
 /** Its places stay. */
 export const removeList = (name: string) => replaceList(name, []);
 
-export const isOnList = (name: string) => (place: Place) =>
-  place.lists?.includes(name) ?? false;
+export const isOnList = (name: string) => isOnAny([name]);
 
 /** The places on any of these lists. A list that is gone has no chip to turn off, so it is ignored. */
 export function onAnyList(places: readonly Place[], names: readonly string[]) {
-  const found = places.filter(({ lists }) =>
-    lists?.some(name => names.includes(name)),
-  );
+  const found = places.filter(isOnAny(names));
   return found.length > 0 ? found : places;
 }

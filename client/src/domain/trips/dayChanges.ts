@@ -1,4 +1,5 @@
 import { type Change, editRecords } from "@/domain/data/change";
+import { reorderDayKeys } from "@/domain/data/dayKeys";
 import {
   endedTypedLegs,
   type TypedLeg,
@@ -109,6 +110,11 @@ export const reorderDays =
     const trips = editRecords(data.trips, [trip.id], now => ({
       dayCount: order.length,
       days: trimDays(order.map(({ day = -1 }) => now.days?.[day] ?? {})),
+      dayKeys: reorderDayKeys(
+        now.dayKeys,
+        now.dayCount,
+        order.map(({ day }) => day),
+      ),
     }));
     return changeStops(trip.id, own =>
       own

@@ -57,6 +57,15 @@ export const tripSchema = z.object({
   note: noteSchema.optional(),
   /** By `dayIndex`. It may be shorter than the trip. */
   days: z.array(tripDaySchema).max(MAX_DAY_COUNT).optional(),
+  /** Once days have been moved: the index that each had at first. */
+  dayKeys: z
+    .array(z.int().min(0))
+    .max(MAX_DAY_COUNT)
+    .refine(
+      keys =>
+        new Set(keys.filter(key => key < keys.length)).size === keys.length,
+    )
+    .optional(),
   createdAt: instantSchema,
   updatedAt: instantSchema.optional(),
   editedAt: editedAtSchema,
