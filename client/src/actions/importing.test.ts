@@ -174,6 +174,41 @@ it("adds no duplicate of what was saved during the review", async () => {
   expect([again.placeCount, again.waitingCount]).toEqual([0, 0]);
 });
 
+it("knows a place again that was renamed or moved since the last import", async () => {
+  const context = await actionContext();
+  const rows = "name,lat,lng\nAaq,10,10\nBbq,11,11";
+  const [a, b] = (await bringIn(context, fileOf("a.csv", rows))).places;
+  context.commit(editPlaces([a.id], { name: "Our café" }));
+  context.commit(editPlaces([b.id], { lat: 11.002 }));
+  const { places } = await bringIn(
+    context,
+    fileOf("a.csv", `${rows}\nBbq,11.1,11`),
+  );
+  expect(places.map(({ name, lat }) => `${name} ${lat}`)).toEqual([
+    "Our café 10",
+    "Bbq 11.002",
+    "Bbq 11.1",
+  ]);
+});
+
+it("reads the positions in a table from My Maps or a GIS", async () => {
+  const context = await actionContext();
+  const wkt =
+    'WKT,name,Why\n"POINT (135.77 35.01)",Aaq,Moss\n"LINESTRING (1 2, 3 4)",Walk,';
+  expect(await reviewOf(context, fileOf("a.csv", wkt))).toMatchObject({
+    rows: [{ name: "Aaq", point: { lat: 35.01, lng: 135.77 }, note: "Moss" }],
+    skipped: { shape: 1 },
+  });
+  const { rows } = await reviewOf(
+    context,
+    fileOf("b.csv", "X,Y,Name\n135.77,35.01,Aaq\n500123,4100456,Bbq"),
+  );
+  expect(rows.map(row => row.point)).toEqual([
+    { lat: 35.01, lng: 135.77 },
+    undefined,
+  ]);
+});
+
 it("stops when it is cancelled", async () => {
   const controller = new AbortController();
   const onProgress = vi.fn(() => controller.abort());
@@ -279,6 +314,15 @@ describe("matching in the background", () => {
       places: [{ ...point, name: "Taj Mahal", note: "curry", city: "London" }],
       keptLinks: [{ name: "Zzq" }],
     });
+  });
+
+  it("goes on past a link that never answers", async () => {
+    const context = await withAnswer(async () => ({ hits: [ramen] }));
+    await bringIn(context, "- Aaq https://maps.app.goo.gl/AbCdEf123\n- Zzq");
+    await bringIn(context, list);
+    expect(await matchImportedPlace(context)).toBe("unanswered");
+    expect(await matchImportedPlace(context)).toBe("asked");
+    expect(context.readData().places[0].lat).toBe(ramen.lat);
   });
 
   it("leaves a pin that the user moved while it asked", async () => {

@@ -70,10 +70,15 @@ export async function matchImportedPlace(
     waiting && hasShortLink(waiting)
       ? await followLink(context, waiting)
       : await placeRow(row, { geocoder: services.geocoder });
-  if (found.requestFailure) return "unanswered";
+  const after = (ids: readonly string[]) => ids.slice(ids.indexOf(id) + 1);
+  if (found.requestFailure) {
+    // It goes to the back, so that a link that always fails holds up no others.
+    atoms.set(unmatchedIdsAtom, ids => [...after(ids), id]);
+    return "unanswered";
+  }
   const isNews =
     found.point && !(found.isApproximate && found.point.lat === place?.lat);
   if (isNews) context.commit(applyMatch(id, found), { keepsTimestamps: true });
-  atoms.set(unmatchedIdsAtom, ids => ids.slice(ids.indexOf(id) + 1));
+  atoms.set(unmatchedIdsAtom, after);
   return "asked";
 }

@@ -1,3 +1,4 @@
+import { distanceMeters } from "@saved-places/common/geo";
 import type { Data } from "@/domain/data/data";
 import { type Comparable, indexDuplicates } from "@/domain/places/duplicates";
 import { foldName } from "@/domain/places/foldName";
@@ -39,6 +40,9 @@ const comparable = (row: PlacedRow): Comparable => ({
   isPinApproximate: row.isApproximate || !row.point,
 });
 
+/** A pin moved by hand is still near the file's. Farther off, a namesake is another branch. */
+const MOVED_PIN_METERS = 1_000;
+
 const spotOf = ({ lat, lng }: Comparable) => `${lat},${lng}`;
 /** How a name that once waited is known again after the user has pinned it. */
 const namesakeKeys = (name: string, { lists = [], note }: Partial<Row>) =>
@@ -55,6 +59,8 @@ export async function gatherEntries(
   const entryOf = new Map<Comparable, Entry>();
   const bySpot = new Map<string, Comparable>();
   const byNamesake = new Map<string, Comparable>();
+  const renamedAt = new Map<string, Place>();
+  const movedByNamesake = new Map<string, Place>();
   /** Saved guesses whose exact pin a row has brought. */
   const outdated = new Set<Comparable>();
   const byWaitingKey = new Map<string, Entry>();
@@ -64,6 +70,21 @@ export async function gatherEntries(
     pinned.add(pin);
     entryOf.set(pin, entry);
     bySpot.set(spotOf(pin), pin);
+  }
+
+  /** The place that this row made in an earlier import, renamed or moved since. */
+  function findEdited(row: PlacedRow, pin: Comparable) {
+    if (renamedAt.size + movedByNamesake.size === 0) return undefined;
+    return [
+      renamedAt.get(spotOf(pin)),
+      ...namesakeKeys(pin.name, row).map(key => movedByNamesake.get(key)),
+    ].find(
+      saved =>
+        saved &&
+        saved.sourceUrl === row.link &&
+        distanceMeters(saved, pin) <= MOVED_PIN_METERS &&
+        entryOf.get(saved)?.rows.length === 0,
+    );
   }
 
   function findPin(row: PlacedRow, pin: Comparable) {
@@ -80,7 +101,7 @@ export async function gatherEntries(
 
   function take(row: PlacedRow) {
     const pin = comparable(row);
-    const found = findPin(row, pin);
+    const found = findPin(row, pin) ?? findEdited(row, pin);
     const key = anyWaits ? waitingKey(row) : "";
     const waiter = byWaitingKey.get(key);
     const isFree = !row.point || waiter?.rows.length === 0;
@@ -100,8 +121,11 @@ export async function gatherEntries(
 
   await forEachPaced(places, partOf(pace, 0, 0.3), saved => {
     addPin(saved, { rows: [], saved });
-    for (const key of namesakeKeys(saved.name, saved))
+    if (saved.editedAt?.name) renamedAt.set(spotOf(saved), saved);
+    for (const key of namesakeKeys(saved.name, saved)) {
       byNamesake.set(key, saved);
+      if (saved.editedAt?.lat) movedByNamesake.set(key, saved);
+    }
   });
   await forEachPaced(keptLinks, partOf(pace, 0.3, 0.3), waiting =>
     byWaitingKey.set(waitingKey(rowOfWaiting(waiting)), { rows: [], waiting }),

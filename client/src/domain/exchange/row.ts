@@ -31,9 +31,6 @@ export const emptyReading = (): Reading => ({
   skipped: { shape: 0, unnamed: 0, heading: 0 },
 });
 
-export const countSkipped = ({ skipped }: Reading) =>
-  skipped.shape + skipped.unnamed + skipped.heading;
-
 /** A row with nothing to find it by is counted, not kept. */
 export function addRow(reading: Reading, row: Row) {
   if (row.name || row.point || row.address || row.link) reading.rows.push(row);

@@ -10,7 +10,13 @@ import {
   type Reading,
   toInstant,
 } from "@/domain/exchange/row";
-import { type Columns, findColumns, hasPosition, readFields } from "./fields";
+import {
+  type Columns,
+  findColumns,
+  hasPosition,
+  isLineOrArea,
+  readFields,
+} from "./fields";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 /** A title or a list's description may stand above the header. */
@@ -133,7 +139,9 @@ export async function readCsv(
       if (isTakeoutList || row.lists.length === 0)
         row.lists = [...ownList, ...row.lists];
       if (isFavorite) row.isFavorite = true;
-      addRow(reading, row);
+      if (!row.point && isLineOrArea(columns, cells))
+        reading.skipped.shape += 1;
+      else addRow(reading, row);
     },
   );
   return reading;

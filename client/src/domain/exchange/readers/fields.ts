@@ -12,17 +12,18 @@ import {
 /** What people call a column or a property, the likeliest first. */
 const TITLES = {
   name: "name title placename place nom nombre nome naam titel titre titulo titolo businessname spot sight attraction venue poi ort lieu lugar 名前 名称 タイトル",
-  lat: "latitude lat breitengrad breite latitud latitudine 緯度",
-  lng: "longitude lng lon long langengrad laengengrad lange longitud longitudine 経度",
+  lat: "latitude lat breitengrad breite latitud latitudine 緯度 y",
+  lng: "longitude lng lon long langengrad laengengrad lange longitud longitudine 経度 x",
   position:
     "coordinates coordinate coords latlng latlon latlong latitudelongitude gps gpscoordinates position koordinaten coordonnees coordenadas",
+  shape: "wkt geometry geom",
   address:
     "address adresse fulladdress streetaddress direccion indirizzo endereco adres anschrift street 住所",
   location: "location where",
   city: "city town stadt ville ciudad citta",
   country: "country land pays pais paese",
   link: "googlemapsurl googlemapslink googlemaps mapslink maplink mapsurl mapurl url link lien enlace map",
-  note: "note notes description desc comment comments usercomment reviewtextpublished reviewcomment memo remarks notiz notizen beschreibung kommentar commentaire nota notas descripcion comentario メモ",
+  note: "note notes description desc comment comments usercomment reviewtextpublished reviewcomment memo remarks why whygo whytogo tip tips details info notiz notizen beschreibung kommentar commentaire nota notas descripcion comentario メモ",
   list: "list lists liste lista",
   tags: "tags tag",
   kind: "category type kind icon kategorie categorie categoria",
@@ -56,12 +57,27 @@ export function findColumns(titles: readonly string[]): Columns {
   return columns;
 }
 
-export const hasPosition = ({ lat, lng, position }: Columns) =>
-  Boolean((lat && lng) || position);
+export const hasPosition = ({ lat, lng, position, shape }: Columns) =>
+  Boolean((lat && lng) || position || shape);
+
+/** Whether the row's shape is a line or an area. */
+export const isLineOrArea = (
+  { shape = [] }: Columns,
+  cells: readonly string[],
+) =>
+  shape.some(index =>
+    /^(?:MULTI)?(?:LINESTRING|POLYGON)/i.test(cells[index] ?? ""),
+  );
 
 function readPoint(text?: string) {
   const point = text && parseCoordinates(text, { allowsWhole: true });
   return point ? pointAt(point.lat, point.lng) : undefined;
+}
+
+/** Google My Maps' table writes a pin as "POINT (135.77 35.01)", longitude first. */
+function readShape(text = "") {
+  const [, lng, lat] = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i.exec(text) ?? [];
+  return pointAt(toNumber(lat), toNumber(lng));
 }
 
 const splitLists = (text: string | undefined, separator: RegExp) =>
@@ -85,6 +101,7 @@ export function readFields(
   const point =
     pointAt(toNumber(lat), toNumber(lng)) ??
     readPoint(lat && lng ? `${lat}, ${lng}` : cell("position")) ??
+    readShape(cell("shape")) ??
     located;
   const isLink = location?.startsWith("http");
   let address = oneLine(

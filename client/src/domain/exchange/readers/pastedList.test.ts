@@ -13,6 +13,15 @@ it.each([
   ["Louvre, Paris", "Louvre, Paris", undefined],
   ["Don't miss the Golden Pavilion! 😍", "the Golden Pavilion", undefined],
   ["Morning: Nijo Castle—quiet at 9", "Nijo Castle", "Morning\nquiet at 9"],
+  ["[10/01/2027, 18:02] Anna: Park Güell - book", "Park Güell", "book"],
+  ["1/10/27, 6:02 PM - Anna B: Casa Batlló", "Casa Batlló", undefined],
+  ["Louvre\tgo early", "Louvre", "go early"],
+  ["1.\tLouvre\t", "Louvre", undefined],
+  ["Prague Castle -great views", "Prague Castle", "great views"],
+  ["Charles Bridge- at dawn", "Charles Bridge", "at dawn"],
+  ["Petřín => funicular", "Petřín", "funicular"],
+  ["Trevi Fountain at night", "Trevi Fountain", "at night"],
+  ["Museum at Eldridge Street", "Museum at Eldridge Street", undefined],
   ["7-Eleven", "7-Eleven", undefined],
   ["360 Chicago. The view is worth it", "360 Chicago", "The view is worth it"],
   [
@@ -46,6 +55,32 @@ Pier - 35.1, 135.9`);
   ]);
   expect(list.headings).toEqual(["Kyoto", "Kyoto", "Day 2", "Day 2"]);
   expect(list.skipped.heading).toBe(3);
+});
+
+it("keeps a blog's paragraphs as notes", () => {
+  const { rows, skipped } = readPastedList(`## 1. Edinburgh Castle
+
+It has stood over the town since 1103, so allow three hours.
+
+2. Arthur's Seat:
+An easy hike
+
+3. Katz's, 205 E Houston St
+
+Touristy, but you have to go once.`);
+  expect(rows).toMatchObject([
+    {
+      name: "Edinburgh Castle",
+      note: expect.stringMatching(/^It has.*hours\.$/),
+    },
+    { name: "Arthur's Seat", note: "An easy hike" },
+    {
+      name: "Katz's",
+      address: "205 E Houston St",
+      note: "Touristy, but you have to go once.",
+    },
+  ]);
+  expect(skipped.heading).toBe(0);
 });
 
 it.each([

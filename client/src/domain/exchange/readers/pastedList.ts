@@ -15,6 +15,9 @@ const EMOJI_AT_ENDS = new RegExp(
   `^(?:\\s|${EMOJI})+|(?:\\s?${EMOJI}){1,12}$`,
   "gu",
 );
+/** What a chat app puts before each copied message: "[10/01/2027, 18:02] Anna: ". */
+const CHAT_STAMP =
+  /^\u200e?(?:\[[^\]]{0,14}\d:\d\d[^\]]{0,18}\]|[\d./]{6,10},? \d\d?:\d\d(?:\s?[ap]m)? -) [^:]{1,40}: /i;
 const MARKDOWN_LINK = /\[([^[\]]+)\]\((https?:\S+)\)/g;
 const WEB_LINK = /https?:\/\/\S+/g;
 const WHEN =
@@ -25,12 +28,16 @@ const LEAD_IN = new RegExp(
   `^(?:(?:${WHEN})(?: ?[-–—:]| at) |\\d\\d?:\\d\\d |(?:(?:also|definitely|you (?:must|have to|should)) )?(?:visit|check out|go to|don['’]t miss) )`,
   "i",
 );
-/** A dash, a colon, a bracket, or the end of a clause or sentence. */
+/** A dash, an arrow, a colon, a bracket, the end of a clause or sentence, or "at night". */
 const NOTE_START =
-  /\s[-–—|]+\s|\s?—\s?|:\s|：|\s(?=\()|(?=（)|,\s(?=\p{Ll})|[.!]\s(?=\S+\s\S+\s)/gu;
+  /\s(?:[-–—|]+|[-=]+>|→)\s|\s?—\s?|\s[-–](?=\p{L})|[-–:;]\s|\s(?=(?:at|for|in the) (?:night|dawn|dusk|sunrise|sunset|morning|afternoon|evening|breakfast|brunch|lunch|dinner|drinks|coffee)\b)|：|\s(?=\()|(?=（)|,\s(?=\p{Ll})|[.!]\s(?=\S+\s\S+\s)/gu;
 const SHORT_WORD_AT_END = /(?:^|[\s.])\p{L}{1,3}$/u;
 const ADDRESS =
   /\b\d{4,6}\b|\d.*,|,.*\d|^\d+\w? \S+ (?:st|street|ave|road|rd)\b/i;
+/** "Katz's, 205 E Houston St". A name with a number in it may be the street itself. */
+const NAME_AND_STREET =
+  /^([^\d,]+), (\d+\S* \p{L}.*|\p{L}[^\d,]* \d+\w?(?:,.*)?)$/u;
+const SENTENCE = /^(?:\S+ ){4}.*[.!?]$/;
 const MOST_LINES_OF_A_SHARE = 3;
 
 interface Line {
@@ -44,11 +51,20 @@ interface Line {
 }
 
 function readLine(raw: string, followsGap: boolean): Line {
-  const unmarked = raw.trim().replace(/\*\*|__/g, "");
+  const unmarked = raw
+    .trim()
+    .replace(CHAT_STAMP, "- ")
+    // A blog numbers its places in headings.
+    .replace(/\*\*|__|^#+ (?=\d+[.)] )/g, "");
   const bare = unmarked.replace(BULLET, "").replace(MARKDOWN_LINK, "$1 $2 ");
   const link = findLinks(bare)[0]?.link.text;
   const rest = link ? bare.replace(link, "") : bare;
-  const words = rest.replace(WEB_LINK, "").replace(/\s+/g, " ");
+  const words = rest
+    .replace(WEB_LINK, "")
+    .trim()
+    // Cells copied from a table are a tab apart.
+    .replace(/\t+/g, " - ")
+    .replace(/\s+/g, " ");
   return {
     words: (words === bare ? words : words.replace(/\( ?\)|[-–—: ]{1,4}$/g, ""))
       .replace(EMOJI_AT_ENDS, "")
@@ -83,12 +99,14 @@ function toRow({ words, link, otherLinks }: Line): Row {
   const point = parseCoordinates(words);
   if (point) return { point, link, lists: [] };
   const leadIn = LEAD_IN.exec(words)?.[0] ?? "";
-  const [name, note] = splitNote(words.slice(leadIn.length));
+  const [title, note] = splitNote(words.slice(leadIn.length));
+  const [, name = title, address] = NAME_AND_STREET.exec(title) ?? [];
   const notedPoint = note ? parseCoordinates(note) : undefined;
   const when = new RegExp(WHEN, "i").exec(leadIn)?.[0];
   const isOnlyALink = !name && !link;
   return {
     name: name.trim() || undefined,
+    address,
     point: notedPoint,
     link: isOnlyALink ? otherLinks[0] : link,
     note: joinNotes([
@@ -100,12 +118,22 @@ function toRow({ words, link, otherLinks }: Line): Row {
   };
 }
 
+/** A blog's paragraph under a numbered place. */
+const isParagraphOf = (opening: Line | undefined, line: Line) =>
+  Boolean(opening?.isBulleted) &&
+  !line.isBulleted &&
+  !line.link &&
+  SENTENCE.test(line.words);
+
 /** Adds a line to the row above, if it only says more about that place. */
 function continues(row: Row, opening: Line, line: Line): boolean {
-  if (line.followsGap || (line.link && row.link)) return false;
+  const isParagraph = isParagraphOf(opening, line);
+  if ((line.followsGap && !isParagraph) || (line.link && row.link))
+    return false;
   const isBelow = line.indent > opening.indent;
   if (line.isBulleted && !isBelow) return false;
-  const isAddress = !row.address && !row.link && ADDRESS.test(line.words);
+  const isAddress =
+    !isParagraph && !row.address && !row.link && ADDRESS.test(line.words);
   if (isAddress && !line.link && splitNote(line.words)[1] === undefined)
     row.address = line.words;
   else if (!line.words || isBelow || (opening.isBulleted && !line.link))
@@ -133,7 +161,12 @@ export function readPastedList(text: string): PastedList {
       next?.isBulleted &&
       (line.isBulleted
         ? next.indent > line.indent && /^day \d+\b/i.test(line.words)
-        : line.followsGap && !line.link);
+        : line.followsGap && !line.link && !isParagraphOf(opening, line));
+    const namesTextBelow =
+      line.isBulleted &&
+      next &&
+      !next.isBulleted &&
+      !/^day \d/i.test(line.words);
     const namesLinkBelow = next?.link && !next.words && !next.followsGap;
     const isGreeting =
       at === 0 &&
@@ -144,7 +177,7 @@ export function readPastedList(text: string): PastedList {
     if (
       isGreeting ||
       introducesBullets ||
-      (HEADING.test(line.words) && !namesLinkBelow)
+      (HEADING.test(line.words) && !namesLinkBelow && !namesTextBelow)
     ) {
       heading = line.words.replace(/^#+ |[:：]$/g, "");
       list.skipped.heading += 1;
