@@ -105,7 +105,7 @@ test("Fill days on the third day leaves the past alone, and says why ideas are l
   );
   await expect(sheet).toContainText(/Closed.*Stop W/);
   await storedPlan(page).toBe("A||BCD|FW");
-  await button(sheet, "Undo").click();
+  await button(sheet, "Undo Fill days").click();
   await expect(sheet).toHaveCount(0);
   await storedPlan(page).toBe("A||B|CDFW");
 });

@@ -59,8 +59,13 @@ function withCheckIns(plan: TripPlan, firstOpenDay: number): TripPlan {
         const { place, stop } = hotel;
         const { tripId, placeId, position } = stop;
         const night = {
-          ...{ id: nightId(hotel), tripId, placeId, dayIndex, position },
-          ...{ dwellMinutes: 0, isOvernight: true },
+          id: nightId(hotel),
+          tripId,
+          placeId,
+          dayIndex,
+          position,
+          dwellMinutes: 0,
+          isOvernight: true,
         };
         const arrival = { ...stop, isOvernight: undefined };
         return [

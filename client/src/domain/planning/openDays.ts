@@ -3,9 +3,8 @@ import type { TripPlan } from "@/domain/schedule/plan";
 import { dayIndexAt } from "@/domain/schedule/tripDay";
 
 /** The first day that has not passed where the trip is; `dayCount` once all have. */
-export function firstOpenDay(plan: TripPlan, now: Date): number {
-  return Math.max(0, Math.min(plan.days.length, dayIndexAt(plan, now) ?? 0));
-}
+export const firstOpenDay = (plan: TripPlan, now: Date) =>
+  Math.max(0, Math.min(plan.days.length, dayIndexAt(plan, now) ?? 0));
 
 /** Empty days between the two ends of a typed leg, where any stop would part them. */
 export function daysWithinTypedLegs(plan: TripPlan): Set<number> {

@@ -16,7 +16,7 @@ export type OpenSheet =
   | { kind: "route"; dayIndex?: number }
   | { kind: "sleep"; dayIndex: number; place?: Place }
   | { kind: "stop" | "move"; stopId: string }
-  | { kind: "leftOut"; leftOut: LeftOut[] }
+  | { kind: "leftOut"; leftOut: LeftOut[]; hasFilled: boolean }
   | ({ kind: "leg" } & LegAt);
 
 /** What every part of the editor reads and can do. */

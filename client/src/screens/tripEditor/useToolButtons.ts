@@ -51,7 +51,7 @@ export function useToolButtons(
       if (firstFilledDay !== undefined) setFilled({ dayIndex: firstFilledDay });
       // A hotel that stays on the backup list is no news, unless nothing else happened.
       if (leftOut.some(({ reason }) => !result || reason !== "notSight"))
-        show({ kind: "leftOut", leftOut });
+        show({ kind: "leftOut", leftOut, hasFilled: !!result });
     });
 
   return { busyWith, optimize, fill, filled };

@@ -2,14 +2,15 @@
 import type { Tables } from "./Tables";
 
 const LISTED = 28;
+const VERY_NEAREST = 4;
 /** A way is shared with the next visit, so only half of it counts against one. */
 const WAY_SHARE = 0.5;
 
 interface Neighbourhood {
   /** The visit itself, then the others by distance. */
   nearest: number[];
-  /** Those that give the most worth for their stay and the way there. */
-  tempting: number[];
+  /** The very nearest, and those that give the most worth for their stay and the way there. */
+  nearby: number[];
 }
 
 /** The few visits that matter around each one, found when first asked for. */
@@ -52,7 +53,10 @@ export class Neighbourhoods {
       scores[other] =
         (stay[other]! + WAY_SHARE * costs[row + other]!) / worth[other]!;
     tables.steps += count + 10 * LISTED;
-    this.known[visit] = { nearest, tempting: this.lowest() };
+    this.known[visit] = {
+      nearest,
+      nearby: nearest.slice(0, VERY_NEAREST).concat(this.lowest()),
+    };
     return this.known[visit];
   }
 }

@@ -9,7 +9,6 @@ const MOST_LIFTED = 12;
 const MOST_RUINED_DAYS = 3;
 /** By how much chance may raise a visit's appeal. */
 const MOST_NOISE = 1.3;
-const NEAREST_TRIED = 4;
 const STRANGERS_TRIED = 4;
 /** A seed from the whole list is the most promising of this many. */
 const SEED_DRAWS = 5;
@@ -78,10 +77,28 @@ export class Rework {
     return best;
   }
 
+  /** Where the movable part of a day ends: its hotel stays last. */
+  private endOf({ visits }: Route) {
+    return (
+      visits.length - this.routes.tables.isKept[visits[visits.length - 1]!]!
+    );
+  }
+
+  private hasKept(visits: number[]) {
+    return visits.some(visit => this.routes.tables.isKept[visit]);
+  }
+
+  private replace(route: Route, from: number, to: number, part: number[]) {
+    const { visits } = route;
+    this.routes.set(
+      route,
+      visits.slice(0, from).concat(part, visits.slice(to)),
+    );
+    this.days.push(route);
+  }
+
   /** Reverses part of a day, or trades parts of two, which no lifting would find. */
   private joinToNeighbour(seed: number) {
-    const { routes } = this;
-    const { isKept } = routes.tables;
     const mate = this.anyOf(
       this.neighbourhoods.of(seed).nearest.filter(near => this.routeOf(near)),
     );
@@ -89,35 +106,25 @@ export class Rework {
     const theirs = this.routeOf(mate)!;
     if (ours.isClosed || theirs.isClosed) return;
     const isWhole = this.random() < 1 / 4;
-    const a = ours.visits;
-    const b = theirs.visits;
-    // A day's hotel stays at its end.
-    const endOf = (visits: number[]) =>
-      visits.length - isKept[visits[visits.length - 1]!]!;
-    const cutA = isWhole ? 0 : Math.min(endOf(a), a.indexOf(seed) + 1);
-    const cutB = isWhole ? 0 : b.indexOf(mate);
-    const replace = (route: Route, from: number, to: number, part: number[]) =>
-      routes.set(
-        route,
-        route.visits.slice(0, from).concat(part, route.visits.slice(to)),
-      );
-    const hasKept = (part: number[]) => part.some(visit => isKept[visit]);
+    const ourEnd = this.endOf(ours);
+    const theirEnd = this.endOf(theirs);
+    const ourCut = isWhole
+      ? 0
+      : Math.min(ourEnd, ours.visits.indexOf(seed) + 1);
+    const theirCut = isWhole ? 0 : theirs.visits.indexOf(mate);
     if (ours === theirs) {
-      const from = isWhole ? 0 : Math.min(cutA, cutB + 1);
-      const to = isWhole ? endOf(a) : Math.max(cutA, cutB + 1);
-      const part = a.slice(from, to);
-      if (hasKept(part)) return;
-      replace(ours, from, to, part.reverse());
-      this.days.push(ours);
+      const from = isWhole ? 0 : Math.min(ourCut, theirCut + 1);
+      const to = isWhole ? ourEnd : Math.max(ourCut, theirCut + 1);
+      const part = ours.visits.slice(from, to);
+      if (!this.hasKept(part)) this.replace(ours, from, to, part.reverse());
     } else {
-      const partA = a.slice(cutA, endOf(a));
-      const partB = b.slice(cutB, endOf(b));
-      if (hasKept(partA) || hasKept(partB)) return;
-      replace(ours, cutA, endOf(a), partB);
-      replace(theirs, cutB, endOf(b), partA);
-      this.days.push(ours, theirs);
+      const given = ours.visits.slice(ourCut, ourEnd);
+      const taken = theirs.visits.slice(theirCut, theirEnd);
+      if (this.hasKept(given) || this.hasKept(taken)) return;
+      this.replace(ours, ourCut, ourEnd, taken);
+      this.replace(theirs, theirCut, theirEnd, given);
     }
-    for (const route of this.days) mend(routes, route, this.lifted);
+    for (const route of this.days) mend(this.routes, route, this.lifted);
   }
 
   private liftRun(route: Route, around: number, most: number) {
@@ -161,27 +168,34 @@ export class Rework {
 
   /** Places what was lifted and what is left out nearby, roughly the best first. */
   private refill(seed: number) {
-    const { routes, days, appeals, triedIn, round, random } = this;
+    const { routes, days, lifted, appeals, triedIn, round, random } = this;
     const { tables, dayOf } = routes;
     const noise = MOST_NOISE * random();
     const detourWeight = 0.3 + 2 * random();
+    const { nearby } = this.neighbourhoods.of(seed);
+    const listed = lifted.length + nearby.length;
     const candidates: number[] = [];
-    const consider = (visit: number, wasLifted: boolean) => {
-      if (dayOf[visit] !== NONE || triedIn[visit] === round) return;
+    for (let index = 0; index < listed + STRANGERS_TRIED; index++) {
+      const wasLifted = index < lifted.length;
+      const visit = wasLifted
+        ? lifted[index]!
+        : index < listed
+          ? nearby[index - lifted.length]!
+          : this.anyOf(tables.free);
+      if (dayOf[visit] !== NONE || triedIn[visit] === round) continue;
       triedIn[visit] = round;
-      if (!tables.isFree[visit]) return;
-      appeals[visit] =
+      if (!tables.isFree[visit]) continue;
+      const own =
         appeal(routes, days, visit, detourWeight) * (1 + noise * random());
-      if (wasLifted || appeals[visit]! > 0) candidates.push(visit);
-    };
-    const { nearest, tempting } = this.neighbourhoods.of(seed);
-    for (const visit of this.lifted) consider(visit, true);
-    for (const visit of nearest.slice(0, NEAREST_TRIED)) consider(visit, false);
-    for (const visit of tempting) consider(visit, false);
-    for (let count = 0; count < STRANGERS_TRIED; count++)
-      consider(this.anyOf(tables.free), false);
-    candidates.sort((a, b) => appeals[b]! - appeals[a]! || a - b);
-    for (const visit of candidates) place(routes, days, visit);
+      if (own === 0 && !wasLifted) continue;
+      appeals[visit] = own;
+      let at = candidates.length;
+      for (; at > 0 && appeals[candidates[at - 1]!]! < own; at--)
+        candidates[at] = candidates[at - 1]!;
+      candidates[at] = visit;
+    }
+    for (let index = 0; index < candidates.length; index++)
+      place(routes, days, candidates[index]!);
     tables.steps += 4 * candidates.length;
   }
 }

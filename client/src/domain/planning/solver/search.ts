@@ -9,7 +9,7 @@ import { isBetter, NONE, ROUNDING, type Tables } from "./Tables";
 
 /** The search grows with the visits, levels off, and grows again for long lists. */
 const stepsFor = (count: number) =>
-  Math.max(Math.min(20_000 * count, 1_900_000), 5_000 * count);
+  Math.max(Math.min(20_000 * count, 1_600_000), 4_000 * count);
 /** How much worse a tour may be and still be taken, at first, in typical visits and legs. */
 const WORTH_HEAT = 0.8;
 const COST_HEAT = 0.5;

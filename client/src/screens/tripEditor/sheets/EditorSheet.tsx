@@ -41,7 +41,7 @@ export default function EditorSheet({ sheet }: Props) {
     case "menu":
       return <TripMenu />;
     case "leftOut":
-      return <LeftOutSheet leftOut={sheet.leftOut} />;
+      return <LeftOutSheet {...sheet} />;
     case "share":
       return <SharePlanSheet plan={plan} onClose={close} />;
     case "leg":

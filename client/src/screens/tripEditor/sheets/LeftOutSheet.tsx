@@ -12,6 +12,8 @@ const MOST_NAMED = 40;
 
 interface Props {
   leftOut: readonly LeftOut[];
+  /** Whether other ideas were scheduled. The sheet covers the notice that says so. */
+  hasFilled: boolean;
 }
 
 function namesOf(ideas: LeftOut[]) {
@@ -21,8 +23,8 @@ function namesOf(ideas: LeftOut[]) {
 }
 
 /** Why Fill days left each idea on the backup list. The rarer reasons come first. */
-export default function LeftOutSheet({ leftOut }: Props) {
-  const { show, plan } = useEditor();
+export default function LeftOutSheet({ leftOut, hasFilled }: Props) {
+  const { show, plan, lastEdit } = useEditor();
   const groups = [...groupInto(leftOut, idea => idea.reason)].sort(
     (a, b) => a[1].length - b[1].length,
   );
@@ -35,9 +37,22 @@ export default function LeftOutSheet({ leftOut }: Props) {
   return (
     <Sheet
       title={`${counted(leftOut.length, "idea")} left out`}
-      subtitle="Still on the backup list"
+      subtitle={
+        hasFilled ? "The others are now on their days" : "Nothing was scheduled"
+      }
       onClose={close}
-      footer={<Button label="OK" tone="strong" onPress={close} />}
+      footer={
+        <>
+          <Button label="OK" tone="strong" onPress={close} />
+          {hasFilled && lastEdit && (
+            <Button
+              label="Undo Fill days"
+              tone="link"
+              onPress={lastEdit.undo}
+            />
+          )}
+        </>
+      }
     >
       {groups.map(([reason, ideas]) => (
         <View key={reason}>
