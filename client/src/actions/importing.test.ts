@@ -5,9 +5,11 @@ import { describe, expect, it, vi } from "vitest";
 import { BUILT_IN } from "@/domain/categories/builtIn";
 import { createPace } from "@/domain/exchange/pace";
 import { listsIn, tally } from "@/domain/exchange/review";
-import { editPlaces } from "@/domain/places/changes";
+import { addPlace, editPlaces } from "@/domain/places/changes";
+import { giveWayToPlace } from "@/domain/shares/keptLinks";
 import { unmatchedIdsAtom } from "@/store/importing";
 import { actionContext } from "../../test/actionContext";
+import { aPlace } from "../../test/sampleData";
 import {
   collection,
   feature,
@@ -323,6 +325,28 @@ describe("matching in the background", () => {
     expect(await matchImportedPlace(context)).toBe("unanswered");
     expect(await matchImportedPlace(context)).toBe("asked");
     expect(context.readData().places[0].lat).toBe(ramen.lat);
+  });
+
+  it("keeps the star of a place that waited, whether matched or pinned by hand", async () => {
+    const context = await withAnswer(async () => ({ hits: [ramen] }));
+    const stars = [NAME, "Zzq"].map((name, at) =>
+      feature([0, 0], {
+        google_maps_url: `http://maps.google.com/?cid=${at + 1}`,
+        location: { name, address: "Kyoto, Japan" },
+      }),
+    );
+    const { keptLinks } = await bringIn(
+      context,
+      fileOf("a.json", collection(stars)),
+    );
+    await matchImportedPlace(context);
+    const { id, ...fields } = aPlace();
+    context.commit(addPlace(id, fields));
+    context.commit(giveWayToPlace(keptLinks[1].id, id));
+    expect(context.readData()).toMatchObject({
+      places: [{ isFavorite: true }, { isFavorite: true }],
+      keptLinks: [],
+    });
   });
 
   it("leaves a pin that the user moved while it asked", async () => {

@@ -1,9 +1,10 @@
-import { type Change, inOneStep } from "@/domain/data/change";
+import { inOneStep } from "@/domain/data/change";
 import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
 import { withLists } from "@/domain/lists/lists";
 import { editPlaces } from "@/domain/places/changes";
 import type { PlaceForm } from "@/domain/places/form/reducer";
 import { draftOf } from "@/domain/places/form/values";
+import { giveWayToPlace } from "@/domain/shares/keptLinks";
 import type { CommitResult } from "@/store/dataStore";
 import type { ActionContext } from "./context";
 
@@ -12,7 +13,7 @@ export function keepExistingPlace(
   { readData, commit }: ActionContext,
   twinId: string,
   form: PlaceForm,
-  alongWith: Change = data => data,
+  keptLinkId?: string,
 ): CommitResult {
   const twin = readData().places.find(place => place.id === twinId);
   if (!twin) return { ok: false, reason: "That place was deleted." };
@@ -28,5 +29,10 @@ export function keepExistingPlace(
       reason: "Both notes together are too long. Shorten yours first.",
     };
   const lists = withLists(twin.lists, draft.lists ?? []);
-  return commit(inOneStep(editPlaces([twinId], { note, lists }), alongWith));
+  return commit(
+    inOneStep(
+      editPlaces([twinId], { note, lists }),
+      giveWayToPlace(keptLinkId, twinId),
+    ),
+  );
 }

@@ -24,8 +24,8 @@ const applyMatch =
       );
       return { ...data, places };
     }
-    const { note, lists } = rowOfWaiting(waiting);
-    const place = toPlace({ ...found, note, lists }, id, now);
+    const { note, lists, isFavorite } = rowOfWaiting(waiting);
+    const place = toPlace({ ...found, note, lists, isFavorite }, id, now);
     // What to do with a duplicate is the user's choice.
     if (!place || findDuplicate(data.places, place)) return data;
     return {

@@ -1,5 +1,5 @@
 import { BUILT_IN } from "@/domain/categories/builtIn";
-import { type Change, changedFields, inOneStep } from "@/domain/data/change";
+import { changedFields, inOneStep } from "@/domain/data/change";
 import {
   addPlace,
   editPlaces,
@@ -11,6 +11,7 @@ import { EMPTY_FORM, type PlaceForm } from "@/domain/places/form/reducer";
 import { draftOf, pointToLocate } from "@/domain/places/form/values";
 import { LOCALITY_FIELDS } from "@/domain/places/locality";
 import type { Place } from "@/domain/places/schema";
+import { giveWayToPlace } from "@/domain/shares/keptLinks";
 import { justSavedAtom } from "@/store/justSaved";
 import type { ActionContext } from "./context";
 
@@ -18,8 +19,8 @@ interface SaveRequest {
   placeId: string;
   form: PlaceForm;
   allowsDuplicate?: boolean;
-  /** Lands with the place, such as taking its link off the waiting list. */
-  alongWith?: Change;
+  /** The waiting place or share that the form was opened for. */
+  keptLinkId?: string;
 }
 
 export type SaveOutcome =
@@ -31,7 +32,7 @@ export type SaveOutcome =
 /** Saves the form as a new place, or writes what the user changed in a saved one. */
 export async function savePlace(
   { readData, commit, services, atoms }: ActionContext,
-  { placeId, form, allowsDuplicate, alongWith = data => data }: SaveRequest,
+  { placeId, form, allowsDuplicate, keptLinkId }: SaveRequest,
 ): Promise<SaveOutcome> {
   // Save can be tapped before the pin's city and country have come.
   const point = pointToLocate(form);
@@ -57,7 +58,7 @@ export async function savePlace(
   const change = saved
     ? editPlaces([placeId], changedFields(opened ?? {}, fields))
     : addPlace(placeId, fields, emptied);
-  const result = commit(inOneStep(change, alongWith));
+  const result = commit(inOneStep(change, giveWayToPlace(keptLinkId, placeId)));
   if (!result.ok) return { type: "refused", reason: result.reason };
   atoms.set(justSavedAtom, [placeId]);
   return { type: "saved", fields };

@@ -48,7 +48,7 @@ function findPinned(waits: Data, pinned: Data): [KeptLink, string][] {
   });
 }
 
-/** What has got its pin on either phone waits no longer. Its note and lists go to the place, unless edited there. */
+/** What has got its pin on either phone waits no longer. Its note, lists and star go to the place, unless edited there. */
 export function settleWaiting(merged: Data, device: Data, file: Data): Data {
   const linkOf = new Map(
     [...findPinned(device, file), ...findPinned(file, device)].map(
@@ -69,9 +69,9 @@ export function settleWaiting(merged: Data, device: Data, file: Data): Data {
       place.lists,
       (link.lists ?? []).filter(name => isNews(`lists:${entryKey(name)}`)),
     );
-    return note === place.note && lists?.length === place.lists?.length
-      ? place
-      : { ...place, note, lists };
+    const isFavorite =
+      place.isFavorite || Boolean(link.isFavorite && isNews("isFavorite"));
+    return { ...place, note, lists, isFavorite };
   });
   const keptLinks = merged.keptLinks.filter(({ id }) => !settled.has(id));
   return { ...merged, places, keptLinks };

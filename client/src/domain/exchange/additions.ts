@@ -5,6 +5,7 @@ import {
   type ChangeContext,
   editRecords,
 } from "@/domain/data/change";
+import { checkAhead } from "@/domain/data/checkedAhead";
 import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
 import { withLists } from "@/domain/lists/lists";
 import {
@@ -129,7 +130,8 @@ export function improvePin(place: Place, row: PlacedRow): Partial<Place> {
   };
 }
 
-const addNotesAndLists = (own: Place | KeptLink, rows: PlacedRow[]) => ({
+const addFromRows = (own: Place | KeptLink, rows: PlacedRow[]) => ({
+  ...(rows.some(row => row.isFavorite) && { isFavorite: true }),
   note: withNotes(
     own.note,
     rows.map(row => row.note),
@@ -175,20 +177,18 @@ export async function prepareAdditions(
     const row = joinRows(best, rows);
     const id = newId();
     const place = toPlace(row, id, now);
-    if (place) return void places.push(place);
-    waiting.push({
+    if (place) return void places.push(checkAhead("places", place));
+    const link: KeptLink = {
       id,
       text: waitingText(row),
       name: row.name,
       note: row.note,
-      // A waiting place has no star, so it keeps the name of the starred list.
-      lists: withLists(
-        undefined,
-        row.isFavorite && row.section ? [row.section] : row.lists,
-      ),
+      lists: withLists(undefined, row.lists),
+      isFavorite: row.isFavorite || undefined,
       createdAt: now,
       updatedAt: now,
-    });
+    };
+    waiting.push(checkAhead("keptLinks", link));
   });
 
   const change: Change = data => ({
@@ -196,13 +196,12 @@ export async function prepareAdditions(
     places: editRecords(data.places, known.keys(), place => {
       const { best, rows = [] } = known.get(place.id) ?? {};
       return {
-        ...addNotesAndLists(place, rows),
+        ...addFromRows(place, rows),
         ...(best && !best.isApproximate && improvePin(place, best)),
-        isFavorite: place.isFavorite || rows.some(row => row.isFavorite),
       };
     }).concat(places),
     keptLinks: editRecords(data.keptLinks, known.keys(), link =>
-      addNotesAndLists(link, known.get(link.id)?.rows ?? []),
+      addFromRows(link, known.get(link.id)?.rows ?? []),
     )
       .filter(link => !pinnedAtLast.has(link.id))
       .concat(waiting),

@@ -18,11 +18,17 @@ export const waitingText = (row: Row) =>
 const LINK = /^(?:[a-z.]+:(?:\/\/)?|www\.|maps\.)\S+$/i;
 
 /** The reverse of `waitingText`. */
-export function rowOfWaiting({ text, name, note, lists = [] }: KeptLink): Row {
+export function rowOfWaiting({
+  text,
+  name,
+  note,
+  lists = [],
+  isFavorite,
+}: KeptLink): Row {
   const lines = text === name ? [] : text.split("\n");
   const address = lines.filter(line => !LINK.test(line)).join(", ");
   const link = lines.find(line => LINK.test(line));
-  return { name, address: address || undefined, link, note, lists };
+  return { name, address: address || undefined, link, note, lists, isFavorite };
 }
 
 export const rowOfPlace = ({ name, address, sourceUrl }: Place): Row => ({

@@ -1,6 +1,7 @@
 import { readLinkOffline } from "@saved-places/common/links";
 import { splitShare } from "@saved-places/common/links/findLinks";
 import { type Change, editRecords } from "@/domain/data/change";
+import { setFavorite } from "@/domain/places/changes";
 import type { KeptLink } from "./schema";
 
 /** Stores each link of a text once, to open in turn or to wait on Places. */
@@ -47,6 +48,16 @@ export const removeKeptLink =
     data.keptLinks.some(link => link.id === id)
       ? { ...data, keptLinks: data.keptLinks.filter(link => link.id !== id) }
       : data;
+
+/** It waits no longer, and the place that it has become takes its star. */
+export const giveWayToPlace =
+  (id: string | undefined, placeId: string): Change =>
+  (data, context) => {
+    const rest = removeKeptLink(id)(data, context);
+    return data.keptLinks.some(link => link.id === id && link.isFavorite)
+      ? setFavorite(placeId, true)(rest, context)
+      : rest;
+  };
 
 /** Its text as a map app would have shared it, with the name on the first line. */
 export const sharedTextOf = ({ name, text }: KeptLink) =>

@@ -16,6 +16,7 @@ export const keptLinkSchema = z.object({
   name: textSchema(MAX_PLACE_NAME_LENGTH).optional(),
   note: noteSchema.optional(),
   lists: listsSchema.optional(),
+  isFavorite: z.boolean().optional(),
   /** It has just arrived, and opens by itself. Otherwise it waits on Places. */
   isNew: z.boolean().optional(),
   createdAt: instantSchema,

@@ -2,7 +2,7 @@ import { parseCoordinates, toPoint } from "@saved-places/common/coordinates";
 import { useEffect, useEffectEvent, useState } from "react";
 import { findingOfWords } from "@/domain/places/form/finding";
 import { EMPTY_FORM, isEdited } from "@/domain/places/form/reducer";
-import { removeKeptLink, sharedTextOf } from "@/domain/shares/keptLinks";
+import { sharedTextOf } from "@/domain/shares/keptLinks";
 import { counted } from "@/domain/wording";
 import type { ScreenProps } from "@/navigation/routes";
 import { newId } from "@/services/ids";
@@ -68,9 +68,8 @@ export default function AddPlaceScreen({
       title="Add Place"
       placeId={placeId}
       control={control}
-      announcesSave={kept !== undefined}
       onSkip={queued > 0 ? () => queue.keepForLater() : undefined}
-      alongWith={removeKeptLink(kept?.id)}
+      keptLinkId={kept?.id}
       hidesFields={!showsFields}
       shared={shared}
       onPin={box.setPin}

@@ -8,7 +8,6 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, useRef, useState } from "react";
 import { keepExistingPlace } from "@/actions/keepExistingPlace";
 import { type SaveOutcome, savePlace } from "@/actions/savePlace";
-import type { Change } from "@/domain/data/change";
 import { describeDuplicate } from "@/domain/places/duplicates";
 import { checkDraft } from "@/domain/places/form/draft";
 import { holdsTyping, type PlaceForm } from "@/domain/places/form/reducer";
@@ -32,10 +31,8 @@ interface Props extends FieldsProps {
   hidesFields: boolean;
   /** With more links to go, "Skip" stands in for "Cancel". */
   onSkip?: () => void;
-  /** For a share, which may close onto a screen that does not show the place. */
-  announcesSave?: boolean;
-  /** Lands with the place, or with "Open existing". */
-  alongWith?: Change;
+  /** The waiting place or share that the form was opened for. */
+  keptLinkId?: string;
   /** Above the fields. */
   children?: ReactNode;
 }
@@ -52,8 +49,7 @@ export default function FormPage({
   placeId,
   hidesFields,
   onSkip,
-  announcesSave,
-  alongWith,
+  keptLinkId,
   children,
   ...fieldsProps
 }: Props) {
@@ -84,18 +80,19 @@ export default function FormPage({
 
   async function submit(allowsDuplicate: boolean) {
     setSaving(true);
-    const outcome = await save({ placeId, form, allowsDuplicate, alongWith });
+    const outcome = await save({ placeId, form, allowsDuplicate, keptLinkId });
     setSaving(false);
     setLast({ form, outcome });
     if (outcome.type === "invalid") setShowsErrors(true);
     if (outcome.type === "refused") showToast(outcome.reason);
     if (outcome.type !== "saved") return;
     leave(StackActions.pop());
-    if (announcesSave) showToast(`Saved ${outcome.fields.name}`);
+    // A share may close onto a screen that does not show the place.
+    if (keptLinkId) showToast(`Saved ${outcome.fields.name}`);
   }
 
   function openExisting(twinId: string) {
-    if (announceCommit(keepExisting(twinId, form, alongWith)).ok)
+    if (announceCommit(keepExisting(twinId, form, keptLinkId)).ok)
       leave(StackActions.replace("PlaceDetail", { placeId: twinId }));
   }
 

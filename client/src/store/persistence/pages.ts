@@ -1,3 +1,4 @@
+import { takeLine } from "@/domain/data/checkedAhead";
 import { FORMAT_VERSION } from "@/domain/data/data";
 
 /** Small pages keep an edit cheap: only the pages that it touches are saved. */
@@ -32,7 +33,7 @@ export function pageBytes(page: Page): number {
 }
 
 function cutIntoPages(records: readonly object[]): Page[] {
-  const lines = records.map(record => JSON.stringify(record));
+  const lines = records.map(takeLine);
   const total = lines.reduce((sum, line) => sum + line.length, 0);
   const limit = total <= SPLIT_CHARS ? SPLIT_CHARS : PAGE_CHARS;
   const pages: Page[] = [];

@@ -57,6 +57,25 @@ Pier - 35.1, 135.9`);
   expect(list.skipped.heading).toBe(3);
 });
 
+it("takes bullets of advice as the note of the name above them", () => {
+  const list = readPastedList(`Fushimi Inari
+- go early
+- Bring water
+
+Tō-ji:
+* Free on the 21st
+
+Nara
+- Great Buddha
+- Isuien`);
+  expect(list.rows.map(({ name, note }) => [name, note])).toEqual([
+    ["Fushimi Inari", "go early\nBring water"],
+    ["Tō-ji", "Free on the 21st"],
+    ["Great Buddha", undefined],
+    ["Isuien", undefined],
+  ]);
+});
+
 it("keeps a blog's paragraphs as notes", () => {
   const { rows, skipped } = readPastedList(`## 1. Edinburgh Castle
 

@@ -38,6 +38,9 @@ const ADDRESS =
 const NAME_AND_STREET =
   /^([^\d,]+), (\d+\S* \p{L}.*|\p{L}[^\d,]* \d+\w?(?:,.*)?)$/u;
 const SENTENCE = /^(?:\S+ ){4}.*[.!?]$/;
+/** How advice about a place begins, unlike the name of another. */
+const ADVICE =
+  /^(?:go(?! to)|book|buy|bring|take|get|try|ask|order|arrive|allow|avoid|skip|wear|don['’]t(?! miss)|opens?|closed?s?|free|best (?:at|in|to|for|time)|very|cash|tickets?|entry|about|it|its|you|we|no|worth|[€$£¥]\d+)(?![\p{L}-])/iu;
 const MOST_LINES_OF_A_SHARE = 3;
 
 interface Line {
@@ -148,9 +151,31 @@ export interface PastedList extends Reading {
   headings: (string | undefined)[];
 }
 
+/** Bullets under a line are places of a town, unless most are advice. Then they are that line's note. */
+function indentAdvice(lines: Line[]): Line[] {
+  lines.forEach((line, at) => {
+    const isUnder = (other?: Line) =>
+      other?.isBulleted && (!line.isBulleted || other.indent > line.indent);
+    let end = at + 1;
+    while (isUnder(lines[end])) end++;
+    const bullets = lines.slice(at + 1, end);
+    const advice = bullets.filter(({ words }) => ADVICE.test(words));
+    if (advice.length * 2 <= bullets.length || bullets[0]?.followsGap) return;
+    if (!line.isBulleted && !line.followsGap) return;
+    line.words = line.words.replace(/^#+ |[:：]$/g, "");
+    for (const bullet of bullets)
+      Object.assign(bullet, {
+        isBulleted: false,
+        followsGap: false,
+        indent: line.indent + 1,
+      });
+  });
+  return lines;
+}
+
 /** Reads lines as a friend or a blog writes them. */
 export function readPastedList(text: string): PastedList {
-  const lines = readLines(text);
+  const lines = indentAdvice(readLines(text));
   const list: PastedList = { ...emptyReading(), headings: [] };
   const hasBullets = lines.some(line => line.isBulleted);
   let heading: string | undefined;

@@ -20,7 +20,7 @@ export function useStopDraft({ stop, place }: PlannedStop) {
     note: stop.note ?? "",
   });
 
-  function describe(patch: StopPatch) {
+  function describeEdit(patch: StopPatch) {
     if (Object.keys(patch).length > 1) return `Updated ${place.name}`;
     if (patch.dwellMinutes !== undefined)
       return `Stay ${formatDuration(patch.dwellMinutes * 60)} at ${place.name}`;
@@ -50,7 +50,10 @@ export function useStopDraft({ stop, place }: PlannedStop) {
         `“${draft.booked.trim()}” is not a time, so it was not saved.`,
     ].filter(text => text !== false);
     if (Object.keys(patch).length > 0)
-      edit(editStop(stop, patch), [describe(patch), ...refusals].join(". "));
+      edit(
+        editStop(stop, patch),
+        [describeEdit(patch), ...refusals].join(". "),
+      );
     else if (refusals.length > 0) showToast(refusals.join(" "));
   }
 
