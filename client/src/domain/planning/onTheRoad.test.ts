@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { BUILT_IN } from "@/domain/categories/builtIn";
 import { finish } from "@/domain/data/job";
 import {
   context,
@@ -51,6 +52,19 @@ test("a favorite is kept before others", () => {
   ];
   expect(replanned(withStops(tripOf([places], MONDAY), [DONE]), 14.5)).toBe(
     "AF|B",
+  );
+});
+
+test("lunch and dinner do not end up in a row when the sight between them has closed", () => {
+  const food = { categoryId: BUILT_IN.food.id };
+  const places = [
+    at("A", 0),
+    at("L", 0.4, food),
+    at("B", 0.8, until("16:00")),
+    at("D", 1.2, food),
+  ];
+  expect(replanned(withStops(tripOf([places], MONDAY), [DONE]), 16)).toMatch(
+    /^A(L\|BD|D\|LB)$/,
   );
 });
 

@@ -13,6 +13,7 @@ import { restOfDay } from "@/domain/schedule/restOfDay";
 import { newWarnings, timeWarnings } from "@/domain/schedule/warnings";
 import { LEAST_SAVING_SECONDS } from "./optimizeDay";
 import { allowanceFor, allowanceOf, solveDay } from "./posing/dayProblem";
+import { isMeal } from "./posing/tripProblem";
 import { worthOf } from "./posing/visits";
 import { changeInto, idOf, isHarmless, revise } from "./revision";
 
@@ -33,6 +34,9 @@ function aroundDone(day: PlannedDay, kept: PlannedStop[]): PlannedStop[] {
     return (ids.has(idOf(entry)) && left.shift()) || [];
   });
 }
+
+const hasMealsInARow = (stops: readonly PlannedStop[]) =>
+  stops.map(isMeal).some((is, at, all) => is && all[at + 1]);
 
 /**
  * The most of a day that still works from `at`, or else from the last tick.
@@ -58,6 +62,7 @@ export function* replanRestOfDay(
   }));
   const until = Math.max(MINUTES_PER_DAY, day.endsAt, bare.endsAt);
   const isWorking = timeWarnings(rest).length === 0 && rest.endsAt <= until;
+  const allowsMealsInARow = hasMealsInARow(stops) || hasMealsInARow(bare.stops);
 
   // Moving the last stop moves tomorrow's start, and any move changes the planned times.
   for (const holds of [{}, { keepsLast: true }, { keepsOrder: true }]) {
@@ -67,6 +72,7 @@ export function* replanRestOfDay(
       fixings,
       allowance: allowanceFor(rest, day, allowanceOf(day, limitHours)),
       until,
+      keepsApart: allowsMealsInARow ? undefined : isMeal,
       isExcused: entry => isFixed(entry) || isWorking,
       worthOf: (entry, index) =>
         isFixed(entry) || ("keepsLast" in holds && index === stops.length - 1)

@@ -15,7 +15,9 @@ function replanAt(time, ticks?) {
   const data = kyotoTrip(ticks);
   const todayIn = each => todayOf(zonedPlanOf(each), inKyoto(time));
   const replan = finish(replanToday(todayIn(data), 10));
-  return { replan, after: todayIn(replan.change?.(data, context) ?? data) };
+  const now = inKyoto(time).toISOString();
+  const changed = replan.change?.(data, { ...context, now });
+  return { replan, after: todayIn(changed ?? data) };
 }
 
 test.each(["13:50", "15:00", "16:15"])(
@@ -31,6 +33,13 @@ test.each(["13:50", "15:00", "16:15"])(
     expect(after.plan.backup).toHaveLength(3 + replan.dropped.length);
   },
 );
+
+test("applied long after the last tick, the times are still the preview's", () => {
+  const ticks = { "Kinkaku-ji": "11:10", "Nishiki Market": "13:00" };
+  const { replan, after } = replanAt("14:40", ticks);
+  expect(formatTime(after.rest.startsAt)).toBe("14:40");
+  expect(listed(after.rest)).toEqual(listed(replan.rest));
+});
 
 test("with nothing ticked, the day starts from now", () => {
   const { replan, after } = replanAt("13:00");

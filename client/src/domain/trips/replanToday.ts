@@ -7,9 +7,11 @@ import {
   type PlannedStop,
   planDay,
 } from "@/domain/schedule/plan";
-import { restOfDay } from "@/domain/schedule/restOfDay";
+import { lastTicked, restOfDay } from "@/domain/schedule/restOfDay";
 import { timeWarnings } from "@/domain/schedule/warnings";
 import { editDay } from "./dayChanges";
+import type { TripStop } from "./schema";
+import { setStopDone } from "./stopChanges";
 import type { Today } from "./today";
 
 export interface Replan {
@@ -22,6 +24,13 @@ export interface Replan {
   /** Absent when there is nothing better to do than the plan. */
   change?: Change;
 }
+
+/** Today's times run on from the last tick, so a plan made from now moves that tick to now. */
+const tickAgain = (stop: TripStop) =>
+  inOneStep(
+    setStopDone(stop, false),
+    setStopDone({ ...stop, doneAt: undefined }, true),
+  );
 
 /** A preview of the rest of today, planned again from now. */
 export function* replanToday(
@@ -41,6 +50,8 @@ export function* replanToday(
     ({ stop }, index) => stop.id === kept[index]?.stop.id,
   );
   const changes = isSame ? [] : [change];
+  const ticked = lastTicked(day);
+  if (ticked && !isSame) changes.push(tickAgain(ticked.stop));
   // With no tick to run on from, only a later start can keep the preview's times.
   const startsLater =
     done.length === 0 &&

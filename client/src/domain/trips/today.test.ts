@@ -124,6 +124,16 @@ describe("times run on from the last tick", () => {
     expect(describeBreak(today, today.brokenByDelay[0], formatTime)).toBe(
       "You would be 15 min late for Nozomi 21 at 10:30.",
     );
+    expect(today.behindMinutes).toBe(15);
+    expect(cue(today)).toBe("Leave now | Planned for 10:30");
+  });
+
+  test("waiting for a train is no delay", () => {
+    const data = kyotoTrip();
+    data.tripStops[8].doneAt = inKyoto("10:30", 7).toISOString();
+    const today = todayOf(zonedPlanOf(data), inKyoto("10:30", 7));
+    expect(today.behindMinutes).toBe(0);
+    expect(cue(today)).toBe("Leave now");
   });
 
   test("someone who has ticked nothing today is never behind", () => {

@@ -105,6 +105,18 @@ function lastTickAt(plan: TripPlan, day: PlannedDay) {
   return at < 0 ? undefined : at;
 }
 
+/** The latest that the plan lets the traveler go on. A wait for a train or a booking can be used up. */
+function plannedGoingOnAt(day: PlannedDay) {
+  const next = day.stops.map(({ stop }) => !!stop.doneAt).lastIndexOf(true) + 1;
+  const visit = day.stops[next]?.visit;
+  const leg = visit ? legTo(day, next) : day.returnHome;
+  if (!leg) return day.endsAt;
+  return (
+    leg.leavesAt +
+    (visit && !leg.departureTime ? visit.startsAt - visit.arrivesAt : 0)
+  );
+}
+
 /** A late tick moves the times. An early one leaves them as planned, unless the day needs the head start. */
 function runOn(plan: TripPlan, day: PlannedDay, tickedAt?: number) {
   const asPlanned = restOfDay(plan, day, plannedReadyAt(day));
@@ -125,7 +137,6 @@ export function todayOf(plan: TripPlan, now: Date): Today | undefined {
   const rest = runOn(plan, day, tickedAt);
   const here = rest.start ?? rest.stops[0]?.place;
   const nowAt = momentOfDay(plan, day.dayIndex, now, here) ?? 0;
-  const plannedAt = Math.max(...done.map(({ visit }) => visit.leavesAt));
   const hasTick = tickedAt !== undefined;
   return {
     plan,
@@ -135,7 +146,7 @@ export function todayOf(plan: TripPlan, now: Date): Today | undefined {
     next: nextStopOf(rest),
     nowAt,
     freeAt: Math.max(nowAt, tickedAt ?? rest.startsAt),
-    behindMinutes: hasTick ? Math.max(0, tickedAt - plannedAt) : 0,
+    behindMinutes: hasTick ? Math.max(0, tickedAt - plannedGoingOnAt(day)) : 0,
     brokenByDelay: hasTick ? worsenedWarnings(day, rest) : [],
   };
 }

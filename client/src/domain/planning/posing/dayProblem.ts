@@ -37,6 +37,8 @@ export interface DayQuestion {
   isExcused: (entry: PlannedStop) => boolean;
   /** The worth of a stop that may be left out. All others are required. */
   worthOf?: (entry: PlannedStop, index: number) => number | undefined;
+  /** Two such stops are never made neighbours. */
+  keepsApart?: (entry: PlannedStop) => boolean;
   keepsFirst?: boolean;
   keepsLast?: boolean;
   keepsOrder?: boolean;
@@ -156,6 +158,7 @@ export function* solveDay(
       stay,
       worth: worth ?? 1,
       isRequired: worth === undefined,
+      keepsApart: question.keepsApart?.(entry),
       isFirst:
         rules.isFirst || isTypedFirst || (question.keepsFirst && index === 0),
       isLast:
