@@ -1,26 +1,21 @@
 import { useIsFocused } from "@react-navigation/native";
 import { useAtomValue, useSetAtom, useStore } from "jotai";
-import { useEffect, useMemo } from "react";
+import { useEffect } from "react";
 import { estimatedLegs, legQueueOf } from "@/actions/planning/roads";
-import { planTrip, type TripPlan } from "@/domain/schedule/plan";
+import type { TripPlan } from "@/domain/schedule/plan";
 import { onSecondChance } from "@/services/connectivity/onSecondChance";
 import { router } from "@/services/router";
-import { placesByIdAtom, stopsByTripAtom, tripsByIdAtom } from "@/store/atoms";
+import { tripsByIdAtom } from "@/store/atoms";
 import { legCacheAtom } from "@/store/legCache";
-import { loadConditionsAtom, planConditionsAtom } from "@/store/planConditions";
+import { loadConditionsAtom, planOfAtom } from "@/store/planConditions";
 
 /** A trip's plan, with the road times that are known and estimates elsewhere. */
 export function useTripPlan(tripId: string): TripPlan | undefined {
   const trip = useAtomValue(tripsByIdAtom).get(tripId);
-  const stops = useAtomValue(stopsByTripAtom).get(tripId);
-  const places = useAtomValue(placesByIdAtom);
-  const conditions = useAtomValue(planConditionsAtom);
+  const planOf = useAtomValue(planOfAtom);
   const loadConditions = useSetAtom(loadConditionsAtom);
   useEffect(() => void loadConditions(), [loadConditions]);
-  return useMemo(
-    () => trip && planTrip(trip, stops ?? [], places, conditions),
-    [trip, stops, places, conditions],
-  );
+  return trip && planOf(trip);
 }
 
 /** Asks for the road times that a plan lacks, outwards from the day in view. */

@@ -1,7 +1,12 @@
 import { atom } from "jotai";
-import type { PlanConditions } from "@/domain/schedule/plan";
+import {
+  type PlanConditions,
+  planTrip,
+  type TripPlan,
+} from "@/domain/schedule/plan";
 import type { ZoneOf } from "@/domain/schedule/zones";
-import { settingsAtom } from "./atoms";
+import type { Trip } from "@/domain/trips/schema";
+import { placesByIdAtom, settingsAtom, stopsByTripAtom } from "./atoms";
 import { loadLegsAtom, roadTimesAtom } from "./legCache";
 
 const zonesAtom = atom<{ zoneOf?: ZoneOf }>({});
@@ -15,6 +20,21 @@ export const planConditionsAtom = atom(
     zoneOf: get(zonesAtom).zoneOf,
   }),
 );
+
+/** Gives a trip's plan, which is worked out once for all the screens that show it. */
+export const planOfAtom = atom(get => {
+  const stopsByTrip = get(stopsByTripAtom);
+  const places = get(placesByIdAtom);
+  const conditions = get(planConditionsAtom);
+  const plans = new WeakMap<Trip, TripPlan>();
+  return (trip: Trip) => {
+    const plan =
+      plans.get(trip) ??
+      planTrip(trip, stopsByTrip.get(trip.id) ?? [], places, conditions);
+    plans.set(trip, plan);
+    return plan;
+  };
+});
 
 /** Reads the leg cache and the map of time zones, which are not needed at start. */
 export const loadConditionsAtom = atom(null, async (get, set) => {

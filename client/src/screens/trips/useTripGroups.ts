@@ -1,16 +1,13 @@
 import { useAtomValue, useSetAtom } from "jotai";
 import { useEffect, useMemo } from "react";
-import { planTrip } from "@/domain/schedule/plan";
 import { groupTrips, mayBeUnderWay } from "@/domain/trips/tripGroups";
 import { useNow } from "@/hooks/useNow";
-import { placesByIdAtom, stopsByTripAtom, tripsAtom } from "@/store/atoms";
-import { loadConditionsAtom, planConditionsAtom } from "@/store/planConditions";
+import { tripsAtom } from "@/store/atoms";
+import { loadConditionsAtom, planOfAtom } from "@/store/planConditions";
 
 export function useTripGroups() {
   const trips = useAtomValue(tripsAtom);
-  const stopsByTrip = useAtomValue(stopsByTripAtom);
-  const places = useAtomValue(placesByIdAtom);
-  const conditions = useAtomValue(planConditionsAtom);
+  const planOf = useAtomValue(planOfAtom);
   const loadConditions = useSetAtom(loadConditionsAtom);
   const now = useNow();
 
@@ -19,11 +16,5 @@ export function useTripGroups() {
     if (needsZones) void loadConditions();
   }, [needsZones, loadConditions]);
 
-  return useMemo(
-    () =>
-      groupTrips(trips, now, trip =>
-        planTrip(trip, stopsByTrip.get(trip.id) ?? [], places, conditions),
-      ),
-    [trips, now, stopsByTrip, places, conditions],
-  );
+  return useMemo(() => groupTrips(trips, now, planOf), [trips, now, planOf]);
 }
