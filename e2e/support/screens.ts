@@ -86,6 +86,7 @@ export const SCREENS = {
   backupList: [editor, /Backup$/],
   tripMenu: [editor, "Trip menu"],
   stop: [editor, /Stay \d/],
+  hours: [editor, /Stay \d/, /^(Add|Edit) hours$/],
   leg: [editor, /^Walk/],
   dayMenu: [editor, "Day 1 menu"],
   editDay: [editor, /^Starts /],
