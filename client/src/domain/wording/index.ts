@@ -42,3 +42,10 @@ export function cutText(text: string, maxLength: number): string {
     end--;
   return points.slice(0, end).join("");
 }
+
+/** For the screen: a line never breaks inside "Stay 1 h 5 min", "≈ 2.2 km" or "9:30 AM". */
+export const keepFiguresWhole = (text: string) =>
+  text.replace(
+    /(?:Stay |≈ )?[\d.]+ (?:h \d+ min|h|min|km|m|AM|PM)\b/g,
+    figure => figure.replace(/ /g, "\u00a0"),
+  );

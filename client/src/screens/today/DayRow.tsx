@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import StopDisc from "@/components/StopDisc";
 import type { PlannedStop } from "@/domain/schedule/plan";
+import { keepFiguresWhole } from "@/domain/wording";
 import Text from "@/ui/components/Text";
 import Touchable from "@/ui/components/Touchable";
 import { useTheme } from "@/ui/theme";
@@ -11,12 +12,6 @@ import { useTodayTools } from "./todayContext";
 
 const TIME_WIDTH = 44;
 const MOST_TIME_SCALE = 1.5;
-
-/** So that a line never breaks inside "1 h 5 min". */
-const keepDurationsWhole = (text: string) =>
-  text.replace(/\d+ (?:h(?: \d+ min)?|min)\b/g, duration =>
-    duration.replace(/ /g, "\u00a0"),
-  );
 
 interface Props {
   at: number;
@@ -81,7 +76,7 @@ export default function DayRow(props: Props) {
           </Text>
           {detail ? (
             <Text variant="meta" tone="secondary">
-              {keepDurationsWhole(detail)}
+              {keepFiguresWhole(detail)}
             </Text>
           ) : null}
           {warnings.map(warning => (

@@ -5,7 +5,11 @@ import type { PlannedStop } from "@/domain/schedule/plan";
 import { describeStay } from "@/domain/schedule/planWords";
 import { nearbyIdeas } from "@/domain/trips/today";
 import { describeMisfit } from "@/domain/trips/todayWords";
-import { formatDistance, markEstimate } from "@/domain/wording";
+import {
+  formatDistance,
+  keepFiguresWhole,
+  markEstimate,
+} from "@/domain/wording";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { useCommit } from "@/hooks/useCommit";
 import { settingsAtom } from "@/store/atoms";
@@ -65,7 +69,9 @@ export default function NearbyIdeas() {
               {index > 0 && <Divider inset={TEXT_INSET} />}
               <Row
                 title={name}
-                detail={`${away} away · ${describeStay(idea, false)}`}
+                detail={keepFiguresWhole(
+                  `${away} away · ${describeStay(idea, false)}`,
+                )}
                 leading={<IconTile icon={icon} hue={hue} size={36} />}
                 trailing={
                   <Button

@@ -10,6 +10,7 @@ import { describeLeg } from "@/domain/schedule/planWords";
 import { notesOf } from "@/domain/trips/stopNotes";
 import type { NextStop } from "@/domain/trips/today";
 import { cueOf } from "@/domain/trips/todayWords";
+import { keepFiguresWhole } from "@/domain/wording";
 import Badge from "@/ui/components/Badge";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";
@@ -33,6 +34,9 @@ export default function NextStopCard({ next }: Props) {
   const { place, entry, leg, arrivesAt } = next;
   const cue = cueOf(today, next, clock.formatTime);
   const way = leg && describeLeg(leg);
+  const departure = leg?.departureTime
+    ? ` at ${clock.writeTime(leg.departureTime)}`
+    : "";
   const notes = entry ? notesOf(entry) : [];
   const isNoteShort = SHORT_NOTE.test(notes.join(" "));
 
@@ -74,9 +78,9 @@ export default function NextStopCard({ next }: Props) {
           fact(
             MODE_ICONS[leg.mode],
             <Text variant="meta" tone="secondary">
-              {way.lead}
-              {leg.departureTime && ` at ${clock.writeTime(leg.departureTime)}`}
-              {` · ${way.detail} · arrive ${clock.formatTime(arrivesAt)}`}
+              {keepFiguresWhole(
+                `${way.lead}${departure} · ${way.detail} · arrive ${clock.formatTime(arrivesAt)}`,
+              )}
             </Text>,
           )}
         {entry?.stop.bookedTime &&
@@ -110,6 +114,7 @@ export default function NextStopCard({ next }: Props) {
           label="Directions"
           icon={Navigation}
           tone="strong"
+          style={styles.directions}
           onPress={() => openDirections(place, leg)}
         />
         {entry && (
@@ -133,5 +138,7 @@ const styles = StyleSheet.create({
   words: { flex: 1 },
   // A phone gives a line of mixed sizes the outer text's height.
   cue: { lineHeight: 48, marginVertical: -space.xs },
+  // With the usual padding, its word and icon would not fit half of a small phone.
+  directions: { paddingHorizontal: 0 },
   now: { marginVertical: 6 },
 });

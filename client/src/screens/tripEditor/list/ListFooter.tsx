@@ -14,11 +14,11 @@ interface Props {
 
 export default function ListFooter({ dayIndex }: Props) {
   const styles = useStyles();
-  const { plan, show, optimize, busyWith } = useEditor();
+  const { plan, show, optimize, busyWith, columns } = useEditor();
   const count = stopsOf(plan, dayIndex).length;
   const day = plan.days[dayIndex ?? -1];
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, columns.isNarrow && styles.narrow]}>
       <Button
         label="Add stops"
         spokenLabel={`Add stops to ${listName(dayIndex)}`}
@@ -40,7 +40,7 @@ export default function ListFooter({ dayIndex }: Props) {
           />
           <Button
             label="Open route"
-            icon={Navigation}
+            icon={columns.isNarrow ? undefined : Navigation}
             tone="strong"
             size="small"
             disabled={!day || !hasRoute(day)}
@@ -65,6 +65,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  narrow: { columnGap: space.sm, paddingLeft: space.md },
   add: { flexGrow: 1, justifyContent: "flex-start" },
   grows: { flexGrow: 1 },
 }));

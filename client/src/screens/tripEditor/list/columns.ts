@@ -12,6 +12,7 @@ const TIME_WIDTHS = { short: 46, long: 64 };
 
 /** The widths that all of a trip's rows share. */
 export interface Columns {
+  isNarrow: boolean;
   margin: number;
   time: number;
   /** What is left for a stop's name, at the text's normal size. */
@@ -29,7 +30,7 @@ export function useColumns(uses24Hours: boolean): Columns {
       Math.min(fontScale, MOST_TIME_SCALE);
     const taken = 2 * (margin + COLUMN_GAP) + time + RAIL_WIDTH + HANDLE_WIDTH;
     const name = (Math.min(width, COLUMN_WIDTH) - taken) / fontScale;
-    return { margin, time, name, fontScale };
+    return { isNarrow, margin, time, name, fontScale };
   }, [width, fontScale, uses24Hours]);
 }
 
