@@ -104,7 +104,7 @@ test("every kind of failure is reported with the user id, and nothing that was p
   await box(page).fill("zqmark street");
   await page.getByText(/^No match/).waitFor();
   await box(page).fill("20.0123, 20.0141");
-  let mend = await sabotage(page, "Storage.prototype", "setItem");
+  let mend = await sabotage(page, "IDBObjectStore.prototype", "put");
   await button(page, "Save").click();
   await reported("storage-write");
   await mend();

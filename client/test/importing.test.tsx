@@ -3,6 +3,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
 import { getInitialURL } from "expo-linking";
 import { clearSharedPayloads, getSharedPayloads } from "expo-sharing";
+import { Platform } from "react-native";
 import { becomeActive, startApp, storedData, tap, typeInto } from "./phoneApp";
 import { manyPlaces } from "./sampleData";
 import { bytesOf, kml, placemark, TAKEOUT, zipOf } from "./sampleFiles";
@@ -29,6 +30,9 @@ test("a Takeout zip comes in by three taps, and Undo takes it out", async () => 
   await startApp();
   await tap("Import file");
   await shows("7 places in takeout.zip");
+  expect(getDocumentAsync.mock.lastCall[0].copyToCacheDirectory).toBe(
+    Platform.OS === "ios",
+  );
   await tap("Add places");
   await shows("6 places added, 1 needs a pin");
   expect((await storedData()).places).toHaveLength(6);
