@@ -1,5 +1,5 @@
 import { storedValues } from "../client/test/browserPage";
-import { aPlace } from "../client/test/sampleData";
+import { aPlace, dataWith } from "../client/test/sampleData";
 import { tripOf } from "../client/test/sampleTrips";
 import {
   button,
@@ -106,6 +106,11 @@ test("the data before an import can be restored after a restart, and erasing lea
     .poll(() => storedData(page))
     .toMatchObject({ places, trips: [] });
 
+  // What a tab that closed on a full device could not save.
+  await page.evaluate(
+    edits => localStorage.setItem("savedPlacesUnsaved.tab", edits),
+    JSON.stringify({ from: dataWith({}), to: dataWith({ places }) }),
+  );
   await button(page, "Erase all data").click();
   const download = page.waitForEvent("download");
   await button(page, "Export first").click();

@@ -6,6 +6,7 @@ import { newId } from "@/services/ids";
 import { dataAtom } from "./atoms";
 import { type DataStore, openDataStore } from "./dataStore";
 import { device, recoverEdits } from "./device";
+import { legCacheAtom } from "./legCache";
 import { followChange, reportFailedLoad } from "./reporting";
 
 export type Connection =
@@ -25,6 +26,9 @@ export const connectAtom = atom(null, async (get, set) => {
       onData: data => {
         followChange(get(dataAtom), data);
         set(dataAtom, data);
+        // Another tab may have erased it all, and this one must not store its legs again.
+        if (data.places.length === 0 && get(legCacheAtom)?.size)
+          set(legCacheAtom, new Map());
       },
       onDamage: () => diagnostics.capture(new Error(), "storage-damage"),
       onSaved: failure => {

@@ -173,6 +173,7 @@ export async function openDataStore({
     removeOtherKeys: () =>
       afterSaving(async storage => {
         restorePoint = undefined;
+        device.forgetLeftEdits?.();
         const others = (await storage.getAllKeys()).filter(
           key => !key.startsWith(KEY_PREFIX),
         );

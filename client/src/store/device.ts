@@ -3,13 +3,14 @@ import {
   onOutsideWrite,
   transact,
 } from "./browser/indexedStorage";
-import { makeLeftEdits } from "./browser/lastEdits";
+import { forgetLeftEdits, makeLeftEdits } from "./browser/lastEdits";
 import { mergeLeftovers } from "./browser/localStorageData";
 import type { DataStore } from "./dataStore";
 import type { Device } from "./persistence/storage";
 
 export const device: Device = {
   storage: indexedStorage,
+  forgetLeftEdits,
   sharing: { transact, onOutsideWrite },
 };
 

@@ -110,6 +110,16 @@ describe("moved days", () => {
       ]);
   });
 
+  test("hold once a stop that both phones added", () => {
+    const add = addStops(trip.id, 0, [places[2].id]);
+    const a = edit(shared, add);
+    const b = edit(shared, add, reorder(withDaysSwapped, 0, 1));
+    for (const merged of onBothPhones(a, b)) {
+      expect(daysOf(merged)[1]).toBe("Kyoto Kyoto Osaka");
+      expect(planOf(merged).backup).toEqual([]);
+    }
+  });
+
   test("keep a later note when the move is undone", () => {
     const moved = edit(shared, reorder(withDayMoved, 2, 0));
     const noted = edit(moved, editDay(trip.id, 0, { note: "eat" }));

@@ -93,7 +93,7 @@ export function mergeCopies<Item extends AnyRecord>(
 }
 
 /** Both notes, unless one already holds the other. */
-export function joinNotes(first?: string, second?: string) {
+export function mergeNotes(first?: string, second?: string) {
   if (!first || !second) return first || second;
   if (first.includes(second)) return first;
   return second.includes(first) ? second : [first, second].sort().join("\n\n");
@@ -133,7 +133,7 @@ export function mergeTwins<Item extends AnyRecord>(
   const noteOf = ({ parts }: Side) => parts.get("note") as string | undefined;
   return combine(a, b, part =>
     part === "note"
-      ? joinNotes(noteOf(a), noteOf(b))
+      ? mergeNotes(noteOf(a), noteOf(b))
       : sideFor(part).parts.get(part),
   );
 }

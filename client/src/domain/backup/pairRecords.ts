@@ -1,13 +1,14 @@
 import type { Data } from "@/domain/data/data";
+import { keyOfDay } from "@/domain/data/dayKeys";
 import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
 import { byText, groupInto, indexById } from "@/domain/data/grouping";
 import { type AnyRecord, entryKey } from "@/domain/data/recordParts";
 import { packingItemKey } from "@/domain/packing/items";
 import { indexDuplicates } from "@/domain/places/duplicates";
 import type { Place } from "@/domain/places/schema";
-import type { LegChoice } from "@/domain/trips/schema";
+import type { LegChoice, TripStop } from "@/domain/trips/schema";
 import { FILE_LISTS } from "./exportFile";
-import { joinNotes } from "./mergeRecords";
+import { mergeNotes } from "./mergeRecords";
 
 type Noted = AnyRecord & { note?: string };
 /** Given one side's records, finds the one that is the same thing as `subject`. */
@@ -58,7 +59,7 @@ function findPairs<Item extends Noted>(
       subject,
       record =>
         !taken.has(record) &&
-        [...(joinNotes(record.note, subject.note) ?? "")].length <=
+        [...(mergeNotes(record.note, subject.note) ?? "")].length <=
           MAX_NOTE_LENGTH,
     );
     if (!twin) return [];
@@ -128,12 +129,23 @@ export function pairRecords(device: Data, file: Data) {
       byKey(({ text, name }) => `${name} ${text}`),
     ),
   ]);
+  const dayKeys = new Map<TripStop, number | null>();
+  for (const { trips, tripStops } of [sides.device, sides.file]) {
+    const tripsById = indexById(trips);
+    for (const stop of tripStops)
+      dayKeys.set(
+        stop,
+        stop.dayIndex === null
+          ? null
+          : keyOfDay(tripsById.get(stop.tripId)?.dayKeys, stop.dayIndex),
+      );
+  }
   // Stops come last, since their places may just have become one.
   unite(
     findPairs(
       sides.device.tripStops,
       sides.file.tripStops,
-      byKey(stop => `${stop.tripId} ${stop.dayIndex} ${stop.placeId}`),
+      byKey(stop => `${stop.tripId} ${dayKeys.get(stop)} ${stop.placeId}`),
     ),
   );
   return { ...sides, pairedIds };

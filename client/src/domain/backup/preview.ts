@@ -4,7 +4,7 @@ import {
   fieldWords,
   quoted,
   RECORD_NOUNS,
-  titleOf,
+  titleOfRecord,
 } from "@/domain/data/problems";
 import {
   type AnyRecord,
@@ -85,7 +85,7 @@ function someOf(phrases: readonly string[], count: number): string {
 export function previewImport(before: Data, after: Data): ImportPreview {
   const places = indexById(after.places);
   const title = (record: AnyRecord & { placeId?: string }) =>
-    titleOf(record.placeId ? places.get(record.placeId) : record) ?? "";
+    titleOfRecord(record.placeId ? places.get(record.placeId) : record) ?? "";
   const added: string[] = [];
   const changed: string[] = [];
   const removed: string[] = [];

@@ -1,5 +1,5 @@
 import { MAX_DATA_BYTES } from "@/domain/data/limits";
-import { quoted, RECORD_NOUNS, titleOf } from "@/domain/data/problems";
+import { quoted, RECORD_NOUNS, titleOfRecord } from "@/domain/data/problems";
 import { formatCount } from "@/domain/wording";
 import type { FileList } from "./exportFile";
 import { isObject } from "./tidyRecord";
@@ -13,7 +13,7 @@ type RawLists = Partial<Record<FileList, unknown>>;
 
 function quotedTitle(list: unknown, id: unknown) {
   const found = Array.isArray(list) && id && list.find(each => each?.id === id);
-  const title = titleOf(found);
+  const title = titleOfRecord(found);
   return title && quoted(title);
 }
 
@@ -24,7 +24,7 @@ function nameRecord(file: RawLists, list: FileList, index: number): string {
   const { placeId, tripId } = isObject(record)
     ? record
     : ({} as Record<string, unknown>);
-  const title = titleOf(record);
+  const title = titleOfRecord(record);
   const place = quotedTitle(file.places, placeId);
   const trip = quotedTitle(file.trips, tripId);
   const inTrip = trip ? ` in the trip ${trip}` : "";

@@ -7,7 +7,7 @@ import { withLists } from "@/domain/lists/lists";
 import { identifyLink } from "@/domain/places/linkIdentity";
 import type { Place } from "@/domain/places/schema";
 import type { KeptLink } from "@/domain/shares/schema";
-import { joinNotes } from "./mergeRecords";
+import { mergeNotes } from "./mergeRecords";
 
 /** A place keeps these from its time of waiting. A name alone could be any branch of a chain. */
 function marksOf(
@@ -62,7 +62,9 @@ export function settleWaiting(merged: Data, device: Data, file: Data): Data {
     if (!link) return place;
     const isNews = (part: string) =>
       !place.editedAt?.[part] || link.editedAt?.[part];
-    const note = isNews("note") ? joinNotes(place.note, link.note) : place.note;
+    const note = isNews("note")
+      ? mergeNotes(place.note, link.note)
+      : place.note;
     if (note && note.length > MAX_NOTE_LENGTH) return place;
     settled.add(link.id);
     const lists = withLists(

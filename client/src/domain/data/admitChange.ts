@@ -5,7 +5,12 @@ import { editRecords } from "./change";
 import { wasCheckedAhead } from "./checkedAhead";
 import { type Data, LIST_NAMES, type ListName, recordSchema } from "./data";
 import { indexById } from "./grouping";
-import { describeProblem, quoted, RECORD_NOUNS, titleOf } from "./problems";
+import {
+  describeProblem,
+  quoted,
+  RECORD_NOUNS,
+  titleOfRecord,
+} from "./problems";
 import { type AnyRecord, differingParts, splitRecord } from "./recordParts";
 import { mendReferences } from "./references";
 import { PLAN_PART, stampParts } from "./stamps";
@@ -74,7 +79,7 @@ class Refusal extends Error {}
 function check<Value>(schema: z.ZodType<Value>, record: object, noun: string) {
   const parsed = schema.safeParse(record);
   if (parsed.success) return parsed.data;
-  const title = titleOf(record);
+  const title = titleOfRecord(record);
   const subject = title ? `the ${noun} ${quoted(title)}` : `this ${noun}`;
   throw new Refusal(
     `Not saved: ${subject} ${describeProblem(parsed.error, record)}`,

@@ -72,7 +72,7 @@ export const quoted = (text: string) => {
 };
 
 /** The record's name or text, from a record that may be of any shape. */
-export function titleOf(record: unknown): string | undefined {
+export function titleOfRecord(record: unknown): string | undefined {
   const { name, text } = (record ?? {}) as Record<string, unknown>;
   const title = name || text;
   return typeof title === "string" ? title : undefined;

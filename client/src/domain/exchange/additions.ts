@@ -22,7 +22,7 @@ import {
   isUntouchedGuess,
   type PlacedRow,
   rowOfWaiting,
-  titleOf,
+  titleOfRow,
   waitingText,
 } from "./placedRow";
 import { tickedRows } from "./review";
@@ -80,7 +80,7 @@ export function toPlace(
 ): Place | undefined {
   const { point, best, createdAt } = row;
   if (!point) return undefined;
-  const name = cut(titleOf(row), MAX_PLACE_NAME_LENGTH);
+  const name = cut(titleOfRow(row), MAX_PLACE_NAME_LENGTH);
   const otherNames =
     best && best.kind !== "address"
       ? [best.name, ...(best.otherNames ?? [])].filter(other => other !== name)

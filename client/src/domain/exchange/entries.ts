@@ -10,7 +10,7 @@ import {
   isUntouchedGuess,
   type PlacedRow,
   rowOfWaiting,
-  titleOf,
+  titleOfRow,
 } from "./placedRow";
 import type { Row } from "./row";
 
@@ -32,7 +32,7 @@ function waitingKey({ name = "", address = "", link }: Row) {
 
 /** A row with no position can still share an id or an address with a place. */
 const comparable = (row: PlacedRow): Comparable => ({
-  name: titleOf(row),
+  name: titleOfRow(row),
   lat: row.point?.lat ?? Number.NaN,
   lng: row.point?.lng ?? Number.NaN,
   address: row.address,

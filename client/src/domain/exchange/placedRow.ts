@@ -8,12 +8,12 @@ import type { Row } from "./row";
 export type PlacedRow = Row &
   Pick<Placement, "isApproximate" | "best" | "city" | "countryCode">;
 
-export const titleOf = ({ name, address, point, link }: Row) =>
+export const titleOfRow = ({ name, address, point, link }: Row) =>
   name ?? address ?? (point ? formatPoint(point) : (link ?? ""));
 
 /** A waiting place's `text`: its address and link, or else its name. */
 export const waitingText = (row: Row) =>
-  [row.address, row.link].filter(Boolean).join("\n") || titleOf(row);
+  [row.address, row.link].filter(Boolean).join("\n") || titleOfRow(row);
 
 const LINK = /^(?:[a-z.]+:(?:\/\/)?|www\.|maps\.)\S+$/i;
 

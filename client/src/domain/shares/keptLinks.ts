@@ -64,7 +64,7 @@ export const sharedTextOf = ({ name, text }: KeptLink) =>
   name && text.split("\n", 1)[0] !== name ? `${name}\n${text}` : text;
 
 /** What to call it in a list, with no request. */
-export const titleOf = ({ name, text }: KeptLink) =>
+export const titleOfKeptLink = ({ name, text }: KeptLink) =>
   name ?? readLinkOffline(text).name ?? text.split("\n", 1).join();
 
 /** Whether only a request can tell where its link leads. */

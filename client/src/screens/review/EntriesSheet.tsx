@@ -1,7 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { StyleSheet } from "react-native";
 import type { Entry } from "@/domain/exchange/entries";
-import { type PlacedRow, titleOf } from "@/domain/exchange/placedRow";
+import { type PlacedRow, titleOfRow } from "@/domain/exchange/placedRow";
 import { countryName } from "@/domain/places/countries";
 import { cutText } from "@/domain/wording";
 import Row from "@/ui/components/Row";
@@ -33,7 +33,11 @@ export default function EntriesSheet({ title, entries, onClose }: Props) {
         contentContainerStyle={styles.list}
         renderItem={({ item: { rows } }) =>
           rows[0] ? (
-            <Row flush title={titleOf(rows[0])} detail={describeRow(rows[0])} />
+            <Row
+              flush
+              title={titleOfRow(rows[0])}
+              detail={describeRow(rows[0])}
+            />
           ) : null
         }
       />

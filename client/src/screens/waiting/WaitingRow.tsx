@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import Trash from "lucide-react-native/icons/trash";
 import { StyleSheet, View } from "react-native";
-import { removeKeptLink, titleOf } from "@/domain/shares/keptLinks";
+import { removeKeptLink, titleOfKeptLink } from "@/domain/shares/keptLinks";
 import type { KeptLink } from "@/domain/shares/schema";
 import type { SharedPlace } from "@/domain/shares/sharedPlace";
 import { cutText } from "@/domain/wording";
@@ -29,7 +29,10 @@ interface Props {
 export default function WaitingRow({ link, found }: Props) {
   const navigation = useNavigation();
   const commit = useCommit();
-  const title = cutText(link.name ?? found?.name ?? titleOf(link), LINE_LENGTH);
+  const title = cutText(
+    link.name ?? found?.name ?? titleOfKeptLink(link),
+    LINE_LENGTH,
+  );
   const detail = [
     describeTry(found),
     link.lists?.join(", "),

@@ -44,6 +44,12 @@ export function leaveEditsOnClosing(store: DataStore, newId: () => string) {
   };
 }
 
+/** Otherwise the start after an erase would bring them back. */
+export function forgetLeftEdits() {
+  for (const key of Object.keys(localStorage))
+    if (key.startsWith(PREFIX)) localStorage.removeItem(key);
+}
+
 export async function makeLeftEdits(store: DataStore): Promise<void> {
   for (const [key, text] of Object.entries(localStorage)) {
     if (!key.startsWith(PREFIX)) continue;

@@ -10,6 +10,8 @@ export interface Device {
   storage: KeyValueStorage;
   /** Set where what can be fetched again has a place of its own. */
   cache?: Pick<KeyValueStorage, "getItem" | "setItem">;
+  /** Set where a closing page leaves its unsaved edits outside `storage`. */
+  forgetLeftEdits?(): void;
   /** Set where another tab can write to the same storage. */
   sharing?: {
     /** No other tab reads or writes meanwhile. If it rejects, none of its writes landed. */
