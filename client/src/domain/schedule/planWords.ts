@@ -1,4 +1,9 @@
-import { formatDistance, formatDuration, markEstimate } from "@/domain/wording";
+import {
+  formatDistance,
+  formatDuration,
+  joinDetails,
+  markEstimate,
+} from "@/domain/wording";
 import type { TimedLeg } from "./clock";
 import { type Leg, legMinutes } from "./legs";
 import type { PlannedStop } from "./plan";
@@ -13,18 +18,21 @@ export const MODE_NAMES: Record<Leg["mode"], string> = {
 export const formatLegTime = (leg: Leg) =>
   markEstimate(formatDuration(leg.seconds), leg.isEstimate);
 
+/** "clocks +1 h", for a leg that ends on another clock than it began. */
+export function describeClockShift(leg: TimedLeg): string | undefined {
+  const shift = leg.arrivesAt - leg.leavesAt - legMinutes(leg);
+  if (shift === 0) return undefined;
+  return `clocks ${shift > 0 ? "+" : "−"}${formatDuration(Math.abs(shift) * 60)}`;
+}
+
 /** "Walk ≈ 15 min" and "1.1 km", or "Nozomi 21" and "2 h 20 min". */
 export function describeLeg(leg: TimedLeg): { lead: string; detail: string } {
-  const shift = leg.arrivesAt - leg.leavesAt - legMinutes(leg);
-  const clocks =
-    shift === 0
-      ? ""
-      : ` · clocks ${shift > 0 ? "+" : "−"}${formatDuration(Math.abs(shift) * 60)}`;
+  const clocks = describeClockShift(leg);
   return leg.label
-    ? { lead: leg.label, detail: formatLegTime(leg) + clocks }
+    ? { lead: leg.label, detail: joinDetails(formatLegTime(leg), clocks) }
     : {
         lead: `${MODE_NAMES[leg.mode]} ${formatLegTime(leg)}`,
-        detail: formatDistance(leg.meters) + clocks,
+        detail: joinDetails(formatDistance(leg.meters), clocks),
       };
 }
 

@@ -9,6 +9,7 @@ import {
   type TimedStop,
 } from "@/domain/schedule/plan";
 import {
+  describeClockShift,
   describeLeg,
   describeStay,
   returnTitle,
@@ -47,8 +48,11 @@ export default function RestRows({ rest, isPreview }: Props) {
 
   const wayOf = (leg?: TimedLeg) =>
     leg &&
-    describeLeg(leg).lead +
-      (leg.departureTime ? ` at ${clock.writeTime(leg.departureTime)}` : "");
+    joinDetails(
+      describeLeg(leg).lead +
+        (leg.departureTime ? ` at ${clock.writeTime(leg.departureTime)}` : ""),
+      describeClockShift(leg),
+    );
 
   function changeOf({ stop, visit }: TimedStop) {
     if (stop.bookedTime) return visit.lateMinutes === 0 && "Booking kept";

@@ -9,6 +9,7 @@ import {
   type TripPlan,
 } from "@/domain/schedule/plan";
 import {
+  describeClockShift,
   describeLeg,
   describeStay,
   returnTitle,
@@ -86,7 +87,9 @@ function legLine(
     (leg === day.returnHome && returnTitle(leg));
   return {
     time:
-      purpose || leg.mode === "typed" ? formatTime(legMoment(leg)) : undefined,
+      purpose || leg.mode === "typed" || describeClockShift(leg)
+        ? formatTime(legMoment(leg))
+        : undefined,
     title: purpose || lead,
     detail: joinDetails(purpose && lead, detail),
     notes: [],

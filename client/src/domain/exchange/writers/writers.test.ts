@@ -56,6 +56,19 @@ test("a message has each day with its times", () => {
   `);
 });
 
+test("a message says where the clocks change, or its times would not add up", () => {
+  const towns = [
+    { name: "Tui", lat: 42.047, lng: -8.645, countryCode: "ES" },
+    { name: "Valença", lat: 42.03, lng: -8.644, countryCode: "PT" },
+  ].map(aPlace);
+  const plan = zonedPlanOf(tripOf([towns], { startDate: "2027-04-05" }));
+  expect(writePlanMessage(plan, formatTime).split("\n").slice(-3)).toEqual([
+    "09:00  Tui · Stay 1 h",
+    "10:00  Walk ≈ 24 min · 1.9 km · clocks −1 h",
+    "09:24  Valença · Stay 1 h",
+  ]);
+});
+
 test("a message of places has a link to each", () => {
   const place = aPlace({ name: "Well", address: "1 High St", note: "a\r\nb" });
   expect(writePlacesMessage([place])).toMatch(
