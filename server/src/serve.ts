@@ -5,6 +5,7 @@ export async function serve(config: Config): Promise<void> {
   const app = await createApp(config);
   const address = await app.listen({ host: config.HOST, port: config.PORT });
   console.log(`Saved Places is running at ${address}`);
+  // Not `once`: the lock's library ends the process when no other listener is left.
   for (const signal of ["SIGINT", "SIGTERM"])
-    process.once(signal, () => void app.close());
+    process.on(signal, () => void app.close());
 }
