@@ -16,8 +16,8 @@ export interface TownTable {
   facts: Float32Array;
   /** For every name of every town, its hash times `MAX_TOWNS` plus the town; sorted. */
   names: Float64Array;
-  /** "\nNAME\tTOWN" for each main name, to search by its start. */
-  mainNames: string;
+  /** "NAME\tTOWN" for each main name, to search by its start; sorted. */
+  mainNames: string[];
 }
 
 const MAX_TOWNS = 2 ** 20;
@@ -27,6 +27,23 @@ const CANDIDATES = 12;
 const NAMESAKES = 200;
 
 const hashOf = (terms: string[]) => crc32(nameKey(terms)) * MAX_TOWNS;
+
+/** The sorted values from `from` up to, but not including, `to`. */
+function between<Value extends string | number>(
+  sorted: ArrayLike<Value>,
+  from: Value,
+  to: Value,
+) {
+  let [low, high] = [0, sorted.length];
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if ((sorted[middle] as Value) < from) low = middle + 1;
+    else high = middle;
+  }
+  const found: Value[] = [];
+  for (; (sorted[low] ?? to) < to; low++) found.push(sorted[low] as Value);
+  return found;
+}
 
 export async function indexTowns(
   dump: string,
@@ -44,7 +61,7 @@ export async function indexTowns(
     facts.push(entry?.lat ?? 0, entry?.lng ?? 0, entry?.weight ?? 0);
     if (!entry) continue;
     const terms = termsOf(entry.name);
-    mainNames.push(`\n${terms.join(" ")}\t${town}`);
+    mainNames.push(`${terms.join(" ")}\t${town}`);
     const hashes = [terms, ...(entry.otherNames ?? []).map(termsOf)].map(
       hashOf,
     );
@@ -54,7 +71,7 @@ export async function indexTowns(
     offsets: Uint32Array.from(offsets),
     facts: Float32Array.from(facts),
     names: Float64Array.from(names).sort(),
-    mainNames: `${mainNames.join("")}\n`,
+    mainNames: mainNames.sort(),
   };
 }
 
@@ -95,15 +112,9 @@ export function openTownIndex(
   return {
     named(terms) {
       const hash = hashOf(terms);
-      let [low, high] = [0, names.length];
-      while (low < high) {
-        const middle = (low + high) >> 1;
-        if ((names[middle] ?? 0) < hash) low = middle + 1;
-        else high = middle;
-      }
-      const towns = [];
-      for (; (names[low] ?? Infinity) < hash + MAX_TOWNS; low++)
-        towns.push((names[low] ?? 0) - hash);
+      const towns = between(names, hash, hash + MAX_TOWNS).map(
+        name => name - hash,
+      );
       return least(towns, lightness, NAMESAKES);
     },
     holding({ terms, halfTyped }, near) {
@@ -111,12 +122,9 @@ export function openTownIndex(
         " ",
       );
       if (start.length < SHORTEST_START) return [];
-      const towns = [];
-      for (let at = mainNames.indexOf(`\n${start}`); at >= 0; ) {
-        const end = mainNames.indexOf("\n", at + 1);
-        towns.push(Number(mainNames.slice(mainNames.indexOf("\t", at), end)));
-        at = mainNames.indexOf(`\n${start}`, end);
-      }
+      const towns = between(mainNames, start, `${start}\uffff`).map(name =>
+        Number(name.slice(name.indexOf("\t"))),
+      );
       return [
         ...least(towns, lightness, CANDIDATES),
         ...(near ? least(towns, remoteness(near), CANDIDATES) : []),
