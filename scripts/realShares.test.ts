@@ -125,6 +125,6 @@ test.runIf(OSM_FIXTURES)(
     }
     console.log(counts);
     expect(counts.exact / counts.shares).toBeGreaterThan(0.9);
-    expect(counts.wrong).toBe(0);
+    expect(counts).toMatchObject({ wrong: 0, wrongWhenUnmapped: 0 });
   },
 );

@@ -27,6 +27,10 @@ test.each([
   ["Le Louis XV", "Hôtel de Paris, Pl. du Casino, 98000 Monaco"],
   ["Arashiyama Bamboo Forest", "Ukyo Ward, Kyoto, Japan"],
   ["Colosseo", "Roma, Italia"],
+  [
+    "Burj Khalifa",
+    "1 Sheikh Mohammed bin Rashid Blvd - Downtown - Dubai - United Arab Emirates",
+  ],
   ["Times Square", "New York, New York"],
   ["Kyoto", "Japan"],
 ])("a phone's share of %s keeps its name whole and alone", (name, address) => {

@@ -49,8 +49,11 @@ export function splitName(
   const [, code, afterCode] = CODE_FIRST.exec(text) ?? [];
   // Addresses in the Gulf have dashes for commas.
   const dashed = text.split(" - ");
-  if (!code && dashed.length > 2 && countryNamed(dashed.at(-1) ?? ""))
-    return { name: dashed[0], address: dashed.slice(1).join(" - ") };
+  if (!code && dashed.length > 2 && countryNamed(dashed.at(-1) ?? "")) {
+    const [first = "", street = ""] = dashed[0]?.split(", ") ?? [];
+    const name = isStreetLike(street) ? first : (dashed[0] ?? "");
+    return { name, address: text.slice(name.length).replace(/^(?:,| -) /, "") };
+  }
   const parts = (afterCode ?? text).split(/[,،] /);
   // After a plus code comes the name, or else only the code's town.
   const hasTownAfterName =

@@ -5,16 +5,23 @@ import {
 } from "@saved-places/common/coordinates";
 import { findPoints, findSureMatch } from "@saved-places/common/gazetteer";
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
+import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type { LinkReading } from "@saved-places/common/wire/links";
 import { fromGooglePoint, mayBeInChina } from "@/domain/map/china";
+import { isAddressFarFrom } from "@/domain/shares/placing/elsewhere";
 import { readAddress } from "@/domain/shares/placing/fitAddress";
 import {
   HINT_REACH_METERS,
   judgeHits,
+  ON_THE_SPOT_METERS,
   VIEW_REACH_METERS,
 } from "@/domain/shares/placing/judgeHits";
 import { isTradeWord, radiusMeters } from "@/domain/shares/placing/placeKinds";
-import { fullAddress, prepareSought } from "@/domain/shares/placing/sought";
+import {
+  fullAddress,
+  prepareSought,
+  type Sought,
+} from "@/domain/shares/placing/sought";
 import type { Clues, Placement } from "@/domain/shares/sharedPlace";
 import type { Geocoder } from "@/services/geocoder";
 import { findLocality } from "@/services/locality";
@@ -79,6 +86,24 @@ async function keepInCountry(
     : { ...placement, point: town };
 }
 
+/** The gazetteer has no addresses, so only the map can show that a house is not the sight. */
+async function isRefutedByMap(
+  sight: GeocodeHit | undefined,
+  { address = "" }: Clues,
+  sought: Sought,
+  geocoder: Geocoder,
+) {
+  const { near } = sought;
+  if (
+    !sight ||
+    !sought.address?.startsWithDoor ||
+    (near && distanceMeters(near, sight) <= ON_THE_SPOT_METERS)
+  )
+    return false;
+  const { hits } = await geocoder.search(address, sight);
+  return isAddressFarFrom(sight, hits, sought);
+}
+
 /**
  * Looks in the gazetteer and then, if given one and still unsure, asks the
  * geocoder. It never rejects, and with no geocoder it makes no request.
@@ -115,7 +140,12 @@ export async function placeClues(
     ...(mayBeTown ? await findTownsNamed(name, centre) : []),
   ];
   const offline = judgeHits(known, sought);
-  if (isExact(offline) || !geocoder) return keepInCountry(offline, near, town);
+  if (
+    !geocoder ||
+    (isExact(offline) &&
+      !(await isRefutedByMap(offline.best, clues, sought, geocoder)))
+  )
+    return keepInCountry(offline, near, town);
 
   const queries = new Set([
     [name, address].filter(Boolean).join(", "),

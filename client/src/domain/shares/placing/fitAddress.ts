@@ -13,6 +13,7 @@ import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 const HOUSE_NUMBER = /^\d{1,4}[a-z]?$/;
 const POSTCODE =
   /〒|\b[A-Z]{1,2}\d[A-Z\d]?(?: \d[A-Z]{2})?\b|\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b|\b(?:[A-Z]{1,2}-?)?\d{3,6}(?:[- ]\d{2,4})?(?: [A-Z]{2}\b)?/g;
+const NUMBERED_AREA = /ch[oō]me|丁目|\+/i;
 const PROVINCE_CODE = /(?:^| )[A-Z]{2,3}$/;
 
 export interface Street {
@@ -27,6 +28,10 @@ export interface Address {
   towns: string[];
   countryCode?: string;
   hasHouseNumber: boolean;
+  /** Its first part, with no postcode. */
+  firstLine: string;
+  /** That part is a street and number, and not a numbered district: "110 00 Praha 1". */
+  startsWithDoor: boolean;
 }
 
 const streetWordsOf = (text?: string) =>
@@ -59,8 +64,13 @@ export function readAddress(text = ""): Address {
     towns,
     countryCode: countryNamed(bare.at(-1) ?? "") ?? countryNamed(bare[0] ?? ""),
     hasHouseNumber: bare.some(
-      part => /\d/.test(part) && !/ch[oō]me|丁目|\+/i.test(part),
+      part => /\d/.test(part) && !NUMBERED_AREA.test(part),
     ),
+    firstLine: bare[0] ?? "",
+    startsWithDoor:
+      towns.some(town => town !== bare[0] && !countryNamed(town)) &&
+      !NUMBERED_AREA.test(parts[0] ?? "") &&
+      Boolean(streets[0]?.numbers.length),
   };
 }
 

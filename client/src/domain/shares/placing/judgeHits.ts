@@ -3,6 +3,11 @@ import { foldText } from "@saved-places/common/fold";
 import { distanceMeters } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type { Placement } from "@/domain/shares/sharedPlace";
+import {
+  isAddressFarFrom,
+  isAddressOfOtherKind,
+  mayBeSister,
+} from "./elsewhere";
 import { fitStreet, type StreetFit } from "./fitAddress";
 import { fitName, isNickname, NAME_FIT, type NameFit } from "./fitName";
 import {
@@ -21,7 +26,7 @@ export const HINT_REACH_METERS = 11_000;
 /** A map's camera has stood up to 28 km from the place. */
 export const VIEW_REACH_METERS = 30_000;
 /** Half of all ids lie this close. */
-const ON_THE_SPOT_METERS = 150;
+export const ON_THE_SPOT_METERS = 150;
 /** A street's one point can be this far from a house on it. */
 const ALONG_STREET_METERS = 1_200;
 const TOWN_CENTRE_METERS = 700;
@@ -99,6 +104,14 @@ function isTheNamesake(
   if (isArea && sought.address?.hasHouseNumber) return false;
   if (isFixture(hit) && !sought.name.whole.some(word => namesKind(word, hit)))
     return false;
+  if (isWellKnown(hit) && !isOnTheSpot) {
+    const inTown = all.filter(each => each.isInTown).map(each => each.hit);
+    if (
+      isAddressOfOtherKind(hit, sought) ||
+      isAddressFarFrom(hit, inTown, sought)
+    )
+      return false;
+  }
   if (isWellKnown(hit) && !isBusiness(hit)) {
     if (isListed && !isSettlement(hit) && isNickname(sought.name, hit))
       return false;
@@ -139,7 +152,8 @@ function isTheNamesake(
     );
   // A corner house has two addresses.
   if (street === "other-street") return toStreet <= ON_THE_SPOT_METERS;
-  return toStreet === Infinity || toStreet <= ALONG_STREET_METERS;
+  if (toStreet < Infinity) return toStreet <= ALONG_STREET_METERS;
+  return name === NAME_FIT.same || !mayBeSister(hit, sought);
 }
 
 /** 0 if it cannot be taken without asking. The highest wins. */

@@ -15,11 +15,15 @@ const SETTLEMENTS = setOf(
 /** These are named after whatever they stand beside. */
 const FIXTURES =
   setOf(`bus_stop tram_stop platform stop_position subway_entrance
-  parking parking_entrance bicycle_rental taxi information board guidepost toilets atm`);
+  parking parking_entrance bicycle_rental taxi information board guidepost toilets atm
+  chair_lift drag_lift t-bar platter magic_carpet rope_tow`);
 const OFTEN_CHAINS = setOf(`supermarket convenience fuel bank pharmacy
   post_office car_rental clothes kiosk`);
 const CHAIN_NAMES =
   /^(?:starbucks|mcdonald|burger king|kfc|subway|costa|pret a manger|paul$|ibis|novotel|mercure|holiday inn|best western|premier inn|motel one)/i;
+/** The gazetteer lists only the best-known of the branches that these have in one city. */
+const FLAGSHIPS =
+  /^(?:a brasileira|all'antico|angelina|augustiner|bæjarins|bouillon|café du monde|chocolatería|confeitaria|delirium|din tai|figlmüller|fortnum|galeries laf|giolitti|hamleys|joe's|l'antica|liberty|macy's|magnolia|original starbucks|powell's|strand|terminal 21)/i;
 const SIGHT_CATEGORIES: string[] = [
   BUILT_IN.sights,
   BUILT_IN.culture,
@@ -84,11 +88,10 @@ export const isBusiness = (hit: GeocodeHit) =>
     : !isSettlement(hit) &&
       !SIGHT_CATEGORIES.includes(suggestCategory(hit.kind));
 
-/** The gazetteer lists only the best-known branch of a restaurant or a shop. */
 export const mayHaveBranches = (hit: GeocodeHit) =>
   OFTEN_CHAINS.has(hit.kind) ||
   (isBusiness(hit) && CHAIN_NAMES.test(hit.name)) ||
-  (isWellKnown(hit) && isBusiness(hit) && hit.kind !== "hotel");
+  (isWellKnown(hit) && isBusiness(hit) && FLAGSHIPS.test(hit.name));
 
 /** How far from its point one can stand and still be at the place. */
 export const radiusMeters = ({ kind }: GeocodeHit) =>
