@@ -1,5 +1,6 @@
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
+import { type FocusEvent, Platform } from "react-native";
 import Field from "./Field";
 import IconButton from "./IconButton";
 
@@ -18,6 +19,19 @@ export function readWhole(
   return /^\d+$/.test(digits) && value >= min && value <= max
     ? value
     : undefined;
+}
+
+/**
+ * Safari needs the text selected again after the tap. `selectTextOnFocus` does
+ * that even if a key came first, and the next key then replaces it.
+ */
+function selectInBrowser({ target }: FocusEvent) {
+  const input = target as unknown as HTMLInputElement;
+  const { value } = input;
+  input.select();
+  setTimeout(() => {
+    if (input.value === value && input.matches(":focus")) input.select();
+  });
 }
 
 interface Props extends Range {
@@ -43,7 +57,8 @@ export default function NumberField({
     <Field
       label={label}
       inputMode="numeric"
-      selectTextOnFocus
+      selectTextOnFocus={Platform.OS !== "web"}
+      onFocus={Platform.OS === "web" ? selectInBrowser : undefined}
       value={text}
       onChangeText={onChangeText}
       error={
