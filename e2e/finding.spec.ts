@@ -1,4 +1,5 @@
 import { BUILT_IN } from "../client/src/domain/categories/builtIn";
+import { storedValues } from "../client/test/browserPage";
 import { aPlace, aTrip, nextId } from "../client/test/sampleData";
 import {
   box,
@@ -24,8 +25,7 @@ test("with no backend, Kyoto's eight best-known sights become a planned trip", a
   await button(page, "Add manually").click();
   await box(page).pressSequentially("Kyoto");
   await button(page, /^Kyoto Town/).click();
-  for (let sight = 0; sight < 8; sight++)
-    await page.getByRole("checkbox").nth(sight).click();
+  await button(page, "Tick the top 8").click();
   await button(page, "Save 8 places").click();
   await button(page, "Plan a trip").click();
   await expect(page.getByRole("heading", { name: "Kyoto" })).toBeVisible();
@@ -193,4 +193,34 @@ test("the map follows results of the same count, names its pins, and lists a who
     await page.mouse.wheel(0, 3_000);
     await expect(button(page, /^Stall 1 /)).toBeVisible({ timeout: 300 });
   }).toPass({ intervals: [0] });
+});
+
+test("a place that lacks its city gets it at the start", async ({ page }) => {
+  await openApp(page, { places: [aPlace()] }, "/health");
+  await storedValues(page, { savedPlacesUnfilled: "0" });
+  await page.goto("/");
+  await stored(page, "places").toMatchObject([{ city: "Kyoto" }]);
+});
+
+test("among 2,000 places, rows are read in the order shown after a search and a sort", async ({
+  page,
+}) => {
+  const places = Array.from({ length: 2_000 }, (_, at) =>
+    aPlace({
+      name: `Stall ${at}`,
+      createdAt: new Date(at * 1_000).toISOString(),
+    }),
+  );
+  await openApp(page, { places });
+  const rows = button(page, /^Stall/);
+  const expectRows = (...numbers) =>
+    expect(rows).toContainText(numbers.map(at => `Stall ${at}`));
+  await field(page, "Search places").pressSequentially("stall 198");
+  await expectRows(1989, 1988, 1987, 1986);
+  await field(page, "Search places").fill("stall 1999");
+  await expect(rows).toHaveCount(1);
+  await field(page, "Search places").fill("stall 198");
+  await button(page, "Sort and select").click();
+  await button(page, "Sort by name").click();
+  await expectRows(1980, 1981, 1982, 1983);
 });

@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 import type { Data } from "../src/domain/data/data";
 import { spaceOutClicks, storedValues } from "./browserPage";
 import { storedForm } from "./memoryStorage";
-import { dataWith } from "./sampleData";
+import { dataWith, LEFT_UNFILLED } from "./sampleData";
 
 /** Opens the app at `path` in a browser that holds this data. */
 export async function openApp(
@@ -13,6 +13,6 @@ export async function openApp(
   const values = Object.fromEntries(await storedForm(dataWith(parts)));
   await spaceOutClicks(page);
   await page.goto("/health");
-  await storedValues(page, values);
+  await storedValues(page, { ...values, ...LEFT_UNFILLED });
   await page.goto(path);
 }

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { AppState } from "react-native";
 import App from "../App";
 import { loadedForm, storedForm } from "./memoryStorage";
-import { dataWith } from "./sampleData";
+import { dataWith, LEFT_UNFILLED } from "./sampleData";
 
 /** Lets effects, answers and writes finish. */
 export const settle = () => act(() => new Promise(done => setTimeout(done, 0)));
@@ -11,7 +11,10 @@ export const settle = () => act(() => new Promise(done => setTimeout(done, 0)));
 /** Starts the whole app on a phone that holds this data. */
 export async function startApp(parts = {}) {
   await AsyncStorage.clear();
-  await AsyncStorage.multiSet([...(await storedForm(dataWith(parts)))]);
+  await AsyncStorage.multiSet([
+    ...(await storedForm(dataWith(parts))),
+    ...Object.entries(LEFT_UNFILLED),
+  ]);
   render(<App />);
   await settle();
 }

@@ -90,3 +90,6 @@ export function manyPlaces(count: number, seed = 1): Place[] {
     });
   });
 }
+
+/** Stored beside the data, it keeps the app from giving sample places a city at its start. */
+export const LEFT_UNFILLED = { savedPlacesUnfilled: "25000" };

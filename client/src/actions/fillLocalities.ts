@@ -1,7 +1,11 @@
 import type { Locality } from "@saved-places/common/gazetteer";
 import { editRecords } from "@/domain/data/change";
 import type { Job } from "@/domain/data/job";
-import { LOCALITY_FIELDS, lacksField } from "@/domain/places/locality";
+import {
+  LOCALITY_FIELDS,
+  lacksField,
+  lacksLocality,
+} from "@/domain/places/locality";
 import type { Place } from "@/domain/places/schema";
 import type { ActionContext } from "./context";
 
@@ -15,9 +19,7 @@ export async function fillLocalities({
   commit,
   services,
 }: ActionContext): Promise<void> {
-  const lacking = readData().places.filter(place =>
-    LOCALITY_FIELDS.some(field => lacksField(place, field)),
-  );
+  const lacking = readData().places.filter(lacksLocality);
   const found = new Map<Place, Locality>();
   for (const [index, place] of lacking.entries()) {
     if (index % LOOK_UPS_PER_STEP === 0) await services.runJob(pause());

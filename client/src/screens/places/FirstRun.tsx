@@ -63,8 +63,8 @@ export default function FirstRun() {
             No places yet
           </Text>
           <Text tone="secondary" centered>
-            Keep everywhere you want to go in one list, on your phone. No
-            account needed.
+            Keep everywhere you want to go in one list, with no account. Add a
+            town to pick from its best-known sights.
           </Text>
           <Button
             label="Paste link"

@@ -23,6 +23,9 @@ interface Props {
   selected?: ReadonlySet<string>;
 }
 
+/** Keyed by place, rows would move on screen only, and be tabbed and read in the old order. */
+const keyByPosition = (_: Place, index: number) => String(index);
+
 const Separator = () => <Divider inset={PLACE_TEXT_INSET} />;
 
 export default function PlaceList({ selected }: Props) {
@@ -62,10 +65,11 @@ export default function PlaceList({ selected }: Props) {
       ) : (
         <Card flush style={styles.card}>
           <FlashList
+            key={order.by}
             ref={list}
             data={batch}
             extraData={selected}
-            keyExtractor={place => place.id}
+            keyExtractor={keyByPosition}
             keyboardShouldPersistTaps="handled"
             keyboardDismissMode="on-drag"
             maintainVisibleContentPosition={{ disabled: true }}

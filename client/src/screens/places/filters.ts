@@ -10,8 +10,25 @@ const sortedPlacesAtom = atom(get =>
   sortPlaces(get(placesAtom), get(orderAtom)),
 );
 
-const matchesAtom = atom(get =>
-  filterPlaces(get(sortedPlacesAtom), get(filtersAtom), get(categoriesAtom)),
+/** How many places there were when their texts were last all folded. */
+export const preparedCountAtom = atom(0);
+/** A keystroke can fold this many and not be felt. */
+const MOST_UNPREPARED = 300;
+
+/** With more, the words wait for the background job, and typing stays smooth. */
+const isSearchReadyAtom = atom(
+  get => get(placesAtom).length - get(preparedCountAtom) <= MOST_UNPREPARED,
 );
+
+const matchesAtom = atom(get => {
+  const filters = get(filtersAtom);
+  return filterPlaces(
+    get(sortedPlacesAtom),
+    filters.query && !get(isSearchReadyAtom)
+      ? { ...filters, query: "" }
+      : filters,
+    get(categoriesAtom),
+  );
+});
 export const shownPlacesAtom = atom(get => get(matchesAtom).places);
 export const isCloseMatchAtom = atom(get => get(matchesAtom).isClose);

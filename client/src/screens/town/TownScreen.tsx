@@ -23,6 +23,9 @@ import SightRow, { SIGHT_TEXT_INSET } from "./SightRow";
 import TownMap from "./TownMap";
 import { useTown } from "./useTown";
 
+/** About as many sights as a first visit of two days holds. */
+const FIRST_VISIT = 8;
+
 /** A town's best-known sights, to tick and save together. */
 export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
   const { name, lat, lng, isForTrip } = route.params;
@@ -123,6 +126,12 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
         </ResultGroup>
       </PageBody>
       <PageFooter>
+        {ticked.length === 0 && open.length > FIRST_VISIT && (
+          <Button
+            label={`Tick the top ${FIRST_VISIT}`}
+            onPress={() => setTicked(open.slice(0, FIRST_VISIT))}
+          />
+        )}
         {ticked.length === 0 && town && canTick(town) ? (
           <Button
             label={`${isForTrip ? "Add" : "Save"} ${name} itself`}
