@@ -245,7 +245,10 @@ test.each([
       address: "12 Rue Cadet, 75009 Paris, France",
       near: moved(sight, 3_000),
     },
-    answering([mapped]),
+    answering([
+      mapped,
+      { ...sight, name: "Moulin Rouge", address: "Paris", kind: "theatre" },
+    ]),
   );
   expect(isExact(placed) ? placed.best.kind : undefined).toBe(found);
 });

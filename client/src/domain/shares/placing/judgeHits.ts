@@ -104,13 +104,10 @@ function isTheNamesake(
   if (isArea && sought.address?.hasHouseNumber) return false;
   if (isFixture(hit) && !sought.name.whole.some(word => namesKind(word, hit)))
     return false;
-  if (isWellKnown(hit) && !isOnTheSpot) {
+  if (!isOnTheSpot && (isWellKnown(hit) || !isBusiness(hit))) {
     const inTown = all.filter(each => each.isInTown).map(each => each.hit);
-    if (
-      isAddressOfOtherKind(hit, sought) ||
-      isAddressFarFrom(hit, inTown, sought)
-    )
-      return false;
+    if (isAddressFarFrom(hit, inTown, sought)) return false;
+    if (isWellKnown(hit) && isAddressOfOtherKind(hit, sought)) return false;
   }
   if (isWellKnown(hit) && !isBusiness(hit)) {
     if (isListed && !isSettlement(hit) && isNickname(sought.name, hit))
