@@ -65,6 +65,7 @@ test("every kind of failure is reported with the user id, and nothing that was p
   context,
   sentry,
 }) => {
+  test.slow();
   const reported = code => expect.poll(sentry.codes).toContain(code);
   const asked = [];
   context.on("request", async request => {

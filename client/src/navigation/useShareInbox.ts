@@ -39,7 +39,7 @@ export function useShareInbox(
       .find(Boolean);
     const closedId = shownId.current;
     shownId.current = openId;
-    if (openId) return;
+    if (openId || store.get(newLinksAtom).length === 0) return;
     const { nextId, waitingCount } = takeNext(closedId);
     if (waitingCount)
       showToast(
@@ -48,7 +48,7 @@ export function useShareInbox(
     // A browser tab in the background leaves the link to the tab that got it.
     if (nextId && AppState.currentState !== "background")
       navigator.dispatch(StackActions.push("AddPlace", { keptLinkId: nextId }));
-  }, [navigator, takeNext]);
+  }, [navigator, store, takeNext]);
 
   useEffect(() => {
     void retry();
