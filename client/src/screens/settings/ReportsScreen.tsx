@@ -33,9 +33,10 @@ export default function ReportsScreen({ navigation }: ScreenProps<"Reports">) {
       <PageBody>
         <Text>
           A report names the kind of error, where in the app's code it happened,
-          the version, the last few screens and actions, and your user id if you
-          are signed in. It never holds a position, an address, a link, a
-          search, a note, or the name of a place or trip.
+          the version, the last few screens and actions, roughly how many places
+          you have, and your user id if you are signed in. It never holds a
+          position, an address, a link, a search, a note, or the name of a place
+          or trip.
         </Text>
         {hindrance && (
           <Banner
