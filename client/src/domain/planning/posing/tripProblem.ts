@@ -17,10 +17,10 @@ import { allowanceOf, roundingMinutes } from "./dayProblem";
 import { rulesOf, startsOfIdea, startsOfStop, worthOf } from "./visits";
 import { type Way, type Ways, waysAmong } from "./ways";
 
-/** When lunch and dinner begin. Padded legs put the solver's clock a little ahead. */
+/** When lunch and dinner begin. Padded legs put the solver's clock ahead, by about an hour come evening. */
 const MEAL_TIMES: Span[] = [
-  [12 * 60, 13 * 60 + 45],
-  [17 * 60 + 45, 20 * 60 + 30],
+  [12 * 60 + 30, 14 * 60],
+  [18 * 60 + 45, 21 * 60],
 ];
 /** How far past its hours of activity waiting may carry a day. */
 const LONGEST_OVERRUN_MINUTES = 60;
