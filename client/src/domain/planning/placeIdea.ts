@@ -49,13 +49,16 @@ export function placeIdea(
   const day = plan.days[dayIndex];
   if (!day) return undefined;
   const rest = restOfDay(plan, day, at);
+  const ahead = new Set(rest.stops.map(idOf));
   const [best] = freePositions(plan, day.stops)
     .flatMap(position => {
       const stops: PlannedStop[] = [...day.stops];
       stops.splice(position, 0, idea);
       const revised = revise(plan, [[dayIndex, stops]]);
       if (endedTypedLegs(plan, revised).length > 0) return [];
-      const undone = stops.filter(({ stop }) => !stop.doneAt);
+      const undone = stops.filter(
+        entry => entry === idea || ahead.has(idOf(entry)),
+      );
       const after = planDay(plan, rest, undone);
       const all = [
         ...newWarnings(rest, after, limitHours),

@@ -9,7 +9,7 @@ import {
   secondsWithTransfer,
   type TripPlan,
 } from "@/domain/schedule/plan";
-import { restOfDay } from "@/domain/schedule/restOfDay";
+import { restOfDay, stopsAhead } from "@/domain/schedule/restOfDay";
 import { newWarnings, timeWarnings } from "@/domain/schedule/warnings";
 import { LEAST_SAVING_SECONDS } from "./optimizeDay";
 import { allowanceFor, allowanceOf, solveDay } from "./posing/dayProblem";
@@ -29,8 +29,9 @@ export interface Replan {
 function aroundDone(day: PlannedDay, kept: PlannedStop[]): PlannedStop[] {
   const ids = new Set(kept.map(idOf));
   const left = [...kept];
+  const ahead = stopsAhead(day);
   return day.stops.flatMap(entry => {
-    if (entry.stop.doneAt) return entry;
+    if (!ahead.includes(entry)) return entry;
     return (ids.has(idOf(entry)) && left.shift()) || [];
   });
 }

@@ -1,6 +1,7 @@
 import type { Place } from "@/domain/places/schema";
 import { isoDateOfDay } from "@/domain/trips/dates";
-import { type PlannedDay, planDay, type TripPlan } from "./plan";
+import { isStayOrTransport } from "@/domain/trips/stays";
+import { legTo, type PlannedDay, planDay, type TripPlan } from "./plan";
 import { momentAt } from "./zones";
 
 /** The stop that was ticked most recently. */
@@ -10,6 +11,23 @@ export function lastTicked({ stops }: PlannedDay) {
     if (each.stop.doneAt && each.stop.doneAt >= (last?.stop.doneAt ?? ""))
       last = each;
   return last;
+}
+
+/**
+ * The stops still to do. A tick beyond a train or flight shows that it was
+ * taken, so its stations and all before it are behind, ticked or not.
+ */
+export function stopsAhead(day: PlannedDay) {
+  const { stops } = day;
+  const lastDone = stops.map(({ stop }) => !!stop.doneAt).lastIndexOf(true);
+  const arrival = stops
+    .map((_, at) => at <= lastDone && legTo(day, at)?.mode === "typed")
+    .lastIndexOf(true);
+  return stops.filter(
+    ({ stop, place }, at) =>
+      !stop.doneAt &&
+      (at > arrival || (at === arrival && !isStayOrTransport(place))),
+  );
 }
 
 /**
@@ -31,7 +49,7 @@ export function momentOfDay(
 }
 
 /**
- * The stops that are not done, going on from the last one ticked. Times run
+ * The stops still to do, going on from the last one ticked. Times run
  * from `at`, else from that tick, else as planned.
  */
 export function restOfDay(
@@ -54,6 +72,6 @@ export function restOfDay(
       start: last?.place ?? day.start,
       resume: { at: at ?? leftAt ?? day.startsAt, isFromStop: !!last },
     },
-    day.stops.filter(({ stop }) => !stop.doneAt),
+    stopsAhead(day),
   );
 }

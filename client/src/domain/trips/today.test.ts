@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 import { formatTime } from "@/domain/schedule/clockTime";
 import { dayIndexAt } from "@/domain/schedule/tripDay";
 import { inKyoto, kyotoTrip, zonedPlanOf } from "../../../test/kyotoTrip";
-import { aPlace, aTrip } from "../../../test/sampleData";
+import { aPlace, aTrip, stopsAt } from "../../../test/sampleData";
 import { tripOf } from "../../../test/sampleTrips";
 import { nearbyIdeas, todayOf } from "./today";
 import { cueOf, describeBreak } from "./todayWords";
@@ -136,6 +136,25 @@ describe("times run on from the last tick", () => {
     expect(cue(today)).toBe("Leave now");
   });
 
+  test("a tick beyond a train never leads back to the city that it left", () => {
+    const data = kyotoTrip();
+    const sights = ["Marunouchi", "Ginza"].map(name =>
+      aPlace({ name, lat: 35.68, lng: 139.766, countryCode: "JP" }),
+    );
+    const [seen, next] = stopsAt(data.trips[0], 2, sights).map(stop => ({
+      ...stop,
+      position: stop.position + 2,
+    }));
+    data.places.push(...sights);
+    data.tripStops.push(
+      { ...seen, doneAt: inKyoto("14:00", 7).toISOString() },
+      next,
+    );
+    const today = todayOf(zonedPlanOf(data), inKyoto("14:00", 7));
+    expect(today.rest.stops.map(({ place }) => place.name)).toEqual(["Ginza"]);
+    expect(today.brokenByDelay).toEqual([]);
+  });
+
   test("someone who has ticked nothing today is never behind", () => {
     const yesterday = kyotoTrip();
     yesterday.tripStops[5].doneAt = inKyoto("16:00", 5).toISOString();
@@ -164,4 +183,17 @@ test("nearby ideas are the close ones, nearest first", () => {
     "Tea ceremony",
     "Museum of Kyoto",
   ]);
+});
+
+test("it is time to leave for as long as the way takes, also into an earlier zone", () => {
+  const towns = [
+    { lat: 42.047, lng: -8.645, countryCode: "ES" },
+    { lat: 42.03, lng: -8.644, countryCode: "PT" },
+  ].map(aPlace);
+  const data = tripOf([towns], { startDate: "2027-04-05" });
+  data.tripStops[0].doneAt = "2027-04-05T08:00:00.000Z";
+  const cueAt = time =>
+    cue(todayOf(zonedPlanOf(data), new Date(`2027-04-05T${time}+02:00`)));
+  expect(cueAt("10:00")).toBe("Leave now");
+  expect(cueAt("10:30")).toBe("Planned for | 09:24");
 });

@@ -10,6 +10,7 @@ import {
   lastTicked,
   momentOfDay,
   restOfDay,
+  stopsAhead,
 } from "@/domain/schedule/restOfDay";
 import { dayUnderWay } from "@/domain/schedule/tripDay";
 import {
@@ -89,9 +90,10 @@ function worsenedWarnings(before: PlannedDay, after: PlannedDay) {
   );
 }
 
-/** When the plan has the traveler ready to set out for the first stop that is not done. */
+/** When the plan has the traveler ready to set out for the first stop still to do. */
 function plannedReadyAt(day: PlannedDay) {
-  const index = day.stops.findIndex(({ stop }) => !stop.doneAt);
+  const [first] = stopsAhead(day);
+  const index = first ? day.stops.indexOf(first) : -1;
   const last = day.stops[index < 0 ? day.stops.length - 1 : index - 1];
   return last?.visit.leavesAt ?? day.startsAt;
 }

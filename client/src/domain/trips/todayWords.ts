@@ -1,4 +1,5 @@
 import type { FormatTime } from "@/domain/schedule/clockTime";
+import { legMinutes } from "@/domain/schedule/legs";
 import { legTo, type PlannedStop } from "@/domain/schedule/plan";
 import type { TimeWarning, Warning } from "@/domain/schedule/warnings";
 import { formatDuration } from "@/domain/wording";
@@ -30,7 +31,9 @@ export function cueOf(
       remark: `In ${formatMinutes(leaveBy - nowAt)}`,
     };
   const isBehind = behindMinutes >= NOTABLE_DELAY_MINUTES;
-  const lastCall = leg?.mode === "typed" ? leaveBy : arrivesAt;
+  // The arrival may be on another zone's clock.
+  const lastCall =
+    leaveBy + (leg && leg.mode !== "typed" ? legMinutes(leg) : 0);
   if (!leg || nowAt > lastCall)
     return { words: isBehind ? "Expected at" : "Planned for", at: arrivesAt };
   const remark =
