@@ -1,4 +1,5 @@
 import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { leftToRight } from "@/ui/leftToRight";
 import { useTheme } from "@/ui/theme";
 import type { HueName } from "@/ui/tokens/colors";
 import { type TypeVariant, typeScale } from "@/ui/tokens/type";
@@ -17,6 +18,7 @@ export default function Text({
   color,
   centered,
   style,
+  children,
   ...rest
 }: Props) {
   const { colors } = useTheme();
@@ -35,7 +37,9 @@ export default function Text({
         style,
       ]}
       {...rest}
-    />
+    >
+      {typeof children === "string" ? leftToRight(children) : children}
+    </NativeText>
   );
 }
 
