@@ -30,6 +30,7 @@ test.each([
   ['<gpx><wpt lat="1" lon="2"><name>zqmark', ["import-gpx"]],
   ['{"type":"FeatureCollection","features":[{"zqmark', ["import-geoJson"]],
   ['Name,Address\n"zqmark,1', ["import-table"]],
+  ['{"formatVersion":2,"places":[{"zqmark', ["import-export"]],
   ["PK\x03\x04zqmark", ["import-zip"]],
   ["<html>zqmark</html>", []],
   ["", []],

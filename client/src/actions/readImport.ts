@@ -61,7 +61,12 @@ export async function readImport(
         context.services.diagnostics.capture(error, `import-${kind}`),
     );
     if (found.type === "refused") return found;
-    if (found.type === "ownExport") return await readBackup(source, pace);
+    if (found.type === "ownExport") {
+      const outcome = await readBackup(source, pace);
+      if (outcome.type === "refused")
+        context.services.diagnostics.capture(undefined, "import-export");
+      return outcome;
+    }
     const { reviewFileRows } = await loadReviewing();
     const rest = partOf(pace, READING_SHARE, 1);
     const review = await reviewFileRows(

@@ -10,6 +10,7 @@ import {
   type AnyRecord,
   dayIndexIn,
   differingParts,
+  isSameValue,
   type Parts,
   splitRecord,
 } from "@/domain/data/recordParts";
@@ -101,7 +102,7 @@ export function previewImport(before: Data, after: Data): ImportPreview {
       const old = unmatched.get(record.id);
       unmatched.delete(record.id);
       if (!old) addedCount += 1;
-      if (!old || old === record) continue;
+      if (!old || isSameValue(old, record)) continue;
       const [oldParts, newParts] = [splitRecord(old), splitRecord(record)];
       const differing = differingParts(oldParts, newParts);
       const parts = differing.filter(part => !PLAN_FIELDS.has(part));

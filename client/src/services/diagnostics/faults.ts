@@ -21,7 +21,7 @@ export type FaultCode =
   | "share-read"
   | "sign-in"
   | "test"
-  | `import-${FileKind}`
+  | `import-${FileKind | "export"}`
   | `link-${Family}`;
 
 /** A screen or an action, by its name in our code. Never the user's text. */
