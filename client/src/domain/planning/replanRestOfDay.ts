@@ -17,6 +17,9 @@ import { isMeal } from "./posing/tripProblem";
 import { worthOf } from "./posing/visits";
 import { changeInto, idOf, isHarmless, revise } from "./revision";
 
+/** Against a minute of travel. Without it, an afternoon would be idled away to save a short ride. */
+const WAITING_COST = 0.5;
+
 export interface Replan {
   /** The stops still to do, in their new order. */
   kept: PlannedStop[];
@@ -80,6 +83,7 @@ export function* replanRestOfDay(
           ? undefined
           : worthOf(entry, stops.length),
       comparesEstimates: true,
+      waitingCost: WAITING_COST,
     });
     if (!kept) continue;
     const after = planDay(plan, rest, kept);

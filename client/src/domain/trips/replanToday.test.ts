@@ -41,6 +41,12 @@ test("applied long after the last tick, the times are still the preview's", () =
   expect(listed(after.rest)).toEqual(listed(replan.rest));
 });
 
+test("the hours before a booking are used, though waiting would save a ride", () => {
+  const ticks = { "Kinkaku-ji": "11:10", "Nishiki Market": "13:00" };
+  const [first] = replanAt("14:40", ticks).replan.rest.stops;
+  expect(first.place.name).toBe("Nijō Castle");
+});
+
 test("with nothing ticked, the day starts from now", () => {
   const { replan, after } = replanAt("13:00");
   expect(formatTime(after.day.startsAt)).toBe("13:00");

@@ -44,6 +44,7 @@ export interface DayQuestion {
   keepsOrder?: boolean;
   /** Orders are compared without any road times, when only some legs have them. */
   comparesEstimates?: boolean;
+  waitingCost?: number;
   effort?: number;
 }
 
@@ -185,6 +186,7 @@ export function* solveDay(
       },
     ],
     keepsOrder: question.keepsOrder,
+    waitingCost: question.waitingCost,
     needsRequired: true,
     effort: question.effort ?? EFFORT,
   });
