@@ -24,14 +24,15 @@ export async function addReviewedPlaces(
   const entries = isCurrent
     ? review.entries
     : await gatherEntries(review.rows, data, partOf(pace, 0, 0.4));
-  const { places, waiting, change } = await prepareAdditions(
+  const { places, waiting, changes } = await prepareAdditions(
     entries,
     unticked,
     { now: new Date().toISOString(), newId: context.services.newId },
-    partOf(pace, 0.4, 1),
+    partOf(pace, 0.4, 0.7),
   );
   const counts = { placeCount: places.length, waitingCount: waiting.length };
-  const result = await commitImport(context, change, {
+  const result = await commitImport(context, changes, {
+    pause: partOf(pace, 0.7, 1).rest,
     keepsRestorePoint:
       review.fileName !== undefined && places.length + waiting.length > 0,
   });

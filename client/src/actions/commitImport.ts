@@ -1,14 +1,14 @@
 import type { Change } from "@/domain/data/change";
-import type { CommitOptions, CommitResult } from "@/store/dataStore";
+import type { CommitResult, StepOptions } from "@/store/dataStore";
 import type { ActionContext } from "./context";
 
-/** Answers once the change is stored. One that the device has no room for is taken back. */
+/** Answers once the changes are stored. If the device has no room, they are taken back. */
 export async function commitImport(
   context: ActionContext,
-  change: Change,
-  options: CommitOptions,
+  changes: readonly Change[],
+  options: StepOptions,
 ): Promise<CommitResult> {
-  const result = context.commit(change, options);
+  const result = await context.commitInSteps(changes, options);
   if (!result.ok || (await context.flush())) return result;
   result.undo();
   return {

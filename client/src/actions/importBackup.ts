@@ -13,7 +13,7 @@ export function importBackup(
   choice: ImportChoice,
 ): Promise<CommitResult> {
   const combine = choice === "merge" ? mergeData : replaceData;
-  return commitImport(context, data => combine(data, file), {
+  return commitImport(context, [data => combine(data, file)], {
     keepsTimestamps: true,
     keepsRestorePoint: true,
   });

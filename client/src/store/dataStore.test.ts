@@ -237,6 +237,33 @@ describe("the write path", () => {
     expect(app.data.places[0]).toEqual({ ...places[0], city: "Santos" });
   });
 
+  test("a change in steps shows whole or not at all, and keeps an edit made meanwhile", async () => {
+    const app = await launch((await diskWith(small)).storage);
+    const add = place => data => ({ ...data, places: [...data.places, place] });
+    const [first, second] = manyPlaces(2);
+    const refused = await app.commitInSteps(
+      [add(first), add({ ...second, lat: 99 })],
+      {},
+    );
+    expect([refused.ok, app.data]).toEqual([false, small]);
+
+    const result = await app.commitInSteps([add(first), add(second)], {
+      async pause(share) {
+        expect(app.data.places).toHaveLength(3);
+        if (share > 0) app.commit(patch("places", { note: "Meanwhile" }));
+      },
+    });
+    expect(app.data.places).toMatchObject([
+      { note: "Meanwhile" },
+      {},
+      {},
+      first,
+      second,
+    ]);
+    result.undo();
+    expect(app.data.places).toMatchObject([{ note: "Meanwhile" }, {}, {}]);
+  });
+
   test("a transaction that fails at its end is tried again in full", async () => {
     const disk = await diskWith(small);
     let isFull = false;

@@ -1,5 +1,5 @@
 import { admitChange } from "@/domain/data/admitChange";
-import type { Change } from "@/domain/data/change";
+import { type Change, inOneStep } from "@/domain/data/change";
 import type { Data } from "@/domain/data/data";
 import { replayEdits } from "@/domain/data/replay";
 import { COLLECTION_NAMES, KEY_PREFIX } from "@/domain/data/storageKeys";
@@ -26,9 +26,19 @@ export interface CommitOptions {
   keepsRestorePoint?: boolean;
 }
 
+export interface StepOptions extends CommitOptions {
+  /** Awaited before each step, with the share that is done. */
+  pause?: (share: number) => Promise<void>;
+}
+
 export interface DataStore {
   /** The one write path. Data changes at once, and storage follows. */
   commit(change: Change, options?: CommitOptions): CommitResult;
+  /** For a change too large for one frame. Nothing shows until the last step, and then all of it does. */
+  commitInSteps(
+    steps: readonly Change[],
+    options: StepOptions,
+  ): Promise<CommitResult>;
   /** Saves now, and tells whether every commit so far is in storage. */
   flush(): Promise<boolean>;
   /** What storage holds, and what it will hold after the next save. */
@@ -124,23 +134,32 @@ export async function openDataStore({
     return queue;
   }
 
-  function commit(change: Change, options: CommitOptions = {}): CommitResult {
-    const { keepsTimestamps, keepsRestorePoint } = options;
-    const before = current.data;
+  /** The layout after a change, or why it is refused. */
+  function prepare(
+    base: Layout,
+    change: Change,
+    { keepsTimestamps }: CommitOptions,
+  ): Layout | string {
     const now = new Date().toISOString();
-    const result = change(before, { now, newId });
-    let after = before;
-    if (result !== before) {
-      const admitted = admitChange(
-        before,
-        result,
-        keepsTimestamps ? undefined : now,
-      );
-      if (!admitted.ok) return admitted;
-      after = admitted.data;
-      const next = layOut(current, after);
-      const reason = findExcess(current, next);
-      if (reason) return { ok: false, reason };
+    const result = change(base.data, { now, newId });
+    if (result === base.data) return base;
+    const admitted = admitChange(
+      base.data,
+      result,
+      keepsTimestamps ? undefined : now,
+    );
+    if (!admitted.ok) return admitted.reason;
+    const next = layOut(base, admitted.data);
+    return findExcess(base, next) ?? next;
+  }
+
+  function publish(
+    next: Layout | string,
+    { keepsTimestamps, keepsRestorePoint }: CommitOptions,
+  ): CommitResult {
+    if (typeof next === "string") return { ok: false, reason: next };
+    const [before, after] = [current.data, next.data];
+    if (next !== current) {
       if (keepsRestorePoint) restorePoint = current;
       current = next;
       onData(after);
@@ -155,6 +174,23 @@ export async function openDataStore({
     return { ok: true, undo };
   }
 
+  const commit: DataStore["commit"] = (change, options = {}) =>
+    publish(prepare(current, change, options), options);
+
+  const commitInSteps: DataStore["commitInSteps"] = async (steps, options) => {
+    const start = current;
+    let draft: Layout | string = start;
+    for (const [index, step] of steps.entries()) {
+      if (typeof draft === "string") break;
+      await options.pause?.(index / steps.length);
+      draft = prepare(draft, step, options);
+    }
+    // Whatever else was committed meanwhile must stay.
+    return current === start
+      ? publish(draft, options)
+      : commit(inOneStep(...steps), options);
+  };
+
   const afterSaving = <Result>(
     work: (storage: KeyValueStorage) => Promise<Result>,
   ) => queue.then(() => withStorage(work));
@@ -165,6 +201,7 @@ export async function openDataStore({
   if (isBehind) void flush();
   return {
     commit,
+    commitInSteps,
     flush,
     unsavedEdits: () => ({ from: saved.layout.data, to: current.data }),
     restorePointTime: () => afterSaving(restorePointTime),

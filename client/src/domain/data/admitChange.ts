@@ -2,7 +2,6 @@ import type * as z from "zod";
 import { settingsSchema } from "@/domain/settings/schema";
 import type { TripStop } from "@/domain/trips/schema";
 import { editRecords } from "./change";
-import { wasCheckedAhead } from "./checkedAhead";
 import { type Data, LIST_NAMES, type ListName, recordSchema } from "./data";
 import { indexById } from "./grouping";
 import {
@@ -99,9 +98,7 @@ function admitList(
   for (const { previous, next, index } of differences(before, after)) {
     if (!next) continue;
     const stamped = previous ? stamp(previous, next) : next;
-    admitted[index] = wasCheckedAhead(stamped)
-      ? stamped
-      : check(recordSchema(name), stamped, noun);
+    admitted[index] = check(recordSchema(name), stamped, noun);
     if (previous) continue;
     addedIds.add(next.id);
     addedCount += 1;

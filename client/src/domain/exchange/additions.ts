@@ -5,7 +5,6 @@ import {
   type ChangeContext,
   editRecords,
 } from "@/domain/data/change";
-import { checkAhead } from "@/domain/data/checkedAhead";
 import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
 import { withLists } from "@/domain/lists/lists";
 import {
@@ -30,6 +29,7 @@ import { tickedRows } from "./review";
 const MAX_ADDRESS_LENGTH = 1_000;
 const MAX_LINK_LENGTH = MAX_SHARED_TEXT_LENGTH - MAX_ADDRESS_LENGTH - 1;
 const MAX_LISTS_OF_A_PLACE = 200;
+const BATCH_SIZE = 1_000;
 
 const cut = (text: string, length: number) =>
   text.length > length ? cutText(text.slice(0, 2 * length + 8), length) : text;
@@ -142,11 +142,16 @@ const addFromRows = (own: Place | KeptLink, rows: PlacedRow[]) => ({
   ),
 });
 
+const inBatches = <Item>(items: Item[], changeFor: (batch: Item[]) => Change) =>
+  Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
+    changeFor(items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE)),
+  );
+
 export interface Additions {
   places: Place[];
   waiting: KeptLink[];
-  /** Adds them, and what the rows tell of places that the app already holds. */
-  change: Change;
+  /** They add them, and what the rows tell of places that the app already holds, a batch each. */
+  changes: Change[];
 }
 
 export async function prepareAdditions(
@@ -177,8 +182,8 @@ export async function prepareAdditions(
     const row = joinRows(best, rows);
     const id = newId();
     const place = toPlace(row, id, now);
-    if (place) return void places.push(checkAhead("places", place));
-    const link: KeptLink = {
+    if (place) return void places.push(place);
+    waiting.push({
       id,
       text: waitingText(row),
       name: row.name,
@@ -187,24 +192,39 @@ export async function prepareAdditions(
       isFavorite: row.isFavorite || undefined,
       createdAt: now,
       updatedAt: now,
-    };
-    waiting.push(checkAhead("keptLinks", link));
+    });
   });
 
-  const change: Change = data => ({
+  const updateKnown =
+    (ids: string[]): Change =>
+    data => ({
+      ...data,
+      places: editRecords(data.places, ids, place => {
+        const { best, rows = [] } = known.get(place.id) ?? {};
+        return {
+          ...addFromRows(place, rows),
+          ...(best && !best.isApproximate && improvePin(place, best)),
+        };
+      }),
+      keptLinks: editRecords(data.keptLinks, ids, link =>
+        addFromRows(link, known.get(link.id)?.rows ?? []),
+      ),
+    });
+  const dropPinned: Change = data => ({
     ...data,
-    places: editRecords(data.places, known.keys(), place => {
-      const { best, rows = [] } = known.get(place.id) ?? {};
-      return {
-        ...addFromRows(place, rows),
-        ...(best && !best.isApproximate && improvePin(place, best)),
-      };
-    }).concat(places),
-    keptLinks: editRecords(data.keptLinks, known.keys(), link =>
-      addFromRows(link, known.get(link.id)?.rows ?? []),
-    )
-      .filter(link => !pinnedAtLast.has(link.id))
-      .concat(waiting),
+    keptLinks: data.keptLinks.filter(link => !pinnedAtLast.has(link.id)),
   });
-  return { places, waiting, change };
+  const changes = [
+    dropPinned,
+    ...inBatches([...known.keys()], updateKnown),
+    ...inBatches(places, batch => data => ({
+      ...data,
+      places: data.places.concat(batch),
+    })),
+    ...inBatches(waiting, batch => data => ({
+      ...data,
+      keptLinks: data.keptLinks.concat(batch),
+    })),
+  ];
+  return { places, waiting, changes };
 }

@@ -1,4 +1,3 @@
-import { takeLine } from "@/domain/data/checkedAhead";
 import { FORMAT_VERSION } from "@/domain/data/data";
 
 /** Small pages keep an edit cheap: only the pages that it touches are saved. */
@@ -33,7 +32,7 @@ export function pageBytes(page: Page): number {
 }
 
 function cutIntoPages(records: readonly object[]): Page[] {
-  const lines = records.map(takeLine);
+  const lines = records.map(record => JSON.stringify(record));
   const total = lines.reduce((sum, line) => sum + line.length, 0);
   const limit = total <= SPLIT_CHARS ? SPLIT_CHARS : PAGE_CHARS;
   const pages: Page[] = [];
