@@ -78,6 +78,7 @@ describe("finding by name", () => {
     " ?! ",
     "fukuoka castle ruins hotel",
     "hammer museum",
+    "quoll",
     "x".repeat(5_000),
   ])("%.30s gives nothing", async query =>
     expect(await findByName(query)).toEqual([]),

@@ -20,7 +20,7 @@ export interface Correction {
 /** A short word alone is one slip from many, and few people miss the first letter. */
 function fameNeeded(typed: string, meant: string, isAlone: boolean): number {
   if (!isAlone) return 0;
-  if (typed.length < 5)
+  if (typed.length < 5 || meant.length < 4)
     return typed.length > 3 && typed[0] === meant[0] ? 7 : Infinity;
   return typed[0] === meant[0] || typed.length > 7 ? 0 : 6.2;
 }
