@@ -9,7 +9,7 @@ export default defineConfig({
   test: {
     include: ["{client,common,server,scripts}/**/*.test.ts"],
     setupFiles: ["client/test/seedProperties.ts"],
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    testTimeout: 300_000,
+    hookTimeout: 300_000,
   },
 });

@@ -42,7 +42,7 @@ const project = platform => {
 
 module.exports = {
   projects: ["ios", "android"].map(project),
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   // React Navigation logs from its timers after each test.
   silent: true,
 };

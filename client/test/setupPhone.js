@@ -1,7 +1,8 @@
 // Stand-ins for the native modules that every screen needs.
 const { configure } = require("@testing-library/react-native");
 
-configure({ asyncUtilTimeout: 10_000 });
+// A wait may include transforming a module that loads on first use.
+configure({ asyncUtilTimeout: 60_000 });
 
 // Seeing Node's Buffer, which no phone has, @exodus/bytes takes Expo's
 // UTF-8-only TextDecoder for Node's own.
