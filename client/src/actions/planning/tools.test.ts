@@ -12,7 +12,7 @@ import { readPlan } from "./readPlan";
 
 vi.mock("@/store/device", async () => {
   const { memoryStorage } = await import("../../../test/memoryStorage");
-  return { cacheStorage: memoryStorage() };
+  return { device: { storage: memoryStorage(new Map()) } };
 });
 afterEach(() => vi.useRealTimers());
 
