@@ -7,12 +7,13 @@ const config = getSentryExpoConfig(__dirname, {
   enableSourceContextInDevelopment: false,
 });
 
-// Settings are inlined into transformed files, so they must key the cache.
-config.cacheVersion = JSON.stringify(
+// Settings and the app's config are inlined into transformed files, so they must key the cache.
+config.cacheVersion = JSON.stringify([
+  require("./app.json"),
   Object.entries(process.env).filter(([name]) =>
     name.startsWith("EXPO_PUBLIC_"),
   ),
-);
+]);
 config.resolver.assetExts.push("woff2");
 
 // Metro keeps unused exports, and zod's other languages are a large share of it.
