@@ -81,27 +81,42 @@ export function findHeader(text: string): Header | undefined {
   return best;
 }
 
-function parseBody(text: string, header: Header): string[][] {
+function parseBody(
+  text: string,
+  header: Header,
+  pace: Pace,
+): Promise<string[][]> {
   if (OVERLONG_LINE.test(text)) throw new Refusal(REFUSALS.tooWide);
   const body: string[][] = [];
   const headerText = header.cells.join();
   let row = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: header.separator,
-    newline: "\n",
-    // Its fast mode splits the whole text before any limit can stop it.
-    fastMode: false,
-    step({ data: cells, errors }) {
-      if (row++ <= header.row || isBlank(cells)) return;
-      if (errors.length > 0) throw new Refusal(REFUSALS.brokenQuote(row));
-      // Its values would land in the wrong columns.
-      if (!isBlank(cells.slice(header.cells.length)))
-        throw new Refusal(REFUSALS.extraCells(row));
-      if (cells[0] === header.cells[0] && cells.join() === headerText) return;
-      if (body.push(cells) > MAX_PLACES) throw new Refusal(REFUSALS.tooMany);
-    },
-  });
-  return body;
+  function take({ data: cells, errors }: Papa.ParseStepResult<string[]>) {
+    if (row++ <= header.row || isBlank(cells)) return;
+    if (errors.length > 0) throw new Refusal(REFUSALS.brokenQuote(row));
+    // Its values would land in the wrong columns.
+    if (!isBlank(cells.slice(header.cells.length)))
+      throw new Refusal(REFUSALS.extraCells(row));
+    if (cells[0] === header.cells[0] && cells.join() === headerText) return;
+    if (body.push(cells) > MAX_PLACES) throw new Refusal(REFUSALS.tooMany);
+  }
+  return new Promise((resolve, reject) =>
+    Papa.parse<string[]>(text, {
+      delimiter: header.separator,
+      newline: "\n",
+      // Its fast mode splits the whole text before any limit can stop it.
+      fastMode: false,
+      step(parsed, parser) {
+        take(parsed);
+        if (!pace.isDue()) return;
+        parser.pause();
+        pace
+          .rest(0)
+          .then(() => parser.resume())
+          .catch(reject);
+      },
+      complete: () => resolve(body),
+    }),
+  );
 }
 
 /** Mapstr writes local time, month first: "7/25/22 8:15". */
@@ -128,7 +143,7 @@ export async function readCsv(
   const isFavorite = isTakeoutList && FAVORITES_LIST.test(foldText(title));
   const reading = emptyReading();
   await forEachPaced(
-    parseBody(withPlainLineEnds(text), header),
+    await parseBody(withPlainLineEnds(text), header, pace),
     pace,
     cells => {
       const row = readFields(
