@@ -21,7 +21,7 @@ export const USUAL_PADDING = 1.5;
  * afford more of it, and more ideas than any trip's days hold need no more.
  */
 const effortFor = (ideaCount: number) =>
-  0.22 * Math.min(3, Math.max(0.8, 40 / ideaCount), 500 / ideaCount);
+  0.22 * Math.min(3, Math.max(0.6, 40 / ideaCount), 500 / ideaCount);
 
 export interface FillOptions {
   limitHours: number;
