@@ -19,7 +19,7 @@ import ReviewScreen from "@/screens/review/ReviewScreen";
 import ReportsScreen from "@/screens/settings/ReportsScreen";
 import SignInScreen from "@/screens/signIn/SignInScreen";
 import SuggestionsScreen from "@/screens/suggestions/SuggestionsScreen";
-import TodayScreen from "@/screens/today/TodayScreen";
+import DayUnderWayScreen from "@/screens/today/DayUnderWayScreen";
 import TownScreen from "@/screens/town/TownScreen";
 import TripEditorScreen from "@/screens/tripEditor/TripEditorScreen";
 import TripMapScreen from "@/screens/tripMap/TripMapScreen";
@@ -97,7 +97,7 @@ export default function RootNavigator() {
 
         <Stack.Screen name="TripEditor" component={TripEditorScreen} />
         <Stack.Screen name="TripMap" component={TripMapScreen} />
-        <Stack.Screen name="Today" component={TodayScreen} />
+        <Stack.Screen name="Today" component={DayUnderWayScreen} />
         <Stack.Screen name="Suggestions" component={SuggestionsScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="Reports" component={ReportsScreen} />

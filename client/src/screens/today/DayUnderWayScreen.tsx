@@ -10,7 +10,7 @@ import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
 import TodayPage from "./TodayPage";
 
-export default function TodayScreen({
+export default function DayUnderWayScreen({
   route,
   navigation,
 }: ScreenProps<"Today">) {
