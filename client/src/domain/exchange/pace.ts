@@ -1,4 +1,4 @@
-const SLICE_MS = 12;
+import { SLICE_MS } from "@/domain/data/job";
 
 /** Lets long work give way to the screen, and tell how far it is. */
 export interface Pace {

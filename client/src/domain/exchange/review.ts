@@ -44,7 +44,7 @@ export const tickedRows = ({ rows }: Entry, unticked: ReadonlySet<string>) =>
 
 export type Outcome = "ready" | "approximate" | "saved" | "waiting";
 
-export function outcomeOf({ rows: [best], saved, waiting }: Entry): Outcome {
+function outcomeOf({ rows: [best], saved, waiting }: Entry): Outcome {
   if (saved || (waiting && !best?.point)) return "saved";
   if (!best?.point) return "waiting";
   return best.isApproximate ? "approximate" : "ready";

@@ -14,7 +14,7 @@ export const minutesOf = (time: string) =>
 
 const twoDigits = (value: number) => String(value).padStart(2, "0");
 
-export const daysPastMidnight = (minutes: number) =>
+const daysPastMidnight = (minutes: number) =>
   Math.floor(minutes / MINUTES_PER_DAY);
 
 /** 570 gives "09:30", as times are stored. */

@@ -15,7 +15,7 @@ export const shortWeekday = (weekday: number) =>
   WEEKDAY_NAMES[weekday]?.slice(0, 3) ?? "";
 
 /** "09:30–17:00", "all day" or "closed". */
-export function formatRanges(ranges: OpeningHours[number], format: FormatTime) {
+function formatRanges(ranges: OpeningHours[number], format: FormatTime) {
   const write = (time: string) => format(minutesOf(time) % MINUTES_PER_DAY);
   const texts = ranges.map(([opens, closes]) =>
     write(opens) === write(closes) && minutesOf(opens) === 0

@@ -9,7 +9,7 @@ const MS_PER_DAY = 86_400_000;
 /** 1 January 1970 was a Thursday. */
 const EPOCH_WEEKDAY = 3;
 
-export const wrapWeekday = (weekday: number) => ((weekday % 7) + 7) % 7;
+const wrapWeekday = (weekday: number) => ((weekday % 7) + 7) % 7;
 
 /** Monday is 0. An undated trip has no weekdays, so its hours never count. */
 export const weekdayOf = (

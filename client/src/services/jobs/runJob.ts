@@ -1,6 +1,4 @@
-import type { Job } from "@/domain/data/job";
-
-const SLICE_MS = 12;
+import { type Job, SLICE_MS } from "@/domain/data/job";
 
 const nextTask = () => new Promise(done => setTimeout(done, 0));
 

@@ -4,7 +4,7 @@ import { forEachPiece, type Pace } from "@/domain/exchange/pace";
 import { REFUSALS, Refusal } from "@/domain/exchange/refusals";
 import type { Reading } from "@/domain/exchange/row";
 
-export const MAX_XML_DEPTH = 100;
+const MAX_XML_DEPTH = 100;
 
 export interface XmlElement {
   /** Without its prefix, since apps use several namespaces for one format. */

@@ -3,7 +3,7 @@ import type { Tour } from "./problem";
 import { NONE, ROUNDING, type Tables } from "./Tables";
 
 /** A journey's transfers cost a little less, so that days break at long legs. */
-export const TRANSFER_SHARE = 0.9;
+const TRANSFER_SHARE = 0.9;
 
 /** A visit with preferred times earns a day this much, and costs it if the last one was within the spacing. */
 const WELCOME = 20;
