@@ -11,7 +11,7 @@ test("acceptance check 11: one multi-region proposal, and a double tap on Create
   await expect(page.getByText("3 places · 1 day")).toBeVisible();
   await expect(page.getByText("Multi-region")).toBeVisible();
   await button(page, "Create").dblclick();
-  await expect(button(page, /^Drive ≈/)).toHaveCount(2);
+  await expect(button(page, /^Transit ≈/)).toHaveCount(2);
   await expect
     .poll(() => storedData(page))
     .toMatchObject({

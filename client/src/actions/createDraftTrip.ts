@@ -1,7 +1,7 @@
 import { inOneStep } from "@/domain/data/change";
 import { MAX_STOPS_PER_TRIP } from "@/domain/data/limits";
 import type { Place } from "@/domain/places/schema";
-import { draftTrip, fewestDays } from "@/domain/planning/drafts";
+import { draftTrip, fewestDays, needsTransit } from "@/domain/planning/drafts";
 import { describeDraft } from "@/domain/planning/toolWords";
 import type { CommitResult } from "@/store/dataStore";
 import { loadConditionsAtom } from "@/store/planConditions";
@@ -36,33 +36,25 @@ export async function createDraftTrip(
     .slice(0, MAX_STOPS_PER_TRIP)
     .map(place => ({ id: newId(), placeId: place.id }));
   const data = context.readData();
-  const drafted = (days: number) =>
-    draftTrip(
+  const limitHours = data.settings.dailyLimitHours;
+  const addsTransit = needsTransit(data.settings, places);
+  const draftOf = (dayCount: number) =>
+    draftTrip({ tripId, title, dayCount, stops, addsTransit });
+  const planOf = (dayCount: number) =>
+    readPlan(
+      context,
       tripId,
-      title,
-      days,
-      stops,
-    )(data, {
-      now: new Date().toISOString(),
-      newId,
-    });
+      draftOf(dayCount)(data, { now: new Date().toISOString(), newId }),
+    );
 
-  const days =
-    dayCount ??
-    (await runJob(
-      fewestDays(
-        count => readPlan(context, tripId, drafted(count)),
-        data.settings.dailyLimitHours,
-      ),
-    ));
-  const filling = await fillByRoads(context, drafted(days), tripId);
+  const days = dayCount ?? (await runJob(fewestDays(planOf, limitHours)));
+  const plan = planOf(days);
+  const filling = plan && (await fillByRoads(context, plan, limitHours));
 
   if (!filling || !isWanted()) return undefined;
   return {
     tripId,
-    result: context.commit(
-      inOneStep(draftTrip(tripId, title, days, stops), filling.change),
-    ),
+    result: context.commit(inOneStep(draftOf(days), filling.change)),
     notice: describeDraft(filling, places.length > stops.length),
   };
 }

@@ -22,13 +22,15 @@ export async function fillTrip(
 ): Promise<FillOutcome> {
   await context.atoms.set(loadConditionsAtom);
   const data = context.readData();
-  const filling = await fillByRoads(context, data, tripId);
-  if (!filling || hasTripChanged(context, tripId, data))
-    return { notice: TRIP_CHANGED };
-  const before = readPlan(context, tripId);
+  const plan = readPlan(context, tripId);
+  if (!plan) return { notice: TRIP_CHANGED };
+  const limitHours = data.settings.dailyLimitHours;
+  const filling = await fillByRoads(context, plan, limitHours);
+
+  if (hasTripChanged(context, tripId, data)) return { notice: TRIP_CHANGED };
   const result =
     filling.placedCount > 0 ? context.commit(filling.change) : undefined;
-  if (before && result?.ok) reportBrokenPlan(context, "fillTrip", before);
+  if (result?.ok) reportBrokenPlan(context, "fillTrip", plan);
   return {
     notice: describeFilling(filling),
     result,

@@ -4,7 +4,7 @@ import {
 } from "@/domain/planning/optimizeDay";
 import { describeOptimized } from "@/domain/planning/toolWords";
 import type { FormatTime } from "@/domain/schedule/clockTime";
-import { planDays } from "@/domain/schedule/plan";
+import { planWith } from "@/domain/schedule/plan";
 import type { CommitResult } from "@/store/dataStore";
 import { loadConditionsAtom } from "@/store/planConditions";
 import type { ActionContext } from "./context";
@@ -43,24 +43,14 @@ export async function optimizeOrder(
     ROAD_WAIT_MS,
     askRoadsOfDay(router, shown, shownDay),
   );
-  const conditions = { ...shown, roadTimes: roads ?? shown.roadTimes };
-  const days = planDays(
-    conditions,
-    shown.days.map(day => day.stops),
-  );
+  const plan = roads ? planWith(shown, { roadTimes: roads }) : shown;
   const limitHours = data.settings.dailyLimitHours;
   const found = await runJob(
-    optimizeDay(
-      { ...conditions, days },
-      days[dayIndex] ?? shownDay,
-      limitHours,
-      !!roads,
-    ),
+    optimizeDay(plan, plan.days[dayIndex] ?? shownDay, limitHours, !!roads),
   );
 
   if (hasTripChanged(context, tripId, data)) return { notice: TRIP_CHANGED };
   const result = found.change && context.commit(found.change);
-  if (result?.ok)
-    reportBrokenPlan(context, "optimizeOrder", { ...conditions, days });
+  if (result?.ok) reportBrokenPlan(context, "optimizeOrder", plan);
   return { notice: describeOptimized(found, !roads, formatTime), result };
 }

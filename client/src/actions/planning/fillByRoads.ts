@@ -1,5 +1,4 @@
 import type { ActionContext } from "@/actions/context";
-import type { Data } from "@/domain/data/data";
 import {
   type Filling,
   fillDays,
@@ -8,13 +7,12 @@ import {
 import { firstOpenDay } from "@/domain/planning/openDays";
 import { warningsAdded } from "@/domain/planning/revision";
 import type { RoadTimes } from "@/domain/schedule/legs";
-import { planDays, type TripPlan } from "@/domain/schedule/plan";
+import { planWith, type TripPlan } from "@/domain/schedule/plan";
 import { roadTimesAtom } from "@/store/legCache";
-import { readPlan } from "./readPlan";
 import { type EstimatedLeg, estimatedLegs, legQueueOf, within } from "./roads";
 
-/** Each try allows for slower roads than the last. */
-const PADDINGS = [USUAL_PADDING, 2, 3, 5];
+/** Each further try allows for slower roads than the last. */
+const WIDER_PADDINGS = [2, 3, 5];
 const ROAD_WAIT_MS = 1_500;
 /** The further wait, once the first answers have put the plan in doubt. */
 const DOUBT_WAIT_MS = 6_500;
@@ -32,47 +30,40 @@ function outgrowPadding(
   return excess > 0;
 }
 
-function byRoads(plan: TripPlan, roadTimes: RoadTimes): TripPlan {
-  const context = { ...plan, roadTimes };
-  const lists = plan.days.map(day => day.stops);
-  return { ...context, days: planDays(context, lists) };
+/** The road times that are known once a filling's new legs have been asked for. */
+async function askRoads(
+  { atoms, services }: ActionContext,
+  { plan, filledDays }: Filling,
+  padding: number,
+): Promise<RoadTimes> {
+  const legs = estimatedLegs(filledDays.flatMap(day => plan.days[day] ?? []));
+  const answered = legQueueOf(atoms, services.router).want(legs);
+  await within(ROAD_WAIT_MS, answered);
+  if (outgrowPadding(legs, atoms.get(roadTimesAtom), padding))
+    await within(DOUBT_WAIT_MS, answered);
+  return atoms.get(roadTimesAtom);
 }
 
-/**
- * Works out Fill days for a trip in this data. Where roads are known, the
- * result is checked against them, and made again if they bring a warning.
- */
+/** Works out Fill days, checks it against the roads, and does it again if they bring a warning. */
 export async function fillByRoads(
   context: ActionContext,
-  data: Data,
-  tripId: string,
-): Promise<Filling | undefined> {
+  given: TripPlan,
+  limitHours: number,
+): Promise<Filling> {
   const { atoms, services } = context;
-  const queue = legQueueOf(atoms, services.router);
-  const limitHours = data.settings.dailyLimitHours;
-  let filling: Filling | undefined;
-  for (const padding of PADDINGS) {
-    const plan = readPlan(context, tripId, data);
-    if (!plan) break;
-    filling = await services.runJob(
-      fillDays(plan, {
-        limitHours,
-        padding,
-        firstOpenDay: firstOpenDay(plan, new Date()),
-      }),
-    );
-    const { plan: filled, filledDays } = filling;
-    const legs = estimatedLegs(
-      filledDays.flatMap(day => filled.days[day] ?? []),
-    );
-    const answered = queue.want(legs);
-    await within(ROAD_WAIT_MS, answered);
-    if (outgrowPadding(legs, atoms.get(roadTimesAtom), padding))
-      await within(DOUBT_WAIT_MS, answered);
-    const roads = atoms.get(roadTimesAtom);
-    const [before, after] = [byRoads(plan, roads), byRoads(filled, roads)];
-    if (warningsAdded(before, after, limitHours).length === 0) break;
-  }
-  void queue.want([]);
+  const options = { limitHours, firstOpenDay: firstOpenDay(given, new Date()) };
+  const paddingsLeft = [...WIDER_PADDINGS];
+  let padding: number | undefined = USUAL_PADDING;
+  let plan = given;
+  let filling: Filling;
+  do {
+    filling = await services.runJob(fillDays(plan, { ...options, padding }));
+    const roadTimes = await askRoads(context, filling, padding);
+    plan = planWith(plan, { roadTimes });
+    const filled = planWith(filling.plan, { roadTimes });
+    const holds = warningsAdded(plan, filled, limitHours).length === 0;
+    padding = holds ? undefined : paddingsLeft.shift();
+  } while (padding);
+  void legQueueOf(atoms, services.router).want([]);
   return filling;
 }

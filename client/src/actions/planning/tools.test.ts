@@ -4,9 +4,11 @@ import { fillTrip } from "@/actions/fillTrip";
 import { optimizeOrder } from "@/actions/optimizeOrder";
 import { BUILT_IN } from "@/domain/categories/builtIn";
 import { finish } from "@/domain/data/job";
+import { shownLegs } from "@/domain/schedule/plan";
 import { dayWarnings } from "@/domain/schedule/warnings";
 import { removeStop } from "@/domain/trips/stopChanges";
 import { actionContext } from "../../../test/actionContext";
+import { dataWith } from "../../../test/sampleData";
 import { emptyDays, placeAt, planOf, tripOf } from "../../../test/sampleTrips";
 import { readPlan } from "./readPlan";
 
@@ -128,3 +130,24 @@ test("Create makes nothing for a user who has left", async () => {
   await createDraftTrip(context, { title: "Town", places }, () => false);
   expect(context.readData().trips).toEqual([]);
 });
+
+test.each([
+  [{}, 2, { travelMode: "walk" }, ["walk"]],
+  [{}, 9, { travelMode: "walk", longLegMode: "transit" }, ["transit", "walk"]],
+  [{ defaultMode: "drive" }, 9, { travelMode: "drive" }, ["drive"]],
+])(
+  "Create gives no car to someone on foot: %o, places %d km apart",
+  async (chosen, km, modes, legModes) => {
+    const places = [...row(3), placeAt(km), placeAt(km + 0.2)];
+    const settings = { ...dataWith({}).settings, ...chosen };
+    const context = await actionContext({ places, settings });
+    await createDraftTrip(context, { title: "Town", places, dayCount: 2 });
+    const { trip, days } = planOf(context.readData());
+    expect({
+      travelMode: trip.travelMode,
+      longLegMode: trip.longLegMode,
+    }).toEqual(modes);
+    const legs = days.flatMap(shownLegs);
+    expect([...new Set(legs.map(leg => leg.mode))].sort()).toEqual(legModes);
+  },
+);

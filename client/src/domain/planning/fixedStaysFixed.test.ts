@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { finish } from "@/domain/data/job";
+import { isMeal } from "@/domain/schedule/meals";
 import { shownLegs } from "@/domain/schedule/plan";
 import {
   dayWarnings,
@@ -12,7 +13,6 @@ import { context, planOf } from "../../../test/sampleTrips";
 import { fillDays } from "./fillDays";
 import { optimizeDay } from "./optimizeDay";
 import { placeIdea } from "./placeIdea";
-import { isMeal } from "./posing/tripProblem";
 import { remediesFor } from "./remedies";
 import { replanRestOfDay } from "./replanRestOfDay";
 

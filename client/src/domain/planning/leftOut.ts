@@ -1,7 +1,8 @@
 import type { Job } from "@/domain/data/job";
+import { isMeal } from "@/domain/schedule/meals";
 import type { PlannedStop } from "@/domain/schedule/plan";
 import { isStayOrTransport } from "@/domain/trips/stays";
-import { isMeal, type TripProblem } from "./posing/tripProblem";
+import type { TripProblem } from "./posing/tripProblem";
 import { idOf } from "./revision";
 import type { Tour } from "./solve";
 

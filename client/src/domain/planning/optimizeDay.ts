@@ -2,6 +2,12 @@ import type { Change } from "@/domain/data/change";
 import type { Job } from "@/domain/data/job";
 import { fixedStops } from "@/domain/schedule/fixedStops";
 import {
+  countDisplacedMeals,
+  hasMealsInARow,
+  isMeal,
+  mealTimeOf,
+} from "@/domain/schedule/meals";
+import {
   hotelOf,
   type PlannedDay,
   type PlannedStop,
@@ -10,9 +16,8 @@ import {
   type TripPlan,
 } from "@/domain/schedule/plan";
 import { type TimeWarning, timeWarnings } from "@/domain/schedule/warnings";
+import { allowanceFor, allowanceOf } from "./posing/allowance";
 import {
-  allowanceFor,
-  allowanceOf,
   type DayQuestion,
   solveDay,
   splitAtDone,
@@ -44,8 +49,8 @@ function hasMorningBase(plan: TripPlan, dayIndex: number) {
 }
 
 /**
- * The order with the least travel that keeps the day's hours, bookings and
- * whatever else is fixed. `hasAllRoads` says that every pair of its places has
+ * The order with the least travel that keeps the day's hours, bookings, meal
+ * times and whatever else is fixed. `hasAllRoads` says that every pair of its places has
  * a road time, since a road time against an estimate proves nothing.
  */
 export function* optimizeDay(
@@ -86,12 +91,36 @@ export function* optimizeDay(
       after.totalSeconds <= day.totalSeconds;
     if (!(isShorter || mendedCount > 0)) return undefined;
     if (!isHarmless(plan, revised, limitHours)) return undefined;
+    const spoilsMeals =
+      countDisplacedMeals(day.stops, after.stops) > 0 ||
+      (hasMealsInARow(stops) && !hasMealsInARow(day.stops));
+    if (spoilsMeals && mendedCount <= 0) return undefined;
     const change = changeInto(plan, revised);
     return { change, savedSeconds, mendedCount, day: after, causes };
   }
 
-  /** The first and last stops are held in turn, since moving them changes a transfer. */
+  /** The exact order if it suits the meals, else a search for one that does. Only a warning outranks them. */
   function* bestOrder(excused: Set<string>): Job<Optimized | undefined> {
+    const partsMeals = !hasMealsInARow(day.stops);
+    const exact = yield* orderBy({ partsMeals }, excused);
+    const isHeld =
+      exact && countDisplacedMeals(day.stops, exact.day.stops) === 0;
+    const held =
+      !isHeld && rest.stops.some(mealTimeOf)
+        ? yield* orderBy({ partsMeals, holdsMealsOf: day.stops }, excused)
+        : undefined;
+    const found =
+      held && held.mendedCount >= (exact?.mendedCount ?? 0) ? held : exact;
+    const mayPairMeals =
+      partsMeals && warnings.length > 0 && rest.stops.some(isMeal);
+    return found ?? (mayPairMeals ? yield* orderBy({}, excused) : undefined);
+  }
+
+  /** The first and last stops are held in turn, since moving them changes a transfer. */
+  function* orderBy(
+    meals: Pick<DayQuestion, "partsMeals" | "holdsMealsOf">,
+    excused: Set<string>,
+  ): Job<Optimized | undefined> {
     const isExcused = (entry: PlannedStop) => excused.has(idOf(entry));
     const isFirstFree =
       settled.length > 0 || hasMorningBase(plan, day.dayIndex);
@@ -100,7 +129,13 @@ export function* optimizeDay(
       : [true, ...(warnings.length > 0 ? [false] : [])];
     for (const keepsFirst of firsts)
       for (const keepsLast of [false, true]) {
-        const asked = { ...question, isExcused, keepsFirst, keepsLast };
+        const asked = {
+          ...question,
+          ...meals,
+          isExcused,
+          keepsFirst,
+          keepsLast,
+        };
         const order = yield* solveDay(plan, asked);
         if (!order) break;
         const found = judge(order);

@@ -1,5 +1,6 @@
 import type { Change } from "@/domain/data/change";
 import { endedTypedLegs, fixedStops } from "@/domain/schedule/fixedStops";
+import { countDisplacedMeals, hasMealsInARow } from "@/domain/schedule/meals";
 import {
   type PlannedStop,
   planDay,
@@ -70,11 +71,16 @@ export function placeIdea(
           index,
       );
       const seconds = secondsWithTransfer(after);
-      return { position, revised, warnings, seconds, endsAt: after.endsAt };
+      const mealHarm =
+        countDisplacedMeals(rest.stops, after.stops) +
+        Number(hasMealsInARow(stops));
+      const { endsAt } = after;
+      return { position, revised, warnings, mealHarm, seconds, endsAt };
     })
     .sort(
       (a, b) =>
         a.warnings.length - b.warnings.length ||
+        a.mealHarm - b.mealHarm ||
         a.seconds - b.seconds ||
         a.endsAt - b.endsAt ||
         b.position - a.position,

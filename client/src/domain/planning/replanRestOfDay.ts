@@ -2,6 +2,7 @@ import type { Change } from "@/domain/data/change";
 import type { Job } from "@/domain/data/job";
 import { MINUTES_PER_DAY } from "@/domain/schedule/clockTime";
 import { fixedStops } from "@/domain/schedule/fixedStops";
+import { countDisplacedMeals, hasMealsInARow } from "@/domain/schedule/meals";
 import {
   type PlannedDay,
   type PlannedStop,
@@ -12,8 +13,8 @@ import {
 import { restOfDay, stopsAhead } from "@/domain/schedule/restOfDay";
 import { newWarnings, timeWarnings } from "@/domain/schedule/warnings";
 import { LEAST_SAVING_SECONDS } from "./optimizeDay";
-import { allowanceFor, allowanceOf, solveDay } from "./posing/dayProblem";
-import { isMeal } from "./posing/tripProblem";
+import { allowanceFor, allowanceOf } from "./posing/allowance";
+import { solveDay } from "./posing/dayProblem";
 import { worthOf } from "./posing/visits";
 import { changeInto, idOf, isHarmless, revise } from "./revision";
 
@@ -38,9 +39,6 @@ function aroundDone(day: PlannedDay, kept: PlannedStop[]): PlannedStop[] {
     return (ids.has(idOf(entry)) && left.shift()) || [];
   });
 }
-
-const hasMealsInARow = (stops: readonly PlannedStop[]) =>
-  stops.map(isMeal).some((is, at, all) => is && all[at + 1]);
 
 /**
  * The most of a day that still works from `at`, or else from the last tick.
@@ -76,7 +74,8 @@ export function* replanRestOfDay(
       fixings,
       allowance: allowanceFor(rest, day, allowanceOf(day, limitHours)),
       until,
-      keepsApart: allowsMealsInARow ? undefined : isMeal,
+      partsMeals: !allowsMealsInARow,
+      holdsMealsOf: day.stops,
       isExcused: entry => isFixed(entry) || isWorking,
       worthOf: (entry, index) =>
         isFixed(entry) || ("keepsLast" in holds && index === stops.length - 1)
@@ -90,7 +89,9 @@ export function* replanRestOfDay(
     const saved = secondsWithTransfer(rest) - secondsWithTransfer(after);
     if (
       isWorking &&
-      (kept.length < stops.length || saved < LEAST_SAVING_SECONDS)
+      (kept.length < stops.length ||
+        saved < LEAST_SAVING_SECONDS ||
+        countDisplacedMeals(rest.stops, after.stops) > 0)
     )
       break;
     if (newWarnings(rest, after, limitHours).length > 0) continue;

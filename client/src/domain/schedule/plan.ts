@@ -5,11 +5,13 @@ import type { LegChoice, Trip, TripStop } from "@/domain/trips/schema";
 import {
   dayClock,
   type TimedLeg,
+  timeDinner,
   timeLeg,
   timeVisit,
   type Visit,
 } from "./clock";
 import { type RoadTimes, resolveLeg } from "./legs";
+import { dinnerPosition, includesLunch } from "./meals";
 import type { ZoneOf } from "./zones";
 
 /** What a plan depends on, besides the trip and its stops. */
@@ -49,8 +51,8 @@ export interface DayFrame {
   start?: Place;
   /** Home, on the day of the return. */
   end?: Place;
-  /** For the rest of a day: when it goes on, and whether `start` is one of its stops. */
-  resume?: { at: number; isFromStop: boolean };
+  /** For the rest of a day: when it goes on, whether `start` is one of its stops, and whether lunch is behind. */
+  resume?: { at: number; isFromStop: boolean; hasLunched: boolean };
 }
 
 export interface PlannedDay extends DayFrame {
@@ -152,13 +154,17 @@ export function planDay(
   }
 
   let transfer: TimedLeg | undefined;
-  const stops = entries.map(({ stop, place }, index): TimedStop => {
+  const dinner = end ? -1 : dinnerPosition(entries);
+  const stops: TimedStop[] = [];
+  entries.forEach(({ stop, place }, index) => {
     const isTransfer = index === 0 && !resume?.isFromStop;
     const leg = travel(place, isTransfer, stop.arrivalLeg);
     if (isTransfer) transfer = leg;
-    const visit = timeVisit(clock, stop, place, now);
+    const isDinner =
+      index === dinner && (resume?.hasLunched || includesLunch(stops));
+    const visit = (isDinner ? timeDinner : timeVisit)(clock, stop, place, now);
     now = visit.leavesAt;
-    return { stop, place, arrival: isTransfer ? undefined : leg, visit };
+    stops.push({ stop, place, arrival: isTransfer ? undefined : leg, visit });
   });
   const returnHome = end && travel(end, true, trip.returnLeg);
   return {
@@ -202,6 +208,16 @@ export function planDays(
     start = entries.at(-1)?.place ?? start;
     return day;
   });
+}
+
+/** The same stops, worked out again with other road times or other fields of the trip. */
+export function planWith(
+  plan: TripPlan,
+  changes: Partial<PlanContext>,
+): TripPlan {
+  const context = { ...plan, ...changes };
+  const lists = plan.days.map(day => day.stops);
+  return { ...context, days: planDays(context, lists) };
 }
 
 /** Lays a trip's stops out as days, with their legs, times and totals. */

@@ -1,6 +1,8 @@
 import type { Place } from "@/domain/places/schema";
 import { isoDateOfDay } from "@/domain/trips/dates";
 import { isStayOrTransport } from "@/domain/trips/stays";
+import { legMinutes } from "./legs";
+import { includesLunch } from "./meals";
 import { legTo, type PlannedDay, planDay, type TripPlan } from "./plan";
 import { momentAt } from "./zones";
 
@@ -65,13 +67,24 @@ export function restOfDay(
   // A tick made before the day began says nothing about how the day is going.
   const leftAt =
     tickedAt !== undefined && tickedAt >= 0 ? tickedAt : last?.visit.leavesAt;
-  return planDay(
-    plan,
-    {
-      ...day,
-      start: last?.place ?? day.start,
-      resume: { at: at ?? leftAt ?? day.startsAt, isFromStop: !!last },
-    },
-    stopsAhead(day),
+  const ahead = stopsAhead(day);
+  const hasLunched = includesLunch(day.stops.filter(({ stop }) => stop.doneAt));
+  const goOn = (start: Place | undefined, at: number, isFromStop: boolean) =>
+    planDay(
+      plan,
+      { ...day, start, resume: { at, isFromStop, hasLunched } },
+      ahead,
+    );
+  const rest = goOn(
+    last?.place ?? day.start,
+    at ?? leftAt ?? day.startsAt,
+    !!last,
   );
+
+  // A station is ticked on board or later, so its train was caught, and not missed.
+  const ride = ahead.length > 0 ? legTo(rest, 0) : rest.returnHome;
+  if (!last || !ride?.lateMinutes) return rest;
+  return ride.lateMinutes <= legMinutes(ride)
+    ? goOn(last.place, ride.leavesAt - ride.lateMinutes, true)
+    : goOn(ride.to, ride.arrivesAt - legMinutes(ride), false);
 }

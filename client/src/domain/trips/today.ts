@@ -107,16 +107,18 @@ function lastTickAt(plan: TripPlan, day: PlannedDay) {
   return at < 0 ? undefined : at;
 }
 
-/** The latest that the plan lets the traveler go on. A wait for a train or a booking can be used up. */
-function plannedGoingOnAt(day: PlannedDay) {
+/** How long after its planned time the day goes on. A wait for a train or a booking can be used up. */
+function minutesBehind(day: PlannedDay, rest: PlannedDay, tickedAt: number) {
   const next = day.stops.map(({ stop }) => !!stop.doneAt).lastIndexOf(true) + 1;
   const visit = day.stops[next]?.visit;
   const leg = visit ? legTo(day, next) : day.returnHome;
-  if (!leg) return day.endsAt;
-  return (
-    leg.leavesAt +
-    (visit && !leg.departureTime ? visit.startsAt - visit.arrivesAt : 0)
-  );
+  const wait = visit ? visit.startsAt - visit.arrivesAt : 0;
+  if (!leg) return Math.max(0, tickedAt - day.endsAt);
+  if (!leg.departureTime) return Math.max(0, tickedAt - leg.leavesAt - wait);
+  // Nobody is behind on a train, only once it should have arrived.
+  return rest.start === leg.to
+    ? Math.max(0, rest.startsAt - leg.arrivesAt - wait)
+    : 0;
 }
 
 /** A late tick moves the times. An early one leaves them as planned, unless the day needs the head start. */
@@ -148,7 +150,7 @@ export function todayOf(plan: TripPlan, now: Date): Today | undefined {
     next: nextStopOf(rest),
     nowAt,
     freeAt: Math.max(nowAt, tickedAt ?? rest.startsAt),
-    behindMinutes: hasTick ? Math.max(0, tickedAt - plannedGoingOnAt(day)) : 0,
+    behindMinutes: hasTick ? minutesBehind(day, rest, tickedAt) : 0,
     brokenByDelay: hasTick ? worsenedWarnings(day, rest) : [],
   };
 }

@@ -34,6 +34,8 @@ export function cueOf(
   // The arrival may be on another zone's clock.
   const lastCall =
     leaveBy + (leg && leg.mode !== "typed" ? legMinutes(leg) : 0);
+  if (leg?.departureTime && rest.resume?.isFromStop && nowAt > lastCall)
+    return { words: "Arrives at", at: arrivesAt };
   if (!leg || nowAt > lastCall)
     return { words: isBehind ? "Expected at" : "Planned for", at: arrivesAt };
   const remark =

@@ -3,27 +3,21 @@ import { idOf } from "@/domain/planning/revision";
 import { solve } from "@/domain/planning/solve";
 import type { Fixing } from "@/domain/schedule/fixedStops";
 import { type Leg, legMinutes, resolveLeg } from "@/domain/schedule/legs";
+import { includesLunch, isMeal } from "@/domain/schedule/meals";
 import {
   legTo,
   type PlanContext,
   type PlannedDay,
   type PlannedStop,
   planDay,
-  secondsWithTransfer,
-  shownLegs,
-  walkingMetersWithTransfer,
+  type TimedStop,
 } from "@/domain/schedule/plan";
-import { MAX_WALKING_METERS_PER_DAY } from "@/domain/schedule/warnings";
+import { type Allowance, roundingMinutes } from "./allowance";
+import { heldMealTimes } from "./mealTimes";
 import { rulesOf, startsOfIdea, startsOfStop } from "./visits";
 
 /** Phones run this without a compiler, and a day needs less search than a whole trip. */
 const EFFORT = 0.5;
-
-/** What a day may use up. */
-export interface Allowance {
-  seconds: number;
-  walkedMeters: number;
-}
 
 /** One day, or the rest of one, as a question for the solver. */
 export interface DayQuestion {
@@ -37,8 +31,10 @@ export interface DayQuestion {
   isExcused: (entry: PlannedStop) => boolean;
   /** The worth of a stop that may be left out. All others are required. */
   worthOf?: (entry: PlannedStop, index: number) => number | undefined;
-  /** Two such stops are never made neighbours. */
-  keepsApart?: (entry: PlannedStop) => boolean;
+  /** Two meals are never made neighbours. */
+  partsMeals?: boolean;
+  /** These stops' lunch and dinner are kept at their times, as far as can be. */
+  holdsMealsOf?: readonly TimedStop[];
   keepsFirst?: boolean;
   keepsLast?: boolean;
   keepsOrder?: boolean;
@@ -48,39 +44,19 @@ export interface DayQuestion {
   effort?: number;
 }
 
-/** The day's limits, or what it uses now if that is more. */
-export const allowanceOf = (
-  day: PlannedDay,
-  limitHours: number,
-): Allowance => ({
-  seconds: Math.max(limitHours * 3600, secondsWithTransfer(day)),
-  walkedMeters: Math.max(
-    MAX_WALKING_METERS_PER_DAY,
-    walkingMetersWithTransfer(day),
-  ),
-});
-
-/** What is left of an allowance for the rest of a day. */
-export const allowanceFor = (
-  rest: PlannedDay,
-  day: PlannedDay,
-  { seconds, walkedMeters }: Allowance,
-): Allowance => ({
-  seconds: seconds - secondsWithTransfer(day) + secondsWithTransfer(rest),
-  walkedMeters:
-    walkedMeters -
-    walkingMetersWithTransfer(day) +
-    walkingMetersWithTransfer(rest),
-});
-
 /** A day up to its last done stop, which stays as it is, and the rest. */
 export function splitAtDone(context: PlanContext, day: PlannedDay) {
   const count =
     day.stops.map(({ stop }) => !!stop.doneAt).lastIndexOf(true) + 1;
   const last = day.stops[count - 1];
-  const resume = last && { at: last.visit.leavesAt, isFromStop: true };
+  const settled = day.stops.slice(0, count);
+  const resume = last && {
+    at: last.visit.leavesAt,
+    isFromStop: true,
+    hasLunched: includesLunch(settled),
+  };
   return {
-    settled: day.stops.slice(0, count),
+    settled,
     rest: last
       ? planDay(
           context,
@@ -90,16 +66,6 @@ export function splitAtDone(context: PlanContext, day: PlannedDay) {
       : day,
   };
 }
-
-/**
- * The solver counts whole minutes, as the clock does, while limits are sums of
- * seconds. This is by how much the two differ on a day as it stands.
- */
-export const roundingMinutes = (day: PlannedDay) =>
-  shownLegs(day).reduce(
-    (sum, leg) => sum + legMinutes(leg) - leg.seconds / 60,
-    0,
-  );
 
 /** The stop that a warning is about. For a missed departure, it is the one that is left too late. */
 export function stopAtFault(
@@ -159,7 +125,8 @@ export function* solveDay(
       stay,
       worth: worth ?? 1,
       isRequired: worth === undefined,
-      keepsApart: question.keepsApart?.(entry),
+      keepsApart: question.partsMeals && isMeal(entry),
+      ...heldMealTimes(entry, question.holdsMealsOf),
       isFirst:
         rules.isFirst || isTypedFirst || (question.keepsFirst && index === 0),
       isLast:

@@ -1,4 +1,3 @@
-import { BUILT_IN } from "@/domain/categories/builtIn";
 import type { Job } from "@/domain/data/job";
 import { daysWithinTypedLegs } from "@/domain/planning/openDays";
 import { idOf } from "@/domain/planning/revision";
@@ -13,23 +12,19 @@ import {
   type PlannedStop,
   type TripPlan,
 } from "@/domain/schedule/plan";
-import { allowanceOf, roundingMinutes } from "./dayProblem";
+import { allowanceOf, roundingMinutes } from "./allowance";
+import { mealTimes } from "./mealTimes";
 import { rulesOf, startsOfIdea, startsOfStop, worthOf } from "./visits";
 import { type Way, type Ways, waysAmong } from "./ways";
 
-/** When lunch and dinner begin. Padded legs put the solver's clock ahead, by about an hour come evening. */
-const MEAL_TIMES: Span[] = [
-  [12 * 60 + 30, 14 * 60],
-  [18 * 60 + 45, 21 * 60],
-];
 /** How far past its hours of activity waiting may carry a day. */
 const LONGEST_OVERRUN_MINUTES = 60;
 const WAITING_COST = 0.05;
+/** A meal on time is worth a longer detour where all the ways are longer, up to a point. */
+const OFF_TIME_SHARE = 0.6;
+const MOST_OFF_TIME_COST = 2;
 const SPACING_SAMPLES = 24;
 const LEAST_EVENNESS = 0.3;
-
-export const isMeal = ({ place }: PlannedStop) =>
-  place.categoryId === BUILT_IN.food.id;
 
 export interface TripQuestion {
   plan: TripPlan;
@@ -101,8 +96,7 @@ export function* poseTrip(question: TripQuestion): Job<TripProblem> {
       stay: idea.stop.dwellMinutes,
       worth: worthOf(idea, ideas.length),
       starts: startsOf(idea),
-      keepsApart: isMeal(idea),
-      prefers: isMeal(idea) ? MEAL_TIMES : undefined,
+      ...mealTimes(idea),
     });
     if (visits.length % 16 === 0) yield;
   }
@@ -137,9 +131,7 @@ export function* poseTrip(question: TripQuestion): Job<TripProblem> {
         stay: entry.stop.dwellMinutes,
         worth: 0,
         starts,
-        keepsApart: isMeal(entry),
-        prefers:
-          isMeal(entry) && !entry.stop.bookedTime ? MEAL_TIMES : undefined,
+        ...mealTimes(entry),
         ...rulesOf(fixings.get(idOf(entry)), before),
         ...(index < doneCount && { isFirst: index === 0, mustFollow: before }),
       });
@@ -174,6 +166,7 @@ export function* poseTrip(question: TripQuestion): Job<TripProblem> {
       ? leg.way
       : ways.way(from, to);
   };
+  const evenness = evennessOf(ideas.length, ways);
   const lastNight = days.map(day => !!hotelOf(day.stops)).lastIndexOf(true);
   return {
     entries,
@@ -189,7 +182,11 @@ export function* poseTrip(question: TripQuestion): Job<TripProblem> {
     walked: (from, to) => wayOf(from, to).walkedMeters,
     cost: ways.cost,
     isSymmetric: true,
-    evenness: evennessOf(ideas.length, ways),
+    evenness,
+    offTimeCost: Math.min(
+      MOST_OFF_TIME_COST,
+      OFF_TIME_SHARE * Math.max(1, evenness),
+    ),
     waitingCost: WAITING_COST,
   };
 }

@@ -4,7 +4,7 @@ import { legBy, MAX_WALK_METERS } from "@/domain/schedule/legs";
 import {
   legTo,
   type PlannedStop,
-  planDays,
+  planWith,
   type TripPlan,
 } from "@/domain/schedule/plan";
 import type { TripFields } from "@/domain/trips/changes";
@@ -22,11 +22,8 @@ const LEAST_RIDDEN_METERS = MAX_WALK_METERS.withTransit;
 const roundUp = (minutes: number) =>
   Math.ceil(minutes / ROUND_MINUTES) * ROUND_MINUTES;
 
-function withTripFields(plan: TripPlan, fields: TripFields) {
-  const context = { ...plan, trip: { ...plan.trip, ...fields } };
-  const lists = plan.days.map(day => day.stops);
-  return { ...context, days: planDays(context, lists) };
-}
+const withTripFields = (plan: TripPlan, fields: TripFields) =>
+  planWith(plan, { trip: { ...plan.trip, ...fields } });
 
 /** A shorter stay at one stop, by no more than half: the late one itself, then those before it. */
 export function* shorterStays(

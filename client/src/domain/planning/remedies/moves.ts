@@ -4,6 +4,8 @@ import {
   type Allowance,
   allowanceFor,
   allowanceOf,
+} from "@/domain/planning/posing/allowance";
+import {
   solveDay,
   splitAtDone,
   stopAtFault,

@@ -5,8 +5,8 @@ import { NONE, ROUNDING, type Tables } from "./Tables";
 /** A journey's transfers cost a little less, so that days break at long legs. */
 const TRANSFER_SHARE = 0.9;
 
-/** A visit with preferred times earns a day this much, and costs it if the last one was within the spacing. */
-const WELCOME = 20;
+/** A day's first visit with preferred times earns it this much. A later one costs if it comes within the spacing. */
+export const WELCOME = 30;
 const SPACING_MINUTES = 210;
 
 /** One day of a tour in the making. */
@@ -31,6 +31,12 @@ export interface Route {
   room: number;
   /** Where it first breaks a rule: a position, its length for the day as a whole, or NONE. */
   fault: number;
+  /** The position after its last free-standing visit: before the hotel, if it has one. NONE on the way home. */
+  tail: number;
+  /** When its last visit with preferred times begins. */
+  lastTimed: number;
+  /** What a visit gains by being last, and would lose to another at the tail. */
+  tailGain: number;
 }
 
 /** A tour in the making, with the times that let an insertion be checked at once. */
@@ -72,6 +78,9 @@ export class Routes {
       cost: 0,
       room: 0,
       fault: NONE,
+      tail: 0,
+      lastTimed: -Infinity,
+      tailGain: 0,
     }));
     if (problem.journey) this.link();
     for (const route of this.days) this.retime(route);
@@ -137,6 +146,22 @@ export class Routes {
     tables.steps += days.length;
   }
 
+  private tailOf({ visits, end }: Route) {
+    const { tables } = this;
+    if (tables.problem.journey && end !== tables.nowhere) return NONE;
+    const count = visits.length;
+    return count > 0 && tables.visits[visits[count - 1]!]!.isLast
+      ? count - 1
+      : count;
+  }
+
+  /** What a visit with preferred times costs or earns, by when it and the one before it begin. */
+  private timingCost(visit: number, begin: number, lastTimed: number) {
+    const spacing = (2 * (begin - lastTimed)) / SPACING_MINUTES - 2;
+    const share = lastTimed === -Infinity ? 1 : Math.min(0, spacing);
+    return this.tables.offTimeCost(visit, begin) - WELCOME * share;
+  }
+
   private retime(route: Route) {
     const { tables, leaves, latest } = this;
     const { costs, width, stay, travel, hasOrderRules, hasTimeCosts } = tables;
@@ -151,6 +176,8 @@ export class Routes {
     let cost = 0;
     let fault = NONE;
     let lastTimed = -Infinity;
+    let tailGain = 0;
+    const tail = hasTimeCosts ? this.tailOf(route) : NONE;
     for (let at = 0; at < length; at++) {
       const visit = visits[at]!;
       const minutes = travel(here, visit);
@@ -160,11 +187,14 @@ export class Routes {
         (hasOrderRules && !tables.mayFollow(at > 0 ? here : NONE, visit));
       if (isFault && fault === NONE) fault = at;
       if (hasTimeCosts && begin < Infinity) {
-        cost += tables.timeCost(visit, time + minutes, begin);
+        cost += tables.waitingCost * (begin - time - minutes);
         if (tables.visits[visit]!.prefers) {
-          cost -=
-            WELCOME *
-            Math.min(1, (2 * (begin - lastTimed)) / SPACING_MINUTES - 2);
+          const own = this.timingCost(visit, begin, lastTimed);
+          if (at === tail - 1) {
+            const later = tables.beginAsLast(day, visit, begin, lastTimed);
+            tailGain = own - this.timingCost(visit, later, lastTimed);
+          }
+          cost += at === tail - 1 ? own - tailGain : own;
           lastTimed = begin;
         }
       }
@@ -220,6 +250,9 @@ export class Routes {
     route.worth = worth;
     route.cost = cost;
     route.fault = fault;
+    route.tail = tail;
+    route.lastTimed = lastTimed;
+    route.tailGain = tailGain;
     tables.steps += 4 * length + 4;
   }
 }

@@ -3,7 +3,6 @@ import { ANY_TIME, type Problem, type Visit } from "./problem";
 
 export const NONE = -1;
 const STEPS_PER_PAUSE = 4_000;
-const COST_PER_MINUTE_OFF = 0.4;
 const MOST_MINUTES_OFF = 180;
 
 /** Sums of the same numbers in another order may differ by this much. */
@@ -38,6 +37,7 @@ export class Tables {
   /** Whether anything limits which visits may be neighbours. */
   readonly hasOrderRules: boolean;
   readonly hasTimeCosts: boolean;
+  readonly waitingCost: number;
   readonly isCostTravel: boolean;
   readonly travel: (from: number, to: number) => number;
   readonly walked?: (from: number, to: number) => number;
@@ -73,6 +73,7 @@ export class Tables {
     this.costs = costs;
     this.hasTimeCosts =
       !!problem.waitingCost || visits.some(visit => visit.prefers);
+    this.waitingCost = problem.waitingCost ?? 0;
     this.isCostTravel = !cost;
     this.travel = cost
       ? between(travel)
@@ -185,15 +186,22 @@ export class Tables {
     return latest;
   }
 
-  /** What it costs to wait for a visit, and to begin it at a time that it does not prefer. */
-  timeCost(visit: number, arrival: number, begin: number): number {
+  /** What it costs to begin a visit at a time that it does not prefer. */
+  offTimeCost(visit: number, begin: number): number {
     const { prefers } = this.visits[visit]!;
-    const waiting = (this.problem.waitingCost ?? 0) * (begin - arrival);
-    if (!prefers) return waiting;
+    if (!prefers) return 0;
     let off = MOST_MINUTES_OFF;
     for (const span of prefers)
       off = Math.min(off, Math.max(0, span[0] - begin, begin - span[1]));
-    return waiting + COST_PER_MINUTE_OFF * off;
+    return (this.problem.offTimeCost ?? 1) * off;
+  }
+
+  /** When a visit that ends its day counts as begun, by its `waitsIfLast`. */
+  beginAsLast(day: number, visit: number, begin: number, lastTimed: number) {
+    const waits = this.visits[visit]!.waitsIfLast;
+    if (!waits || lastTimed < waits.after || begin >= waits.until) return begin;
+    const later = this.earliestBegin(day, visit, waits.until);
+    return later < Infinity ? later : begin;
   }
 
   /** Whether two visits may be neighbours. NONE is the day's start or end. */

@@ -20,6 +20,11 @@ export interface Visit {
   keepsApart?: boolean;
   /** Each minute away from these times adds to the cost. Nobody waits for them, and such visits are spread out. */
   prefers?: Span[];
+  /**
+   * It counts as begun no sooner than `until`, if only an `isLast` visit follows
+   * it and another visit with preferred times began at `after` or later.
+   */
+  waitsIfLast?: { after: number; until: number };
 }
 
 export interface Day {
@@ -62,6 +67,8 @@ export interface Problem {
   evenness?: number;
   /** Cost for each minute spent waiting for a visit to begin. */
   waitingCost?: number;
+  /** Cost for each minute that a visit is away from its preferred times. It is 1 unless given. */
+  offTimeCost?: number;
   /** A day's visits come in the order in which they are listed. */
   keepsOrder?: boolean;
   /** A tour that lacks a required visit is of no use, so the best such one is not sought. */

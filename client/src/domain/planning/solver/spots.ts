@@ -1,5 +1,5 @@
 // biome-ignore-all lint/style/noNonNullAssertion: every index here is in range by construction
-import type { Route, Routes } from "./Routes";
+import { type Route, type Routes, WELCOME } from "./Routes";
 import { NONE } from "./Tables";
 
 /** Where a visit can go, and what that adds to the cost. */
@@ -26,6 +26,23 @@ function mayMoveStart(
       route.walked + walked(visit, first) - walked(from, first) <=
         route.mostWalked)
   );
+}
+
+/** What the wait for a visit and its time of day would cost at this position. */
+function timeCost(
+  { tables }: Routes,
+  route: Route,
+  at: number,
+  visit: number,
+  arrival: number,
+  begin: number,
+) {
+  const isSecond = tables.visits[visit]!.prefers && route.lastTimed > -Infinity;
+  const cost =
+    tables.waitingCost * (begin - arrival) + (isSecond ? WELCOME : 0);
+  if (at !== route.tail) return cost + tables.offTimeCost(visit, begin);
+  const later = tables.beginAsLast(route.day, visit, begin, route.lastTimed);
+  return cost + tables.offTimeCost(visit, later) + route.tailGain;
 }
 
 /** Makes this spot the best one, if the visit keeps every rule there and costs less. */
@@ -58,7 +75,9 @@ function trySpot(
   const cost =
     detour +
     routes.evenness * (busy * busy - route.busy * route.busy) +
-    (tables.hasTimeCosts ? tables.timeCost(visit, arrival, begin) : 0);
+    (tables.hasTimeCosts
+      ? timeCost(routes, route, at, visit, arrival, begin)
+      : 0);
   if (busy > route.mostBusy || cost >= best.cost) return;
   if (
     tables.hasOrderRules &&
