@@ -1,6 +1,7 @@
 import { cpSync, readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { brotliCompressSync, constants, gzipSync } from "node:zlib";
+import { promisify } from "node:util";
+import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
 import { getManifest } from "workbox-build";
 import { run } from "./shell";
@@ -20,11 +21,14 @@ function filesUnder(folder: string, skip?: RegExp): string[] {
     });
 }
 
-function compress(file: string, quality: number): void {
+async function compress(file: string, quality: number): Promise<void> {
   const bytes = readFileSync(file);
   const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
-  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params }));
-  writeFileSync(`${file}.gz`, gzipSync(bytes));
+  writeFileSync(
+    `${file}.br`,
+    await promisify(brotliCompress)(bytes, { params }),
+  );
+  writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
 }
 
 async function buildServiceWorker(outDir: string): Promise<void> {
@@ -75,7 +79,10 @@ export async function buildWeb(
         join(outDir, `maplibre-${version}`, file),
       );
     await buildServiceWorker(outDir);
-    for (const file of filesUnder(outDir))
-      if (COMPRESSIBLE.test(file)) compress(file, brotliQuality);
+    await Promise.all(
+      filesUnder(outDir)
+        .filter(file => COMPRESSIBLE.test(file))
+        .map(file => compress(file, brotliQuality)),
+    );
   });
 }

@@ -9,12 +9,11 @@ import { watchApp } from "../src/services/diagnostics/watchApp";
 import { startApp, storedData, tap } from "./phoneApp";
 import { leaksOf, SENDER } from "./relay";
 
-jest.mock("../src/core/env", () => ({
-  env: {
-    backendUrl: "http://127.0.0.1:9",
-    sentryDsn: "http://key@127.0.0.1:9/1",
-  },
-}));
+jest.mock("../src/core/env", () => {
+  process.env.EXPO_PUBLIC_BACKEND_URL = "http://127.0.0.1:9";
+  process.env.EXPO_PUBLIC_SENTRY_DSN = "http://key@127.0.0.1:9/1";
+  return jest.requireActual("../src/core/env");
+});
 jest.mock("expo-web-browser", () => ({
   openAuthSessionAsync: jest.fn(),
   dismissAuthSession: jest.fn(),

@@ -28,8 +28,10 @@ function createSentryDiagnostics(dsn: string): Diagnostics {
   });
 }
 
-export const diagnostics = env.sentryDsn
-  ? createSentryDiagnostics(env.sentryDsn)
-  : createLocalDiagnostics();
+// The bundler sees the variable, so a build with no address leaves the SDK out.
+export const diagnostics =
+  process.env.EXPO_PUBLIC_SENTRY_DSN && env.sentryDsn
+    ? createSentryDiagnostics(env.sentryDsn)
+    : createLocalDiagnostics();
 
 export const runMonitor = monitorRun(diagnostics, runRecord);
