@@ -15,14 +15,13 @@ const steps: Record<string, () => unknown> = {
 const onRequest: typeof steps = {
   build: () => buildWeb(),
   package: () => run("tsx scripts/tryPackage.ts"),
-  bundles: () => {
-    // Without an address, Sentry would be left out and not checked.
-    process.env.EXPO_PUBLIC_SENTRY_DSN ??= "http://key@127.0.0.1:9/1";
+  bundles: () =>
     run(
       "expo export --platform ios --platform android --output-dir ../dist/phones",
       "client",
-    );
-  },
+      // Without an address, Sentry would be left out and not checked.
+      { EXPO_PUBLIC_SENTRY_DSN: "http://key@127.0.0.1:9/1" },
+    ),
 };
 
 const asked = process.argv.slice(2);
