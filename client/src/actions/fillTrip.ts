@@ -1,4 +1,7 @@
+import { clearDays } from "@/domain/planning/filling/clearDays";
 import type { LeftOut } from "@/domain/planning/leftOut";
+import { firstOpenDay } from "@/domain/planning/openDays";
+import { changeInto, isHarmless } from "@/domain/planning/revision";
 import { describeFilling } from "@/domain/planning/toolWords";
 import type { CommitResult } from "@/store/dataStore";
 import { loadConditionsAtom } from "@/store/planConditions";
@@ -15,21 +18,38 @@ export interface FillOutcome {
   leftOut?: LeftOut[];
 }
 
-/** Fill days: spreads a trip's backup list over the days that have not passed. */
+const NO_BETTER_PLAN = "No other layout works, so nothing was moved.";
+
+/**
+ * Fill days: spreads a trip's backup list over the days that have not passed.
+ * Afresh, it first takes from those days all that is not fixed.
+ */
 export async function fillTrip(
   context: ActionContext,
   tripId: string,
+  isAfresh = false,
 ): Promise<FillOutcome> {
   await context.atoms.set(loadConditionsAtom);
   const data = context.readData();
   const plan = readPlan(context, tripId);
   if (!plan) return { notice: TRIP_CHANGED };
   const limitHours = data.settings.dailyLimitHours;
-  const filling = await fillByRoads(context, plan, limitHours);
+  const toFill = isAfresh
+    ? clearDays(plan, firstOpenDay(plan, new Date()))
+    : plan;
+  const filling = await fillByRoads(context, toFill, limitHours);
 
   if (hasTripChanged(context, tripId, data)) return { notice: TRIP_CHANGED };
+  // With its sights gone, a day may be left with a longer way than it can hold.
+  if (
+    isAfresh &&
+    (filling.placedCount === 0 || !isHarmless(plan, filling.plan, limitHours))
+  )
+    return { notice: NO_BETTER_PLAN };
   const result =
-    filling.placedCount > 0 ? context.commit(filling.change) : undefined;
+    filling.placedCount > 0
+      ? context.commit(changeInto(plan, filling.plan))
+      : undefined;
   if (result?.ok) reportBrokenPlan(context, "fillTrip", plan);
   return {
     notice: describeFilling(filling),

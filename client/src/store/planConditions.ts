@@ -21,17 +21,31 @@ export const planConditionsAtom = atom(
   }),
 );
 
+/** Each trip's latest plan under the present conditions, so that a tick works out only its own day. */
+const latestPlansAtom = atom(get => {
+  get(planConditionsAtom);
+  return new WeakMap<Trip, TripPlan>();
+});
+
 /** Gives a trip's plan, which is worked out once for all the screens that show it. */
 export const planOfAtom = atom(get => {
   const stopsByTrip = get(stopsByTripAtom);
   const places = get(placesByIdAtom);
   const conditions = get(planConditionsAtom);
+  const latest = get(latestPlansAtom);
   const plans = new WeakMap<Trip, TripPlan>();
   return (trip: Trip) => {
     const plan =
       plans.get(trip) ??
-      planTrip(trip, stopsByTrip.get(trip.id) ?? [], places, conditions);
+      planTrip(
+        trip,
+        stopsByTrip.get(trip.id) ?? [],
+        places,
+        conditions,
+        latest.get(trip)?.days,
+      );
     plans.set(trip, plan);
+    latest.set(trip, plan);
     return plan;
   };
 });

@@ -9,7 +9,13 @@ import { dayWarnings } from "@/domain/schedule/warnings";
 import { removeStop } from "@/domain/trips/stopChanges";
 import { actionContext } from "../../../test/actionContext";
 import { dataWith } from "../../../test/sampleData";
-import { emptyDays, placeAt, planOf, tripOf } from "../../../test/sampleTrips";
+import {
+  emptyDays,
+  placeAt,
+  planOf,
+  tripOf,
+  withStops,
+} from "../../../test/sampleTrips";
 import { readPlan } from "./readPlan";
 
 vi.mock("@/store/device", async () => {
@@ -151,3 +157,22 @@ test.each([
     expect([...new Set(legs.map(leg => leg.mode))].sort()).toEqual(legModes);
   },
 );
+
+test("Lay out again spreads one full day over three, keeps a booking and the hotel, and is undone in one step", async () => {
+  const hotel = placeAt(1, 0, { categoryId: BUILT_IN.stay.id });
+  const data = withStops(tripOf([[...row(9), hotel], [], []]), [
+    { bookedTime: "09:00" },
+    ...Array(8).fill({}),
+    { isOvernight: true, dwellMinutes: 0 },
+  ]);
+  const context = await actionContext(data);
+  const { notice, result } = await fillTrip(context, data.trips[0].id, true);
+  expect([notice, counts(context)]).toEqual(["Scheduled 8 stops", [6, 2, 2]]);
+  const { stops } = planOf(context.readData()).days[0];
+  expect([stops[0].stop.bookedTime, stops.at(-1).place.id]).toEqual([
+    "09:00",
+    hotel.id,
+  ]);
+  result.undo();
+  expect(context.readData().tripStops).toMatchObject(data.tripStops);
+});

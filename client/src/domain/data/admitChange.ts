@@ -53,10 +53,15 @@ function differences<Item extends AnyRecord>(
   return found;
 }
 
-/** Whether the change can have left a reference dangling. Starring a place cannot. */
+/** Whether the change can have left a reference dangling. Starring a place or ticking a stop cannot. */
 function touchesReferences(before: Data, after: Data): boolean {
-  const others = ["categories", "trips", "tripStops", "packingItems"] as const;
+  const others = ["categories", "trips", "packingItems"] as const;
   if (others.some(name => before[name] !== after[name])) return true;
+  const links = ["tripId", "placeId", "dayIndex", "position"] as const;
+  const isRelinked = ({ previous, next }: Difference<TripStop>) =>
+    links.some(link => previous?.[link] !== next?.[link]);
+  if (differences(before.tripStops, after.tripStops).some(isRelinked))
+    return true;
   const categories = indexById(after.categories);
   return differences(before.places, after.places).some(
     ({ next }) => !next || !categories.has(next.categoryId),

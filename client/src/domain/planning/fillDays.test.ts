@@ -14,6 +14,7 @@ import {
   withStops,
 } from "../../../test/sampleTrips";
 import { travelRatios } from "../../../test/travelRatios";
+import { editTrip } from "../trips/changes";
 import { chooseLeg, sleepAt } from "../trips/stopChanges";
 import { fillDays } from "./fillDays";
 import { seededRandom } from "./solver/seededRandom";
@@ -31,6 +32,43 @@ test("new legs over 3 km are driven, and the result is the same each time", () =
   for (const { mode, meters } of legs)
     expect(mode).toBe(meters > 3_000 ? "drive" : "walk");
   expect(filled(data)).toEqual(filled(data));
+});
+
+test("a change to Walk + transit reaches the legs that Fill days had driven", () => {
+  const data = filled(
+    tripOf(emptyDays(2), {}, [...town(0, 2), ...town(6, 2), ...town(12, 2)]),
+  );
+  const changed = editTrip(data.trips[0].id, { longLegMode: "transit" })(
+    data,
+    context,
+  );
+  const modes = planOf(changed)
+    .days.flatMap(shownLegs)
+    .map(leg => leg.mode);
+  expect(new Set(modes)).toEqual(new Set(["walk", "transit"]));
+});
+
+test("home is no sight, and a hotel that is slept at is no longer an idea", () => {
+  const [home, hotel] = [
+    placeAt(2),
+    placeAt(1, 0, { categoryId: BUILT_IN.stay.id }),
+  ];
+  const data = withStops(
+    tripOf(emptyDays(3), { isRoundTrip: true, homePlaceId: home.id }, [
+      hotel,
+      home,
+      ...town(0, 3),
+    ]),
+    [{ dwellMinutes: 0, note: "Room 12" }],
+  );
+  const { plan, leftOut } = fill(
+    sleepAt(data.trips[0].id, hotel.id, 0, 2)(data, context),
+  );
+  expect(leftOut).toMatchObject([{ place: home, reason: "home" }]);
+  expect(plan.days[0].stops.at(-1).stop).toMatchObject({
+    isOvernight: true,
+    note: "Room 12",
+  });
 });
 
 test("towns get days of their own, in order along the way, evenly loaded", () => {

@@ -39,7 +39,7 @@ export function* fillDays(
 ): Job<Filling> {
   const posed = withCheckIns(plan, firstOpenDay);
   const days = posed.days.slice(firstOpenDay);
-  const ideas = plan.backup.filter(idea => !reasonNeverFilled(idea));
+  const ideas = plan.backup.filter(idea => !reasonNeverFilled(idea, plan.home));
   const problem = yield* poseTrip({
     plan: posed,
     days,
@@ -62,6 +62,6 @@ export function* fillDays(
     filledDays: filled.days
       .filter(day => day.stops.length !== plan.days[day.dayIndex]?.stops.length)
       .map(day => day.dayIndex),
-    leftOut: yield* explainLeftOut(filled.backup, problem, tour),
+    leftOut: yield* explainLeftOut(filled, problem, tour),
   };
 }

@@ -1,6 +1,7 @@
 import type { Job } from "@/domain/data/job";
+import type { Place } from "@/domain/places/schema";
 import { isMeal } from "@/domain/schedule/meals";
-import type { PlannedStop } from "@/domain/schedule/plan";
+import type { PlannedStop, TripPlan } from "@/domain/schedule/plan";
 import { isStayOrTransport } from "@/domain/trips/stays";
 import type { TripProblem } from "./posing/tripProblem";
 import { idOf } from "./revision";
@@ -21,6 +22,7 @@ export const LEFT_OUT_REASONS = {
   noGap: "No gap between fixed times and legs is long enough",
   booked: "Has a booked time, so its day is yours to choose",
   done: "Already done",
+  home: "The trip starts and ends here",
   notSight: "Stay and Transport places are not scheduled as sights",
 };
 export type LeftOutReason = keyof typeof LEFT_OUT_REASONS;
@@ -33,10 +35,11 @@ export interface LeftOut extends PlannedStop {
 const FAR_MINUTES = 120;
 
 /** Why an idea is not even tried. */
-export function reasonNeverFilled({
-  stop,
-  place,
-}: PlannedStop): LeftOutReason | undefined {
+export function reasonNeverFilled(
+  { stop, place }: PlannedStop,
+  home?: Place,
+): LeftOutReason | undefined {
+  if (place.id === home?.id) return "home";
   if (stop.doneAt) return "done";
   if (stop.bookedTime) return "booked";
   return stop.isOvernight || isStayOrTransport(place) ? "notSight" : undefined;
@@ -74,7 +77,7 @@ function loadsOf(
 }
 
 export function* explainLeftOut(
-  backup: readonly PlannedStop[],
+  { backup, home }: TripPlan,
   problem: TripProblem,
   tour: Tour,
 ): Job<LeftOut[]> {
@@ -126,7 +129,7 @@ export function* explainLeftOut(
   const leftOut: LeftOut[] = [];
   for (const idea of backup) {
     const reason =
-      reasonNeverFilled(idea) ??
+      reasonNeverFilled(idea, home) ??
       reasonFor(idea, visitsById.get(idOf(idea)) ?? 0);
     if (leftOut.push({ ...idea, reason }) % 16 === 0) yield;
   }

@@ -18,6 +18,7 @@ import {
 } from "../../../test/sampleTrips";
 import { optimizeDay } from "./optimizeDay";
 import { placeIdea } from "./placeIdea";
+import { replanRestOfDay } from "./replanRestOfDay";
 
 const FOOD = { categoryId: BUILT_IN.food.id };
 const MONDAY = { startDate: "2027-04-05" };
@@ -62,6 +63,39 @@ test("a booking, a quick bite, a day with no lunch and the way home do not wait 
       { ...goingHome, places: [...goingHome.places, home] },
     ].map(data => lastTime(planOf(data).days[0])),
   ).toEqual(["16:00", "14:00", "12:00", "16:15"]);
+});
+
+test("a restaurant that ends the day after half past three is dinner, with or without a lunch", () => {
+  const data = withStops(tripOf([[at("A", 0), at("E", 0, FOOD)]]), [
+    { dwellMinutes: 450 },
+  ]);
+  expect(lastTime(planOf(data).days[0])).toBe("18:00");
+});
+
+test("a replan drops a lunch that a booking would push to the late afternoon", () => {
+  const plan = planOf(
+    withStops(
+      tripOf(
+        [
+          [
+            at("A", 0),
+            at("L", 0.2, FOOD),
+            at("B", 0.4),
+            at("C", 0.6),
+            at("E", 0.8, FOOD),
+          ],
+        ],
+        MONDAY,
+      ),
+      [
+        { dwellMinutes: 180, doneAt: "2027-04-05T13:15:00.000Z" },
+        {},
+        { bookedTime: "14:00", dwellMinutes: 120 },
+      ],
+    ),
+  );
+  const { kept, dropped } = finish(replanRestOfDay(plan, 0, 13 * 60 + 15, 10));
+  expect([names(kept), names(dropped)]).toEqual(["BCE", "L"]);
 });
 
 test("dinner stays in the evening once lunch is ticked, and an idea goes before it", () => {

@@ -2,7 +2,14 @@ import type { Change } from "@/domain/data/change";
 import type { Job } from "@/domain/data/job";
 import { MINUTES_PER_DAY } from "@/domain/schedule/clockTime";
 import { fixedStops } from "@/domain/schedule/fixedStops";
-import { countDisplacedMeals, hasMealsInARow } from "@/domain/schedule/meals";
+import {
+  countDisplacedMeals,
+  DINNER,
+  hasMealsInARow,
+  LATEST_LUNCH,
+  LUNCH,
+  mealTimeOf,
+} from "@/domain/schedule/meals";
 import {
   type PlannedDay,
   type PlannedStop,
@@ -65,6 +72,12 @@ export function* replanRestOfDay(
   const until = Math.max(MINUTES_PER_DAY, day.endsAt, bare.endsAt);
   const isWorking = timeWarnings(rest).length === 0 && rest.endsAt <= until;
   const allowsMealsInARow = hasMealsInARow(stops) || hasMealsInARow(bare.stops);
+  // A lunch that would come just before dinner is better dropped.
+  const lunches = day.stops.some(entry => mealTimeOf(entry) === DINNER)
+    ? day.stops
+        .filter(entry => mealTimeOf(entry) === LUNCH && !isFixed(entry))
+        .map(idOf)
+    : [];
 
   // Moving the last stop moves tomorrow's start, and any move changes the planned times.
   for (const holds of [{}, { keepsLast: true }, { keepsOrder: true }]) {
@@ -76,6 +89,8 @@ export function* replanRestOfDay(
       until,
       partsMeals: !allowsMealsInARow,
       holdsMealsOf: day.stops,
+      latestStartOf: entry =>
+        lunches.includes(idOf(entry)) ? LATEST_LUNCH : Infinity,
       isExcused: entry => isFixed(entry) || isWorking,
       worthOf: (entry, index) =>
         isFixed(entry) || ("keepsLast" in holds && index === stops.length - 1)

@@ -59,8 +59,8 @@ export function describeOptimized(
   return why ? `${gain}. Still, ${why}.` : gain;
 }
 
-const unfittedCount = ({ leftOut }: Filling) =>
-  leftOut.filter(idea => !reasonNeverFilled(idea)).length;
+const unfittedCount = ({ leftOut, plan }: Filling) =>
+  leftOut.filter(idea => !reasonNeverFilled(idea, plan.home)).length;
 
 export function describeFilling(filling: Filling): string {
   const left = unfittedCount(filling);

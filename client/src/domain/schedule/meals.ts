@@ -8,6 +8,8 @@ export const LUNCH: Span = [11 * 60 + 30, 14 * 60 + 30];
 export const DINNER: Span = [18 * 60, 21 * 60 + 30];
 /** A meal before this is breakfast. */
 const EARLIEST_LUNCH = 11 * 60;
+/** From then on it is too late for lunch. */
+export const LATEST_LUNCH = 15 * 60 + 30;
 const SHORTEST_DINNER_MINUTES = 45;
 const SNACK_NAME =
   /\b(?:caff?e|[ck]off[ei]e|kaffee|espresso|roaster|tea|teahouse|baker[yi]|boulangerie|patisserie|pasticceria|pastelaria|pasteis|backerei|konditorei|gelat\w+|ice cream|breakfast)s?\b|珈琲|カフェ/;
@@ -57,7 +59,7 @@ export const hasMealsInARow = (stops: readonly PlannedStop[]) =>
   stops.map(isMeal).some((is, at, all) => is && all[at + 1]);
 
 /**
- * The position of the stop that is dinner if there was a lunch, or else -1. It
+ * The position of the stop that is dinner once lunch is over, or else -1. It
  * ends the day, but for the way to the hotel, so waiting for it breaks nothing.
  */
 export function dinnerPosition(stops: readonly PlannedStop[]): number {

@@ -11,7 +11,7 @@ import {
   type Visit,
 } from "./clock";
 import { type RoadTimes, resolveLeg } from "./legs";
-import { dinnerPosition, includesLunch } from "./meals";
+import { dinnerPosition, includesLunch, LATEST_LUNCH } from "./meals";
 import type { ZoneOf } from "./zones";
 
 /** What a plan depends on, besides the trip and its stops. */
@@ -161,7 +161,8 @@ export function planDay(
     const leg = travel(place, isTransfer, stop.arrivalLeg);
     if (isTransfer) transfer = leg;
     const isDinner =
-      index === dinner && (resume?.hasLunched || includesLunch(stops));
+      index === dinner &&
+      (now > LATEST_LUNCH || resume?.hasLunched || includesLunch(stops));
     const visit = (isDinner ? timeDinner : timeVisit)(clock, stop, place, now);
     now = visit.leavesAt;
     stops.push({ stop, place, arrival: isTransfer ? undefined : leg, visit });
@@ -226,6 +227,8 @@ export function planTrip(
   stops: readonly TripStop[],
   placesById: ReadonlyMap<string, Place>,
   { roadTimes, dayStartTime, zoneOf }: PlanConditions = {},
+  /** From the same trip and conditions. Its days that have not changed are kept. */
+  earlier: readonly PlannedDay[] = [],
 ): TripPlan {
   const lists = groupInto(stops, stop => stop.dayIndex);
   const listAt = (dayIndex: number | null): PlannedStop[] =>
@@ -238,9 +241,16 @@ export function planTrip(
       ? placesById.get(trip.homePlaceId)
       : undefined;
   const context = { trip, home, roadTimes, dayStartTime, zoneOf };
-  const days = planDays(
-    context,
-    Array.from({ length: trip.dayCount }, (_, dayIndex) => listAt(dayIndex)),
-  );
+  const dayLists = Array.from({ length: trip.dayCount }, (_, dayIndex) => {
+    const [list, old] = [listAt(dayIndex), earlier[dayIndex]?.stops];
+    const isSame =
+      old?.length === list.length &&
+      old.every(
+        ({ stop, place }, at) =>
+          stop === list[at]?.stop && place === list[at].place,
+      );
+    return isSame ? old : list;
+  });
+  const days = planDays(context, dayLists, earlier);
   return { ...context, days, backup: listAt(null) };
 }

@@ -1,4 +1,5 @@
 import { type Change, editRecords } from "@/domain/data/change";
+import type { Data } from "@/domain/data/data";
 import { mendReferences } from "@/domain/data/references";
 import { cutText } from "@/domain/wording";
 import { MAX_TRIP_NAME_LENGTH, type Trip } from "./schema";
@@ -29,6 +30,24 @@ export const createTrip =
     return { ...data, trips: [...data.trips, trip] };
   };
 
+/** Fill days marks a walking trip's long legs as driven. A change to transit is meant for those too. */
+function withoutDrives(
+  { trips, tripStops }: Data,
+  id: string,
+  fields: TripFields,
+) {
+  const trip = trips.find(each => each.id === id);
+  if (!fields.longLegMode || trip?.longLegMode) return tripStops;
+  return tripStops.map(stop =>
+    stop.tripId === id &&
+    stop.arrivalLeg &&
+    "mode" in stop.arrivalLeg &&
+    stop.arrivalLeg.mode === "drive"
+      ? { ...stop, arrivalLeg: undefined }
+      : stop,
+  );
+}
+
 /** Fewer days move the stranded stops to the backup list, in order. */
 export const editTrip =
   (id: string, fields: TripFields): Change =>
@@ -36,6 +55,7 @@ export const editTrip =
     mendReferences({
       ...data,
       trips: editRecords(data.trips, [id], () => fields),
+      tripStops: withoutDrives(data, id, fields),
     });
 
 /** The copy is a draft with the same stops, and nothing done or packed yet. */

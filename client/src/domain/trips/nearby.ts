@@ -5,12 +5,13 @@ import { stopsOf, type TripPlan } from "@/domain/schedule/plan";
 /** A sample of this many stops stands for a longer list. */
 const MOST_ANCHORS = 12;
 
-/** Where a list is: its stops, else where the day starts, else the whole trip. */
+/** Where a list is: its stops and where the day starts, else the whole trip. */
 export function anchorsOf(plan: TripPlan, dayIndex: number | null): Place[] {
   const start = dayIndex === null ? undefined : plan.days[dayIndex]?.start;
   const choices = [
-    dayIndex === null ? [] : stopsOf(plan, dayIndex).map(({ place }) => place),
-    start && start !== plan.home ? [start] : [],
+    (dayIndex === null ? [] : stopsOf(plan, dayIndex))
+      .map(({ place }) => place)
+      .concat(start && start !== plan.home ? start : []),
     [...plan.days.flatMap(day => day.stops), ...plan.backup].map(
       ({ place }) => place,
     ),

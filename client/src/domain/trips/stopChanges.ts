@@ -13,7 +13,7 @@ import { byPosition, renumberStops } from "./positions";
 import type { LegChoice, TripStop } from "./schema";
 import { usualStayMinutes } from "./stays";
 
-/** Every change to stops goes through here, which renumbers them. */
+/** Every change that may move stops goes through here, which renumbers them. */
 export const changeStops =
   (
     tripId: string,
@@ -182,10 +182,13 @@ export const setStopDone =
     const places = followsTick
       ? editRecords(data.places, [stop.placeId], () => ({ visitedAt: doneAt }))
       : data.places;
-    return editStop(stop, { doneAt })({ ...data, places }, context);
+    const tripStops = editRecords(data.tripStops, [stop.id], () => ({
+      doneAt,
+    }));
+    return { ...data, places, tripStops };
   };
 
-/** Ends a run of days with a 0-minute stop of its own, in place of their earlier hotel. */
+/** Ends a run of days with a 0-minute stop of its own, in place of their earlier hotel. The hotel leaves the backup list. */
 export const sleepAt = (
   tripId: string,
   placeId: string,
@@ -206,7 +209,10 @@ export const sleepAt = (
       const hotel =
         last && isHotel(last)
           ? last
-          : { ...newStop(newId(), tripId, place), dwellMinutes: 0 };
+          : (listOf(own, null).find(isHotel) ?? {
+              ...newStop(newId(), tripId, place),
+              dwellMinutes: 0,
+            });
       const rest = own.flatMap(stop => {
         if (stop.dayIndex !== dayIndex || !stop.isOvernight) return stop;
         // An earlier hotel that was given a stay remains, as a visit.

@@ -154,6 +154,10 @@ describe("times run on from the last tick", () => {
     const today = todayOf(zonedPlanOf(data), inKyoto("10:30", 7));
     expect(today.behindMinutes).toBe(0);
     expect(cue(today)).toBe("Leave now");
+    data.tripStops[8].doneAt = inKyoto("10:10", 7).toISOString();
+    expect(cue(todayOf(zonedPlanOf(data), inKyoto("10:10", 7)))).toBe(
+      "Departs at | 10:30 | In 20 min",
+    );
   });
 
   test("a tick beyond a train never leads back to the city that it left", () => {

@@ -26,7 +26,11 @@ export function cueOf(
 ): Cue {
   if (nowAt < leaveBy)
     return {
-      words: leg ? "Leave by" : "Starts at",
+      words: leg
+        ? leg.departureTime
+          ? "Departs at"
+          : "Leave by"
+        : "Starts at",
       at: leaveBy,
       remark: `In ${formatMinutes(leaveBy - nowAt)}`,
     };
@@ -34,7 +38,7 @@ export function cueOf(
   // The arrival may be on another zone's clock.
   const lastCall =
     leaveBy + (leg && leg.mode !== "typed" ? legMinutes(leg) : 0);
-  if (leg?.departureTime && rest.resume?.isFromStop && nowAt > lastCall)
+  if (leg?.departureTime && nowAt > lastCall)
     return { words: "Arrives at", at: arrivesAt };
   if (!leg || nowAt > lastCall)
     return { words: isBehind ? "Expected at" : "Planned for", at: arrivesAt };

@@ -38,6 +38,8 @@ export interface Editor {
   busyWith?: number | "fill";
   optimize: (dayIndex: number) => void;
   fill: () => void;
+  /** Clears the days of all that is not fixed, and fills them. */
+  fillAfresh: () => void;
   /** The first day that Fill days last changed. The list jumps there. */
   filled?: { dayIndex: number };
   /** The day that shows the way from the user's position. */

@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { fillTrip } from "@/actions/fillTrip";
 import { optimizeOrder } from "@/actions/optimizeOrder";
+import type { LeftOut } from "@/domain/planning/leftOut";
 import { useAction } from "@/hooks/useAction";
 import { showToast } from "@/ui/toast";
 import type { Editor } from "./editor";
@@ -9,7 +10,7 @@ import type { Editor } from "./editor";
 export function useToolButtons(
   tripId: string,
   { announce, show, clock }: Pick<Editor, "announce" | "show" | "clock">,
-): Pick<Editor, "busyWith" | "optimize" | "fill" | "filled"> {
+): Pick<Editor, "busyWith" | "optimize" | "fill" | "fillAfresh" | "filled"> {
   const runFill = useAction({ fillTrip });
   const runOptimize = useAction({ optimizeOrder });
   const [busyWith, setBusyWith] = useState<Editor["busyWith"]>();
@@ -37,22 +38,30 @@ export function useToolButtons(
       else showToast(notice);
     });
 
-  const fill = () =>
+  const filling = (isAfresh: boolean) => () =>
     whileBusy("fill", async () => {
       const {
         result,
         notice,
         firstFilledDay,
         leftOut = [],
-      } = await runFill(tripId);
+      } = await runFill(tripId, isAfresh);
       if (result) announce(result, notice);
       else if (leftOut.length === 0) showToast(notice);
       if (result?.ok === false) return;
       if (firstFilledDay !== undefined) setFilled({ dayIndex: firstFilledDay });
-      // A hotel that stays on the backup list is no news, unless nothing else happened.
-      if (leftOut.some(({ reason }) => !result || reason !== "notSight"))
+      // A hotel or home that stays on the backup list is no news, unless nothing else happened.
+      const isNews = ({ reason }: LeftOut) =>
+        reason !== "notSight" && reason !== "home";
+      if (leftOut.some(idea => !result || isNews(idea)))
         show({ kind: "leftOut", leftOut, hasFilled: !!result });
     });
 
-  return { busyWith, optimize, fill, filled };
+  return {
+    busyWith,
+    optimize,
+    fill: filling(false),
+    fillAfresh: filling(true),
+    filled,
+  };
 }

@@ -1,6 +1,6 @@
 import type { Job } from "@/domain/data/job";
 import { idOf } from "@/domain/planning/revision";
-import { solve } from "@/domain/planning/solve";
+import { type Span, solve } from "@/domain/planning/solve";
 import type { Fixing } from "@/domain/schedule/fixedStops";
 import { type Leg, legMinutes, resolveLeg } from "@/domain/schedule/legs";
 import { includesLunch, isMeal } from "@/domain/schedule/meals";
@@ -35,6 +35,8 @@ export interface DayQuestion {
   partsMeals?: boolean;
   /** These stops' lunch and dinner are kept at their times, as far as can be. */
   holdsMealsOf?: readonly TimedStop[];
+  /** When a stop must begin by, beyond its own hours. */
+  latestStartOf?: (entry: PlannedStop) => number;
   keepsFirst?: boolean;
   keepsLast?: boolean;
   keepsOrder?: boolean;
@@ -119,6 +121,10 @@ export function* solveDay(
       fixings.get(idOf(entry)),
       index > 0 ? index - 1 : undefined,
     );
+    const latest = question.latestStartOf?.(entry) ?? Infinity;
+    const spans = startsOfStop(context, day, index, isExcused(entry)).map(
+      ([from, until]): Span => [from, Math.min(until, latest)],
+    );
     const isTypedFirst = index === 0 && legTo(day, 0)?.mode === "typed";
     return {
       ...rules,
@@ -131,7 +137,7 @@ export function* solveDay(
         rules.isFirst || isTypedFirst || (question.keepsFirst && index === 0),
       isLast:
         rules.isLast || (question.keepsLast && index === day.stops.length - 1),
-      starts: [startsOfStop(context, day, index, isExcused(entry))],
+      starts: [spans],
     };
   });
   const [order = []] = yield* solve({

@@ -3,6 +3,7 @@ import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Copy from "lucide-react-native/icons/copy";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import Share from "lucide-react-native/icons/share";
 import Trash from "lucide-react-native/icons/trash";
 import Undo2 from "lucide-react-native/icons/undo-2";
@@ -20,7 +21,7 @@ export default function TripMenu() {
   const navigation = useNavigation<ScreenProps<"TripEditor">["navigation"]>();
   const commit = useCommit();
   const editor = useEditor();
-  const { plan, lastEdit, show, fill } = editor;
+  const { plan, lastEdit, show, fill, fillAfresh } = editor;
   const { trip } = plan;
 
   function undo() {
@@ -67,6 +68,13 @@ export default function TripMenu() {
           icon: CalendarPlus,
           disabled: plan.backup.length === 0,
           onPress: fill,
+        },
+        {
+          title: "Lay out again",
+          detail: "All days afresh. Hotels, bookings and trains stay",
+          icon: RefreshCw,
+          disabled: plan.days.every(day => day.stops.length === 0),
+          onPress: fillAfresh,
         },
         {
           title: "Share plan",
