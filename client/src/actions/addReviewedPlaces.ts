@@ -1,14 +1,14 @@
 import { prepareAdditions } from "@/domain/exchange/additions";
 import { gatherEntries } from "@/domain/exchange/entries";
 import { type Pace, partOf } from "@/domain/exchange/pace";
-import { isUntouchedGuess, rowOfWaiting } from "@/domain/exchange/placedRow";
 import type { Review } from "@/domain/exchange/review";
 import { deletePlaces } from "@/domain/places/changes";
-import { hasShortLink } from "@/domain/shares/keptLinks";
+import { offerOfList } from "@/domain/places/tripOffer";
 import type { CommitResult } from "@/store/dataStore";
-import { unmatchedIdsAtom } from "@/store/importing";
+import { tripOfferAtom } from "@/store/justSaved";
 import { commitImport } from "./commitImport";
 import type { ActionContext } from "./context";
+import { queueForMatching } from "./queueForMatching";
 
 /** Saves the ticked lists whole or not at all, and leaves look-ups for later. */
 export async function addReviewedPlaces(
@@ -33,23 +33,27 @@ export async function addReviewedPlaces(
   const counts = { placeCount: places.length, waitingCount: waiting.length };
   const result = await commitImport(context, changes, {
     pause: partOf(pace, 0.7, 1).rest,
+    unstampsOnUndo: true,
     keepsRestorePoint:
       review.fileName !== undefined && places.length + waiting.length > 0,
   });
   if (!result.ok) return { result, ...counts };
 
-  const findable = waiting.filter(
-    link => rowOfWaiting(link).address || hasShortLink(link),
-  );
-  const unmatched = [...places.filter(isUntouchedGuess), ...findable];
-  context.atoms.set(unmatchedIdsAtom, ids =>
-    ids.concat(unmatched.map(({ id }) => id)),
-  );
+  queueForMatching(context, { places, keptLinks: waiting });
+  const offer = review.fileName === undefined && offerOfList(places);
+  // An offer for that town already takes in whatever is saved after it.
+  if (offer)
+    context.atoms.set(tripOfferAtom, now =>
+      now?.townName === offer.townName &&
+      context.readData().places.some(({ id }) => id === now.placeIds[0])
+        ? now
+        : offer,
+    );
   function undo() {
     const undone = result.ok ? result.undo() : result;
     // A waiting place that has been matched since is a place under the same id.
-    if (undone.ok && findable.length > 0)
-      context.commit(deletePlaces(findable.map(({ id }) => id)));
+    if (undone.ok && waiting.length > 0)
+      context.commit(deletePlaces(waiting.map(({ id }) => id)));
     return undone;
   }
   return { result: { ok: true, undo }, ...counts };

@@ -5,9 +5,11 @@ import { describe, expect, it, vi } from "vitest";
 import { BUILT_IN } from "@/domain/categories/builtIn";
 import { createPace } from "@/domain/exchange/pace";
 import { listsIn, tally } from "@/domain/exchange/review";
-import { addPlace, editPlaces } from "@/domain/places/changes";
+import { removeList } from "@/domain/lists/lists";
+import { addPlace, editPlaces, setFavorite } from "@/domain/places/changes";
 import { giveWayToPlace } from "@/domain/shares/keptLinks";
 import { unmatchedIdsAtom } from "@/store/importing";
+import { tripOfferAtom } from "@/store/justSaved";
 import { actionContext } from "../../test/actionContext";
 import { aPlace } from "../../test/sampleData";
 import {
@@ -21,8 +23,10 @@ import {
   zipOf,
 } from "../../test/sampleFiles";
 import { addReviewedPlaces } from "./addReviewedPlaces";
+import { importBackup } from "./importBackup";
 import { matchImportedPlace } from "./matchImportedPlace";
 import { readImport } from "./readImport";
+import { restoreData } from "./restoreData";
 
 vi.setConfig({ testTimeout: 120_000 });
 
@@ -157,10 +161,67 @@ it("cuts what is too long, and counts the notes", async () => {
     "a.csv",
     `name,lat,lng,note\n${"n".repeat(130)},1,1,\nB,2,2,${"😀".repeat(2_100)}`,
   );
-  expect(tally(await reviewOf(context, file), new Set()).cutNoteCount).toBe(1);
+  expect(
+    tally(await reviewOf(context, file), new Set()).overlong,
+  ).toMatchObject([{ rows: [{ name: "B" }] }]);
   const [long, noted] = (await bringIn(context, file)).places;
   expect([long.name.length, long.note.length]).toEqual([120, 130]);
   expect(noted.note).toBe("😀".repeat(2_000));
+});
+
+it("counts a note that does not fit beside the saved one, and keeps that whole", async () => {
+  const note = "own ".repeat(490).trim();
+  const place = aPlace({ name: "B", lat: 2, lng: 2, note });
+  const context = await actionContext({ places: [place] });
+  const file = fileOf("a.csv", `name,lat,lng,note\nB,2,2,${"new ".repeat(30)}`);
+  expect(tally(await reviewOf(context, file), new Set()).overlong).toHaveLength(
+    1,
+  );
+  expect((await bringIn(context, file)).places[0].note).toContain(note);
+});
+
+it("keeps a sheet's own columns in the note, and takes no title or sum for a place", async () => {
+  const sheet = `,ID,Name,Lat,Lng,Price,Booked?,Notes,marker-color,place_id,
+,,Day 1 - Tokyo,,,,,,,,
+1,a7,Aaq,35,139,"¥1,200",yes,Queue,#f00,x1,cash only
+2,a8,Bbq,36,139,-,FALSE,,#f00,x2,
+,,Total,,,"¥1,200",,,,,
+3,a9,Total,37,139,,,,,,`;
+  expect(
+    await reviewOf(await actionContext(), fileOf("a.csv", sheet)),
+  ).toMatchObject({
+    rows: [
+      { name: "Aaq", note: "Queue\nPrice: ¥1,200\nBooked?: yes\ncash only" },
+      { name: "Bbq", note: undefined },
+      { name: "Total", point: { lat: 37 } },
+    ],
+    skipped: { heading: 2 },
+  });
+});
+
+describe("importing again", () => {
+  it("leaves off the star and the list that the user took off", async () => {
+    const context = await actionContext();
+    const { id } = named(
+      (await bringIn(context, takeout)).places,
+      "Moss Tea House",
+    );
+    context.commit(setFavorite(id, false));
+    context.commit(removeList("Want to go"));
+    const { places, keptLinks } = await bringIn(context, takeout);
+    expect(named(places, "Moss Tea House").isFavorite).toBe(false);
+    expect(
+      [...places, ...keptLinks].flatMap(each => each.lists ?? []),
+    ).not.toContain("Want to go");
+  });
+
+  it("brings back the list that only Undo took off", async () => {
+    const places = [aPlace({ name: "B", lat: 2, lng: 2 })];
+    const context = await actionContext({ places });
+    const file = fileOf("Food.csv", "name,lat,lng\nB,2,2");
+    (await bringIn(context, file)).result.undo();
+    expect((await bringIn(context, file)).places[0].lists).toEqual(["Food"]);
+  });
 });
 
 it("adds no duplicate of what was saved during the review", async () => {
@@ -255,6 +316,48 @@ describe("a pasted list", () => {
     });
   });
 
+  it("reads a friend's message, and offers a trip of it", async () => {
+    const context = await actionContext();
+    const list = `Hey!! so excited for you, here's my list
+
+Day 1 - Lisbon
+Castelo de Sao Jorge (buy tickets online)
+Cervejaria Zzq - garlic prawns
+Belem Tower on sunday
+Day 2 - Jerónimos Monastery
+Pink street
+Sintra: Pena palace, Quinta da Regaleira
+Total: €140
+Have fun! xx`;
+    const { places, keptLinks } = await bringIn(context, list);
+    expect(places.map(({ name, note }) => [name, note])).toEqual([
+      ["Castelo de Sao Jorge", "buy tickets online"],
+      ["Belem Tower", "on sunday"],
+      ["Jerónimos Monastery", "Day 2"],
+      ["Pink street", undefined],
+      ["Pena palace", undefined],
+      ["Quinta da Regaleira", undefined],
+    ]);
+    expect(keptLinks).toMatchObject([
+      { name: "Cervejaria Zzq", text: "Lisbon, Portugal" },
+    ]);
+    expect(context.atoms.get(tripOfferAtom).townName).toBe("Lisbon");
+    expect(await bringIn(context, list)).toMatchObject({
+      placeCount: 0,
+      waitingCount: 0,
+    });
+  });
+
+  it("reads cells copied from a sheet by their titles", async () => {
+    const cells = "Day\tPlace\tCost\n1\tEiffel Tower\t€29\n\tTotal\t€29";
+    expect(await bringIn(await actionContext(), cells)).toMatchObject({
+      places: [
+        { name: "Eiffel Tower", city: "Paris", note: "Day: 1\nCost: €29" },
+      ],
+      keptLinks: [],
+    });
+  });
+
   it("takes a heading's town, and a list of the world's wonders", async () => {
     const citiesOf = async list =>
       (await bringIn(await actionContext(), list)).places.map(
@@ -301,6 +404,23 @@ describe("matching in the background", () => {
     ]);
     expect(await matchImportedPlace(context)).toBe("finished");
   });
+
+  it.each(["merge", "replace", "restore"])(
+    "takes up a guessed pin that came by %s",
+    async way => {
+      const elsewhere = await actionContext();
+      await bringIn(elsewhere, list);
+      const context = await withAnswer(async () => ({ hits: [ramen] }));
+      if (way === "restore")
+        await restoreData({
+          ...context,
+          loadRestorePoint: async () => elsewhere.readData(),
+        });
+      else await importBackup(context, elsewhere.readData(), way);
+      await matchImportedPlace(context);
+      expect(context.readData().places[0].lat).toBe(ramen.lat);
+    },
+  );
 
   it("lets a short link, not the name beside it, say which place is meant", async () => {
     const point = { lat: 51.52, lng: -0.07 };

@@ -1,9 +1,9 @@
 import { inOneStep } from "@/domain/data/change";
-import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
 import { withLists } from "@/domain/lists/lists";
 import { editPlaces } from "@/domain/places/changes";
 import type { PlaceForm } from "@/domain/places/form/reducer";
 import { draftOf } from "@/domain/places/form/values";
+import { isNoteTooLong, joinNotes, PARAGRAPH_GAP } from "@/domain/places/notes";
 import { giveWayToPlace } from "@/domain/shares/keptLinks";
 import type { CommitResult } from "@/store/dataStore";
 import type { ActionContext } from "./context";
@@ -18,12 +18,8 @@ export function keepExistingPlace(
   const twin = readData().places.find(place => place.id === twinId);
   if (!twin) return { ok: false, reason: "That place was deleted." };
   const draft = draftOf({ ...form, saved: undefined });
-  const added = draft.note?.trim();
-  const note =
-    added && !twin.note?.includes(added)
-      ? [twin.note, added].filter(Boolean).join("\n\n")
-      : twin.note;
-  if (note && note.length > MAX_NOTE_LENGTH)
+  const note = joinNotes([twin.note, draft.note], PARAGRAPH_GAP);
+  if (isNoteTooLong(note))
     return {
       ok: false,
       reason: "Both notes together are too long. Shorten yours first.",

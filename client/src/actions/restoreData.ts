@@ -1,6 +1,7 @@
 import { replaceData } from "@/domain/backup/merge";
 import type { CommitResult } from "@/store/dataStore";
 import type { ActionContext } from "./context";
+import { queueAllForMatching } from "./queueForMatching";
 
 /** Brings back the data as it was before the last import. */
 export async function restoreData(
@@ -14,7 +15,9 @@ export async function restoreData(
       ok: false,
       reason: "The earlier data couldn't be read. Nothing was changed.",
     };
-  return context.commit(data => replaceData(data, earlier), {
+  const result = context.commit(data => replaceData(data, earlier), {
     keepsTimestamps: true,
   });
+  if (result.ok) queueAllForMatching(context);
+  return result;
 }

@@ -1,9 +1,14 @@
 import { gatherEntries } from "@/domain/exchange/entries";
 import { type Pace, partOf } from "@/domain/exchange/pace";
-import { readPastedList } from "@/domain/exchange/readers/pastedList";
+import {
+  type PastedList,
+  readPastedList,
+} from "@/domain/exchange/readers/pastedList";
 import type { Review } from "@/domain/exchange/review";
 import type { Reading } from "@/domain/exchange/row";
-import { placeFileRows, placePastedRows } from "@/services/imports/placeRows";
+import { placePastedRows } from "@/services/imports/placePastedRows";
+import { placeFileRows } from "@/services/imports/placeRows";
+import { withTownsAsHeadings } from "@/services/imports/townLines";
 import type { ActionContext } from "./context";
 
 const PLACING_SHARE = 0.85;
@@ -31,12 +36,25 @@ export async function reviewFileRows(
   return review(context, { rows: placed, skipped, fileName }, pace);
 }
 
+/** Cells copied from a sheet, with its row of titles, are read as that sheet would be. */
+async function readPasted(text: string, pace: Pace): Promise<PastedList> {
+  const table = text.includes("\t")
+    ? await (await import("@/domain/exchange/readers/csv")).readCopiedCells(
+        text,
+        pace,
+      )
+    : undefined;
+  return table
+    ? { ...table, headings: [], dayTitles: new Set() }
+    : withTownsAsHeadings(readPastedList(text));
+}
+
 export async function reviewPastedList(
   context: ActionContext,
   text: string,
   pace: Pace,
 ) {
-  const list = readPastedList(text);
+  const list = await readPasted(text, pace);
   const rows = await placePastedRows(list, partOf(pace, 0, PLACING_SHARE));
   return review(context, { rows, skipped: list.skipped }, pace);
 }

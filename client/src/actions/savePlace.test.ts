@@ -1,6 +1,7 @@
 import { findByName } from "@saved-places/common/gazetteer";
 import { expect, test } from "vitest";
 import { editPlaces } from "@/domain/places/changes";
+import { unmatchedIdsAtom } from "@/store/importing";
 import { actionContext } from "../../test/actionContext";
 import { aPlace, nextId } from "../../test/sampleData";
 import { fillLocalities } from "./fillLocalities";
@@ -37,6 +38,23 @@ test("a duplicate is saved only when the user says so, and asked about once", as
   expect((await save(context, { saved, typed: { note: "Hi" } })).type).toBe(
     "saved",
   );
+});
+
+test("a sight under a friend's name for it is a duplicate too", async () => {
+  const twin = aPlace({ name: "Gwangjang Market", ...pin });
+  const context = await actionContext({ places: [twin] });
+  const result = { name: twin.name, point: pin, otherNames: [] };
+  const form = { typed: {}, link: { name: "Gwangjang mkt" }, result };
+  expect(await save(context, form)).toMatchObject({ type: "duplicate", twin });
+});
+
+test("a share saved with a guessed pin is looked up later", async () => {
+  const context = await actionContext();
+  const link = { name: "Tea", point: pin, isPinApproximate: true };
+  await save(context, { typed: {}, link });
+  expect(context.atoms.get(unmatchedIdsAtom)).toEqual([
+    context.readData().places[0].id,
+  ]);
 });
 
 test("an edit writes only what the user changed in the form", async () => {

@@ -10,10 +10,12 @@ import { checkDraft } from "@/domain/places/form/draft";
 import { EMPTY_FORM, type PlaceForm } from "@/domain/places/form/reducer";
 import { draftOf, pointToLocate } from "@/domain/places/form/values";
 import { LOCALITY_FIELDS } from "@/domain/places/locality";
+import { findUnderOtherName } from "@/domain/places/results";
 import type { Place } from "@/domain/places/schema";
 import { giveWayToPlace } from "@/domain/shares/keptLinks";
 import { justSavedAtom } from "@/store/justSaved";
 import type { ActionContext } from "./context";
+import { queueForMatching } from "./queueForMatching";
 
 interface SaveRequest {
   placeId: string;
@@ -31,9 +33,10 @@ export type SaveOutcome =
 
 /** Saves the form as a new place, or writes what the user changed in a saved one. */
 export async function savePlace(
-  { readData, commit, services, atoms }: ActionContext,
+  context: ActionContext,
   { placeId, form, allowsDuplicate, keptLinkId }: SaveRequest,
 ): Promise<SaveOutcome> {
+  const { readData, commit, services, atoms } = context;
   // Save can be tapped before the pin's city and country have come.
   const point = pointToLocate(form);
   const locality = point
@@ -44,7 +47,9 @@ export async function savePlace(
 
   const { places, categories } = readData();
   const { saved } = form;
-  const twin = findDuplicate(places, { id: placeId, ...fields });
+  const twin =
+    findDuplicate(places, { id: placeId, ...fields }) ??
+    (saved ? undefined : findUnderOtherName(places, fields));
   const isAccepted = twin && saved && isDuplicate(twin, saved);
   if (twin && !isAccepted && !allowsDuplicate)
     return { type: "duplicate", twin, fields };
@@ -60,6 +65,12 @@ export async function savePlace(
     : addPlace(placeId, fields, emptied);
   const result = commit(inOneStep(change, giveWayToPlace(keptLinkId, placeId)));
   if (!result.ok) return { type: "refused", reason: result.reason };
+  // The backend may know the place, once it can be reached.
+  if (!saved && form.link && !form.result && fields.isPinApproximate)
+    queueForMatching(context, {
+      places: readData().places.slice(-1),
+      keptLinks: [],
+    });
   atoms.set(justSavedAtom, [placeId]);
   return { type: "saved", fields };
 }

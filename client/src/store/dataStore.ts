@@ -24,6 +24,8 @@ export interface CommitOptions {
   keepsTimestamps?: boolean;
   /** For an import: the data before it can be restored until the next one. */
   keepsRestorePoint?: boolean;
+  /** For an import: its undo takes the stamps back too, so that what it added does not count as removed by the user. */
+  unstampsOnUndo?: boolean;
 }
 
 export interface StepOptions extends CommitOptions {
@@ -155,7 +157,7 @@ export async function openDataStore({
 
   function publish(
     next: Layout | string,
-    { keepsTimestamps, keepsRestorePoint }: CommitOptions,
+    { keepsTimestamps, keepsRestorePoint, unstampsOnUndo }: CommitOptions,
   ): CommitResult {
     if (typeof next === "string") return { ok: false, reason: next };
     const [before, after] = [current.data, next.data];
@@ -169,7 +171,9 @@ export async function openDataStore({
     function undo() {
       // A restore point that found no room must not hold up later saves.
       if (restorePoint?.data === before) restorePoint = undefined;
-      return commit(revert, { keepsTimestamps });
+      return commit(revert, {
+        keepsTimestamps: keepsTimestamps || unstampsOnUndo,
+      });
     }
     return { ok: true, undo };
   }

@@ -1,11 +1,13 @@
 import { formatPoint, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
-import { useAtom } from "jotai";
+import { useAtom, useStore } from "jotai";
 import { useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 import { around } from "@/domain/map/viewport";
+import { keyOfHit } from "@/domain/places/results";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { findWellKnown } from "@/services/geocoder";
+import { placesAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
 import Card from "@/ui/components/Card";
 import Row from "@/ui/components/Row";
@@ -18,7 +20,8 @@ import Pin from "./Pin";
 import { useFocus } from "./useFocus";
 
 const TOWN_SPAN = 0.08;
-const LISTED_TOWNS = 4;
+const QUARTER_SPAN = 0.015;
+const LISTED_HITS = 4;
 
 interface Props {
   initial?: LatLng;
@@ -35,25 +38,33 @@ export default function PinPicker({
 }: Props) {
   const look = useCategoryLook()(categoryId);
   const [lastView, setLastView] = useAtom(lastViewAtom);
-  const [focus, setFocus] = useFocus(() =>
-    initial ? around(initial) : lastView,
-  );
+  const store = useStore();
+  // A hotel is most likely in the town whose places were saved last.
+  const [start] = useState(() => {
+    const latest = store.get(placesAtom).at(-1);
+    return initial
+      ? around(initial)
+      : !lastView && latest
+        ? around(latest, TOWN_SPAN)
+        : undefined;
+  });
+  const [focus, setFocus] = useFocus(() => start ?? lastView);
   const [point, setPoint] = useState(initial);
   const [typed, setTyped] = useState("");
-  const [towns, setTowns] = useState<GeocodeHit[]>([]);
+  const [hits, setHits] = useState<GeocodeHit[]>([]);
   useEffect(
     () =>
-      void findWellKnown(typed).then(hits =>
-        setTowns(hits.filter(hit => hit.isTown).slice(0, LISTED_TOWNS)),
+      void findWellKnown(typed, focus).then(found =>
+        setHits(found.slice(0, LISTED_HITS)),
       ),
-    [typed],
+    [typed, focus],
   );
 
-  function jumpTo({ lat, lng }: LatLng) {
+  function jumpTo({ lat, lng, isTown }: GeocodeHit) {
     Keyboard.dismiss();
     setTyped("");
     setPoint({ lat, lng });
-    setFocus(around({ lat, lng }, TOWN_SPAN));
+    setFocus(around({ lat, lng }, isTown ? TOWN_SPAN : QUARTER_SPAN));
   }
 
   return (
@@ -75,7 +86,7 @@ export default function PinPicker({
         onPress={setPoint}
         onLongPress={setPoint}
         // Searches send the last view, and an earlier pin may be where the user stands.
-        onViewChange={initial ? undefined : setLastView}
+        onViewChange={start ? undefined : setLastView}
         markers={
           point
             ? [
@@ -92,19 +103,19 @@ export default function PinPicker({
       />
       <Card flush style={styles.search}>
         <SearchBox
-          label="Go to a town"
+          label="Go to a town or a sight"
           boxStyle={styles.clear}
-          placeholder="Go to a town"
+          placeholder="Go to a town or a sight"
           value={typed}
           onChangeText={setTyped}
         />
         <View>
-          {towns.map(town => (
+          {hits.map(hit => (
             <Row
-              key={formatPoint(town)}
-              title={town.name}
-              detail={town.address}
-              onPress={() => jumpTo(town)}
+              key={keyOfHit(hit)}
+              title={hit.name}
+              detail={hit.address}
+              onPress={() => jumpTo(hit)}
             />
           ))}
         </View>

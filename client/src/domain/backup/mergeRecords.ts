@@ -17,6 +17,7 @@ import {
   partTime,
   stampsOf,
 } from "@/domain/data/stamps";
+import { joinNotes, PARAGRAPH_GAP } from "@/domain/places/notes";
 import { DEFAULT_DWELL_MINUTES } from "@/domain/trips/schema";
 
 interface Side {
@@ -92,12 +93,9 @@ export function mergeCopies<Item extends AnyRecord>(
   return combine(a, b, part => newerSide(a, b, part).parts.get(part));
 }
 
-/** Both notes, unless one already holds the other. */
-export function mergeNotes(first?: string, second?: string) {
-  if (!first || !second) return first || second;
-  if (first.includes(second)) return first;
-  return second.includes(first) ? second : [first, second].sort().join("\n\n");
-}
+/** In the same order on both phones. */
+export const notesOfBoth = (...notes: (string | undefined)[]) =>
+  joinNotes(notes.sort(), PARAGRAPH_GAP);
 
 const PIN_PARTS = new Set(["lat", "lng", "isPinApproximate", "isPinMoved"]);
 /** What a new record has when the user has said nothing. */
@@ -133,7 +131,7 @@ export function mergeTwins<Item extends AnyRecord>(
   const noteOf = ({ parts }: Side) => parts.get("note") as string | undefined;
   return combine(a, b, part =>
     part === "note"
-      ? mergeNotes(noteOf(a), noteOf(b))
+      ? notesOfBoth(noteOf(a), noteOf(b))
       : sideFor(part).parts.get(part),
   );
 }

@@ -1,14 +1,14 @@
 import type { Data } from "@/domain/data/data";
 import { keyOfDay } from "@/domain/data/dayKeys";
-import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
 import { byText, groupInto, indexById } from "@/domain/data/grouping";
 import { type AnyRecord, entryKey } from "@/domain/data/recordParts";
 import { packingItemKey } from "@/domain/packing/items";
 import { indexDuplicates } from "@/domain/places/duplicates";
+import { isNoteTooLong } from "@/domain/places/notes";
 import type { Place } from "@/domain/places/schema";
 import type { LegChoice, TripStop } from "@/domain/trips/schema";
 import { FILE_LISTS } from "./exportFile";
-import { mergeNotes } from "./mergeRecords";
+import { notesOfBoth } from "./mergeRecords";
 
 type Noted = AnyRecord & { note?: string };
 /** Given one side's records, finds the one that is the same thing as `subject`. */
@@ -59,8 +59,7 @@ function findPairs<Item extends Noted>(
       subject,
       record =>
         !taken.has(record) &&
-        [...(mergeNotes(record.note, subject.note) ?? "")].length <=
-          MAX_NOTE_LENGTH,
+        !isNoteTooLong(notesOfBoth(record.note, subject.note)),
     );
     if (!twin) return [];
     taken.add(twin);

@@ -1,13 +1,13 @@
 import type { Data } from "@/domain/data/data";
-import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
 import { indexById } from "@/domain/data/grouping";
 import { entryKey } from "@/domain/data/recordParts";
 import { rowOfWaiting } from "@/domain/exchange/placedRow";
 import { withLists } from "@/domain/lists/lists";
 import { identifyLink } from "@/domain/places/linkIdentity";
+import { isNoteTooLong } from "@/domain/places/notes";
 import type { Place } from "@/domain/places/schema";
 import type { KeptLink } from "@/domain/shares/schema";
-import { mergeNotes } from "./mergeRecords";
+import { notesOfBoth } from "./mergeRecords";
 
 /** A place keeps these from its time of waiting. A name alone could be any branch of a chain. */
 function marksOf(
@@ -63,9 +63,9 @@ export function settleWaiting(merged: Data, device: Data, file: Data): Data {
     const isNews = (part: string) =>
       !place.editedAt?.[part] || link.editedAt?.[part];
     const note = isNews("note")
-      ? mergeNotes(place.note, link.note)
+      ? notesOfBoth(place.note, link.note)
       : place.note;
-    if (note && note.length > MAX_NOTE_LENGTH) return place;
+    if (isNoteTooLong(note)) return place;
     settled.add(link.id);
     const lists = withLists(
       place.lists,

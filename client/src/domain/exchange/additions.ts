@@ -6,6 +6,7 @@ import {
   editRecords,
 } from "@/domain/data/change";
 import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
+import { entryKey } from "@/domain/data/recordParts";
 import { withLists } from "@/domain/lists/lists";
 import {
   MAX_LIST_NAME_LENGTH,
@@ -24,7 +25,8 @@ import {
   titleOfRow,
   waitingText,
 } from "./placedRow";
-import { tickedRows } from "./review";
+import { tickedRows, wholeNote } from "./review";
+import type { Row } from "./row";
 
 const MAX_ADDRESS_LENGTH = 1_000;
 const MAX_LINK_LENGTH = MAX_SHARED_TEXT_LENGTH - MAX_ADDRESS_LENGTH - 1;
@@ -34,13 +36,11 @@ const BATCH_SIZE = 1_000;
 const cut = (text: string, length: number) =>
   text.length > length ? cutText(text.slice(0, 2 * length + 8), length) : text;
 
-/** Adds each note that the text does not hold yet, as far as there is room. */
-function withNotes(own: string | undefined, notes: (string | undefined)[]) {
-  let text = own ?? "";
-  for (const note of notes)
-    if (note && text.length < MAX_NOTE_LENGTH && !text.includes(note))
-      text = cut(text ? `${text}\n${note}` : note, MAX_NOTE_LENGTH);
-  return text || undefined;
+/** The saved note is never shortened to make room. */
+function noteWithRows(own: string | undefined, rows: readonly Row[]) {
+  const whole = wholeNote(own, rows);
+  const note = whole && cut(whole, MAX_NOTE_LENGTH);
+  return own && note !== whole && !note?.includes(own) ? own : note;
 }
 
 /** The rows of one place as one, cut to what a place can hold. */
@@ -54,8 +54,7 @@ function joinRows(best: PlacedRow, rows: PlacedRow[]): PlacedRow {
     first("link"),
   ];
   const name = fullName && cut(fullName, MAX_PLACE_NAME_LENGTH);
-  const notes = rows.map(row => row.note);
-  if (name !== fullName) notes.unshift(fullName);
+  const overflow = name === fullName ? [] : [{ note: fullName, lists: [] }];
   return {
     ...best,
     name,
@@ -63,7 +62,7 @@ function joinRows(best: PlacedRow, rows: PlacedRow[]): PlacedRow {
     link: link?.slice(0, MAX_LINK_LENGTH),
     kind: first("kind"),
     createdAt: first("createdAt"),
-    note: withNotes(undefined, notes),
+    note: noteWithRows(undefined, [...overflow, ...rows]),
     lists: rows
       .flatMap(row => row.lists)
       .slice(0, MAX_LISTS_OF_A_PLACE)
@@ -130,17 +129,21 @@ export function improvePin(place: Place, row: PlacedRow): Partial<Place> {
   };
 }
 
-const addFromRows = (own: Place | KeptLink, rows: PlacedRow[]) => ({
-  ...(rows.some(row => row.isFavorite) && { isFavorite: true }),
-  note: withNotes(
-    own.note,
-    rows.map(row => row.note),
-  ),
-  lists: withLists(
-    own.lists,
-    rows.flatMap(row => row.lists.map(list => cut(list, MAX_LIST_NAME_LENGTH))),
-  ),
-});
+/** A star or a list that the user has taken off has a stamp, and stays off. */
+function addFromRows(own: Place | KeptLink, rows: PlacedRow[]) {
+  const isUnedited = (part: string) => own.editedAt?.[part] === undefined;
+  const isStarred = rows.some(row => row.isFavorite);
+  return {
+    ...(isStarred && isUnedited("isFavorite") && { isFavorite: true }),
+    note: noteWithRows(own.note, rows),
+    lists: withLists(
+      own.lists,
+      rows
+        .flatMap(row => row.lists.map(list => cut(list, MAX_LIST_NAME_LENGTH)))
+        .filter(list => isUnedited(`lists:${entryKey(list)}`)),
+    ),
+  };
+}
 
 const inBatches = <Item>(items: Item[], changeFor: (batch: Item[]) => Change) =>
   Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>

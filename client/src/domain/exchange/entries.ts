@@ -35,7 +35,7 @@ const comparable = (row: PlacedRow): Comparable => ({
   name: titleOfRow(row),
   lat: row.point?.lat ?? Number.NaN,
   lng: row.point?.lng ?? Number.NaN,
-  address: row.address,
+  address: row.address ?? row.town,
   sourceUrl: row.link,
   isPinApproximate: row.isApproximate || !row.point,
 });
@@ -103,7 +103,11 @@ export async function gatherEntries(
     const pin = comparable(row);
     const found = findPin(row, pin) ?? findEdited(row, pin);
     const key = anyWaits ? waitingKey(row) : "";
-    const waiter = byWaitingKey.get(key);
+    const waiter =
+      byWaitingKey.get(key) ??
+      (row.town
+        ? byWaitingKey.get(waitingKey({ ...row, address: row.town }))
+        : undefined);
     const isFree = !row.point || waiter?.rows.length === 0;
     const entry = (found && entryOf.get(found)) ??
       (isFree ? waiter : undefined) ?? { rows: [] };

@@ -58,3 +58,17 @@ export async function forEachPiece(
     await pace.rest(at / text.length);
   }
 }
+
+/** For work that waits on something for each item. */
+export async function mapPaced<Item, Result>(
+  items: readonly Item[],
+  pace: Pace,
+  map: (item: Item, index: number) => Promise<Result>,
+) {
+  const results: Result[] = [];
+  for (let index = 0; index < items.length; index++) {
+    results.push(await map(items[index] as Item, index));
+    if (pace.isDue()) await pace.rest(index / items.length);
+  }
+  return results;
+}

@@ -6,14 +6,18 @@ import type { Row } from "./row";
 
 /** A row, and where it was found to lie. It has a `point` unless it must wait. */
 export type PlacedRow = Row &
-  Pick<Placement, "isApproximate" | "best" | "city" | "countryCode">;
+  Pick<Placement, "isApproximate" | "best" | "city" | "countryCode"> & {
+    /** Where the other lines of its list lie, if it has to wait: "Lisbon, Portugal". */
+    town?: string;
+  };
 
 export const titleOfRow = ({ name, address, point, link }: Row) =>
   name ?? address ?? (point ? formatPoint(point) : (link ?? ""));
 
-/** A waiting place's `text`: its address and link, or else its name. */
-export const waitingText = (row: Row) =>
-  [row.address, row.link].filter(Boolean).join("\n") || titleOfRow(row);
+/** A waiting place's `text`: its address or town and its link, or else its name. */
+export const waitingText = (row: PlacedRow) =>
+  [row.address ?? row.town, row.link].filter(Boolean).join("\n") ||
+  titleOfRow(row);
 
 const LINK = /^(?:[a-z.]+:(?:\/\/)?|www\.|maps\.)\S+$/i;
 

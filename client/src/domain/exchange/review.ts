@@ -1,8 +1,8 @@
 import type { Data } from "@/domain/data/data";
-import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
+import { isNoteTooLong, joinNotes } from "@/domain/places/notes";
 import type { Entry } from "./entries";
 import type { PlacedRow } from "./placedRow";
-import { joinNotes, type Reading, type Row } from "./row";
+import type { Reading, Row } from "./row";
 
 /** What was read, before anything is saved. */
 export interface Review {
@@ -42,6 +42,16 @@ export const tickedRows = ({ rows }: Entry, unticked: ReadonlySet<string>) =>
     ? rows
     : rows.filter(row => groupsOf(row).some(name => !unticked.has(name)));
 
+/** No more than these could fit, and each is compared with all the others. */
+const MOST_NOTES_OF_A_PLACE = 500;
+
+/** A place's own note with those of its rows, however long. */
+export function wholeNote(own: string | undefined, rows: readonly Row[]) {
+  if (!rows.some(row => row.note)) return own;
+  const notes = [...new Set(rows.map(row => row.note))];
+  return joinNotes([own, ...notes.slice(0, MOST_NOTES_OF_A_PLACE)]);
+}
+
 export type Outcome = "ready" | "approximate" | "saved" | "waiting";
 
 function outcomeOf({ rows: [best], saved, waiting }: Entry): Outcome {
@@ -55,8 +65,8 @@ export interface Tally extends Record<Outcome, Entry[]> {
   /** Rows that name a place a second time. */
   repeatedCount: number;
   untickedCount: number;
-  /** Not a count of rows: how many of the notes are too long. */
-  cutNoteCount: number;
+  /** Not a count of rows: the places whose note does not fit. */
+  overlong: Entry[];
 }
 
 export function tally({ entries }: Review, unticked: ReadonlySet<string>) {
@@ -67,7 +77,7 @@ export function tally({ entries }: Review, unticked: ReadonlySet<string>) {
     waiting: [],
     repeatedCount: 0,
     untickedCount: 0,
-    cutNoteCount: 0,
+    overlong: [],
   };
   for (const entry of entries) {
     const rows = tickedRows(entry, unticked);
@@ -75,9 +85,8 @@ export function tally({ entries }: Review, unticked: ReadonlySet<string>) {
     if (rows.length === 0) continue;
     found[outcomeOf(entry)].push(entry);
     found.repeatedCount += rows.length - 1;
-    const note =
-      rows.length > 1 ? joinNotes(rows.map(row => row.note)) : rows[0]?.note;
-    if (note && note.length > MAX_NOTE_LENGTH) found.cutNoteCount += 1;
+    const own = (entry.saved ?? entry.waiting)?.note;
+    if (isNoteTooLong(wholeNote(own, rows))) found.overlong.push(entry);
   }
   return found;
 }

@@ -37,10 +37,6 @@ export function addRow(reading: Reading, row: Row) {
   else reading.skipped.unnamed += 1;
 }
 
-/** Undefined for anything blank. */
-export const tidy = (text?: string) =>
-  text?.replace(/\r\n?/g, "\n").trim() || undefined;
-
 export const oneLine = (text?: string, joint = " ") =>
   text?.includes("\n") || text?.includes("\r")
     ? text
@@ -48,10 +44,6 @@ export const oneLine = (text?: string, joint = " ") =>
         .flatMap(line => line.trim() || [])
         .join(joint) || undefined
     : text?.trim() || undefined;
-
-/** Each different note once, a line apart. */
-export const joinNotes = (notes: readonly (string | undefined)[]) =>
-  [...new Set(notes.map(tidy))].filter(Boolean).join("\n") || undefined;
 
 /** Apps write 0,0 for a position that they do not know. */
 export const pointAt = (lat: number, lng: number): LatLng | undefined =>

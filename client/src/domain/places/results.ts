@@ -28,6 +28,15 @@ export const savedAs = (places: readonly Place[], hit: GeocodeHit) =>
     ? places.find(place => isSameSight(place, hit))
     : findDuplicate(places, hit);
 
+/** A friend's "Gwangjang mkt", once matched, is the saved Gwangjang Market. */
+export const findUnderOtherName = (places: readonly Place[], subject: Named) =>
+  places.find(
+    place =>
+      place.lat === subject.lat &&
+      place.lng === subject.lng &&
+      isSameSight(place, subject),
+  );
+
 /** The backend knows the well-known places too. Each is listed once. */
 export const withoutKnown = (
   hits: readonly GeocodeHit[],

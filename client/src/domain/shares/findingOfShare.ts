@@ -1,8 +1,7 @@
-import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
 import { fitName } from "@/domain/places/form/draft";
 import { type Finding, findingOfHit } from "@/domain/places/form/finding";
+import { joinNotes, PARAGRAPH_GAP } from "@/domain/places/notes";
 import { MAX_PLACE_NAME_LENGTH } from "@/domain/places/schema";
-import { cutText } from "@/domain/wording";
 import type { Spot } from "./exactSpot";
 import { holdsWebAddress } from "./keptLinks";
 import type { KeptLink } from "./schema";
@@ -17,13 +16,11 @@ export function findingOfShare(shared: SharedPlace, kept?: KeptLink): Finding {
   const { name, note: overflow } = fullName
     ? fitName(fullName)
     : (matched ?? {});
-  const note = [...new Set([overflow, kept?.note, shared.note])]
-    .filter(Boolean)
-    .join("\n\n");
   return {
     ...matched,
     name,
-    note: cutText(note, MAX_NOTE_LENGTH) || undefined,
+    // One that is too long stays whole, for the user to shorten in the form.
+    note: joinNotes([overflow, kept?.note, shared.note], PARAGRAPH_GAP),
     lists: kept?.lists,
     address: address ?? matched?.address,
     city: city ?? matched?.city,

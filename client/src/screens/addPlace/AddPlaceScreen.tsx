@@ -103,6 +103,7 @@ export default function AddPlaceScreen({
       <LinkStatus
         link={link}
         isEdited={isEdited(form)}
+        isWaiting={box.isAsShared && !kept?.isNew}
         onKeep={() => queue.keepForLater(text)}
         onManual={enterManually}
         onRemove={queue.remove}

@@ -63,7 +63,7 @@ export default function PlaceFields({
         <MatchList
           matches={matches}
           hint={shared?.isApproximate ? shared.point : undefined}
-          pin={draft.point}
+          pin={form.result && draft.point}
           onTakeBack={
             form.result && (() => dispatch({ type: "choose", isMatch: true }))
           }

@@ -116,8 +116,6 @@ export default function PlaceDetailScreen({
             title={place.address ?? formatPoint(place)}
             detail={place.address && formatPoint(place)}
           />
-          <HoursRow place={place} />
-          <ListsRow place={place} />
           {place.otherNames?.length ? (
             <Text variant="meta" tone="secondary" selectable>
               Also called {place.otherNames.join(", ")}
@@ -160,6 +158,8 @@ export default function PlaceDetailScreen({
               }
             />
           ))}
+          <HoursRow place={place} />
+          <ListsRow place={place} />
         </View>
       )}
       {open === "trip" && (

@@ -56,7 +56,7 @@ export default function CountsCard({ counts, skipped }: Props) {
   const reasons = [
     [skipped.shape, "track, line or area", "tracks, lines or areas"],
     [skipped.unnamed, "row with no name", "rows with no name"],
-    [skipped.heading, "heading", "headings"],
+    [skipped.heading, "heading or remark", "headings or remarks"],
     [counts.untickedCount, "on an unticked list", "on unticked lists"],
   ] as const;
   const leftOut = [

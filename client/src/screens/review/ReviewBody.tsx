@@ -3,7 +3,6 @@ import { useMemo, useState } from "react";
 import { View } from "react-native";
 import type { ActionContext } from "@/actions/context";
 import Progress from "@/components/importing/Progress";
-import { MAX_NOTE_LENGTH } from "@/domain/data/fields";
 import { MAX_PLACES } from "@/domain/data/limits";
 import type { Pace } from "@/domain/exchange/pace";
 import { type Review, tally } from "@/domain/exchange/review";
@@ -20,6 +19,7 @@ import PageFooter from "@/ui/components/PageFooter";
 import Text from "@/ui/components/Text";
 import CountsCard from "./CountsCard";
 import ListsCard from "./ListsCard";
+import LongNotes from "./LongNotes";
 
 const addPlaces = async (
   context: ActionContext,
@@ -81,12 +81,7 @@ export default function ReviewBody({ review, onCancel, onAdded }: Props) {
           </Text>
         </View>
         <CountsCard counts={counts} skipped={review.skipped} />
-        {counts.cutNoteCount > 0 && (
-          <Text variant="meta" tone="caution">
-            {counted(counts.cutNoteCount, "note is", "notes are")} cut to{" "}
-            {formatCount(MAX_NOTE_LENGTH)} characters.
-          </Text>
-        )}
+        <LongNotes entries={counts.overlong} />
         <ListsCard review={review} unticked={unticked} onChange={setUnticked} />
       </PageBody>
       <PageFooter>

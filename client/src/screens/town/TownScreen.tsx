@@ -12,6 +12,7 @@ import type { ScreenProps } from "@/navigation/routes";
 import { placesAtom } from "@/store/atoms";
 import { justSavedAtom, tripOfferAtom } from "@/store/justSaved";
 import Button from "@/ui/components/Button";
+import ButtonRow from "@/ui/components/ButtonRow";
 import IconButton from "@/ui/components/IconButton";
 import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
@@ -127,10 +128,17 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
       </PageBody>
       <PageFooter>
         {ticked.length === 0 && open.length > FIRST_VISIT && (
-          <Button
-            label={`Tick the top ${FIRST_VISIT}`}
-            onPress={() => setTicked(open.slice(0, FIRST_VISIT))}
-          />
+          <ButtonRow>
+            <Button
+              label={`Tick the top ${FIRST_VISIT}`}
+              tone="neutral"
+              onPress={() => setTicked(open.slice(0, FIRST_VISIT))}
+            />
+            <Button
+              label={`${isForTrip ? "Add" : "Save"} the top ${FIRST_VISIT}`}
+              onPress={() => saveAll(open.slice(0, FIRST_VISIT))}
+            />
+          </ButtonRow>
         )}
         {ticked.length === 0 && town && canTick(town) ? (
           <Button

@@ -12,6 +12,7 @@ import { diagnostics } from "@/services/diagnostics";
 import { geocoder } from "@/services/geocoder";
 import { placeClues, placeReading } from "./placeClues";
 import { readSharedText } from "./readSharedText";
+import { findLookalikes } from "./wellKnown";
 
 /** A short link that leads to an unknown host may be a new form of link. */
 function reportStrangeLink(reading: LinkReading) {
@@ -62,12 +63,11 @@ export async function findKeptPlace(kept: KeptLink): Promise<SharedPlace> {
   const address =
     lines.filter(line => !holdsWebAddress(line)).join(", ") || undefined;
   const note = lines.filter(holdsWebAddress).join("\n") || undefined;
-  return {
-    name,
-    address,
-    note,
-    ...withFirstPin(await placeClues({ name, address }, geocoder)),
-  };
+  const placement = await placeClues({ name, address }, geocoder);
+  // A name with a slip in it fits nothing, but a search forgives that.
+  if (!placement.point && !placement.matches?.length)
+    placement.matches = await findLookalikes(name, placement.startingPoint);
+  return { name, address, note, ...withFirstPin(placement) };
 }
 
 /** The known places that a saved, approximate one may be, the surest first. */

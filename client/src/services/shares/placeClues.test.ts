@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { STREETS_BY_COUNTRY } from "@saved-places/common/gazetteer/streets";
 import { distanceMeters } from "@saved-places/common/geo";
 import { readLinkOffline } from "@saved-places/common/links";
 import { expect, test, vi } from "vitest";
@@ -251,6 +252,36 @@ test.each([
     ]),
   );
   expect(isExact(placed) ? placed.best.kind : undefined).toBe(found);
+});
+
+test.each([
+  ["Moulin Rouge", "12 Rue Cadet, 75009 Paris, France", false],
+  ["Moulin Rouge", "82 Bd de Clichy, 75018 Paris, France", true],
+  ["Café de Flore", undefined, false],
+  ["Café de Flore", "172 Bd Saint-Germain, 75006 Paris, France", true],
+])(
+  "%s at %s, with its id far off, is exact: %s",
+  async (name, address, isSure) => {
+    const placed = await placeClues({
+      name,
+      address,
+      near: { lat: 48.87, lng: 2.36 },
+    });
+    expect(isExact(placed)).toBe(isSure);
+    expect((placed.best ?? placed.matches[0]).name).toBe(name);
+  },
+);
+
+test("each listed street belongs to a row", () => {
+  const unknown = Object.entries(STREETS_BY_COUNTRY).flatMap(
+    ([code, streets]) => {
+      const file = `../../../../common/src/gazetteer/rows/${code.toLowerCase()}.txt`;
+      const rows = readFileSync(new URL(file, import.meta.url), "utf8");
+      const names = rows.split("\n").map(row => row.split("|")[0]);
+      return Object.keys(streets).filter(name => !names.includes(name));
+    },
+  );
+  expect(unknown).toEqual([]);
 });
 
 test("the backend is asked only when the gazetteer is unsure, and its failure is told", async () => {

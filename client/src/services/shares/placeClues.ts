@@ -13,10 +13,13 @@ import { readAddress } from "@/domain/shares/placing/fitAddress";
 import {
   HINT_REACH_METERS,
   judgeHits,
-  ON_THE_SPOT_METERS,
   VIEW_REACH_METERS,
 } from "@/domain/shares/placing/judgeHits";
-import { isTradeWord, radiusMeters } from "@/domain/shares/placing/placeKinds";
+import {
+  isTradeWord,
+  ON_THE_SPOT_METERS,
+  radiusMeters,
+} from "@/domain/shares/placing/placeKinds";
 import {
   fullAddress,
   prepareSought,
@@ -25,7 +28,12 @@ import {
 import type { Clues, Placement } from "@/domain/shares/sharedPlace";
 import type { Geocoder } from "@/services/geocoder";
 import { findLocality } from "@/services/locality";
-import { findSightsAround, findTown, findTownsNamed } from "./wellKnown";
+import {
+  findSightsAround,
+  findTown,
+  findTownsNamed,
+  loadStreets,
+} from "./wellKnown";
 
 const isExact = ({ point, isApproximate }: Placement) =>
   point !== undefined && !isApproximate;
@@ -130,6 +138,7 @@ export async function placeClues(
     town,
     around,
   );
+  if (sought.address) sought.streetsOf = await loadStreets();
   const mayBeTown =
     name &&
     (centre || address) &&

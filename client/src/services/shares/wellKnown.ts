@@ -14,6 +14,7 @@ import { isSettlement } from "@/domain/shares/placing/placeKinds";
 
 const CELLS_PER_DEGREE = 10;
 const CELL_REACH_METERS = VIEW_REACH_METERS + 10_000;
+const MOST_LOOKALIKES = 3;
 const MOST_REMEMBERED = 500;
 
 /** The rows of one file mostly lie in a few towns, so answers are kept. */
@@ -46,6 +47,12 @@ export function findSightsAround(point: LatLng) {
   const { centre, key } = cellOf(point);
   return rememberSights(key, () => sightsNear(centre, CELL_REACH_METERS));
 }
+
+export const loadStreets = () =>
+  import("@saved-places/common/gazetteer/streets").then(
+    ({ streetsOf }) => streetsOf,
+    () => undefined,
+  );
 
 const tellingWords = new Map<string, string>();
 
@@ -87,6 +94,12 @@ export async function findTownsNamed(name: string, near?: LatLng) {
     ),
   );
 }
+
+/** What a search for the name would list, around `town` if that is known. */
+export const findLookalikes = async (name: string, town?: LatLng) =>
+  (await findByName(name, town).catch(() => []))
+    .filter(hit => !town || distanceMeters(town, hit) <= VIEW_REACH_METERS)
+    .slice(0, MOST_LOOKALIKES);
 
 /** The smallest known town that the address names, near the hint if there is one. */
 export async function findTown({ towns, countryCode }: Address, near?: LatLng) {

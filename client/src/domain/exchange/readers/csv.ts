@@ -1,22 +1,26 @@
 import { foldText } from "@saved-places/common/fold";
 import Papa from "papaparse";
 import { MAX_PLACES } from "@/domain/data/limits";
-import { forEachPaced, type Pace } from "@/domain/exchange/pace";
+import { forEachPaced, type Pace, partOf } from "@/domain/exchange/pace";
 import { REFUSALS, Refusal } from "@/domain/exchange/refusals";
 import {
   addRow,
   emptyReading,
   fileTitle,
   type Reading,
+  type Row,
   toInstant,
 } from "@/domain/exchange/row";
 import {
   type Columns,
   findColumns,
+  findOwnColumns,
   hasPosition,
   isLineOrArea,
+  noteOwnColumns,
   readFields,
 } from "./fields";
+import { isTotal, startsWithDay } from "./headings";
 
 const SEPARATORS = [",", ";", "\t", "|"];
 /** A title or a list's description may stand above the header. */
@@ -129,6 +133,14 @@ function mapstrInstant(text = "") {
     : toInstant(text);
 }
 
+/** A sum below the places, or a day's title that has a row to itself. */
+function isSheetHeading({ name, point, address, link }: Row, cells: string[]) {
+  if (!name || point || address || link) return false;
+  const isAlone =
+    cells.length > 1 && cells.filter(cell => cell.trim()).length === 1;
+  return isTotal(name) || (isAlone && startsWithDay(name));
+}
+
 /** A Takeout list, Mapstr's table or a spreadsheet. */
 export async function readCsv(
   text: string,
@@ -141,6 +153,7 @@ export async function readCsv(
   const title = fileTitle(path);
   const ownList = title && !isMapstr ? [title] : [];
   const isFavorite = isTakeoutList && FAVORITES_LIST.test(foldText(title));
+  const ownColumns = findOwnColumns(header.cells, columns);
   const reading = emptyReading();
   await forEachPaced(
     await parseBody(withPlainLineEnds(text), header, pace),
@@ -151,6 +164,11 @@ export async function readCsv(
         cells,
         isMapstr ? mapstrInstant : undefined,
       );
+      if (isSheetHeading(row, cells)) {
+        reading.skipped.heading += 1;
+        return;
+      }
+      noteOwnColumns(row, ownColumns, cells);
       if (isTakeoutList || row.lists.length === 0)
         row.lists = [...ownList, ...row.lists];
       if (isFavorite) row.isFavorite = true;
@@ -160,4 +178,19 @@ export async function readCsv(
     },
   );
   return reading;
+}
+
+/** Undefined unless the text is a sound table with a column of names. */
+export async function readCopiedCells(text: string, pace: Pace) {
+  const header = findHeader(text);
+  if (
+    header?.separator !== "\t" ||
+    header.cells.length < 2 ||
+    !header.columns.name
+  )
+    return undefined;
+  return readCsv(text, "", partOf(pace, 0, 0)).catch(error => {
+    if (error instanceof Refusal) return undefined;
+    throw error;
+  });
 }

@@ -1,13 +1,13 @@
 import { parseCoordinates } from "@saved-places/common/coordinates";
 import { foldText } from "@saved-places/common/fold";
 import {
-  joinNotes,
   oneLine,
   pointAt,
   type Row,
   toInstant,
   toNumber,
 } from "@/domain/exchange/row";
+import { joinNotes } from "@/domain/places/notes";
 
 /** What people call a column or a property, the likeliest first. */
 const TITLES = {
@@ -55,6 +55,48 @@ export function findColumns(titles: readonly string[]): Columns {
   for (const { field, index } of known.sort((a, b) => a.rank - b.rank))
     columns[field] = [...(columns[field] ?? []), index];
   return columns;
+}
+
+/** Ids, row numbers, a map's styling, photos and a program's own bookkeeping. */
+const NOISE =
+  /^(?:[#@]|n[or]?|num|number|row|index|(?:f|g|o|u|c|gu|uu|object|feature|place|osm)?id|(?:marker|stroke|fill|icon|label|style).*|colou?r|sym|symbol|photos?|images?|gxmedialinks|visibility|tessellate|extrude|altitudemode|draworder|updated|updatedat|modified|timestamp)$/;
+const ID_SUFFIX = /[\s_.@:-](?:id|ID|Id)$|[a-z](?:Id|ID)$/;
+const NO_VALUE = /^(?:[-–—?]|n\/a|null|none|#n\/a|false)$/i;
+/** Of several such columns the first that is filled is used, and the rest are noted. */
+const SINGLE_FIELDS: Field[] = ["name", "address", "link"];
+
+/** The user's own columns, which have no field of a place to go to. */
+export function findOwnColumns(titles: readonly string[], columns: Columns) {
+  const used = Object.entries(columns).flatMap(([field, indexes]) =>
+    SINGLE_FIELDS.includes(field as Field) ? indexes.slice(0, 1) : indexes,
+  );
+  return titles.flatMap((title, index) =>
+    used.includes(index) ||
+    NOISE.test(plainTitle(title)) ||
+    ID_SUFFIX.test(title.trim())
+      ? []
+      : { index, title: oneLine(title)?.replace(/:$/, "") },
+  );
+}
+export type OwnColumns = ReturnType<typeof findOwnColumns>;
+
+/** Adds them to the row's note, as "Price: 12" lines. */
+export function noteOwnColumns(
+  row: Row,
+  own: OwnColumns,
+  cells: readonly string[],
+) {
+  if (own.length === 0) return;
+  const lines = own.flatMap(({ index, title }) => {
+    const value = cells[index]?.trim();
+    if (!value || NO_VALUE.test(value)) return [];
+    if ([row.name, row.link].includes(value) || row.address?.includes(value))
+      return [];
+    // A column with no title that holds numbers is the rows' numbering.
+    if (!title) return /^\d+$/.test(value) ? [] : value;
+    return `${title}: ${value}`;
+  });
+  row.note = joinNotes([row.note, lines.join("\n")]);
 }
 
 export const hasPosition = ({ lat, lng, position, shape }: Columns) =>

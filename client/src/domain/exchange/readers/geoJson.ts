@@ -14,7 +14,14 @@ import {
   type Reading,
   toNumber,
 } from "@/domain/exchange/row";
-import { type Columns, findColumns, readFields } from "./fields";
+import {
+  type Columns,
+  findColumns,
+  findOwnColumns,
+  noteOwnColumns,
+  type OwnColumns,
+  readFields,
+} from "./fields";
 
 const MAX_DEPTH = 64;
 const STARS = "Starred places";
@@ -108,7 +115,16 @@ export async function readGeoJson(
   });
   const title = fileTitle(path);
   const reading = emptyReading();
-  const columnsByTitles = new Map<string, Columns>();
+  const columnsByTitles = new Map<string, [Columns, OwnColumns]>();
+  function columnsFor(titles: string[]) {
+    let found = columnsByTitles.get(titles.join());
+    if (!found) {
+      const columns = findColumns(titles);
+      found = [columns, findOwnColumns(titles, columns)];
+      columnsByTitles.set(titles.join(), found);
+    }
+    return found;
+  }
 
   await forEachPaced(features, partOf(pace, 0.5, 1), feature => {
     const { geometry, properties } = asObject(feature);
@@ -122,9 +138,10 @@ export async function readGeoJson(
       ? flattenTakeout(asObject(properties))
       : asObject(properties);
     const titles = Object.keys(values);
-    const columns = columnsByTitles.get(titles.join()) ?? findColumns(titles);
-    columnsByTitles.set(titles.join(), columns);
-    const row = readFields(columns, Object.values(values).map(asText));
+    const [columns, ownColumns] = columnsFor(titles);
+    const cells = Object.values(values).map(asText);
+    const row = readFields(columns, cells);
+    if (!isTakeout) noteOwnColumns(row, ownColumns, cells);
     const [lng, lat] = (position ?? []).map(asText);
     row.point = pointAt(toNumber(lat), toNumber(lng)) ?? row.point;
     row.section = title;

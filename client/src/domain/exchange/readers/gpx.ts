@@ -3,13 +3,13 @@ import {
   addRow,
   emptyReading,
   fileTitle,
-  joinNotes,
   oneLine,
   pointAt,
   type Reading,
   toInstant,
   toNumber,
 } from "@/domain/exchange/row";
+import { joinNotes } from "@/domain/places/notes";
 import { walkXml } from "./xml";
 
 const TEXTS = new Set("name desc cmt time type address sym icon".split(" "));

@@ -3,15 +3,14 @@ import {
   addRow,
   emptyReading,
   fileTitle,
-  joinNotes,
   oneLine,
   pointAt,
   type Reading,
   type Row,
-  tidy,
   toInstant,
   toNumber,
 } from "@/domain/exchange/row";
+import { joinNotes } from "@/domain/places/notes";
 import { htmlText } from "./htmlText";
 import { walkXml, type XmlElement } from "./xml";
 
@@ -33,7 +32,7 @@ interface Placemark {
 
 /** My Maps writes the user's columns into the description as well. */
 function noteOf({ description = "", columns }: Placemark) {
-  const shown = tidy(htmlText(description)) ?? "";
+  const shown = joinNotes([htmlText(description)]) ?? "";
   const lines = columns.map(([name, value]) => {
     const line = `${name}: ${value}`;
     const isRepeated =

@@ -1,12 +1,9 @@
 import { parseCoordinates } from "@saved-places/common/coordinates";
 import { findLinks } from "@saved-places/common/links/findLinks";
 import { MAX_SHARED_TEXT_LENGTH } from "@saved-places/common/wire/links";
-import {
-  emptyReading,
-  joinNotes,
-  type Reading,
-  type Row,
-} from "@/domain/exchange/row";
+import { emptyReading, type Reading, type Row } from "@/domain/exchange/row";
+import { joinNotes } from "@/domain/places/notes";
+import { DAY, isSmallTalk, isTotal, startsWithDay } from "./headings";
 
 const BULLET =
   /^(?:(?:[-*+](?=\s|\p{L})|[•·‣◦▪●○■□☐☑✓✔–—→>・①-⑳]|\[[ xX]?\]|[(#]?\d{1,3}(?:[.)．、](?!\d)|\s?[-–:]\s)|[a-z]\)|\d\ufe0f?\u20e3)\s*)+/u;
@@ -20,8 +17,7 @@ const CHAT_STAMP =
   /^\u200e?(?:\[[^\]]{0,14}\d:\d\d[^\]]{0,18}\]|[\d./]{6,10},? \d\d?:\d\d(?:\s?[ap]m)? -) [^:]{1,40}: /i;
 const MARKDOWN_LINK = /\[([^[\]]+)\]\((https?:\S+)\)/g;
 const WEB_LINK = /https?:\/\/\S+/g;
-const WHEN =
-  "day \\d+|morning|afternoon|evening|breakfast|lunch|dinner|(?:mon|tues|wednes|thurs|fri|satur|sun)day|\\d\\d?:\\d\\d(?: ?[ap]m)?|\\d\\d? ?[ap]m";
+const WHEN = `${DAY}|morning|afternoon|evening|breakfast|lunch|dinner|(?:mon|tues|wednes|thurs|fri|satur|sun)day|\\d\\d?:\\d\\d(?: ?[ap]m)?|\\d\\d? ?[ap]m`;
 const HEADING = new RegExp(`^#+ |[:：]$|^(?:${WHEN})$`, "i");
 /** Words before the name that belong in the note. */
 const LEAD_IN = new RegExp(
@@ -30,7 +26,7 @@ const LEAD_IN = new RegExp(
 );
 /** A dash, an arrow, a colon, a bracket, the end of a clause or sentence, or "at night". */
 const NOTE_START =
-  /\s(?:[-–—|]+|[-=]+>|→)\s|\s?—\s?|\s[-–](?=\p{L})|[-–:;]\s|\s(?=(?:at|for|in the) (?:night|dawn|dusk|sunrise|sunset|morning|afternoon|evening|breakfast|brunch|lunch|dinner|drinks|coffee)\b)|：|\s(?=\()|(?=（)|,\s(?=\p{Ll})|[.!]\s(?=\S+\s\S+\s)/gu;
+  /\s(?:[-–—|]+|[-=]*>|→)\s|\s?—\s?|\s[-–](?=\p{L})|[-–:;]\s|\s(?=(?:at|for|in the) (?:night|dawn|dusk|sunrise|sunset|morning|afternoon|evening|breakfast|brunch|lunch|dinner|drinks|coffee)\b|on (?:mon|tues|wednes|thurs|fri|satur|sun)days?\b)|：|\s(?=\()|(?=（)|,\s(?=\p{Ll})|[.!]\s(?=\S+\s\S+\s)/gu;
 const SHORT_WORD_AT_END = /(?:^|[\s.])\p{L}{1,3}$/u;
 const ADDRESS =
   /\b\d{4,6}\b|\d.*,|,.*\d|^\d+\w? \S+ (?:st|street|ave|road|rd)\b/i;
@@ -149,6 +145,8 @@ function continues(row: Row, opening: Line, line: Line): boolean {
 export interface PastedList extends Reading {
   /** The heading above each row, which may name its town. */
   headings: (string | undefined)[];
+  /** Rows such as "Day 1 - Tokyo" with more lines under them: headings too, if they name a town. */
+  dayTitles: Set<Row>;
 }
 
 /** Bullets under a line are places of a town, unless most are advice. Then they are that line's note. */
@@ -176,7 +174,11 @@ function indentAdvice(lines: Line[]): Line[] {
 /** Reads lines as a friend or a blog writes them. */
 export function readPastedList(text: string): PastedList {
   const lines = indentAdvice(readLines(text));
-  const list: PastedList = { ...emptyReading(), headings: [] };
+  const list: PastedList = {
+    ...emptyReading(),
+    headings: [],
+    dayTitles: new Set(),
+  };
   const hasBullets = lines.some(line => line.isBulleted);
   let heading: string | undefined;
   let opening: Line | undefined;
@@ -185,13 +187,10 @@ export function readPastedList(text: string): PastedList {
     const introducesBullets =
       next?.isBulleted &&
       (line.isBulleted
-        ? next.indent > line.indent && /^day \d+\b/i.test(line.words)
+        ? next.indent > line.indent && startsWithDay(line.words)
         : line.followsGap && !line.link && !isParagraphOf(opening, line));
     const namesTextBelow =
-      line.isBulleted &&
-      next &&
-      !next.isBulleted &&
-      !/^day \d/i.test(line.words);
+      line.isBulleted && next && !next.isBulleted && !startsWithDay(line.words);
     const namesLinkBelow = next?.link && !next.words && !next.followsGap;
     const isGreeting =
       at === 0 &&
@@ -209,10 +208,30 @@ export function readPastedList(text: string): PastedList {
       opening = undefined;
       return;
     }
+    const row = toRow({ ...line, words: line.words.replace(/:$/, "") });
+    const isNoPlace =
+      isTotal(row.name ?? "") || (!line.isBulleted && isSmallTalk(line.words));
+    if (isNoPlace && !row.address && !row.link && !row.point) {
+      list.skipped.heading += 1;
+      opening = undefined;
+      return;
+    }
+    const isDay = startsWithDay(line.words);
     const above = list.rows[list.rows.length - 1];
-    if (above && opening && continues(above, opening, line)) return;
+    if (above && opening && !isDay && continues(above, opening, line)) return;
     opening = line;
-    list.rows.push(toRow({ ...line, words: line.words.replace(/:$/, "") }));
+    if (
+      isDay &&
+      !line.link &&
+      next &&
+      !startsWithDay(next.words) &&
+      !ADVICE.test(next.words)
+    ) {
+      list.dayTitles.add(row);
+      // What follows a day's title is its first place, and never its address.
+      opening = undefined;
+    }
+    list.rows.push(row);
     list.headings.push(heading);
   });
   return list;

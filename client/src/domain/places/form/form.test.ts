@@ -7,7 +7,7 @@ import { placeUrl } from "@/domain/map/mapLinks";
 import { readBox } from "@/domain/places/boxText";
 import { aPlace } from "../../../../test/sampleData";
 import { checkDraft } from "./draft";
-import { findingOfHit, isSamePoint } from "./finding";
+import { findingOfHit, findingOfWords, isSamePoint } from "./finding";
 import { EMPTY_FORM, reduceForm } from "./reducer";
 import { draftOf, lostAddressOf, pointToLocate } from "./values";
 
@@ -244,3 +244,20 @@ test("in any order of events, typed values stay and the rest belongs to the pin"
     }),
   );
 });
+
+test.each([
+  ["Hotel Lisboa Plaza", BUILT_IN.stay],
+  ["12 Church Street", BUILT_IN.other],
+  ["Anna's flat", BUILT_IN.other],
+])(
+  "a pin dropped for %s gets the category that its name tells of",
+  (name, category) => {
+    const words = findingOfWords(name);
+    const form = reduceForm(EMPTY_FORM, {
+      type: "pin",
+      point: { lat: 38.7, lng: -9.1 },
+      words,
+    });
+    expect(draftOf(form).categoryId).toBe(category.id);
+  },
+);

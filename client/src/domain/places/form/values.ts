@@ -1,6 +1,7 @@
 import type { LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { BUILT_IN } from "@/domain/categories/builtIn";
+import { categoryNamedIn } from "@/domain/categories/categoryNamedIn";
 import { foldName } from "@/domain/places/foldName";
 import type { Place } from "@/domain/places/schema";
 import { checkDraft, type PlaceDraft } from "./draft";
@@ -86,13 +87,17 @@ export function draftOf(form: PlaceForm): PlaceDraft {
       ? undefined
       : [result, link, saved].find(source => source?.point);
   const linked = link?.sourceUrl ? link : saved;
+  // "12 Church Street" is no church.
+  const isAnAddress = name === result?.name || name === words?.address;
   return {
     name,
     point,
     address: first("address", [typed, ...atPin, words]),
     ...localityOf(form, atPin, point),
     categoryId:
-      first("categoryId", [typed, saved, itself, link]) ?? BUILT_IN.other.id,
+      first("categoryId", [typed, saved, itself, link]) ??
+      (isAnAddress ? undefined : categoryNamedIn(name)) ??
+      BUILT_IN.other.id,
     note: first("note", [typed, saved, link, result, words]),
     lists: first("lists", [typed, saved, link]),
     otherNames:

@@ -74,6 +74,14 @@ export function readAddress(text = ""): Address {
   };
 }
 
+/** Whether a part of the address has all these words: "Clichy" is in "82 Bd de Clichy". */
+export function namesStreet({ streets }: Address, street: string) {
+  const wanted = withoutSmallWords(addressWordsOf(street));
+  return streets.some(({ words, numbers }) =>
+    wanted.every(word => words.includes(word) || numbers.includes(word)),
+  );
+}
+
 /** Its street, and its house number if it has one. */
 function doorOf(hit: GeocodeHit): Street {
   if (hit.kind === "street")

@@ -3,6 +3,7 @@ import { foldText } from "@saved-places/common/fold";
 import { distanceMeters } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type { Placement } from "@/domain/shares/sharedPlace";
+import { isSightConfirmed } from "./confirmSight";
 import {
   isAddressFarFrom,
   isAddressOfOtherKind,
@@ -17,6 +18,7 @@ import {
   isWellKnown,
   mayHaveBranches,
   namesKind,
+  ON_THE_SPOT_METERS,
   radiusMeters,
 } from "./placeKinds";
 import type { Sought } from "./sought";
@@ -25,8 +27,6 @@ import type { Sought } from "./sought";
 export const HINT_REACH_METERS = 11_000;
 /** A map's camera has stood up to 28 km from the place. */
 export const VIEW_REACH_METERS = 30_000;
-/** Half of all ids lie this close. */
-export const ON_THE_SPOT_METERS = 150;
 /** A street's one point can be this far from a house on it. */
 const ALONG_STREET_METERS = 1_200;
 const TOWN_CENTRE_METERS = 700;
@@ -265,6 +265,16 @@ export function judgeHits(
     countryCode: town?.countryCode ?? address?.countryCode ?? best?.countryCode,
   };
   if (sure && best) {
+    const mapped = all.flatMap(({ hit, isInTown }) =>
+      isInTown && !isWellKnown(hit) ? hit : [],
+    );
+    if (isWellKnown(best) && !isSightConfirmed(best, mapped, sought))
+      return {
+        ...locality,
+        matches: [best, ...matches],
+        point: best,
+        isApproximate: true,
+      };
     // An id that lies on an unconfirmed row confirms it, and a street or a town
     // that was itself shared is as exact as it can be.
     const isApproximate =

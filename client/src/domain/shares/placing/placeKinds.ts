@@ -5,6 +5,8 @@ import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { BUILT_IN } from "@/domain/categories/builtIn";
 import { suggestCategory } from "@/domain/categories/suggestCategory";
 
+/** Half of all ids lie this close. */
+export const ON_THE_SPOT_METERS = 150;
 const SAME_SPOT_METERS = 200;
 const setOf = (words: string) => new Set(words.split(/\s+/));
 const spelled = (words: string) => new Set(spell(words));
@@ -21,9 +23,6 @@ const OFTEN_CHAINS = setOf(`supermarket convenience fuel bank pharmacy
   post_office car_rental clothes kiosk`);
 const CHAIN_NAMES =
   /^(?:starbucks|mcdonald|burger king|kfc|subway|costa|pret a manger|paul$|ibis|novotel|mercure|holiday inn|best western|premier inn|motel one)/i;
-/** The gazetteer lists only the best-known of the branches that these have in one city. */
-const FLAGSHIPS =
-  /^(?:a brasileira|all'antico|angelina|augustiner|bæjarins|bouillon|café du monde|chocolatería|confeitaria|delirium|din tai|figlmüller|fortnum|galeries laf|giolitti|hamleys|joe's|l'antica|liberty|macy's|magnolia|original starbucks|powell's|strand|terminal 21)/i;
 const SIGHT_CATEGORIES: string[] = [
   BUILT_IN.sights,
   BUILT_IN.culture,
@@ -89,9 +88,7 @@ export const isBusiness = (hit: GeocodeHit) =>
       !SIGHT_CATEGORIES.includes(suggestCategory(hit.kind));
 
 export const mayHaveBranches = (hit: GeocodeHit) =>
-  OFTEN_CHAINS.has(hit.kind) ||
-  (isBusiness(hit) && CHAIN_NAMES.test(hit.name)) ||
-  (isWellKnown(hit) && isBusiness(hit) && FLAGSHIPS.test(hit.name));
+  OFTEN_CHAINS.has(hit.kind) || (isBusiness(hit) && CHAIN_NAMES.test(hit.name));
 
 /** How far from its point one can stand and still be at the place. */
 export const radiusMeters = ({ kind }: GeocodeHit) =>

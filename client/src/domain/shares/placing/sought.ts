@@ -12,6 +12,8 @@ export interface Sought extends Pick<Clues, "near" | "isNearAView"> {
   address?: Address;
   /** The town that the address names, if it is a known one. */
   town?: GeocodeHit;
+  /** The known streets of a well-known place, to hold the address against. */
+  streetsOf?: (hit: GeocodeHit) => string[];
 }
 
 const NUMBERED_STREET = /^\d{1,4}[a-z]?,? \D|\D \d{1,4}[a-z]?(?:,|$)/i;

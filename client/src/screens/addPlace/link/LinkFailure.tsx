@@ -45,10 +45,19 @@ export default function LinkFailure({
 }: Props) {
   const isSearch = reason === "search";
   const mayPass = reason === "dead-link" || isRequestFailure(reason);
+  const isOffline = reason === "offline";
+  const keep = onKeep && (
+    <Button
+      label="Keep for later"
+      icon={Clock}
+      tone={isOffline ? "primary" : "neutral"}
+      onPress={onKeep}
+    />
+  );
   return (
     <EmptyState
       icon={isSearch ? Search : Unlink}
-      hue={isSearch ? "caution" : "danger"}
+      hue={isSearch || isOffline ? "caution" : "danger"}
       title={
         isSearch
           ? "This link is a search, not a place"
@@ -56,8 +65,14 @@ export default function LinkFailure({
       }
       message={`${CAUSES[reason]} Your link is still in the box above.`}
     >
+      {isOffline && keep}
       {mayPass && (
-        <Button label="Retry" icon={RotateCw} onPress={link.askAgain} />
+        <Button
+          label="Retry"
+          icon={RotateCw}
+          tone={isOffline ? "neutral" : "primary"}
+          onPress={link.askAgain}
+        />
       )}
       {reason === "no-place" && (
         <ExactSpotButton
@@ -65,14 +80,7 @@ export default function LinkFailure({
           onFound={link.settle}
         />
       )}
-      {onKeep && reason !== "too-long" && (
-        <Button
-          label="Keep for later"
-          icon={Clock}
-          tone="neutral"
-          onPress={onKeep}
-        />
-      )}
+      {!isOffline && reason !== "too-long" && keep}
       <Button
         label="Add manually"
         icon={Pencil}

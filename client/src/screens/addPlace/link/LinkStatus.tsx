@@ -15,10 +15,17 @@ interface Props extends WaysOn {
   link: LinkState;
   /** Another try would then replace what the user has done. */
   isEdited: boolean;
+  /** It is kept on Places already, whatever the user does here. */
+  isWaiting?: boolean;
 }
 
 /** How reading the link is going, and the ways on if it failed. */
-export default function LinkStatus({ link, isEdited, ...waysOn }: Props) {
+export default function LinkStatus({
+  link,
+  isEdited,
+  isWaiting,
+  ...waysOn
+}: Props) {
   const { answer, isPending, askAgain } = link;
   const { onKeep } = waysOn;
   if (answer?.failure)
@@ -30,11 +37,15 @@ export default function LinkStatus({ link, isEdited, ...waysOn }: Props) {
       </Text>
     );
   if (!answer?.requestFailure || isEdited || !onKeep) return null;
+  const title = `${CAUSES[answer.requestFailure]}, so it was not looked up`;
+  if (isWaiting)
+    return (
+      <Text role="status" variant="meta" tone="secondary">
+        {title}
+      </Text>
+    );
   return (
-    <Banner
-      hue="neutral"
-      title={`${CAUSES[answer.requestFailure]}, so it was not looked up`}
-    >
+    <Banner hue="neutral" title={title}>
       <ButtonRow>
         <Button
           label="Retry"

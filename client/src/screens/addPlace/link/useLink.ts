@@ -10,6 +10,7 @@ import type { KeptLink } from "@/domain/shares/schema";
 import type { SharedPlace } from "@/domain/shares/sharedPlace";
 import { useLatestAnswer } from "@/hooks/useLatestAnswer";
 import type { FormControl } from "@/screens/addPlace/usePlaceForm";
+import { onSecondChance } from "@/services/connectivity/onSecondChance";
 import {
   findKeptPlace,
   findSharedPlace,
@@ -55,6 +56,11 @@ export function useLink(
     setFilled(answer);
   });
   useEffect(() => void (answer && take()), [answer]);
+
+  const retry = useEffectEvent(() => {
+    if (read?.failure && read.requestFailure) askAgain();
+  });
+  useEffect(() => onSecondChance(() => retry()), []);
 
   return {
     answer,
