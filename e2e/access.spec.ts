@@ -1,6 +1,7 @@
 import AxeBuilder from "@axe-core/playwright";
-import { expect, openApp, test } from "./support/app";
-import { awkward, SCREENS, visit } from "./support/screens";
+import { expect, test } from "./support/app";
+import { LONG_MARK, openScene, SCENES } from "./support/screens";
+import { textFaults } from "./support/textFaults";
 
 const smallTargets = nodes =>
   nodes
@@ -13,15 +14,17 @@ const smallTargets = nodes =>
 
 test.use({ viewport: { width: 320, height: 700 }, reducedMotion: "reduce" });
 
-for (const [name, way] of Object.entries(SCREENS))
-  test(`${name}: no serious access fault in either theme, and 44-point targets`, async ({
+for (const [name, scene] of Object.entries(SCENES))
+  test(`${name}: no serious access fault in either theme, 44-point targets and whole text`, async ({
     page,
   }) => {
-    await openApp(page, awkward, "/health");
-    await visit(page, way);
+    await openScene(page, scene);
     for (const colorScheme of ["light", "dark"]) {
       await page.emulateMedia({ colorScheme });
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      const audit = new AxeBuilder({ page });
+      // Only colours differ between the themes.
+      if (colorScheme === "dark") audit.withRules("color-contrast");
+      const { violations } = await audit.analyze();
       expect(
         violations
           .filter(({ impact }) => impact === "serious" || impact === "critical")
@@ -35,4 +38,5 @@ for (const [name, way] of Object.entries(SCREENS))
       "button, input, textarea, [role=tab], [role=radio], [role=checkbox], [role=switch]",
     );
     expect(await controls.evaluateAll(smallTargets)).toEqual([]);
+    await expect.poll(() => page.evaluate(textFaults, LONG_MARK)).toEqual([]);
   });

@@ -1,9 +1,11 @@
-import { nextId, THEN } from "../../client/test/sampleData";
-import { button, field } from "./app";
+import { inKyoto, kyotoTrip } from "../../client/test/kyotoTrip";
+import { aPlace, nextId, THEN } from "../../client/test/sampleData";
+import { button, field, importFile, openApp } from "./app";
 import { sample } from "./sample";
 
-const LONG =
-  "Το πολύ μακρύ όνομα 清水寺の舞台 متحف الفن الإسلامي Llanfairpwllgwyngyllgogerychwyrndrobwll";
+/** Every long name of the data holds this. */
+export const LONG_MARK = "Το πολύ";
+const LONG = `${LONG_MARK} μακρύ όνομα 清水寺の舞台 متحف الفن الإسلامي Llanfairpwllgwyngyllgogerychwyrndrobwll`;
 const [trip, roundTrip] = sample.trips;
 const firstStop = sample.tripStops.find(
   stop => stop.tripId === trip.id && stop.dayIndex === 0 && stop.position === 0,
@@ -58,9 +60,10 @@ export const awkward = {
 const editor = `/trips/${trip.id}`;
 const today = `/trips/${underWay.id}/today`;
 const pasted = `/places/new?text=${encodeURIComponent(`- Louvre\n- ${LONG}`)}`;
+const shown = text => page => page.getByText(text).first().waitFor();
 const share = text => `/add?text=${encodeURIComponent(text)}`;
 
-/** Every screen and sheet: its address, and the buttons that lead on from there. */
+/** The screens and the main sheets: an address, and the buttons that lead on from there. */
 export const SCREENS = {
   places: ["/"],
   waiting: ["/", "1 needs a pin"],
@@ -71,8 +74,8 @@ export const SCREENS = {
   addToTrip: [`/places/${firstStop.placeId}`, "Add to trip"],
   pasteLink: ["/places/new"],
   manual: ["/places/new?mode=manual", "Save"],
-  results: ["/places/new?text=fushimi"],
-  town: ["/places/new?text=kyoto", /^Kyoto Town/],
+  results: ["/places/new?text=fushimi", shown("Fushimi Inari Taisha")],
+  town: ["/places/new?text=kyoto", /^Kyoto Town/, shown("Kinkaku-ji")],
   review: [pasted, /^1 ready/],
   lists: ["/", "Lists", /^Someday/],
   placeLists: [`/places/${firstStop.placeId}`, /Change lists$/],
@@ -106,17 +109,101 @@ export const SCREENS = {
   sharedIn: [share("https://maps.apple.com/?ll=38.7,-9.1&q=Arco")],
   matches: [
     share("https://www.google.com/maps/search/Quillon/@20.001,20.009,15z"),
+    shown("Is it one of these?"),
   ],
   unreadable: [share("https://example.com/page")],
 };
 
-export async function visit(page, [path, ...buttons]) {
+const tick = name => page =>
+  page.getByRole("checkbox", { name }).first().click();
+const selecting = ["/", "Sort and select", "Select places", tick(/^Select /)];
+const detail = `/places/${firstStop.placeId}`;
+const empty = (...way) => ({ way, data: {} });
+const inParis = (...way) => ({
+  way: ["/", "Map", ...way],
+  data: { places: [aPlace({ name: "Inn", lat: 48.8575, lng: 2.2965 })] },
+});
+const kyoto = kyotoTrip({ "Kinkaku-ji": "10:50" });
+const onTheClock = (time, path, ...way) => ({
+  way: [`/trips/${kyoto.trips[0].id}${path}`, ...way],
+  data: {
+    ...kyoto,
+    places: kyoto.places.map(place => ({
+      ...place,
+      isPinApproximate: /^(Nijō|Gion|Tea)/.test(place.name),
+    })),
+    tripStops: kyoto.tripStops.map(stop =>
+      stop.bookedTime ? { ...stop, bookedTime: "15:00" } : stop,
+    ),
+  },
+  now: inKyoto(time),
+});
+
+/** All of `SCREENS`, then the lesser sheets and dialogs, and the states that need other data. */
+export const SCENES = {
+  ...Object.fromEntries(
+    Object.entries({
+      ...SCREENS,
+      sort: ["/", "Sort and select"],
+      cities: ["/", "City"],
+      noMatch: ["/", page => field(page, "Search places").fill("qqqq")],
+      selection: selecting,
+      sharePlaces: [...selecting, "Share selected"],
+      deletePlaces: [detail, "Delete"],
+      editPlace: [`${detail}/edit`],
+      country: [`${detail}/edit`, /change country$/],
+      newCategory: [`${detail}/edit`, "New category"],
+      reviewCounts: [pasted, shown("1 ready")],
+      editTrip: [editor, /edit trip$/],
+      typedLeg: [
+        editor,
+        /^Walk/,
+        page => page.getByRole("radio").last().click(),
+      ],
+      sleep: [editor, /Stay \d/, "Sleep here"],
+      dayPicker: [editor, "Day 1 menu", "Move this day"],
+      newTemplate: ["/packing", "New template"],
+      erase: ["/settings", "Erase all data"],
+      importPreview: [
+        "/settings",
+        page => importFile(page, "samples/traveler.json"),
+        shown("Keeping both"),
+      ],
+    }).map(([name, way]) => [name, { way, data: awkward }]),
+  ),
+  firstRun: empty("/"),
+  noTrips: empty("/trips"),
+  noSuggestions: empty("/suggestions"),
+  noTemplates: empty("/packing"),
+  noneWaiting: empty("/places/waiting"),
+  pinCard: inParis("Inn"),
+  sight: inParis("Eiffel Tower, not saved"),
+  townTicked: empty(...SCREENS.town, "Select all"),
+  timedDay: onTheClock("11:00", ""),
+  travelDay: onTheClock("11:00", "", /Day 3$/),
+  leftOut: onTheClock("11:00", "", "Trip menu", /^Fill days/, page =>
+    button(page, "OK").waitFor(),
+  ),
+  todayOnTheClock: onTheClock("11:00", "/today"),
+};
+
+/** A step is a button's name, or a function of the page. */
+export async function visit(page, [path, ...steps]) {
   await page.goto(path);
-  for (const name of buttons) await button(page, name).first().click();
+  for (const step of steps)
+    await (typeof step === "function"
+      ? step(page)
+      : button(page, step).first().click());
   await page
     .getByRole("heading")
     .or(field(page, "Search places"))
     .last()
     .waitFor();
   await page.waitForLoadState("networkidle");
+}
+
+export async function openScene(page, { way, data, now }) {
+  if (now) await page.clock.setFixedTime(now);
+  await openApp(page, data, "/health");
+  await visit(page, way);
 }

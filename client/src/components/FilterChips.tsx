@@ -53,6 +53,7 @@ export default memo(function FilterChips({ filtersAtom }: Props) {
           onPress={() => set({ isVisited: !isVisited })}
         />
         <CityChip city={city} onChange={city => set({ city })} />
+        <ListChips chosen={lists} onChange={lists => set({ lists })} />
       </ChipRow>
       <ChipRow>
         <Chip
@@ -71,7 +72,6 @@ export default memo(function FilterChips({ filtersAtom }: Props) {
           />
         ))}
       </ChipRow>
-      <ListChips chosen={lists} onChange={lists => set({ lists })} />
     </>
   );
 });

@@ -1,6 +1,7 @@
 import { useAtomValue } from "jotai";
 import Navigation from "lucide-react-native/icons/navigation";
 import { useState } from "react";
+import { View } from "react-native";
 import type { MapApp } from "@/domain/map/mapLinks";
 import { editSettings } from "@/domain/settings/changes";
 import { useCommit } from "@/hooks/useCommit";
@@ -62,25 +63,27 @@ export default function MapAppSheet({
       {warning && (
         <Banner hue="caution" title="Approximate pin" message={warning} />
       )}
-      {parts
-        ? parts.map(({ url, detail }, index) => (
-            <Row
-              key={index}
-              flush
-              title={`Part ${index + 1}`}
-              detail={detail}
-              onPress={() => open(url)}
-            />
-          ))
-        : apps.map(app => (
-            <Row
-              key={app}
-              flush
-              icon={Navigation}
-              title={APP_NAMES[app]}
-              onPress={() => choose(app)}
-            />
-          ))}
+      <View>
+        {parts
+          ? parts.map(({ url, detail }, index) => (
+              <Row
+                key={index}
+                flush
+                title={`Part ${index + 1}`}
+                detail={detail}
+                onPress={() => open(url)}
+              />
+            ))
+          : apps.map(app => (
+              <Row
+                key={app}
+                flush
+                icon={Navigation}
+                title={APP_NAMES[app]}
+                onPress={() => choose(app)}
+              />
+            ))}
+      </View>
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { useCategoryLook } from "@/hooks/useCategoryLook";
 import IconTile from "@/ui/components/IconTile";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
+import { useTextRoom } from "@/ui/useTextRoom";
 import ApproximateMark from "./ApproximateMark";
 
 interface Props {
@@ -14,14 +15,15 @@ interface Props {
 
 export default function PlaceSummary({ place, remark }: Props) {
   const look = useCategoryLook()(place.categoryId);
+  const { isCramped } = useTextRoom();
   return (
     <View style={styles.row}>
-      <IconTile icon={look.icon} hue={look.hue} />
+      {!isCramped && <IconTile icon={look.icon} hue={look.hue} />}
       <View style={styles.words}>
-        <Text variant="subheading" numberOfLines={2}>
+        <Text variant="subheading" numberOfLines={3}>
           {place.name}
         </Text>
-        <Text variant="meta" tone="secondary" numberOfLines={1}>
+        <Text variant="meta" tone="secondary" numberOfLines={3}>
           {place.isPinApproximate && <ApproximateMark />}
           {[remark, place.city, look.name].filter(Boolean).join(" · ")}
         </Text>

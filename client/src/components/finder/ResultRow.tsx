@@ -1,12 +1,9 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import { StyleSheet, View } from "react-native";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import IconTile from "@/ui/components/IconTile";
+import Row from "@/ui/components/Row";
 import Text from "@/ui/components/Text";
 import TickBox from "@/ui/components/TickBox";
-import Touchable from "@/ui/components/Touchable";
-import { useTheme } from "@/ui/theme";
-import { space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
 
 interface Props {
   name: string;
@@ -27,44 +24,28 @@ export default function ResultRow({
   isTicked,
   onPress,
 }: Props) {
-  const { colors } = useTheme();
   const look = useCategoryLook()(categoryId);
   return (
-    <Touchable
-      role={isTicked === undefined ? "button" : "checkbox"}
-      aria-checked={isTicked}
+    <Row
+      size="large"
+      title={name}
+      detail={detail}
+      leading={<IconTile icon={look.icon} hue={look.hue} />}
+      isTicked={isTicked}
+      trailing={
+        isTicked !== undefined ? (
+          <TickBox isOn={isTicked} />
+        ) : actionLabel ? (
+          <Text
+            variant="label"
+            tone="accent"
+            maxFontSizeMultiplier={MOST_SCALE.pinned}
+          >
+            {actionLabel}
+          </Text>
+        ) : undefined
+      }
       onPress={onPress}
-      style={styles.row}
-    >
-      <IconTile icon={look.icon} hue={look.hue} />
-      <View style={styles.words}>
-        <Text variant="subheading" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="meta" tone="secondary" numberOfLines={2}>
-          {detail}
-        </Text>
-      </View>
-      {isTicked !== undefined ? (
-        <TickBox isOn={isTicked} />
-      ) : actionLabel ? (
-        <Text variant="label" tone="accent">
-          {actionLabel}
-        </Text>
-      ) : (
-        <ChevronRight size={18} color={colors.outline} />
-      )}
-    </Touchable>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-  },
-  words: { flex: 1 },
-});

@@ -46,7 +46,7 @@ export default function HoursRow({ place, weekday, remark }: Props) {
         flush
         icon={Clock}
         {...words()}
-        trailing={
+        aside={
           <Button
             label={hours ? "Edit hours" : "Add hours"}
             tone="link"

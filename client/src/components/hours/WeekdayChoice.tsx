@@ -5,6 +5,7 @@ import Touchable from "@/ui/components/Touchable";
 import { themedStyles, useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
 
 interface Props {
   /** A weekday's name completes it: "Closed on". */
@@ -33,7 +34,11 @@ export default function WeekdayChoice({ label, chosen, onChange }: Props) {
             onPress={() => onChange(weekday, !isOn)}
             style={[styles.day, isOn && styles.dayOn]}
           >
-            <Text variant="label" color={isOn ? colors.onStrong : colors.text}>
+            <Text
+              variant="label"
+              maxFontSizeMultiplier={MOST_SCALE.pinned}
+              color={isOn ? colors.onStrong : colors.text}
+            >
               {shortWeekday(weekday)}
             </Text>
           </Touchable>

@@ -6,7 +6,6 @@ import { cutText } from "@/domain/wording";
 import { toggled } from "@/hooks/useSelection";
 import { listsAtom } from "@/store/lists";
 import Chip from "@/ui/components/Chip";
-import ChipRow from "@/ui/components/ChipRow";
 import AllListsSheet from "./AllListsSheet";
 
 const MOST_CHIPS = 12;
@@ -27,28 +26,26 @@ export default function ListChips({ chosen, onChange }: Props) {
   );
   return (
     <>
-      <ChipRow>
+      <Chip
+        role="button"
+        label="Lists"
+        icon={Ellipsis}
+        isOn={false}
+        onPress={() => setOpen(true)}
+      />
+      {shown.map(({ name }) => (
         <Chip
-          role="button"
-          label="Lists"
-          icon={Ellipsis}
-          isOn={false}
-          onPress={() => setOpen(true)}
+          key={name}
+          label={
+            name.length > MOST_LETTERS
+              ? `${cutText(name, MOST_LETTERS)}…`
+              : name
+          }
+          icon={ListIcon}
+          isOn={chosen.includes(name)}
+          onPress={() => onChange(toggled(chosen, name))}
         />
-        {shown.map(({ name }) => (
-          <Chip
-            key={name}
-            label={
-              name.length > MOST_LETTERS
-                ? `${cutText(name, MOST_LETTERS)}…`
-                : name
-            }
-            icon={ListIcon}
-            isOn={chosen.includes(name)}
-            onPress={() => onChange(toggled(chosen, name))}
-          />
-        ))}
-      </ChipRow>
+      ))}
       {isOpen && (
         <AllListsSheet
           chosen={chosen}

@@ -2,7 +2,6 @@ import { useAtomValue } from "jotai";
 import Plus from "lucide-react-native/icons/plus";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
-import TickRow from "@/components/TickRow";
 import {
   isSameList,
   listsOf,
@@ -16,6 +15,7 @@ import { listsAtom } from "@/store/lists";
 import Button from "@/ui/components/Button";
 import Row from "@/ui/components/Row";
 import Sheet from "@/ui/components/Sheet";
+import TickRow from "@/ui/components/TickRow";
 import ListNameDialog from "./ListNameDialog";
 
 interface Props {
@@ -74,7 +74,7 @@ export default function PlaceListsSheet({ placeIds: chosen, onClose }: Props) {
               key={name}
               flush
               title={name}
-              detail={
+              value={
                 count > 0 && !isOn
                   ? `${formatCount(count)} of these`
                   : counted(countIn(lists, name), "place")

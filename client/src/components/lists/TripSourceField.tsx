@@ -1,6 +1,7 @@
 import { FlashList } from "@shopify/flash-list";
 import { useAtomValue } from "jotai";
 import Building2 from "lucide-react-native/icons/building-2";
+import Calendar from "lucide-react-native/icons/calendar";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ListIcon from "lucide-react-native/icons/list";
 import { useMemo, useState } from "react";
@@ -60,6 +61,7 @@ export default function TripSourceField({
             ListHeaderComponent={
               <Row
                 flush
+                icon={Calendar}
                 title={EMPTY}
                 trailing={null}
                 onPress={() => choose()}

@@ -10,6 +10,8 @@ import {
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { env } from "@/core/env";
 import { boundsOf, wrapLng } from "@/domain/map/viewport";
+import { useTheme } from "@/ui/theme";
+import { typeScale } from "@/ui/tokens/type";
 import BrowserMarker from "./BrowserMarker";
 import MapNotice from "./MapNotice";
 import SightSheet from "./SightSheet";
@@ -71,7 +73,10 @@ export default function BrowserMap({
       return setMap(null);
     }
     created.touchZoomRotate.disableRotation();
-    created.addControl(new ScaleControl({ maxWidth: 80 }));
+    created.addControl(
+      new ScaleControl({ maxWidth: 80 }),
+      isStill ? "top-left" : "bottom-left",
+    );
     created.on("moveend", () => {
       const bounds = created.getBounds();
       latest().onViewChange?.({
@@ -106,6 +111,21 @@ export default function BrowserMap({
     setMap(created);
     return () => created.remove();
   }, [isStill]);
+
+  const { colors } = useTheme();
+  useEffect(() => {
+    const scale = map
+      ?.getContainer()
+      .querySelector<HTMLElement>(".maplibregl-ctrl-scale");
+    Object.assign(scale?.style ?? {}, {
+      color: colors.textSecondary,
+      background: colors.card,
+      borderColor: colors.outline,
+      borderWidth: "0 1px 1px",
+      fontFamily: typeScale.caption.fontFamily,
+      lineHeight: "16px",
+    });
+  }, [map, colors]);
 
   useMapStyle(map);
   const { sights, ...streets } = useSurroundings(map, markers);

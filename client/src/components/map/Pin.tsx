@@ -1,4 +1,5 @@
 import { View } from "react-native";
+import { SMALL_PIN } from "@/domain/map/captions";
 import type { CategoryLook } from "@/hooks/useCategoryLook";
 import Text from "@/ui/components/Text";
 import { themedStyles, useTheme } from "@/ui/theme";
@@ -10,6 +11,8 @@ type Props = { isChosen?: boolean; isApproximate?: boolean } & (
       look: Pick<CategoryLook, "icon" | "pinColor">;
       /** A stop's, in place of the icon. */
       number?: string;
+      /** A disc, for a small map with many pins. */
+      isSmall?: boolean;
     }
   | { count: number }
   | { dot: "position" | "idea" }
@@ -24,7 +27,7 @@ export default function Pin(props: Props) {
         <View
           style={[
             styles.body,
-            styles.pill,
+            props.isSmall ? styles.small : styles.pill,
             { backgroundColor: props.look.pinColor },
           ]}
         >
@@ -37,13 +40,20 @@ export default function Pin(props: Props) {
               {props.number}
             </Text>
           ) : (
-            <props.look.icon size={16} color={colors.onPrimary} />
+            <props.look.icon
+              size={props.isSmall ? 12 : 16}
+              color={colors.onPrimary}
+            />
           )}
         </View>
       )}
       {"count" in props && (
         <View style={[styles.body, styles.cluster]}>
-          <Text variant="label" color={colors.onStrong}>
+          <Text
+            variant="label"
+            color={colors.onStrong}
+            maxFontSizeMultiplier={1.2}
+          >
             {props.count}
           </Text>
         </View>
@@ -80,6 +90,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.onPrimary,
   },
   pill: { minWidth: 46, height: 32, paddingHorizontal: 6 },
+  small: SMALL_PIN,
   cluster: {
     minWidth: 42,
     height: 42,

@@ -3,6 +3,7 @@ import { type Viewport, wrapLng } from "./viewport";
 
 /** In points: a pin, and the one line of text under it. */
 const PIN = { width: 46, height: 32 };
+export const SMALL_PIN = { width: 24, height: 24 };
 export const CAPTION = { maxWidth: 120, height: 18, top: 17 };
 const LETTER_WIDTH = 7;
 const WIDE_LETTERS = /[\u2e80-\uffff]/g;
@@ -37,12 +38,13 @@ export function pinsWithRoom<Pin extends LatLng>(
   nameOf: (pin: Pin) => string | undefined,
   view: Viewport,
   mapWidth: number,
+  pinSize = PIN,
 ): Set<Pin> {
   const scale = mapWidth / view.lngSpan;
   const taken: Rectangle[] = pins.map(({ lat, lng }) => ({
     x: wrapLng(lng - view.lng) * scale,
     y: -stretch(lat) * scale,
-    ...PIN,
+    ...pinSize,
   }));
   return new Set(
     pins.filter((pin, index) => {

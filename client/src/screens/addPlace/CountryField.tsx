@@ -7,7 +7,7 @@ import PickerField from "@/ui/components/PickerField";
 import Row from "@/ui/components/Row";
 import SearchBox from "@/ui/components/SearchBox";
 import Sheet from "@/ui/components/Sheet";
-import { space } from "@/ui/tokens/spacing";
+import { GUTTER, space } from "@/ui/tokens/spacing";
 
 interface Props {
   code?: string;
@@ -35,6 +35,7 @@ export default function CountryField({ code, onChange }: Props) {
           />
           <FlashList
             keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.rows}
             data={[
               ...(query ? [] : [{ code: undefined, name: "None" }]),
               ...findCountries(query),
@@ -57,5 +58,6 @@ export default function CountryField({ code, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  search: { marginHorizontal: space.lg },
+  search: { marginHorizontal: GUTTER },
+  rows: { paddingHorizontal: space.sm },
 });

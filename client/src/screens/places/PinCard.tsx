@@ -11,6 +11,9 @@ import { themedStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
 
+/** The map's scale and credit stay in sight below the card. */
+const MAP_CREDIT_HEIGHT = 40;
+
 interface Props {
   place: Place;
   onClose: () => void;
@@ -25,7 +28,7 @@ export default function PinCard({ place, onClose }: Props) {
       enablePanDownToClose
       accessible={false}
       accessibilityRole={null}
-      bottomInset={space.lg}
+      bottomInset={MAP_CREDIT_HEIGHT}
       handleComponent={null}
       backgroundComponent={null}
       onClose={onClose}

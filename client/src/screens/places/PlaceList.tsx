@@ -11,7 +11,8 @@ import { useBatches } from "@/hooks/useBatches";
 import { toggled } from "@/hooks/useSelection";
 import Card from "@/ui/components/Card";
 import Divider from "@/ui/components/Divider";
-import { GUTTER, space } from "@/ui/tokens/spacing";
+import { space } from "@/ui/tokens/spacing";
+import { useTextRoom } from "@/ui/useTextRoom";
 import { filtersAtom, orderAtom, shownPlacesAtom } from "./filters";
 import NoMatch from "./NoMatch";
 import { pickedIdsAtom } from "./selection";
@@ -26,11 +27,14 @@ interface Props {
 /** Keyed by place, rows would move on screen only, and be tabbed and read in the old order. */
 const keyByPosition = (_: Place, index: number) => String(index);
 
-const Separator = () => <Divider inset={PLACE_TEXT_INSET} />;
+const Separator = () => (
+  <Divider inset={useTextRoom().isCramped ? space.lg : PLACE_TEXT_INSET} />
+);
 
 export default function PlaceList({ selected }: Props) {
   const navigation = useNavigation();
   const store = useStore();
+  const { margin } = useTextRoom();
   const list = useRef<FlashListRef<Place>>(null);
   const places = useAtomValue(shownPlacesAtom);
   const { batch, more, reset } = useBatches(places);
@@ -59,7 +63,7 @@ export default function PlaceList({ selected }: Props) {
   }, [store, reset]);
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, { paddingHorizontal: margin }]}>
       {places.length === 0 ? (
         <NoMatch />
       ) : (
@@ -98,7 +102,7 @@ export default function PlaceList({ selected }: Props) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, paddingHorizontal: GUTTER, paddingTop: space.sm },
+  frame: { flex: 1, paddingTop: space.sm },
   card: {
     flex: 1,
     overflow: "hidden",

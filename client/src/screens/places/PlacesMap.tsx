@@ -128,7 +128,7 @@ export default function PlacesMap({ onShowList }: Props) {
       />
       <View style={styles.top}>
         <PlaceSearch
-          placeholder="Search places"
+          placeholder="Search"
           style={styles.search}
           boxStyle={styles.searchBox}
         />

@@ -96,7 +96,7 @@ export default function PlacesScreen() {
       ) : (
         <>
           <PlaceSearch
-            placeholder="Search name, city, country or note"
+            placeholder="Search name, city or note"
             style={styles.search}
           />
           <FilterChips filtersAtom={filtersAtom} />

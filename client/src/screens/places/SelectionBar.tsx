@@ -19,7 +19,8 @@ import { categoriesAtom } from "@/store/atoms";
 import Button from "@/ui/components/Button";
 import IconButton from "@/ui/components/IconButton";
 import MenuSheet from "@/ui/components/MenuSheet";
-import { GUTTER, space } from "@/ui/tokens/spacing";
+import { radius } from "@/ui/tokens/radii";
+import { space } from "@/ui/tokens/spacing";
 
 interface Props {
   placeIds: readonly string[];
@@ -47,46 +48,48 @@ export default function SelectionBar({ placeIds, onDone }: Props) {
     <View style={styles.bar}>
       <Button
         label="Add to trip"
-        size="pill"
+        size="medium"
         disabled={disabled}
         onPress={() => setOpen("trip")}
         style={styles.main}
       />
-      <IconButton
-        icon={Tag}
-        tone="neutral"
-        label="Change category"
-        disabled={disabled}
-        onPress={() => setOpen("category")}
-      />
-      <IconButton
-        icon={ListPlus}
-        tone="neutral"
-        label="Change lists"
-        disabled={disabled}
-        onPress={() => setOpen("lists")}
-      />
-      <IconButton
-        icon={CircleCheck}
-        tone="neutral"
-        label="Mark visited"
-        disabled={disabled}
-        onPress={() => apply(setVisited(placeIds, true), "marked visited")}
-      />
-      <IconButton
-        icon={Share}
-        tone="neutral"
-        label="Share selected"
-        disabled={disabled}
-        onPress={() => setOpen("share")}
-      />
-      <IconButton
-        icon={Trash}
-        tone="danger"
-        label="Delete selected"
-        disabled={disabled}
-        onPress={() => setOpen("delete")}
-      />
+      <View style={styles.icons}>
+        <IconButton
+          icon={Tag}
+          tone="neutral"
+          label="Change category"
+          disabled={disabled}
+          onPress={() => setOpen("category")}
+        />
+        <IconButton
+          icon={ListPlus}
+          tone="neutral"
+          label="Change lists"
+          disabled={disabled}
+          onPress={() => setOpen("lists")}
+        />
+        <IconButton
+          icon={CircleCheck}
+          tone="neutral"
+          label="Mark visited"
+          disabled={disabled}
+          onPress={() => apply(setVisited(placeIds, true), "marked visited")}
+        />
+        <IconButton
+          icon={Share}
+          tone="neutral"
+          label="Share selected"
+          disabled={disabled}
+          onPress={() => setOpen("share")}
+        />
+        <IconButton
+          icon={Trash}
+          tone="danger"
+          label="Delete selected"
+          disabled={disabled}
+          onPress={() => setOpen("delete")}
+        />
+      </View>
       {open === "trip" && (
         <AddToTripSheet placeIds={placeIds} onClose={close} />
       )}
@@ -125,9 +128,16 @@ export default function SelectionBar({ placeIds, onDone }: Props) {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: "row",
-    gap: space.xs,
-    paddingHorizontal: GUTTER,
+    flexWrap: "wrap",
+    gap: space.sm,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
   },
-  main: { flex: 1 },
+  main: { flexGrow: 100, borderRadius: radius.pill },
+  icons: {
+    flexGrow: 1,
+    flexDirection: "row",
+    justifyContent: "space-between",
+    gap: space.xs,
+  },
 });

@@ -1,6 +1,5 @@
 import { Fragment, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import TickRow from "@/components/TickRow";
 import { listsIn, type Review } from "@/domain/exchange/review";
 import { counted } from "@/domain/wording";
 import Button from "@/ui/components/Button";
@@ -8,6 +7,7 @@ import Card from "@/ui/components/Card";
 import Divider from "@/ui/components/Divider";
 import { ROW_TEXT_INSET } from "@/ui/components/Row";
 import Text from "@/ui/components/Text";
+import TickRow from "@/ui/components/TickRow";
 
 const LISTS_AT_A_TIME = 50;
 
@@ -52,7 +52,7 @@ export default function ListsCard({ review, unticked, onChange }: Props) {
             {at > 0 && <Divider inset={ROW_TEXT_INSET} />}
             <TickRow
               title={name}
-              detail={counted(count, "place")}
+              value={counted(count, "place")}
               isOn={!unticked.has(name)}
               onPress={() => toggle(name)}
             />

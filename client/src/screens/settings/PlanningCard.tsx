@@ -46,7 +46,7 @@ export default function PlanningCard() {
       <Row
         icon={Sunrise}
         title="Days start at"
-        trailing={
+        aside={
           <Stepper
             label="day start time"
             value={minutesOf(settings.dayStartTime ?? DEFAULT_DAY_START_TIME)}
@@ -65,7 +65,7 @@ export default function PlanningCard() {
         icon={Clock}
         title="Daily hour limit"
         detail="Warn on longer days"
-        trailing={
+        aside={
           <Stepper
             label="daily hour limit"
             value={settings.dailyLimitHours}

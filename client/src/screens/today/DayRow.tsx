@@ -1,17 +1,19 @@
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import StopDisc from "@/components/StopDisc";
 import type { PlannedStop } from "@/domain/schedule/plan";
 import { keepFiguresWhole } from "@/domain/wording";
 import Text from "@/ui/components/Text";
 import Touchable from "@/ui/components/Touchable";
+import WordsAndAside from "@/ui/components/WordsAndAside";
 import { useTheme } from "@/ui/theme";
 import { space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
+import { useTextRoom } from "@/ui/useTextRoom";
 import { useTodayTools } from "./todayContext";
 
 const TIME_WIDTH = 44;
-const MOST_TIME_SCALE = 1.5;
 
 interface Props {
   at: number;
@@ -32,7 +34,7 @@ export default function DayRow(props: Props) {
   const { at, entry, number, name, detail, warnings = [], onPress } = props;
   const { colors } = useTheme();
   const { formatTime } = useTodayTools().clock;
-  const scale = Math.min(useWindowDimensions().fontScale, MOST_TIME_SCALE);
+  const scale = Math.min(useTextRoom().fontScale, MOST_SCALE.pinned);
   const isDone = entry?.stop.doneAt !== undefined;
   const isBooked = !isDone && entry?.stop.bookedTime !== undefined;
   const tone = warnings.length > 0 ? "danger" : isBooked ? "main" : "secondary";
@@ -46,7 +48,7 @@ export default function DayRow(props: Props) {
           <Text
             variant={tone === "secondary" ? "meta" : "label"}
             tone={tone}
-            maxFontSizeMultiplier={MOST_TIME_SCALE}
+            maxFontSizeMultiplier={MOST_SCALE.pinned}
             style={styles.time}
           >
             {time}
@@ -57,7 +59,7 @@ export default function DayRow(props: Props) {
               <Text
                 variant="caption"
                 tone={tone}
-                maxFontSizeMultiplier={MOST_TIME_SCALE}
+                maxFontSizeMultiplier={MOST_SCALE.pinned}
                 style={styles.suffix}
               >
                 {suffixes.join(" ")}
@@ -66,11 +68,11 @@ export default function DayRow(props: Props) {
           </View>
         </View>
         <StopDisc entry={entry} number={number} />
-        <View style={styles.words}>
+        <WordsAndAside aside={props.tag}>
           <Text
             variant={isDone ? "body" : "subheading"}
             tone={isDone ? "secondary" : "main"}
-            numberOfLines={isDone ? 1 : 2}
+            numberOfLines={isDone ? 2 : 3}
           >
             {name}
           </Text>
@@ -84,8 +86,7 @@ export default function DayRow(props: Props) {
               {warning}
             </Text>
           ))}
-        </View>
-        {props.tag}
+        </WordsAndAside>
       </Frame>
       {props.action}
     </View>
@@ -106,5 +107,4 @@ const styles = StyleSheet.create({
   time: { lineHeight: 16, fontVariant: ["tabular-nums"] },
   underTime: { flexDirection: "row", alignItems: "center", gap: 2 },
   suffix: { fontSize: 11, lineHeight: 13 },
-  words: { flex: 1, marginLeft: space.xs },
 });

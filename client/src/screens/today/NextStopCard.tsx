@@ -102,19 +102,18 @@ export default function NextStopCard({ next }: Props) {
           {cue.words}
         </Text>
       ) : (
-        <Text variant="subheading" style={styles.cue}>
-          {cue.words}{" "}
+        <View accessible style={styles.cue}>
+          <Text variant="subheading">{cue.words} </Text>
           <Text variant="display" maxFontSizeMultiplier={1.4}>
             {clock.formatTime(cue.at)}
           </Text>
-        </Text>
+        </View>
       )}
       <ButtonRow>
         <Button
           label="Directions"
           icon={Navigation}
           tone="strong"
-          style={styles.directions}
           onPress={() => openDirections(place, leg)}
         />
         {entry && (
@@ -136,9 +135,11 @@ const styles = StyleSheet.create({
   fact: { flexDirection: "row", gap: 6 },
   icon: { marginTop: 3 },
   words: { flex: 1 },
-  // A phone gives a line of mixed sizes the outer text's height.
-  cue: { lineHeight: 48, marginVertical: -space.xs },
-  // With the usual padding, its word and icon would not fit half of a small phone.
-  directions: { paddingHorizontal: 0 },
+  cue: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    marginVertical: -space.xs,
+  },
   now: { marginVertical: 6 },
 });

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import MapSurface from "@/components/map/MapSurface";
 import Pin from "@/components/map/Pin";
 import { suggestCategory } from "@/domain/categories/suggestCategory";
-import { pinsWithRoom } from "@/domain/map/captions";
+import { pinsWithRoom, SMALL_PIN } from "@/domain/map/captions";
 import { fitPoints, type Viewport, WORLD } from "@/domain/map/viewport";
 import { keyOfHit } from "@/domain/places/results";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
@@ -13,6 +13,9 @@ import { COLUMN_WIDTH, GUTTER, space } from "@/ui/tokens/spacing";
 
 /** The best-known few outline the town; one far sight would shrink it to a dot. */
 const OUTLINING_SIGHTS = 8;
+
+/** Keeps the pins below the scale and the credit, and their names inside the frame. */
+const EXTRA_MARGIN = 1.15;
 
 interface Props {
   sights: readonly GeocodeHit[];
@@ -26,11 +29,24 @@ export default function TownMap({ sights, ticked }: Props) {
     () => [...new Set([...sights.slice(0, OUTLINING_SIGHTS), ...ticked])],
     [sights, ticked],
   );
-  const focus = useMemo(() => fitPoints(shown) ?? WORLD, [shown]);
+  const focus = useMemo(() => {
+    const fit = fitPoints(shown) ?? WORLD;
+    return {
+      ...fit,
+      latSpan: fit.latSpan * EXTRA_MARGIN,
+      lngSpan: fit.lngSpan * EXTRA_MARGIN,
+    };
+  }, [shown]);
   const [view, setView] = useState<Viewport>();
   const width =
     Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * GUTTER;
-  const named = pinsWithRoom(shown, sight => sight.name, view ?? focus, width);
+  const named = pinsWithRoom(
+    shown,
+    sight => sight.name,
+    view ?? focus,
+    width,
+    SMALL_PIN,
+  );
   return (
     <View style={styles.frame}>
       <MapSurface
@@ -47,7 +63,7 @@ export default function TownMap({ sights, ticked }: Props) {
             caption: named.has(sight) ? sight.name : undefined,
             isRaised: isTicked,
             view: isTicked ? (
-              <Pin look={lookOf(suggestCategory(sight.kind))} />
+              <Pin isSmall look={lookOf(suggestCategory(sight.kind))} />
             ) : (
               <Pin dot="idea" />
             ),
@@ -60,7 +76,7 @@ export default function TownMap({ sights, ticked }: Props) {
 
 const styles = StyleSheet.create({
   frame: {
-    height: 168,
+    height: 196,
     marginHorizontal: GUTTER,
     marginBottom: space.sm,
     borderRadius: radius.small,

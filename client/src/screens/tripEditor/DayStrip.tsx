@@ -1,6 +1,6 @@
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { useEffect, useRef } from "react";
-import { FlatList, useWindowDimensions, View } from "react-native";
+import { FlatList, View } from "react-native";
 import type { PlannedDay } from "@/domain/schedule/plan";
 import { dayWarnings } from "@/domain/schedule/warnings";
 import { formatDay, listName } from "@/domain/trips/dates";
@@ -10,11 +10,12 @@ import Text from "@/ui/components/Text";
 import Touchable from "@/ui/components/Touchable";
 import { themedStyles, useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
-import { COLUMN_WIDTH, GUTTER, space } from "@/ui/tokens/spacing";
+import { space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
+import { useTextRoom } from "@/ui/useTextRoom";
 import { useEditor } from "./editor";
 
-const CELL_WIDTH = 74;
-const MOST_FONT_SCALE = 1.3;
+const CELL_WIDTH = 68;
 
 interface Props {
   inView: number | null;
@@ -26,11 +27,11 @@ export default function DayStrip({ inView, onJump }: Props) {
   const { colors } = useTheme();
   const chosen = useControlTone("primary");
   const { plan, limitHours, today } = useEditor();
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale, margin } = useTextRoom();
   const strip = useRef<FlatList<PlannedDay>>(null);
   const count = plan.days.length;
-  const least = CELL_WIDTH * Math.min(fontScale, MOST_FONT_SCALE);
-  const room = Math.min(width, COLUMN_WIDTH) - 2 * GUTTER - least - space.sm;
+  const least = CELL_WIDTH * Math.min(fontScale, MOST_SCALE.pinned);
+  const room = width - 2 * margin - least - space.sm;
   const cellWidth = Math.max(least, room / Math.max(3, count));
   const shown = Math.min(inView ?? count, count - 1);
 
@@ -74,7 +75,7 @@ export default function DayStrip({ inView, onJump }: Props) {
           tone="secondary"
           color={isOn ? chosen.ink : undefined}
           numberOfLines={1}
-          maxFontSizeMultiplier={MOST_FONT_SCALE}
+          maxFontSizeMultiplier={MOST_SCALE.pinned}
         >
           {above}
         </Text>
@@ -82,7 +83,7 @@ export default function DayStrip({ inView, onJump }: Props) {
           <Text
             variant="bodyStrong"
             color={isOn ? chosen.ink : undefined}
-            maxFontSizeMultiplier={MOST_FONT_SCALE}
+            maxFontSizeMultiplier={MOST_SCALE.pinned}
           >
             {name}
           </Text>
@@ -98,7 +99,7 @@ export default function DayStrip({ inView, onJump }: Props) {
   }
 
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, { paddingHorizontal: margin }]}>
       <FlatList
         ref={strip}
         horizontal
@@ -124,7 +125,6 @@ export default function DayStrip({ inView, onJump }: Props) {
 const useStyles = themedStyles(({ colors }) => ({
   strip: {
     flexDirection: "row",
-    paddingHorizontal: GUTTER,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
     backgroundColor: colors.page,

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { editTrip } from "@/domain/trips/changes";
 import Button from "@/ui/components/Button";
 import Switch from "@/ui/components/Switch";
-import { GUTTER, space } from "@/ui/tokens/spacing";
+import { space } from "@/ui/tokens/spacing";
 import { useEditor } from "./editor";
 
 export default function RoundTripBar() {
-  const { plan, edit, show } = useEditor();
+  const { plan, columns, edit, show } = useEditor();
   const { trip, home, days } = plan;
 
   function toggle(isRoundTrip: boolean) {
@@ -20,7 +20,7 @@ export default function RoundTripBar() {
   }
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, { paddingHorizontal: columns.margin }]}>
       <View style={styles.row}>
         <Switch
           showsLabel
@@ -52,7 +52,7 @@ export default function RoundTripBar() {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: GUTTER, paddingBottom: space.xs },
+  bar: { paddingBottom: space.xs },
   row: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -42,7 +42,9 @@ export default function TripEditor({ plan }: Props) {
   const whereabouts = usePosition(today);
   useRoadTimes(plan, inView ?? trip.dayCount, tools.busyWith === "fill");
 
-  const start = trip.startDate ? `From ${formatDay(trip, 0)}` : "No dates yet";
+  const start = trip.startDate
+    ? `${columns.isNarrow ? "" : "From "}${formatDay(trip, 0)}`
+    : "No dates yet";
   return (
     <EditorContext
       value={{

@@ -22,6 +22,8 @@ import Text from "@/ui/components/Text";
 import { themedStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { GUTTER, space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
+import { useTextRoom } from "@/ui/useTextRoom";
 import PanelItem from "./PanelItem";
 import { panelRows } from "./panelRows";
 
@@ -39,6 +41,7 @@ interface Props {
 export default function DayPanel({ plan, day, onDay, onFocus }: Props) {
   const styles = useStyles();
   const { formatTime } = useDeviceClock();
+  const { isNarrow } = useTextRoom();
   const paddingBottom = useSafeAreaInsets().bottom;
   const { dailyLimitHours } = useAtomValue(settingsAtom);
   const [isRouting, setRouting] = useState(false);
@@ -54,10 +57,18 @@ export default function DayPanel({ plan, day, onDay, onFocus }: Props) {
     <View style={styles.panel}>
       <View style={styles.header}>
         <View style={styles.fill}>
-          <Text role="heading" variant="subheading">
+          <Text
+            role="heading"
+            variant="subheading"
+            maxFontSizeMultiplier={MOST_SCALE.pinned}
+          >
             {title}
           </Text>
-          <Text variant="meta" tone="secondary">
+          <Text
+            variant="meta"
+            tone="secondary"
+            maxFontSizeMultiplier={MOST_SCALE.pinned}
+          >
             {day
               ? formatDayTotal(day, dailyLimitHours)
               : formatTripDates(plan.trip)}{" "}
@@ -66,9 +77,9 @@ export default function DayPanel({ plan, day, onDay, onFocus }: Props) {
         </View>
         <Button
           label="Open route"
-          icon={Navigation}
+          icon={isNarrow ? undefined : Navigation}
           tone="strong"
-          size="small"
+          size="pill"
           disabled={day ? !hasRoute(day) : stopCount === 0}
           onPress={() => setRouting(true)}
         />

@@ -56,7 +56,8 @@ export default function PanelItem({
           describeStay(entry, isNight),
           stop.doneAt && "Done",
         )}
-        trailing={time(visit.startsAt)}
+        aside={time(visit.startsAt)}
+        trailing={null}
         onPress={() => onFocus([place])}
       />
     );
@@ -74,7 +75,8 @@ export default function PanelItem({
         </View>
       }
       detail={joined(dayName, lead, detail)}
-      trailing={time(leg.leavesAt)}
+      aside={time(leg.leavesAt)}
+      trailing={null}
       onPress={() => onFocus([leg.from, leg.to])}
     />
   );

@@ -11,6 +11,7 @@ import Card from "@/ui/components/Card";
 import IconTile from "@/ui/components/IconTile";
 import Text from "@/ui/components/Text";
 import Touchable from "@/ui/components/Touchable";
+import WordsAndAside from "@/ui/components/WordsAndAside";
 import { themedStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
@@ -47,8 +48,12 @@ export default function TripCard({ trip, stops, daysLeft, onPress }: Props) {
             icon={isRoundTrip ? Repeat : startDate ? CalendarDays : Calendar}
             hue={startDate ? "accent" : "grey"}
           />
-          <View style={styles.fill}>
-            <Text variant="subheading" numberOfLines={2}>
+          <WordsAndAside
+            aside={
+              <Badge label={STATUS_NAMES[status]} hue={STATUS_HUES[status]} />
+            }
+          >
+            <Text variant="subheading" numberOfLines={3}>
               {name}
             </Text>
             <Text variant="meta" tone="secondary">
@@ -57,8 +62,7 @@ export default function TripCard({ trip, stops, daysLeft, onPress }: Props) {
                 ` · ${daysLeft === 1 ? "tomorrow" : `in ${counted(daysLeft, "day")}`}`}
               {isRoundTrip && " · Round trip"}
             </Text>
-          </View>
-          <Badge label={STATUS_NAMES[status]} hue={STATUS_HUES[status]} />
+          </WordsAndAside>
         </View>
         <View style={styles.figures}>
           {figures.map(([count, noun], index) => (

@@ -8,6 +8,7 @@ import { useToday } from "@/hooks/useToday";
 import Button from "@/ui/components/Button";
 import ButtonRow from "@/ui/components/ButtonRow";
 import Text from "@/ui/components/Text";
+import WordsAndAside from "@/ui/components/WordsAndAside";
 import { themedStyles } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
@@ -36,30 +37,33 @@ export default function UnderWayCard({ tripId }: Props) {
         {next && cue ? (
           <>
             <StopDisc entry={next.entry} />
-            <View style={styles.name}>
+            <WordsAndAside
+              aside={
+                cue.at === undefined ? (
+                  <Text variant="subheading">{cue.words}</Text>
+                ) : (
+                  <View>
+                    <Text variant="caption" tone="secondary">
+                      {cue.words}
+                    </Text>
+                    <Text
+                      variant="figure"
+                      maxFontSizeMultiplier={1.3}
+                      style={styles.time}
+                    >
+                      {formatTime(cue.at)}
+                    </Text>
+                  </View>
+                )
+              }
+            >
               <Text variant="caption" tone="secondary">
                 {next.entry ? "Next stop" : "Going home"}
               </Text>
-              <Text variant="subheading" numberOfLines={2}>
+              <Text variant="subheading" numberOfLines={3}>
                 {next.place.name}
               </Text>
-            </View>
-            {cue.at === undefined ? (
-              <Text variant="subheading">{cue.words}</Text>
-            ) : (
-              <View style={styles.cue}>
-                <Text variant="caption" tone="secondary">
-                  {cue.words}
-                </Text>
-                <Text
-                  variant="figure"
-                  maxFontSizeMultiplier={1.3}
-                  style={styles.time}
-                >
-                  {formatTime(cue.at)}
-                </Text>
-              </View>
-            )}
+            </WordsAndAside>
           </>
         ) : (
           <Text variant="bodyStrong">
@@ -96,7 +100,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.control,
     backgroundColor: colors.card,
   },
-  name: { flex: 1 },
-  cue: { alignItems: "flex-end" },
   time: { fontSize: 20, lineHeight: 26 },
 }));

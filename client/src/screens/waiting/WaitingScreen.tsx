@@ -11,7 +11,6 @@ import { counted } from "@/domain/wording";
 import type { ScreenProps } from "@/navigation/routes";
 import { retriedLinksAtom, waitingLinksAtom } from "@/store/sharedPlaces";
 import Button from "@/ui/components/Button";
-import Card from "@/ui/components/Card";
 import Divider from "@/ui/components/Divider";
 import EmptyState from "@/ui/components/EmptyState";
 import Page from "@/ui/components/Page";
@@ -71,7 +70,7 @@ export default function WaitingScreen({ navigation }: ScreenProps<"Waiting">) {
               onChangeText={setQuery}
             />
           )}
-          <Card flush style={styles.card}>
+          <View style={styles.list}>
             <FlashList
               data={shown}
               extraData={retried}
@@ -89,16 +88,16 @@ export default function WaitingScreen({ navigation }: ScreenProps<"Waiting">) {
                 <WaitingRow link={item} found={retried.get(item.id)} />
               )}
             />
-          </Card>
+          </View>
         </View>
       )}
     </Page>
   );
 }
 
-const Separator = () => <Divider />;
+const Separator = () => <Divider inset={space.lg} />;
 
 const styles = StyleSheet.create({
   body: { flex: 1, paddingHorizontal: GUTTER, gap: space.md },
-  card: { flex: 1, overflow: "hidden" },
+  list: { flex: 1, marginHorizontal: -space.lg },
 });

@@ -7,6 +7,7 @@ import {
 import type { Icon } from "@/ui/icon";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
 import { type ControlTone, useControlTone } from "./controlTones";
 import Text from "./Text";
 import Touchable from "./Touchable";
@@ -65,6 +66,9 @@ export default function Button({
         centered
         variant={VARIANTS[size]}
         color={shownInk}
+        maxFontSizeMultiplier={
+          size === "pill" ? MOST_SCALE.pinned : MOST_SCALE.content
+        }
         style={styles.label}
       >
         {label}
@@ -90,9 +94,9 @@ const styles = StyleSheet.create({
   large: {
     minHeight: 48,
     borderRadius: radius.control,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
   },
-  medium: { borderRadius: radius.small, paddingHorizontal: space.md },
+  medium: { borderRadius: radius.small, paddingHorizontal: space.sm },
   small: { borderRadius: radius.small, paddingHorizontal: space.md, gap: 6 },
   pill: { borderRadius: radius.pill, paddingHorizontal: space.lg },
   flush: { paddingHorizontal: 0 },

@@ -3,6 +3,7 @@ import type { Icon } from "@/ui/icon";
 import { themedStyles, useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
 import Text from "./Text";
 import Touchable from "./Touchable";
 
@@ -46,6 +47,9 @@ export default function Chip({
           variant={isFilter ? "label" : "bodyStrong"}
           color={ink}
           numberOfLines={1}
+          maxFontSizeMultiplier={
+            isFilter ? MOST_SCALE.pinned : MOST_SCALE.content
+          }
         >
           {label}
         </Text>

@@ -9,7 +9,7 @@ import {
 import { themedStyles, useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
-import { typeScale } from "@/ui/tokens/type";
+import { MOST_SCALE, typeScale } from "@/ui/tokens/type";
 import Text from "./Text";
 
 interface Props extends Omit<TextInputProps, "style"> {
@@ -64,6 +64,7 @@ export default function Field({
           aria-label={label}
           aria-required={isRequired}
           aria-invalid={!!error}
+          maxFontSizeMultiplier={MOST_SCALE.content}
           placeholderTextColor={colors.textSecondary}
           style={[
             styles.input,

@@ -1,6 +1,7 @@
 import { Children, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { space } from "@/ui/tokens/spacing";
+import { useTextRoom } from "@/ui/useTextRoom";
 
 interface Props {
   /** A field that would be narrower than this gets a line of its own. */
@@ -10,7 +11,7 @@ interface Props {
 
 /** Fields or buttons side by side, for as long as they fit. */
 export default function FieldRow({ leastWidth = 150, children }: Props) {
-  const flexBasis = leastWidth * useWindowDimensions().fontScale;
+  const flexBasis = leastWidth * useTextRoom().fontScale;
   return (
     <View style={styles.row}>
       {Children.map(
@@ -23,6 +24,11 @@ export default function FieldRow({ leastWidth = 150, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: space.sm },
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: space.sm,
+    rowGap: space.md,
+  },
   cell: { flexGrow: 1, flexShrink: 1 },
 });

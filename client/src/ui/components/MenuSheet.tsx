@@ -10,6 +10,7 @@ export interface MenuItem {
   detail?: string;
   icon?: Icon;
   tone?: HueName;
+  trailing?: ReactNode;
   disabled?: boolean;
   onPress: () => void;
 }

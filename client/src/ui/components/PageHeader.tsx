@@ -4,12 +4,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/ui/theme";
 import { GUTTER, space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
+import { useTextRoom } from "@/ui/useTextRoom";
 import IconButton from "./IconButton";
 import Text from "./Text";
 import Touchable from "./Touchable";
-
-/** The header never scrolls away, so it leaves large text its room. */
-const MOST_FONT_SCALE = 1.2;
 
 interface Props {
   title: string;
@@ -29,23 +28,25 @@ export default function PageHeader({
   children,
 }: Props) {
   const { colors } = useTheme();
+  // Such a title is the user's own, and shares its line with three actions.
+  const isTight = useTextRoom().isNarrow && titleAction !== undefined;
   const titles = (
     <>
       <Text
         role="heading"
-        variant="title"
+        variant={isTight ? "subheading" : "title"}
         numberOfLines={1}
-        maxFontSizeMultiplier={MOST_FONT_SCALE}
+        maxFontSizeMultiplier={MOST_SCALE.pinned}
       >
         {title}
       </Text>
       {subtitle ? (
         <View style={styles.row}>
           <Text
-            variant="label"
+            variant={isTight ? "caption" : "label"}
             tone="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={MOST_FONT_SCALE}
+            maxFontSizeMultiplier={MOST_SCALE.pinned}
             style={styles.subtitle}
           >
             {subtitle}
@@ -58,7 +59,13 @@ export default function PageHeader({
     </>
   );
   return (
-    <View style={[styles.header, onBack ? styles.withBack : styles.wraps]}>
+    <View
+      style={[
+        styles.header,
+        onBack ? styles.withBack : styles.wraps,
+        isTight && styles.tight,
+      ]}
+    >
       {onBack && (
         <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
       )}
@@ -87,7 +94,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
   },
   withBack: { paddingLeft: space.sm, paddingRight: space.md },
-  wraps: { flexWrap: "wrap", alignContent: "center" },
+  tight: { paddingLeft: 0, paddingRight: 0 },
+  wraps: { columnGap: space.sm, flexWrap: "wrap", alignContent: "center" },
   titles: { flex: 1 },
   whole: { flexGrow: 1, maxWidth: "100%" },
   subtitle: { flexShrink: 1, marginRight: space.xs },

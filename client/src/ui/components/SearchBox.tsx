@@ -4,6 +4,7 @@ import type { ComponentProps } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/ui/theme";
 import { TOUCH_TARGET } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
 import Field from "./Field";
 import IconButton from "./IconButton";
 
@@ -17,6 +18,7 @@ export default function SearchBox(props: Props) {
   return (
     <Field
       hidesLabel
+      maxFontSizeMultiplier={MOST_SCALE.pinned}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

@@ -36,7 +36,7 @@ export default function Segmented<Value>({
           >
             <View style={[styles.segment, isOn && styles.segmentOn]}>
               {Glyph && <Glyph size={16} color={ink} />}
-              <Text variant={isOn ? "bodyStrong" : "body"} color={ink} centered>
+              <Text variant="bodyStrong" color={ink} centered>
                 {option.label}
               </Text>
             </View>
@@ -50,17 +50,24 @@ export default function Segmented<Value>({
 const useStyles = themedStyles(({ colors }) => ({
   track: {
     flexDirection: "row",
+    flexWrap: "wrap",
     paddingHorizontal: 2,
     borderRadius: radius.control,
     backgroundColor: colors.track,
   },
-  target: { flex: 1, paddingVertical: space.xs, paddingHorizontal: 2 },
+  target: {
+    flexGrow: 1,
+    minWidth: "25%",
+    paddingVertical: space.xs,
+    paddingHorizontal: 2,
+  },
   segment: {
     flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: 6,
+    paddingHorizontal: space.xs,
     borderRadius: radius.small,
   },
   segmentOn: { backgroundColor: colors.thumb },

@@ -2,6 +2,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { GUTTER, space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
 import IconButton from "./IconButton";
 import Overlay from "./Overlay";
 import SheetFrame from "./SheetFrame";
@@ -33,11 +34,21 @@ export default function Sheet({
     <View style={styles.header}>
       {leading}
       <View style={styles.fill}>
-        <Text role="heading" variant="title" numberOfLines={leading ? 4 : 2}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={leading ? 4 : 2}
+          maxFontSizeMultiplier={MOST_SCALE.pinned}
+        >
           {title}
         </Text>
         {typeof subtitle === "string" ? (
-          <Text variant="meta" tone="secondary" numberOfLines={2}>
+          <Text
+            variant="meta"
+            tone="secondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MOST_SCALE.pinned}
+          >
             {subtitle}
           </Text>
         ) : (

@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { leftToRight } from "@/ui/leftToRight";
 import { useTheme } from "@/ui/theme";
 import type { HueName } from "@/ui/tokens/colors";
-import { type TypeVariant, typeScale } from "@/ui/tokens/type";
+import { MOST_SCALE, type TypeVariant, typeScale } from "@/ui/tokens/type";
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -30,7 +30,9 @@ export default function Text({
         : colors.hues[tone].ink;
   return (
     <NativeText
+      maxFontSizeMultiplier={MOST_SCALE.content}
       style={[
+        styles.text,
         styles[variant],
         { color: color ?? ink },
         centered && styles.centered,
@@ -45,5 +47,7 @@ export default function Text({
 
 const styles = StyleSheet.create({
   ...typeScale,
+  // In a browser, one long word would otherwise widen its row past the screen.
+  text: { minWidth: 0 },
   centered: { textAlign: "center" },
 });

@@ -28,3 +28,9 @@ export const typeScale = {
   caption: regular(12, 18),
 };
 export type TypeVariant = keyof typeof typeScale;
+
+/**
+ * How far text follows the phone's text size. What never scrolls away (headers,
+ * chips, search boxes) grows less, to leave the content its room.
+ */
+export const MOST_SCALE = { content: 2, pinned: 1.3 };

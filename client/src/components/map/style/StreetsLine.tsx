@@ -28,8 +28,13 @@ export default function StreetsLine({
     </a>
   );
   return (
-    <View style={styles.line}>
-      <Text variant="caption" tone="secondary" numberOfLines={1}>
+    <View style={[styles.line, isStill ? styles.atTop : styles.atFoot]}>
+      <Text
+        variant="caption"
+        tone="secondary"
+        allowFontScaling={false}
+        numberOfLines={1}
+      >
         {lacksStreets && "No street map here"}
         {lacksStreets && needsCredit && " · "}
         {needsCredit && (isStill ? CREDIT : link)}
@@ -41,10 +46,12 @@ export default function StreetsLine({
 const LINK = { color: "inherit" };
 
 const useStyles = themedStyles(({ colors }) => ({
+  // A still map's buttons lie at its foot.
+  atTop: { top: space.sm },
+  atFoot: { bottom: space.sm },
   line: {
     position: "absolute",
     right: space.sm,
-    bottom: space.sm,
     paddingHorizontal: space.sm,
     paddingVertical: 2,
     borderRadius: radius.pill,

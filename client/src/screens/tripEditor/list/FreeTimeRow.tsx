@@ -26,12 +26,7 @@ export default function FreeTimeRow({ from, minutes, thread }: Props) {
       <Rail thread={thread} />
       <View style={styles.pill}>
         <Hourglass size={12} color={colors.textSecondary} />
-        <Text
-          variant="caption"
-          tone="secondary"
-          numberOfLines={1}
-          style={styles.words}
-        >
+        <Text variant="caption" tone="secondary" style={styles.words}>
           <Text variant="captionStrong" tone="secondary">
             Free time
           </Text>{" "}
@@ -57,7 +52,7 @@ const useStyles = themedStyles(({ colors }) => ({
     marginVertical: space.xs,
     paddingVertical: space.xs,
     paddingHorizontal: 10,
-    borderRadius: radius.pill,
+    borderRadius: radius.toast,
     backgroundColor: colors.field,
   },
   words: { flexShrink: 1 },

@@ -6,6 +6,7 @@ import {
   returnTitle,
   transferTitle,
 } from "@/domain/schedule/planWords";
+import { keepFiguresWhole } from "@/domain/wording";
 import { useEditor } from "@/screens/tripEditor/editor";
 import Text from "@/ui/components/Text";
 import Touchable from "@/ui/components/Touchable";
@@ -14,13 +15,14 @@ import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
 import { COLUMN_GAP, RAIL_WIDTH } from "./columns";
 import Rail from "./Rail";
+import { legHeight } from "./rowSizes";
 import { type LegContent, threadOf } from "./rows";
 import TimeCell from "./TimeCell";
 
 export default function LegRow({ kind, leg, arriving }: LegContent) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { show, clock } = useEditor();
+  const { show, clock, columns } = useEditor();
   const Glyph = MODE_ICONS[leg.mode];
   const { lead, detail } = describeLeg(leg);
   const isBetweenStops = kind === "leg";
@@ -31,7 +33,9 @@ export default function LegRow({ kind, leg, arriving }: LegContent) {
       onPress={() => show({ kind: "leg", leg, arriving })}
       style={[
         styles.row,
-        !isBetweenStops && styles.band,
+        isBetweenStops
+          ? { minHeight: legHeight(columns.fontScale) }
+          : styles.band,
         isCardTop && styles.top,
       ]}
     >
@@ -52,15 +56,19 @@ export default function LegRow({ kind, leg, arriving }: LegContent) {
       )}
       <View style={isBetweenStops ? styles.shrink : styles.fill}>
         {!isBetweenStops && (
-          <Text variant="captionStrong" numberOfLines={1}>
+          <Text variant="captionStrong" numberOfLines={2}>
             {kind === "transfer" ? transferTitle(leg) : returnTitle(leg)}
           </Text>
         )}
-        <Text variant="caption" tone="secondary" numberOfLines={2}>
+        <Text
+          variant="caption"
+          tone="secondary"
+          numberOfLines={isBetweenStops ? 2 : undefined}
+        >
           <Text variant="captionStrong" tone={leg.label ? "main" : "secondary"}>
             {lead}
           </Text>{" "}
-          · {detail}
+          · {keepFiguresWhole(detail)}
           {kind === "return" &&
             ` · arrives\u00a0${clock.formatTime(leg.arrivesAt)}`}
         </Text>

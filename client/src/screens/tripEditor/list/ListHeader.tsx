@@ -1,7 +1,7 @@
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Droplet from "lucide-react-native/icons/droplet";
 import EllipsisVertical from "lucide-react-native/icons/ellipsis-vertical";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { PlannedDay } from "@/domain/schedule/plan";
 import { formatDayTotal } from "@/domain/schedule/warningWords";
 import { isLongWalk } from "@/domain/schedule/water";
@@ -14,6 +14,7 @@ import IconButton from "@/ui/components/IconButton";
 import Text from "@/ui/components/Text";
 import { useTheme } from "@/ui/theme";
 import { space } from "@/ui/tokens/spacing";
+import { useTextRoom } from "@/ui/useTextRoom";
 
 /** With less room for text than this, the date goes under the day's name. */
 const ONE_LINE_WIDTH = 340;
@@ -27,7 +28,7 @@ export default function ListHeader({ day }: Props) {
   const { colors } = useTheme();
   const { plan, limitHours, today, show, fill, busyWith } = useEditor();
   const name = listName(day?.dayIndex ?? null);
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale } = useTextRoom();
   const isToday = day && day.dayIndex === today;
   const date = isToday ? "Today" : day && formatDay(plan.trip, day.dayIndex);
   const heading = (

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
 import Mark from "@/components/Mark";
-import { describeStay } from "@/domain/schedule/planWords";
 import { setStopDone } from "@/domain/trips/stopChanges";
 import DragHandle from "@/screens/tripEditor/dragging/DragHandle";
 import type { DragHandlers } from "@/screens/tripEditor/dragging/useStopDrag";
@@ -18,22 +17,10 @@ interface Props {
 
 export default function StopRow({ content, handlers }: Props) {
   const editor = useEditor();
-  const { entry, visit, isNight, canTick, lines } = content;
+  const { entry, visit, canTick, detail, lines, detailLines } = content;
   const { stop, place } = entry;
   const moves = stopMoves(editor, entry);
   const isMissed = !!visit?.lateMinutes;
-  const booking =
-    visit && !isMissed
-      ? "Booked"
-      : `Booked ${editor.clock.writeTime(stop.bookedTime)}`;
-  const detail = [
-    stop.bookedTime && booking,
-    describeStay(entry, isNight),
-    stop.doneAt ? "Done" : place.visitedAt && !isNight && "Visited",
-    !visit && place.city,
-  ]
-    .filter(Boolean)
-    .join(" · ");
   const time = visit && (
     <TimeCell
       at={visit.startsAt}
@@ -51,7 +38,13 @@ export default function StopRow({ content, handlers }: Props) {
           moves.find(({ name }) => name === nativeEvent.actionName)?.run()
         }
       >
-        <StopSummary entry={entry} detail={detail} time={time} lines={lines} />
+        <StopSummary
+          entry={entry}
+          detail={detail}
+          time={time}
+          lines={lines}
+          detailLines={detailLines}
+        />
       </Touchable>
       {canTick && (
         <Mark

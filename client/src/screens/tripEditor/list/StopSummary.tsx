@@ -17,6 +17,7 @@ interface Props {
   /** The cell of the time column. */
   time?: ReactNode;
   lines?: number;
+  detailLines?: number;
 }
 
 export default function StopSummary({
@@ -24,11 +25,13 @@ export default function StopSummary({
   detail,
   time,
   lines = 1,
+  detailLines = 1,
 }: Props) {
   const { hue, icon } = useCategoryLook()(place.categoryId);
   const { fontScale } = useEditor().columns;
   const minHeight =
-    (lines * typeScale.subheading.lineHeight + typeScale.meta.lineHeight) *
+    (lines * typeScale.subheading.lineHeight +
+      detailLines * typeScale.meta.lineHeight) *
     fontScale;
   return (
     <View style={[styles.row, !time && styles.untimed]}>
@@ -49,7 +52,7 @@ export default function StopSummary({
         >
           {place.name}
         </Text>
-        <Text variant="meta" tone="secondary" numberOfLines={1}>
+        <Text variant="meta" tone="secondary" numberOfLines={detailLines}>
           {place.isPinApproximate && <ApproximateMark />}
           {detail}
         </Text>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { useEditor } from "@/screens/tripEditor/editor";
 import Text from "@/ui/components/Text";
 import { useTheme } from "@/ui/theme";
-import { MOST_TIME_SCALE } from "./columns";
+import { MOST_SCALE } from "@/ui/tokens/type";
 
 interface Props {
   /** Without it, the cell only keeps the column's width. */
@@ -24,7 +24,7 @@ export default function TimeCell({ at, isFixed, isLate }: Props) {
           variant={isFixed ? "captionStrong" : "caption"}
           tone={tone}
           numberOfLines={2}
-          maxFontSizeMultiplier={MOST_TIME_SCALE}
+          maxFontSizeMultiplier={MOST_SCALE.pinned}
           style={styles.time}
         >
           {clock.formatTime(at)}

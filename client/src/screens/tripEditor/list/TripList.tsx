@@ -29,18 +29,20 @@ interface Props {
 export default function TripList({ inView, onInView }: Props) {
   const styles = useStyles();
   const editor = useEditor();
-  const { plan, limitHours, columns, today, locatedDay, filled } = editor;
+  const { plan, limitHours, columns, clock, today, locatedDay, filled } =
+    editor;
   const isAdviceClosed = useAtomValue(closedAdviceAtom).includes(plan.trip.id);
   const rows = useMemo(
     () =>
       buildRows(plan, {
         limitHours,
         columns,
+        clock,
         today,
         locatedDay,
         hasWater: !isAdviceClosed && !!waterAdvice(plan),
       }),
-    [plan, limitHours, columns, today, isAdviceClosed, locatedDay],
+    [plan, limitHours, columns, clock, today, isAdviceClosed, locatedDay],
   );
   const list = useRowWindow(rows, onInView, today);
   const { layout, drawn } = list;

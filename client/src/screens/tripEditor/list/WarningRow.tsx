@@ -7,17 +7,18 @@ import { describeWarning } from "@/domain/schedule/warningWords";
 import { useEditor } from "@/screens/tripEditor/editor";
 import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
+import ButtonRow from "@/ui/components/ButtonRow";
 import { space } from "@/ui/tokens/spacing";
 
 interface Props {
   day: PlannedDay;
   warning: Warning;
-  /** There it shows only the smallest remedy, beside its words. */
+  /** There it shows only the smallest remedy, beside its words if they have room. */
   isUnderStop: boolean;
 }
 
 export default function WarningRow({ day, warning, isUnderStop }: Props) {
-  const { plan, limitHours, clock, edit, show } = useEditor();
+  const { plan, limitHours, clock, columns, edit, show } = useEditor();
   const { formatTime } = clock;
   const remedies = useMemo(
     () =>
@@ -38,16 +39,19 @@ export default function WarningRow({ day, warning, isUnderStop }: Props) {
     limitHours,
     formatTime,
   );
-  const buttons = remedies.map(remedy => (
-    <Button
-      key={remedy.label}
-      label={remedy.label}
-      tone="floating"
-      size="small"
-      style={isUnderStop ? styles.beside : styles.below}
-      onPress={() => apply(remedy)}
-    />
-  ));
+  const isBeside = isUnderStop && !columns.isNarrow;
+  const buttons = remedies
+    .slice(0, isUnderStop ? 1 : undefined)
+    .map(remedy => (
+      <Button
+        key={remedy.label}
+        label={remedy.label}
+        tone="floating"
+        size="small"
+        style={isBeside && styles.beside}
+        onPress={() => apply(remedy)}
+      />
+    ));
   const isOnlyWithTransfer =
     warning.kind === "transfer" || warning.kind === "transferWalking";
   return (
@@ -57,10 +61,12 @@ export default function WarningRow({ day, warning, isUnderStop }: Props) {
         hue={isOnlyWithTransfer ? "caution" : "danger"}
         title={title}
         message={detail ?? remedies[0]?.detail}
-        trailing={isUnderStop && buttons[0]}
+        trailing={isBeside && buttons}
       >
-        {!isUnderStop && buttons.length > 0 && (
-          <View style={styles.remedies}>{buttons}</View>
+        {!isBeside && buttons.length > 0 && (
+          <View style={styles.remedies}>
+            <ButtonRow>{buttons}</ButtonRow>
+          </View>
         )}
       </Banner>
     </View>
@@ -70,7 +76,6 @@ export default function WarningRow({ day, warning, isUnderStop }: Props) {
 const styles = StyleSheet.create({
   aboveCard: { paddingBottom: space.md },
   inCard: { paddingHorizontal: space.sm, paddingVertical: 2 },
-  remedies: { flexDirection: "row", gap: space.sm, paddingBottom: space.xs },
-  below: { flex: 1, paddingHorizontal: "5%" },
+  remedies: { paddingBottom: space.xs },
   beside: { maxWidth: "50%", marginRight: -space.xs },
 });

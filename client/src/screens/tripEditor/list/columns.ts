@@ -1,12 +1,11 @@
 import { useMemo } from "react";
-import { useWindowDimensions } from "react-native";
-import { COLUMN_WIDTH, GUTTER, space, TOUCH_TARGET } from "@/ui/tokens/spacing";
+import { space, TOUCH_TARGET } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
+import { useTextRoom } from "@/ui/useTextRoom";
 
 export const RAIL_WIDTH = 28;
 export const HANDLE_WIDTH = TOUCH_TARGET;
 export const COLUMN_GAP = space.sm;
-export const MOST_TIME_SCALE = 1.3;
-const NARROW_WIDTH = 360;
 /** "23:45" or "11:45 AM". In the narrower column, AM and PM go underneath. */
 const TIME_WIDTHS = { short: 46, long: 64 };
 
@@ -21,17 +20,15 @@ export interface Columns {
 }
 
 export function useColumns(uses24Hours: boolean): Columns {
-  const { width, fontScale } = useWindowDimensions();
+  const { width, fontScale, isNarrow, margin } = useTextRoom();
   return useMemo(() => {
-    const isNarrow = width / fontScale < NARROW_WIDTH;
-    const margin = isNarrow ? space.md : GUTTER;
     const time =
       TIME_WIDTHS[uses24Hours || isNarrow ? "short" : "long"] *
-      Math.min(fontScale, MOST_TIME_SCALE);
+      Math.min(fontScale, MOST_SCALE.pinned);
     const taken = 2 * (margin + COLUMN_GAP) + time + RAIL_WIDTH + HANDLE_WIDTH;
-    const name = (Math.min(width, COLUMN_WIDTH) - taken) / fontScale;
+    const name = (width - taken) / fontScale;
     return { isNarrow, margin, time, name, fontScale };
-  }, [width, fontScale, uses24Hours]);
+  }, [width, fontScale, isNarrow, margin, uses24Hours]);
 }
 
 /** A generous share of the font size, by kind of character. */
@@ -45,17 +42,36 @@ function letterWidth(letter: string) {
   return letter === letter.toLowerCase() ? 0.57 : 0.7;
 }
 
+const LONGEST_LINE = 120;
+const WORDS_AND_BREAKS = /[^ \n-]*[ -]|[^ \n-]+|\n/g;
+
 /**
- * Whether a text gets one line or two. It is judged before drawing, because a
- * row that grew on being measured would shift the list under a scrolling finger.
+ * The lines that a text gets. They are judged before drawing, because a row
+ * that grew on being measured would shift the list under a scrolling finger.
  */
-export function lineCount(text: string, fontSize: number, room: number): 1 | 2 {
-  if (text.includes("\n")) return 2;
-  let left = room / fontSize;
-  if (text.length <= left) return 1;
-  for (const letter of text) {
-    left -= letterWidth(letter);
-    if (left < 0) return 2;
+export function lineCount(
+  text: string,
+  fontSize: number,
+  room: number,
+  most: number,
+): number {
+  const line = room / fontSize;
+  if (text.length <= line && !text.includes("\n")) return 1;
+  let lines = 1;
+  let used = 0;
+  for (const word of text
+    .slice(0, most * LONGEST_LINE)
+    .match(WORDS_AND_BREAKS) ?? []) {
+    let width = 0;
+    for (const letter of word) width += letterWidth(letter);
+    const space = word.endsWith(" ") ? letterWidth(" ") : 0;
+    if (word === "\n" || (used > 0 && used + width - space > line)) {
+      lines++;
+      used = 0;
+    }
+    for (used += width; used - space > line && lines < most; used -= line)
+      lines++;
+    if (lines >= most) return most;
   }
-  return 1;
+  return lines;
 }

@@ -20,13 +20,15 @@ export interface Layout {
 export function layOutRows(
   rows: readonly Row[],
   measured: ReadonlyMap<string, number>,
+  fontScale: number,
 ): Layout {
   const layout: Layout = { rows: [], sections: [], height: 0 };
   let sectionTop = 0;
   let cardTop = 0;
   for (const row of rows) {
     const top = layout.height;
-    const bottom = top + (measured.get(sizeKey(row)) ?? usualHeight(row));
+    const bottom =
+      top + (measured.get(sizeKey(row)) ?? usualHeight(row, fontScale));
     layout.height = bottom;
     layout.rows.push({ row, top, bottom });
     if (!isInCard(row)) cardTop = bottom;

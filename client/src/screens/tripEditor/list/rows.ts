@@ -13,9 +13,11 @@ import {
   warningKey,
 } from "@/domain/schedule/warnings";
 import type { TripStop } from "@/domain/trips/schema";
-import { TOUCH_TARGET } from "@/ui/tokens/spacing";
+import type { DeviceClock } from "@/hooks/useDeviceClock";
+import { space, TOUCH_TARGET } from "@/ui/tokens/spacing";
 import { typeScale } from "@/ui/tokens/type";
 import { type Columns, lineCount } from "./columns";
+import { stopDetail } from "./stopDetail";
 
 /** The line from one stop's number down to the next. A walk's is dotted. */
 export type Thread = "solid" | "dotted";
@@ -27,7 +29,9 @@ export interface StopContent {
   visit?: Visit;
   isNight: boolean;
   canTick: boolean;
-  lines: 1 | 2;
+  detail: string;
+  lines: number;
+  detailLines: number;
 }
 
 export interface LegContent {
@@ -41,7 +45,7 @@ type Content =
   | { kind: "header"; day?: PlannedDay; hasSecondLine: boolean }
   | { kind: "you"; day: PlannedDay }
   | { kind: "tripNote" | "dayNote"; note: string }
-  | { kind: "stopNote"; note: string; lines: 1 | 2; thread?: Thread }
+  | { kind: "stopNote"; note: string; lines: number; thread?: Thread }
   | { kind: "free"; from: number; minutes: number; thread?: Thread }
   | { kind: "limitWarning" | "timeWarning"; day: PlannedDay; warning: Warning }
   | StopContent
@@ -59,26 +63,42 @@ export const threadOf = (leg?: TimedLeg): Thread | undefined =>
 export interface RowOptions {
   limitHours: number;
   columns: Columns;
+  clock: DeviceClock;
   hasWater: boolean;
   today?: number;
   locatedDay?: number;
 }
 
+const MOST_LINES = { name: 3, detail: 4, note: 2 };
+
 type AddRow = (content: Content, key?: string) => void;
 
 function addStop(
   add: AddRow,
-  content: Omit<StopContent, "kind" | "lines">,
-  { name }: Columns,
+  content: Omit<StopContent, "kind" | "detail" | "lines" | "detailLines">,
+  { columns, clock }: RowOptions,
   thread?: Thread,
 ) {
   const { stop, place } = content.entry;
-  const room = name - (content.canTick ? TOUCH_TARGET : 0);
-  const lines = lineCount(place.name, typeScale.subheading.fontSize, room);
-  add({ kind: "stop", lines, ...content }, stop.id);
+  const { subheading, meta } = typeScale;
+  // The backup list has no times, and a day under way has ticks.
+  const name =
+    columns.name +
+    (content.visit ? 0 : (columns.time - space.sm) / columns.fontScale);
+  const room = name - (content.canTick ? TOUCH_TARGET / columns.fontScale : 0);
+  const detail = stopDetail(content, clock);
+  const marked = place.isPinApproximate ? `Approximate · ${detail}` : detail;
+  const lines = lineCount(
+    place.name,
+    subheading.fontSize,
+    room,
+    MOST_LINES.name,
+  );
+  const detailLines = lineCount(marked, meta.fontSize, room, MOST_LINES.detail);
+  add({ kind: "stop", detail, lines, detailLines, ...content }, stop.id);
   const { note } = stop;
   if (!note) return;
-  const noteLines = lineCount(note, typeScale.meta.fontSize, name);
+  const noteLines = lineCount(note, meta.fontSize, name, MOST_LINES.note);
   add({ kind: "stopNote", note, lines: noteLines, thread }, `note ${stop.id}`);
 }
 
@@ -135,7 +155,7 @@ function addDay(add: AddRow, day: PlannedDay, options: RowOptions) {
     addStop(
       add,
       { entry, visit, isNight, canTick },
-      options.columns,
+      options,
       threadOf(legTo(day, index + 1)),
     );
     addWarnings(stop.id, false);
@@ -172,7 +192,7 @@ export function buildRows(plan: TripPlan, options: RowOptions): Row[] {
   add({ kind: "header", hasSecondLine: false });
   if (backup.length > 0) add({ kind: "above" });
   for (const entry of backup)
-    addStop(add, { entry, isNight: false, canTick: false }, options.columns);
+    addStop(add, { entry, isNight: false, canTick: false }, options);
   add({ kind: backup.length > 0 ? "below" : "empty" });
   add({ kind: "footer" });
   return rows;

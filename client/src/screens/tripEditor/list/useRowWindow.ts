@@ -4,6 +4,7 @@ import {
   type ScrollView,
   useWindowDimensions,
 } from "react-native";
+import { useTextRoom } from "@/ui/useTextRoom";
 import { layOutRows, sectionAt } from "./rowLayout";
 import { sizeKey, usualHeight } from "./rowSizes";
 import type { Row } from "./rows";
@@ -28,6 +29,7 @@ export function useRowWindow(
   firstList?: number,
 ) {
   const scroller = useRef<ScrollView>(null);
+  const { fontScale } = useTextRoom();
   const windowHeight = useWindowDimensions().height;
   const [measured, setMeasured] = useState<ReadonlyMap<string, number>>(
     new Map(),
@@ -39,7 +41,10 @@ export function useRowWindow(
     bar: 48,
     strip: 61,
   });
-  const layout = useMemo(() => layOutRows(rows, measured), [rows, measured]);
+  const layout = useMemo(
+    () => layOutRows(rows, measured, fontScale),
+    [rows, measured, fontScale],
+  );
   const topOf = (list?: number | null) =>
     layout.sections.find(section => section.list === list)?.top ?? 0;
   const [windowTop, setWindowTop] = useState(() => topOf(firstList));
@@ -116,7 +121,7 @@ export function useRowWindow(
       const rowKey = `${row.key} ${sizeKey(row)}`;
       if (Math.abs(size - (lastHeights.get(rowKey) ?? 0)) < 1) return;
       lastHeights.set(rowKey, size);
-      const known = measured.get(sizeKey(row)) ?? usualHeight(row);
+      const known = measured.get(sizeKey(row)) ?? usualHeight(row, fontScale);
       if (size > 0 && Math.abs(size - known) >= 1)
         setMeasured(now => new Map(now).set(sizeKey(row), size));
     },

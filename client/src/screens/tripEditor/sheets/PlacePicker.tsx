@@ -134,7 +134,7 @@ export default function PlacePicker({
       }
     >
       <PlaceBox
-        placeholder="Saved or new: a name or a link"
+        placeholder="A name or a link"
         value={filters.query}
         onChangeText={query => setFilters({ ...filters, query })}
         style={styles.search}
@@ -181,6 +181,6 @@ export default function PlacePicker({
 const styles = StyleSheet.create({
   search: { marginHorizontal: GUTTER, marginBottom: space.xs },
   rows: { paddingHorizontal: space.sm },
-  footer: { flexDirection: "row", gap: space.xl },
-  fill: { flex: 1 },
+  footer: { flexDirection: "row", flexWrap: "wrap", columnGap: space.xl },
+  fill: { flexGrow: 1 },
 });
