@@ -1,5 +1,5 @@
-import { DATABASE_NAME } from "../client/src/store/browser/databaseNames";
 import { writeExportFile } from "../client/src/domain/backup/exportFile";
+import { DATABASE_NAME } from "../client/src/store/browser/databaseNames";
 import { readWholeFile } from "../client/test/readWholeFile";
 import { seededRandom, THEN } from "../client/test/sampleData";
 import { expect, openApp, storedData, test } from "./support/app";
@@ -143,14 +143,19 @@ test("random taps, edits, drags and reloads end with no error and a sound store"
 });
 
 for (const [name, title] of Object.entries(DEEP_SCREENS))
-  test(`random use of ${name} ends with no error and a sound store`, async ({ page }) => {
+  test(`random use of ${name} ends with no error and a sound store`, async ({
+    page,
+  }) => {
     test.setTimeout(300_000);
     const { move } = await randomUser(page);
     let stepsThere = 0;
     while (stepsThere < STEPS_ON_A_SCREEN) {
       await openScene(page, SCENES[name]);
       const before = stepsThere;
-      for (let away = 0; away < STEPS_AWAY && stepsThere < 2 * STEPS_ON_A_SCREEN; )
+      for (
+        let away = 0;
+        away < STEPS_AWAY && stepsThere < 2 * STEPS_ON_A_SCREEN;
+      )
         if (title.test(await move())) stepsThere++;
         else away++;
       expect(stepsThere, "steps on the screen").toBeGreaterThan(before);

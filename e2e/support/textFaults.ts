@@ -39,7 +39,9 @@ export function textFaults(long: string) {
 
     const walker = document.createTreeWalker(block, NodeFilter.SHOW_TEXT);
     while (!isLong && walker.nextNode())
-      for (const word of walker.currentNode.data.matchAll(/(?<!\w)\p{sc=Latin}+(?!\w)/gu)) {
+      for (const word of walker.currentNode.data.matchAll(
+        /(?<!\w)\p{sc=Latin}+(?!\w)/gu,
+      )) {
         const range = new Range();
         range.setStart(walker.currentNode, word.index);
         range.setEnd(walker.currentNode, word.index + word[0].length);
