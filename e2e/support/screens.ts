@@ -2,6 +2,7 @@ import { inKyoto, kyotoTrip } from "../../client/test/kyotoTrip";
 import { aPlace, nextId, THEN } from "../../client/test/sampleData";
 import { button, field, importFile, openApp } from "./app";
 import { sample } from "./sample";
+import { appShare } from "./shares";
 
 /** Every long name of the data holds this. */
 export const LONG_MARK = "Το πολύ";
@@ -108,8 +109,8 @@ export const SCREENS = {
   reports: ["/settings/reports"],
   sharedIn: [share("https://maps.apple.com/?ll=38.7,-9.1&q=Arco")],
   matches: [
-    share("https://www.google.com/maps/search/Quillon/@20.001,20.009,15z"),
-    shown("Is it one of these?"),
+    share(appShare("Café Zéphyrine, Low Road 3, Testhaven", 20.01, 20)),
+    shown("None of these"),
   ],
   unreadable: [share("https://example.com/page")],
 };

@@ -46,6 +46,6 @@ export default function ResultGroup({
 
 const styles = StyleSheet.create({
   group: { gap: space.sm },
-  heading: { flexDirection: "row", alignItems: "center" },
+  heading: { flexDirection: "row", alignItems: "center", gap: space.md },
   title: { flex: 1 },
 });

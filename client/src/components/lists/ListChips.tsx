@@ -30,7 +30,7 @@ export default function ListChips({ chosen, onChange }: Props) {
         role="button"
         label="Lists"
         icon={Ellipsis}
-        isOn={false}
+        isOn={chosen.length > 0}
         onPress={() => setOpen(true)}
       />
       {shown.map(({ name }) => (

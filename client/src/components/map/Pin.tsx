@@ -1,5 +1,4 @@
 import { View } from "react-native";
-import { SMALL_PIN } from "@/domain/map/captions";
 import type { CategoryLook } from "@/hooks/useCategoryLook";
 import Text from "@/ui/components/Text";
 import { themedStyles, useTheme } from "@/ui/theme";
@@ -11,8 +10,6 @@ type Props = { isChosen?: boolean; isApproximate?: boolean } & (
       look: Pick<CategoryLook, "icon" | "pinColor">;
       /** A stop's, in place of the icon. */
       number?: string;
-      /** A disc, for a small map with many pins. */
-      isSmall?: boolean;
     }
   | { count: number }
   | { dot: "position" | "idea" }
@@ -27,7 +24,7 @@ export default function Pin(props: Props) {
         <View
           style={[
             styles.body,
-            props.isSmall ? styles.small : styles.pill,
+            styles.pill,
             { backgroundColor: props.look.pinColor },
           ]}
         >
@@ -40,10 +37,7 @@ export default function Pin(props: Props) {
               {props.number}
             </Text>
           ) : (
-            <props.look.icon
-              size={props.isSmall ? 12 : 16}
-              color={colors.onPrimary}
-            />
+            <props.look.icon size={16} color={colors.onPrimary} />
           )}
         </View>
       )}
@@ -90,7 +84,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.onPrimary,
   },
   pill: { minWidth: 46, height: 32, paddingHorizontal: 6 },
-  small: SMALL_PIN,
   cluster: {
     minWidth: 42,
     height: 42,

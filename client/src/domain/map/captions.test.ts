@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { pinsWithRoom } from "./captions";
+import { pinsApart, pinsWithRoom } from "./captions";
 import { around } from "./viewport";
 
 const pins = [
@@ -16,4 +16,10 @@ const named = span =>
 test("a name is shown only where it covers no pin and no other name", () => {
   expect(named(0.04)).toEqual(["Kiyomizu-dera Temple", "Alone"]);
   expect(named(0.01)).toHaveLength(4);
+});
+
+test("of pins that would cover each other, the first keeps its disc", () => {
+  const apart = span => [...pinsApart(pins, around(pins[1], span), 390)];
+  expect(apart(0.2)).toEqual([pins[0], pins[3]]);
+  expect(apart(0.01)).toEqual(pins);
 });

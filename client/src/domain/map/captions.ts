@@ -3,7 +3,7 @@ import { type Viewport, wrapLng } from "./viewport";
 
 /** In points: a pin, and the one line of text under it. */
 const PIN = { width: 46, height: 32 };
-export const SMALL_PIN = { width: 24, height: 24 };
+export const SMALL_PIN = { width: 22, height: 22 };
 export const CAPTION = { maxWidth: 120, height: 18, top: 17 };
 const LETTER_WIDTH = 7;
 const WIDE_LETTERS = /[\u2e80-\uffff]/g;
@@ -32,6 +32,38 @@ const widthOf = (name: string) =>
     LETTER_WIDTH * (name.replace(WIDE_LETTERS, "ww").length + 1),
   );
 
+function frames(
+  pins: readonly LatLng[],
+  view: Viewport,
+  mapWidth: number,
+  size: typeof PIN,
+): Rectangle[] {
+  const scale = mapWidth / view.lngSpan;
+  return pins.map(({ lat, lng }) => ({
+    x: wrapLng(lng - view.lng) * scale,
+    y: -stretch(lat) * scale,
+    ...size,
+  }));
+}
+
+/** The pins that can be drawn as small discs without covering an earlier one. */
+export function pinsApart<Pin extends LatLng>(
+  pins: readonly Pin[],
+  view: Viewport,
+  mapWidth: number,
+): Set<Pin> {
+  const all = frames(pins, view, mapWidth, SMALL_PIN);
+  const taken: Rectangle[] = [];
+  return new Set(
+    pins.filter((_, index) => {
+      const frame = all[index] as Rectangle;
+      const isClear = !taken.some(other => overlap(frame, other));
+      if (isClear) taken.push(frame);
+      return isClear;
+    }),
+  );
+}
+
 /** The pins whose name fits under them, clear of every pin and earlier name. */
 export function pinsWithRoom<Pin extends LatLng>(
   pins: readonly Pin[],
@@ -40,12 +72,7 @@ export function pinsWithRoom<Pin extends LatLng>(
   mapWidth: number,
   pinSize = PIN,
 ): Set<Pin> {
-  const scale = mapWidth / view.lngSpan;
-  const taken: Rectangle[] = pins.map(({ lat, lng }) => ({
-    x: wrapLng(lng - view.lng) * scale,
-    y: -stretch(lat) * scale,
-    ...pinSize,
-  }));
+  const taken = frames(pins, view, mapWidth, pinSize);
   return new Set(
     pins.filter((pin, index) => {
       const name = nameOf(pin);

@@ -2,14 +2,14 @@ import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { useMemo, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import MapSurface from "@/components/map/MapSurface";
-import Pin from "@/components/map/Pin";
 import { suggestCategory } from "@/domain/categories/suggestCategory";
-import { pinsWithRoom, SMALL_PIN } from "@/domain/map/captions";
+import { pinsApart, pinsWithRoom, SMALL_PIN } from "@/domain/map/captions";
 import { fitPoints, type Viewport, WORLD } from "@/domain/map/viewport";
 import { keyOfHit } from "@/domain/places/results";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { radius } from "@/ui/tokens/radii";
 import { COLUMN_WIDTH, GUTTER, space } from "@/ui/tokens/spacing";
+import SightPin from "./SightPin";
 
 /** The best-known few outline the town; one far sight would shrink it to a dot. */
 const OUTLINING_SIGHTS = 8;
@@ -22,7 +22,7 @@ interface Props {
   ticked: readonly GeocodeHit[];
 }
 
-/** Ticked sights get a pin, and the best-known others a dot. */
+/** Ticked sights get a pin where there is room, and the best-known others a grey dot. */
 export default function TownMap({ sights, ticked }: Props) {
   const lookOf = useCategoryLook();
   const shown = useMemo(
@@ -47,6 +47,11 @@ export default function TownMap({ sights, ticked }: Props) {
     width,
     SMALL_PIN,
   );
+  const apart = pinsApart(
+    shown.filter(sight => ticked.includes(sight)),
+    view ?? focus,
+    width,
+  );
   return (
     <View style={styles.frame}>
       <MapSurface
@@ -55,17 +60,21 @@ export default function TownMap({ sights, ticked }: Props) {
         onViewChange={setView}
         markers={shown.map(sight => {
           const isTicked = ticked.includes(sight);
+          const hasRoom = apart.has(sight);
           return {
-            id: `${keyOfHit(sight)}/${isTicked}`,
+            id: `${keyOfHit(sight)}/${isTicked}/${hasRoom}`,
             lat: sight.lat,
             lng: sight.lng,
             label: `Pin of ${sight.name}`,
             caption: named.has(sight) ? sight.name : undefined,
-            isRaised: isTicked,
-            view: isTicked ? (
-              <Pin isSmall look={lookOf(suggestCategory(sight.kind))} />
-            ) : (
-              <Pin dot="idea" />
+            isRaised: hasRoom,
+            view: (
+              <SightPin
+                look={
+                  isTicked ? lookOf(suggestCategory(sight.kind)) : undefined
+                }
+                hasRoom={hasRoom}
+              />
             ),
           };
         })}

@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   button: {
     flexDirection: "row",
     alignItems: "center",
-    gap: space.sm,
+    gap: 6,
     paddingVertical: space.xs,
   },
   large: {
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.sm,
   },
   medium: { borderRadius: radius.small, paddingHorizontal: space.sm },
-  small: { borderRadius: radius.small, paddingHorizontal: space.md, gap: 6 },
+  small: { borderRadius: radius.small, paddingHorizontal: space.md },
   pill: { borderRadius: radius.pill, paddingHorizontal: space.lg },
   flush: { paddingHorizontal: 0 },
   label: { flexShrink: 1 },

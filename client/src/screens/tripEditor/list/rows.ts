@@ -16,7 +16,8 @@ import type { TripStop } from "@/domain/trips/schema";
 import type { DeviceClock } from "@/hooks/useDeviceClock";
 import { space, TOUCH_TARGET } from "@/ui/tokens/spacing";
 import { typeScale } from "@/ui/tokens/type";
-import { type Columns, lineCount } from "./columns";
+import type { Columns } from "./columns";
+import { lineCount } from "./lineCount";
 import { stopDetail } from "./stopDetail";
 
 /** The line from one stop's number down to the next. A walk's is dotted. */
