@@ -110,7 +110,7 @@ export const SCREENS = {
   sharedIn: [share("https://maps.apple.com/?ll=38.7,-9.1&q=Arco")],
   matches: [
     share(appShare("Café Zéphyrine, Low Road 3, Testhaven", 20.01, 20)),
-    shown("None of these"),
+    shown("Is it one of these?"),
   ],
   unreadable: [share("https://example.com/page")],
 };

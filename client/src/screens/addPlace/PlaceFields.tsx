@@ -11,8 +11,8 @@ import { lostAddressOf } from "@/domain/places/form/values";
 import type { Spot } from "@/domain/shares/exactSpot";
 import type { SharedPlace } from "@/domain/shares/sharedPlace";
 import Button from "@/ui/components/Button";
-import ButtonRow from "@/ui/components/ButtonRow";
 import Field from "@/ui/components/Field";
+import FieldRow from "@/ui/components/FieldRow";
 import Text from "@/ui/components/Text";
 import CategoryPicker from "./CategoryPicker";
 import CountryField from "./CountryField";
@@ -97,7 +97,7 @@ export default function PlaceFields({
         value={draft.categoryId}
         onChange={categoryId => type({ categoryId })}
       />
-      <ButtonRow>
+      <FieldRow leastWidth={120}>
         <Field
           label="City"
           value={draft.city ?? ""}
@@ -107,7 +107,7 @@ export default function PlaceFields({
           code={draft.countryCode}
           onChange={countryCode => type({ countryCode })}
         />
-      </ButtonRow>
+      </FieldRow>
       <Field
         label="Address"
         value={draft.address ?? ""}

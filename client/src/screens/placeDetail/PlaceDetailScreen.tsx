@@ -142,6 +142,10 @@ export default function PlaceDetailScreen({
               onPress={() => setOpen("trip")}
             />
           </ButtonRow>
+          <View>
+            <HoursRow place={place} />
+            <ListsRow place={place} />
+          </View>
           <Text variant="label">
             {trips.length > 0
               ? `In ${counted(trips.length, "trip")}`
@@ -158,8 +162,6 @@ export default function PlaceDetailScreen({
               }
             />
           ))}
-          <HoursRow place={place} />
-          <ListsRow place={place} />
         </View>
       )}
       {open === "trip" && (

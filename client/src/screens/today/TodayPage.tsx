@@ -6,6 +6,7 @@ import type { PlannedStop } from "@/domain/schedule/plan";
 import { formatDay, listName } from "@/domain/trips/dates";
 import { setStopDone } from "@/domain/trips/stopChanges";
 import type { Today } from "@/domain/trips/today";
+import { joinDetails } from "@/domain/wording";
 import { useCommit } from "@/hooks/useCommit";
 import { useDeviceClock } from "@/hooks/useDeviceClock";
 import { useRoadTimes } from "@/hooks/useTripPlan";
@@ -13,6 +14,7 @@ import IconButton from "@/ui/components/IconButton";
 import Page from "@/ui/components/Page";
 import PageBody from "@/ui/components/PageBody";
 import PageHeader from "@/ui/components/PageHeader";
+import { useTextRoom } from "@/ui/useTextRoom";
 import DayEndCard from "./DayEndCard";
 import DayList from "./DayList";
 import DelayBanner from "./DelayBanner";
@@ -31,6 +33,7 @@ interface Props {
 export default function TodayPage({ today }: Props) {
   const navigation = useNavigation();
   const commit = useCommit();
+  const { isNarrow } = useTextRoom();
   const clock = useDeviceClock();
   const [sheet, show] = useState<OpenSheet>();
   const { plan, day, rest, next } = today;
@@ -64,7 +67,11 @@ export default function TodayPage({ today }: Props) {
       <Page>
         <PageHeader
           title="Today"
-          subtitle={`${listName(dayIndex)} · ${formatDay(trip, dayIndex)} · ${trip.name}`}
+          subtitle={joinDetails(
+            listName(dayIndex),
+            formatDay(trip, dayIndex),
+            !isNarrow && trip.name,
+          )}
           onBack={navigation.goBack}
         >
           <IconButton
