@@ -1,7 +1,7 @@
-import type { Place } from "@/domain/places/schema";
-import { manyPlaces } from "../../client/test/sampleData";
+import type { Place } from "../src/domain/places/schema";
+import { manyPlaces } from "./sampleData";
 
-/** The large side of the browser's suites. */
+/** The large side of the benchmarks in a browser. */
 export const MANY = 10_000;
 
 const MINUTE_MS = 60_000;
