@@ -1,5 +1,7 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { BUILT_IN } from "@/domain/categories/builtIn";
+import { inOneStep } from "@/domain/data/change";
 import { finish } from "@/domain/data/job";
 import { secondsWithTransfer, shownLegs } from "@/domain/schedule/plan";
 import { dayWarnings } from "@/domain/schedule/warnings";
@@ -26,7 +28,8 @@ const town = (northKm, count, fields = {}) =>
   );
 
 test("new legs over 3 km are driven, and the result is the same each time", () => {
-  const data = tripOf(emptyDays(4), {}, clusteredPlaces(24, 7));
+  const [seed] = fc.sample(fc.nat(), 1);
+  const data = tripOf(emptyDays(4), {}, clusteredPlaces(24, seed, 200));
   const legs = planOf(filled(data)).days.flatMap(shownLegs);
   expect(legs.filter(leg => leg.mode === "drive").length).toBeGreaterThan(0);
   for (const { mode, meters } of legs)
@@ -156,7 +159,7 @@ test("a free last day stays near its hotel, however many ideas another city has 
 });
 
 test("favorites in the next town share one outing from the hotel", () => {
-  const outings = Array.from({ length: 15 }, (_, seed) => {
+  const outings = fc.sample(fc.nat(), 15).map(seed => {
     const random = seededRandom(seed);
     const scatter = (km, count, width, favorites) =>
       Array.from({ length: count }, (_, at) =>
@@ -177,6 +180,26 @@ test("favorites in the next town share one outing from the hotel", () => {
       .length;
   });
   expect(new Set(outings)).toEqual(new Set([1]));
+});
+
+test("a town on the way to the next hotel is seen then, and not as the trip's first stop", () => {
+  const [hotel, far] = [placeAt(0), town(45, 3)];
+  const data = tripOf(
+    emptyDays(4),
+    { longLegMode: "transit" },
+    [...town(0.5, 12), ...far],
+    [hotel],
+  );
+  const onward = placeAt(80);
+  const { days } = planOf(
+    filled(
+      inOneStep(
+        sleepAt(data.trips[0].id, hotel.id, 0, 3),
+        sleepAt(data.trips[0].id, onward.id, 3, 1),
+      )({ ...data, places: [...data.places, onward] }, context),
+    ),
+  );
+  expect(placesOf(days[3].stops)).toEqual(expect.arrayContaining(far));
 });
 
 test("favorites go first when not all fit", () => {
@@ -299,7 +322,9 @@ test.each(["walk", "drive"])(
   travelMode => {
     const { meters, seconds, scheduled } = travelRatios(
       [30, 60, 120].flatMap(count =>
-        [1, 2, 3].map(seed => clusteredPlaces(count, 1_000 * seed + count)),
+        fc
+          .sample(fc.nat(), 3)
+          .map(seed => clusteredPlaces(count, seed + count)),
       ),
       travelMode,
     );

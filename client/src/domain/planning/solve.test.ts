@@ -151,7 +151,7 @@ test("large problems get the same tour each time, and it breaks no rule", () => 
 
 test("the search comes within 2% of the exact answer", () => {
   let [searched, exact] = [0, 0];
-  for (let seed = 0; seed < 12; seed++) {
+  for (const seed of fc.sample(fc.nat(), 12)) {
     const problem = problemOf(seed, 11, 2);
     exact += judge(problem, finish(solve(problem))).worth;
     // Any evenness takes a problem to the search.

@@ -40,9 +40,10 @@ export const editDay =
 
 /**
  * A trip's days in a new order. Each entry gives the present index of the day
- * that goes there and of the night that ends it. A new day has neither.
+ * that goes there and of the night that ends it. A new day has
+ * neither, but may repeat a night: it then ends at the same hotel.
  */
-export type DayOrder = { day?: number; night?: number }[];
+export type DayOrder = { day?: number; night?: number; repeats?: number }[];
 
 const asTheyAre = (dayCount: number): DayOrder =>
   Array.from({ length: dayCount }, (_, at) => ({ day: at, night: at }));
@@ -61,15 +62,37 @@ export function withDayMoved(dayCount: number, from: number, to: number) {
 
 export function withDayAdded(dayCount: number, at: number) {
   const days = asTheyAre(dayCount);
-  days.splice(at, 0, {});
+  // A day within the trip is one more night where the traveler already is.
+  days.splice(at, 0, at < dayCount ? { repeats: at - 1 } : {});
   return days;
 }
 
 export const withDayRemoved = (dayCount: number, dayIndex: number) =>
   asTheyAre(dayCount).filter(({ day }) => day !== dayIndex);
 
+/** The stop for one more night has this id until it is stored. */
+const EXTRA_NIGHT = "extra night";
+
+function extraNightAt({ place, stop }: PlannedStop): PlannedStop {
+  const { tripId, placeId, dayIndex, position } = stop;
+  return {
+    place,
+    stop: {
+      id: EXTRA_NIGHT,
+      tripId,
+      placeId,
+      dayIndex,
+      position,
+      dwellMinutes: 0,
+      isOvernight: true,
+    },
+  };
+}
+
 function listsInOrder({ days }: TripPlan, order: DayOrder): PlannedStop[][] {
-  return order.map(({ day = -1, night = -1 }) => {
+  return order.map(({ day = -1, night = -1, repeats = -1 }) => {
+    const repeated = hotelOf(days[repeats]?.stops);
+    if (repeated) return [extraNightAt(repeated)];
     const stops = days[day]?.stops ?? [];
     const visits = hotelOf(stops) ? stops.slice(0, -1) : stops;
     return visits.concat(hotelOf(days[night]?.stops) ?? []);
@@ -116,8 +139,17 @@ export const reorderDays =
         order.map(({ day }) => day),
       ),
     }));
+    const extraNights = lists
+      .flat()
+      .filter(({ stop }) => stop.id === EXTRA_NIGHT)
+      .map(({ stop }) => ({
+        ...stop,
+        ...spots.get(stop.id),
+        id: context.newId(),
+      }));
     return changeStops(trip.id, own =>
       own
+        .concat(extraNights)
         .filter(stop => !spare.has(stop.id))
         .map(stop =>
           spots.has(stop.id) ? { ...stop, ...spots.get(stop.id) } : stop,

@@ -45,7 +45,9 @@ function fourDays() {
 test.each([
   ["swap", withDaysSwapped(4, 1, 3), "aX|dX|cY|b|", 3],
   ["move", withDayMoved(4, 0, 2), "bX|cX|aY|d|", 0],
-  ["add", withDayAdded(4, 1), "aX||bX|cY|d|", 2],
+  ["add", withDayAdded(4, 1), "aX|X|bX|cY|d|", 2],
+  ["add after the last night", withDayAdded(4, 4), "aX|bX|cY|d||", 1],
+  ["add before the first day", withDayAdded(4, 0), "|aX|bX|cY|d|", 2],
   ["remove one of two nights", withDayRemoved(4, 1), "aX|cY|d|b", -1],
   ["remove a hotel's only night", withDayRemoved(4, 2), "aX|bX|d|cY", 1],
 ])("%s: hotels keep their nights, titles their days", (_, order, after, at) => {

@@ -25,6 +25,7 @@ const OFF_TIME_SHARE = 0.6;
 const MOST_OFF_TIME_COST = 2;
 const SPACING_SAMPLES = 24;
 const LEAST_EVENNESS = 0.3;
+const NO_WAY: Way = { minutes: 0, walkedMeters: 0 };
 
 export interface TripQuestion {
   plan: TripPlan;
@@ -86,6 +87,15 @@ function startsByDay({ plan, days, limitHours }: TripQuestion) {
   };
 }
 
+/**
+ * The hotel of the first two nights. The way to the trip's first stop takes no
+ * time, but is weighed from here, or the trip would begin at its remotest idea.
+ */
+function baseOf([first, second]: PlannedDay[]) {
+  const hotel = hotelOf(first?.stops)?.place;
+  return hotel === hotelOf(second?.stops)?.place ? hotel : undefined;
+}
+
 /** Fill days as one journey: the stops that it has stay as they are, and ideas go between. */
 export function* poseTrip(question: TripQuestion): Job<TripProblem> {
   const { plan, days, ideas, limitHours, padding } = question;
@@ -104,6 +114,7 @@ export function* poseTrip(question: TripQuestion): Job<TripProblem> {
   const entries = ideas.concat(days.flatMap(day => day.stops));
   const [start, end] = [entries.length, entries.length + 1];
   const firstPlace = days[0]?.start;
+  const base = firstPlace ? undefined : baseOf(days);
   const fixings = fixedStops(plan);
   const barred = daysWithinTypedLegs(plan);
   // A leg that the trip already has keeps its own figures, by the point that it reaches.
@@ -154,13 +165,14 @@ export function* poseTrip(question: TripQuestion): Job<TripProblem> {
   const ways = waysAmong(
     [
       ...entries.map(({ place }) => place),
-      firstPlace ?? nowhere,
+      firstPlace ?? base ?? nowhere,
       plan.home ?? nowhere,
     ],
     plan.trip,
     padding,
   );
   const wayOf = (from: number, to: number) => {
+    if (base && from === start) return NO_WAY;
     const leg = present[to];
     return leg !== undefined && leg.from === from
       ? leg.way
@@ -174,7 +186,7 @@ export function* poseTrip(question: TripQuestion): Job<TripProblem> {
     visits,
     days: posedDays,
     journey: {
-      start: firstPlace && start,
+      start: (firstPlace ?? base) && start,
       end: plan.home && end,
       earliestEndDay: Math.min(lastNight + 1, days.length - 1),
     },
