@@ -3,7 +3,7 @@ import { settingsSchema } from "@/domain/settings/schema";
 import type { TripStop } from "@/domain/trips/schema";
 import { editRecords } from "./change";
 import { type Data, LIST_NAMES, type ListName, recordSchema } from "./data";
-import { indexById } from "./grouping";
+import { equalEnds, indexById } from "./grouping";
 import {
   describeProblem,
   quoted,
@@ -30,17 +30,7 @@ function differences<Item extends AnyRecord>(
   after: readonly Item[],
 ): Difference<Item>[] {
   if (before === after) return [];
-  // Most changes touch a few records, so the equal ends are passed over first.
-  const shorter = Math.min(before.length, after.length);
-  let start = 0;
-  while (start < shorter && before[start] === after[start]) start++;
-  let tail = 0;
-  while (
-    tail < shorter - start &&
-    before[before.length - 1 - tail] === after[after.length - 1 - tail]
-  )
-    tail++;
-
+  const { start, tail } = equalEnds(before, after);
   const unseen = indexById(before.slice(start, before.length - tail));
   const found: Difference<Item>[] = [];
   for (let index = start; index < after.length - tail; index++) {

@@ -1,11 +1,12 @@
 import { atom } from "jotai";
 import { filterPlaces, NO_FILTERS } from "@/domain/places/search/filter";
-import { NEWEST_FIRST, sortPlaces } from "@/domain/places/search/sort";
+import { createSorter, NEWEST_FIRST } from "@/domain/places/search/sort";
 import { categoriesAtom, placesAtom } from "@/store/atoms";
 
 export const filtersAtom = atom(NO_FILTERS);
 export const orderAtom = atom(NEWEST_FIRST);
 
+const sortPlaces = createSorter();
 const sortedPlacesAtom = atom(get =>
   sortPlaces(get(placesAtom), get(orderAtom)),
 );
