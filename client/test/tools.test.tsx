@@ -49,3 +49,11 @@ test("Fill days says why an idea is left out", async () => {
   expect(screen.getByText(/^Closed, or not open/)).toBeOnTheScreen();
   expect(await storedPlan()).toBe("A|M");
 });
+
+test("a trip of empty days offers to fill them", async () => {
+  await openTrip(tripOf([[], [], []], {}, [stop("A", 0), stop("B", 1)]));
+  await tap("Fill the days");
+  await screen.findByText("Scheduled 2 stops");
+  expect(screen.queryByText("Fill the days")).toBeNull();
+  expect(await storedPlan()).toMatch(/\|$/);
+});

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import LivePanel from "@/components/LivePanel";
 import { MODE_ICONS } from "@/components/modeIcons";
-import { describeLeg } from "@/domain/schedule/planWords";
+import { describeLeg, typedLegName } from "@/domain/schedule/planWords";
 import { notesOf } from "@/domain/trips/stopNotes";
 import type { NextStop } from "@/domain/trips/today";
 import { cueOf } from "@/domain/trips/todayWords";
@@ -37,6 +37,8 @@ export default function NextStopCard({ next }: Props) {
   const departure = leg?.departureTime
     ? ` at ${clock.writeTime(leg.departureTime)}`
     : "";
+  const onward =
+    entry && (today.rest.stops[1]?.arrival ?? today.rest.returnHome);
   const notes = entry ? notesOf(entry) : [];
   const isNoteShort = SHORT_NOTE.test(notes.join(" "));
 
@@ -88,6 +90,14 @@ export default function NextStopCard({ next }: Props) {
             Lock,
             <Text variant="label">
               Booked for {clock.writeTime(entry.stop.bookedTime)}
+            </Text>,
+          )}
+        {onward?.departureTime &&
+          fact(
+            MODE_ICONS.typed,
+            <Text variant="label">
+              {typedLegName(onward)} departs at{" "}
+              {clock.writeTime(onward.departureTime)}
             </Text>,
           )}
         {place.isPinApproximate && (

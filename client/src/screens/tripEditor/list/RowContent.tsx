@@ -4,6 +4,7 @@ import type { DragHandlers } from "@/screens/tripEditor/dragging/useStopDrag";
 import Text from "@/ui/components/Text";
 import { space } from "@/ui/tokens/spacing";
 import DayLine from "./DayLine";
+import FillOffer from "./FillOffer";
 import FreeTimeRow from "./FreeTimeRow";
 import FromYouRow from "./FromYouRow";
 import LegRow from "./LegRow";
@@ -26,6 +27,8 @@ export default memo(function RowContent({ row, handlers }: Props) {
     case "above":
     case "below":
       return null;
+    case "fillOffer":
+      return <FillOffer />;
     case "water":
       return <WaterBanner />;
     case "header":

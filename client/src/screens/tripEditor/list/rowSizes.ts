@@ -6,6 +6,7 @@ const USUAL_HEIGHTS: Record<
   number
 > = {
   tripNote: 60,
+  fillOffer: 78,
   water: 70,
   header: 68,
   dayNote: 52,
@@ -71,6 +72,7 @@ export function sizeKey(row: Row): string {
 
 const ABOVE_CARD = new Set<Row["kind"]>([
   "tripNote",
+  "fillOffer",
   "water",
   "header",
   "dayNote",

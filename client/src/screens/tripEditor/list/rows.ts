@@ -1,3 +1,4 @@
+import { reasonNeverFilled } from "@/domain/planning/leftOut";
 import type { TimedLeg, Visit } from "@/domain/schedule/clock";
 import {
   hotelOf,
@@ -42,7 +43,7 @@ export interface LegContent {
 }
 
 type Content =
-  | { kind: "water" | "above" | "below" | "empty" | "footer" }
+  | { kind: "water" | "fillOffer" | "above" | "below" | "empty" | "footer" }
   | { kind: "header"; day?: PlannedDay; hasSecondLine: boolean }
   | { kind: "you"; day: PlannedDay }
   | { kind: "tripNote" | "dayNote"; note: string }
@@ -165,6 +166,21 @@ function addDay(add: AddRow, day: PlannedDay, options: RowOptions) {
   if (day.returnHome) addLeg({ kind: "return", leg: day.returnHome });
 }
 
+/** With fewer days, the backup list and its own button are in view. */
+const LEAST_DAYS_FOR_OFFER = 3;
+
+/** Whether all of a trip's sights are still on its backup list. */
+function awaitsFilling({ days, backup, home }: TripPlan) {
+  const isSight = (entry: PlannedStop) => !reasonNeverFilled(entry, home);
+  return (
+    days.length >= LEAST_DAYS_FOR_OFFER &&
+    !days.some(day =>
+      day.stops.some(entry => entry.stop.doneAt || isSight(entry)),
+    ) &&
+    backup.some(isSight)
+  );
+}
+
 /** The whole editor as one flat list, so that only what is in view is drawn. */
 export function buildRows(plan: TripPlan, options: RowOptions): Row[] {
   const { trip, backup } = plan;
@@ -175,6 +191,7 @@ export function buildRows(plan: TripPlan, options: RowOptions): Row[] {
   };
 
   if (trip.note) add({ kind: "tripNote", note: trip.note });
+  if (awaitsFilling(plan)) add({ kind: "fillOffer" });
   if (options.hasWater) add({ kind: "water" });
   for (const day of plan.days) {
     list = day.dayIndex;
