@@ -24,7 +24,7 @@ import {
 } from "../../test/sampleFiles";
 import { addReviewedPlaces } from "./addReviewedPlaces";
 import { importBackup } from "./importBackup";
-import { matchImportedPlace } from "./matchImportedPlace";
+import { matchQueuedPlace } from "./matchQueuedPlace";
 import { readImport } from "./readImport";
 import { restoreData } from "./restoreData";
 
@@ -186,7 +186,8 @@ it("keeps a sheet's own columns in the note, and takes no title or sum for a pla
 1,a7,Aaq,35,139,"¥1,200",yes,Queue,#f00,x1,cash only
 2,a8,Bbq,36,139,-,FALSE,,#f00,x2,
 ,,Total,,,"¥1,200",,,,,
-3,a9,Total,37,139,,,,,,`;
+3,a9,Total,37,139,,,,,,
+,,-----,,,,,,,,`;
   expect(
     await reviewOf(await actionContext(), fileOf("a.csv", sheet)),
   ).toMatchObject({
@@ -195,7 +196,7 @@ it("keeps a sheet's own columns in the note, and takes no title or sum for a pla
       { name: "Bbq", note: undefined },
       { name: "Total", point: { lat: 37 } },
     ],
-    skipped: { heading: 2 },
+    skipped: { heading: 3 },
   });
 });
 
@@ -393,16 +394,16 @@ describe("matching in the background", () => {
     const search = vi.fn(async () => ({ hits: [], failure: "offline" }));
     const context = await withAnswer(search);
     await bringIn(context, list);
-    expect(await matchImportedPlace(context)).toBe("unanswered");
+    expect(await matchQueuedPlace(context)).toBe("unanswered");
     search.mockResolvedValue({ hits: [ramen] });
-    expect(await matchImportedPlace(context)).toBe("asked");
+    expect(await matchQueuedPlace(context)).toBe("asked");
     const [place] = context.readData().places;
     expect([place.lat, place.isPinApproximate, place.editedAt]).toEqual([
       35.005,
       undefined,
       undefined,
     ]);
-    expect(await matchImportedPlace(context)).toBe("finished");
+    expect(await matchQueuedPlace(context)).toBe("finished");
   });
 
   it.each(["merge", "replace", "restore"])(
@@ -417,7 +418,7 @@ describe("matching in the background", () => {
           loadRestorePoint: async () => elsewhere.readData(),
         });
       else await importBackup(context, elsewhere.readData(), way);
-      await matchImportedPlace(context);
+      await matchQueuedPlace(context);
       expect(context.readData().places[0].lat).toBe(ramen.lat);
     },
   );
@@ -431,7 +432,7 @@ describe("matching in the background", () => {
     const lines =
       "- Taj Mahal - curry https://maps.app.goo.gl/AbCdEf123\n- Zzq";
     expect((await bringIn(context, lines)).waitingCount).toBe(2);
-    await matchImportedPlace(context);
+    await matchQueuedPlace(context);
     expect(await bringIn(context, lines)).toMatchObject({
       places: [{ ...point, name: "Taj Mahal", note: "curry", city: "London" }],
       keptLinks: [{ name: "Zzq" }],
@@ -442,8 +443,8 @@ describe("matching in the background", () => {
     const context = await withAnswer(async () => ({ hits: [ramen] }));
     await bringIn(context, "- Aaq https://maps.app.goo.gl/AbCdEf123\n- Zzq");
     await bringIn(context, list);
-    expect(await matchImportedPlace(context)).toBe("unanswered");
-    expect(await matchImportedPlace(context)).toBe("asked");
+    expect(await matchQueuedPlace(context)).toBe("unanswered");
+    expect(await matchQueuedPlace(context)).toBe("asked");
     expect(context.readData().places[0].lat).toBe(ramen.lat);
   });
 
@@ -459,7 +460,7 @@ describe("matching in the background", () => {
       context,
       fileOf("a.json", collection(stars)),
     );
-    await matchImportedPlace(context);
+    await matchQueuedPlace(context);
     const { id, ...fields } = aPlace();
     context.commit(addPlace(id, fields));
     context.commit(giveWayToPlace(keptLinks[1].id, id));
@@ -478,7 +479,7 @@ describe("matching in the background", () => {
       return { hits: [ramen] };
     });
     await bringIn(context, list);
-    await matchImportedPlace(context);
+    await matchQueuedPlace(context);
     expect(context.readData().places[0].lat).toBe(35.02);
   });
 
@@ -490,7 +491,7 @@ describe("matching in the background", () => {
     );
     const { result, waitingCount } = await bringIn(context, file);
     expect(waitingCount).toBe(1);
-    await matchImportedPlace(context);
+    await matchQueuedPlace(context);
     expect(await bringIn(context, file)).toMatchObject({
       places: [{ name: NAME, lat: 35.005, note: "Queue", lists: ["Food"] }],
       keptLinks: [],

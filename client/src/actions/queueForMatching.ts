@@ -8,7 +8,7 @@ import type { ActionContext } from "./context";
 const canBeLookedUp = (link: KeptLink) =>
   Boolean(rowOfWaiting(link).address) || hasShortLink(link);
 
-/** Leaves the guessed pins, and the waiting places that say where they are, for `matchImportedPlace`. */
+/** Leaves the guessed pins, and the waiting places that say where they are, for `matchQueuedPlace`. */
 export function queueForMatching(
   { atoms }: ActionContext,
   { places, keptLinks }: Pick<Data, "places" | "keptLinks">,

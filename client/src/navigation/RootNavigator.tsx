@@ -30,8 +30,8 @@ import { linking } from "./linking";
 import type { StackParams } from "./routes";
 import ScreenFrame from "./ScreenFrame";
 import Tabs from "./Tabs";
-import { useImportMatching } from "./useImportMatching";
 import { useOpenedFiles } from "./useOpenedFiles";
+import { useQueuedMatching } from "./useQueuedMatching";
 import { useShareInbox } from "./useShareInbox";
 
 const Stack = createStackNavigator<StackParams>();
@@ -44,7 +44,7 @@ export default function RootNavigator() {
   const showNextShare = useShareInbox(navigator);
   const [isReady, setReady] = useState(false);
   useOpenedFiles(navigator, isReady);
-  useImportMatching();
+  useQueuedMatching();
 
   function onScreenChange() {
     setReady(true);

@@ -1,5 +1,6 @@
 import { formatPoint } from "@saved-places/common/geo";
 import type { Place } from "@/domain/places/schema";
+import { holdsWebAddress } from "@/domain/shares/keptLinks";
 import type { KeptLink } from "@/domain/shares/schema";
 import type { Placement } from "@/domain/shares/sharedPlace";
 import type { Row } from "./row";
@@ -21,6 +22,8 @@ export const waitingText = (row: PlacedRow) =>
 
 const LINK = /^(?:[a-z.]+:(?:\/\/)?|www\.|maps\.)\S+$/i;
 
+const isLink = (line: string) => LINK.test(line) || holdsWebAddress(line);
+
 /** The reverse of `waitingText`. */
 export function rowOfWaiting({
   text,
@@ -30,8 +33,8 @@ export function rowOfWaiting({
   isFavorite,
 }: KeptLink): Row {
   const lines = text === name ? [] : text.split("\n");
-  const address = lines.filter(line => !LINK.test(line)).join(", ");
-  const link = lines.find(line => LINK.test(line));
+  const address = lines.filter(line => !isLink(line)).join(", ");
+  const link = lines.find(isLink);
   return { name, address: address || undefined, link, note, lists, isFavorite };
 }
 

@@ -18,7 +18,7 @@ import {
   THEN,
 } from "../../../test/sampleData";
 import { deletePlaces, tripsUsing } from "./changes";
-import { checkDraft, fitName } from "./form/draft";
+import { checkDraft, cutName } from "./form/draft";
 
 const context = { now: THEN, newId: nextId };
 
@@ -31,7 +31,7 @@ test("latitude and longitude 0 are a real place", () => {
 
 test("a long name is cut at a whole character and kept in the note", () => {
   const name = `${"a".repeat(119)}e\u0301 and more`;
-  expect(fitName(name)).toEqual({ name: "a".repeat(119), note: name });
+  expect(cutName(name)).toEqual({ name: "a".repeat(119), note: name });
 });
 
 test("pins at 179.99 and -179.99 fit one island", () => {

@@ -1,4 +1,4 @@
-import { fitName } from "@/domain/places/form/draft";
+import { cutName } from "@/domain/places/form/draft";
 import { type Finding, findingOfHit } from "@/domain/places/form/finding";
 import { joinNotes, PARAGRAPH_GAP } from "@/domain/places/notes";
 import { MAX_PLACE_NAME_LENGTH } from "@/domain/places/schema";
@@ -14,7 +14,7 @@ export function findingOfShare(shared: SharedPlace, kept?: KeptLink): Finding {
   const matched = best && findingOfHit(best);
   const fullName = kept?.name ?? shared.name;
   const { name, note: overflow } = fullName
-    ? fitName(fullName)
+    ? cutName(fullName)
     : (matched ?? {});
   return {
     ...matched,

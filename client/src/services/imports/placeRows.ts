@@ -6,7 +6,7 @@ import { pointAt, type Row } from "@/domain/exchange/row";
 import type { Clues, Placement } from "@/domain/shares/sharedPlace";
 import type { Geocoder } from "@/services/geocoder";
 import { findLocality } from "@/services/locality";
-import { placeReading } from "@/services/shares/placeClues";
+import { placeReading } from "@/services/shares/placeReading";
 
 const NO_LINK: LinkReading = { type: "unreadable", reason: "not-a-map-link" };
 

@@ -4,13 +4,15 @@ import {
   isRequestFailure,
   type LinkReading,
 } from "@saved-places/common/wire/links";
+import { rowOfWaiting } from "@/domain/exchange/placedRow";
 import type { Place } from "@/domain/places/schema";
-import { holdsWebAddress, sharedTextOf } from "@/domain/shares/keptLinks";
+import { sharedTextOf } from "@/domain/shares/keptLinks";
 import type { KeptLink } from "@/domain/shares/schema";
 import type { Placement, SharedPlace } from "@/domain/shares/sharedPlace";
 import { diagnostics } from "@/services/diagnostics";
 import { geocoder } from "@/services/geocoder";
-import { placeClues, placeReading } from "./placeClues";
+import { placeClues } from "./placeClues";
+import { placeReading } from "./placeReading";
 import { readSharedText } from "./readSharedText";
 import { findLookalikes } from "./wellKnown";
 
@@ -59,10 +61,8 @@ export async function findKeptPlace(kept: KeptLink): Promise<SharedPlace> {
   const { name, text } = kept;
   if (!name || findLinks(text).length > 0)
     return findSharedPlace(sharedTextOf(kept));
-  const lines = text.split("\n").filter(line => line !== name);
-  const address =
-    lines.filter(line => !holdsWebAddress(line)).join(", ") || undefined;
-  const note = lines.filter(holdsWebAddress).join("\n") || undefined;
+  // A link that is no map app's goes to the note.
+  const { address, link: note } = rowOfWaiting(kept);
   const placement = await placeClues({ name, address }, geocoder);
   // A name with a slip in it fits nothing, but a search forgives that.
   if (!placement.point && !placement.matches?.length)

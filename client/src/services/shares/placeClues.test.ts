@@ -4,7 +4,8 @@ import { distanceMeters } from "@saved-places/common/geo";
 import { readLinkOffline } from "@saved-places/common/links";
 import { expect, test, vi } from "vitest";
 import { radiusMeters } from "@/domain/shares/placing/placeKinds";
-import { placeClues, placeReading } from "./placeClues";
+import { placeClues } from "./placeClues";
+import { placeReading } from "./placeReading";
 
 const moved = ({ lat, lng }, meters, turn = 0) => ({
   lat: lat + (meters * Math.cos(turn)) / 111_195,

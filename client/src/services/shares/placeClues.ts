@@ -6,8 +6,6 @@ import {
 import { findPoints, findSureMatch } from "@saved-places/common/gazetteer";
 import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
-import type { LinkReading } from "@saved-places/common/wire/links";
-import { fromGooglePoint, mayBeInChina } from "@/domain/map/china";
 import { isAddressFarFrom } from "@/domain/shares/placing/elsewhere";
 import { readAddress } from "@/domain/shares/placing/fitAddress";
 import {
@@ -38,7 +36,7 @@ import {
 const isExact = ({ point, isApproximate }: Placement) =>
   point !== undefined && !isApproximate;
 
-async function findAddressTown(clues: Clues) {
+export async function findAddressTown(clues: Clues) {
   const address = fullAddress(clues);
   // A view may be far from the address, so it only ranks namesakes.
   const near = clues.isNearAView ? undefined : clues.near;
@@ -176,65 +174,4 @@ export async function placeClues(
     ...(named ?? (await keepInCountry(online, near, town))),
     requestFailure,
   };
-}
-
-/** Google's point in China, put right. Without the borders it cannot be trusted. */
-async function correctPoint(
-  point: LatLng,
-  isFromGoogle?: boolean,
-): Promise<Placement> {
-  if (!isFromGoogle || !mayBeInChina(point)) return { point };
-  const { countryCode } = await findLocality(point);
-  return countryCode
-    ? { point: fromGooglePoint(point, countryCode) }
-    : { point, isApproximate: true };
-}
-
-/** Places what a link says. `given` fills in what the link itself lacks. */
-export async function placeReading(
-  reading: LinkReading,
-  geocoder?: Geocoder,
-  given: Clues = {},
-): Promise<Placement> {
-  const name = reading.name ?? given.name;
-  const address = reading.address ?? given.address;
-  if (reading.type === "place") {
-    const point = { lat: reading.lat, lng: reading.lng };
-    const town = await findAddressTown({ address, near: point });
-    return {
-      city: town?.city,
-      countryCode: town?.countryCode,
-      ...(await correctPoint(point, reading.isFromGoogle)),
-    };
-  }
-  const { near, isNearAView } = reading.near ? reading : given;
-  const hint =
-    near &&
-    (await correctPoint(near, reading.near && reading.isFromGoogle)).point;
-  const placement = await placeClues(
-    {
-      name,
-      address,
-      near: hint,
-      isNearAView,
-      mustBeNear: reading.near !== undefined,
-    },
-    geocoder,
-  );
-  // An id may be any namesake's: a "Taj Mahal" is as often a restaurant.
-  const hasOnlyId =
-    reading.type === "lookup"
-      ? reading.hasOnlyId
-      : reading.reason === "no-place";
-  if (hasOnlyId && !reading.near && !address && placement.best)
-    return { matches: [placement.best, ...(placement.matches ?? [])] };
-  // Google works out its plus codes from its own, shifted points.
-  const isCoded =
-    placement.point && !placement.best && splitShortCode(address ?? "");
-  return placement.point && isCoded
-    ? {
-        ...placement,
-        ...(await correctPoint(placement.point, reading.isFromGoogle)),
-      }
-    : placement;
 }

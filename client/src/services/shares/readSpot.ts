@@ -1,6 +1,6 @@
 import type { LinkReading } from "@saved-places/common/wire/links";
 import type { Spot } from "@/domain/shares/exactSpot";
-import { placeReading } from "./placeClues";
+import { placeReading } from "./placeReading";
 
 /** The spot that a map page's address gives, once it holds a place's own point. */
 export async function readSpot(

@@ -27,6 +27,8 @@ const SEPARATORS = [",", ";", "\t", "|"];
 const ROWS_ABOVE_HEADER = 30;
 const HEADER_SEARCH_CHARS = 16_384;
 const OVERLONG_LINE = /^[^\n]{250000}/m;
+/** A line drawn across a sheet, or the fence around a table copied from a chat. */
+const RULE = /^[-=_*`]{3,}(?:csv)?$/;
 const FAVORITES_LIST =
   /^(?:favou?rite places|favou?rites|favoriten|lieblingsorte|lieux (?:favoris|preferes)|(?:lugares|sitios|locais) favoritos|luoghi preferiti|お気に入りの場所)$/;
 
@@ -53,7 +55,7 @@ function describeHeader(cells: string[]) {
     Object.keys(columns).every(field => /name|note|link|tags/.test(field));
   if (isTakeoutList) {
     columns.name = [0];
-    columns.note = cells.length === 5 ? [1, 4] : [1, ...(columns.note ?? [])];
+    columns.note = cells[4] ? [1, 4] : [1, ...(columns.note ?? [])];
   }
   // With no other name, "Location" is what the place is called.
   if (!columns.name && columns.location) {
@@ -138,7 +140,7 @@ function isSheetHeading({ name, point, address, link }: Row, cells: string[]) {
   if (!name || point || address || link) return false;
   const isAlone =
     cells.length > 1 && cells.filter(cell => cell.trim()).length === 1;
-  return isTotal(name) || (isAlone && startsWithDay(name));
+  return isTotal(name) || (isAlone && (startsWithDay(name) || RULE.test(name)));
 }
 
 /** A Takeout list, Mapstr's table or a spreadsheet. */

@@ -20,7 +20,7 @@ const fieldsSchema = placeSchema.omit({
 });
 
 /** Cuts a name that is too long; the note keeps it all. */
-export function fitName(full: string): Pick<PlaceDraft, "name" | "note"> {
+export function cutName(full: string): Pick<PlaceDraft, "name" | "note"> {
   const name = cutText(full, MAX_PLACE_NAME_LENGTH);
   return name === full
     ? { name }

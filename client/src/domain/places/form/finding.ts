@@ -7,7 +7,7 @@ import type { LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { suggestCategory } from "@/domain/categories/suggestCategory";
 import { hoursSchema, stayMinutesSchema } from "@/domain/places/schema";
-import { fitName, type PlaceDraft } from "./draft";
+import { cutName, type PlaceDraft } from "./draft";
 
 /** What one source says of a place: a search result, a link or the saved record. */
 export interface Finding extends Partial<PlaceDraft> {
@@ -42,7 +42,7 @@ export function findingOfHit(hit: GeocodeHit, typed = ""): Finding {
   const isAlongStreet = isStreet && (door !== undefined || !hit.rank);
   const rest = hit.address.split(", ").filter(part => part !== hit.name);
   return {
-    ...fitName(door ?? hit.name),
+    ...cutName(door ?? hit.name),
     point: { lat: hit.lat, lng: hit.lng },
     address: (door ? [door, ...rest].join(", ") : hit.address) || undefined,
     city: hit.city,
@@ -66,7 +66,7 @@ export function findingOfHit(hit: GeocodeHit, typed = ""): Finding {
 
 /** Words that found nothing still say what the user calls the place. */
 export const findingOfWords = (words: string): Finding => ({
-  ...fitName(words),
+  ...cutName(words),
   ...(words.search(HOUSE_NUMBER) >= 0 && { address: words }),
 });
 

@@ -10,12 +10,12 @@ const PAUSE_MS = 1_000;
 const PAUSE_AFTER_FAILURE_MS = 300_000;
 
 const matchNext = (context: ActionContext) =>
-  import("@/actions/matchImportedPlace")
-    .then(({ matchImportedPlace }) => matchImportedPlace(context))
+  import("@/actions/matchQueuedPlace")
+    .then(({ matchQueuedPlace }) => matchQueuedPlace(context))
     .catch(() => "unanswered" as const);
 
-/** Improves imported pins through the backend, one at a time, while the app is open. */
-export function useImportMatching() {
+/** Improves guessed pins through the backend, one at a time, while the app is open. */
+export function useQueuedMatching() {
   const atoms = useStore();
   const match = useAction({ matchNext });
 

@@ -49,8 +49,8 @@ async function followLink({ services }: ActionContext, waiting: KeptLink) {
   };
 }
 
-/** Asks the backend about the next imported place whose pin is a guess, or missing. */
-export async function matchImportedPlace(
+/** Asks the backend about the next queued place whose pin is a guess, or missing. */
+export async function matchQueuedPlace(
   context: ActionContext,
 ): Promise<"asked" | "unanswered" | "finished"> {
   const { atoms, services } = context;
