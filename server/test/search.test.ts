@@ -144,6 +144,10 @@ test.each([
   ["Rabenfels Castle", { kind: "castle" }],
   ["Restaurant Zoya", { name: "Zoya" }],
   ["Zoya Monaco", { kind: "restaurant" }],
+  ["RAF Marham", { kind: "airport", countryCode: "GB" }],
+  ["oberpfaffenhofen airp", { name: "Oberpfaffenhofen Airport" }],
+  ["Findlay Airport, United States", { kind: "airport", city: "Findlay" }],
+  ["Riverside", { kind: "town" }],
 ])("%s", async (q, first) => {
   expect((await search(q))[0]).toMatchObject(first);
 });

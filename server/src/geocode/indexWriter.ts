@@ -12,7 +12,6 @@ export interface Entry extends GeocodeHit {
   /** How well known it is, on the scale of a town's population in powers of ten. */
   weight: number;
   postcode?: string;
-
   provinceCode?: string;
   /** The names of the towns and districts around it. */
   neighbours?: string[];
@@ -37,7 +36,6 @@ export function rowOf(entry: Entry): IndexRow {
   const {
     weight,
     postcode,
-
     provinceCode,
     neighbours = [],
     otherNames = [],

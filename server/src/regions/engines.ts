@@ -2,9 +2,8 @@ import { unwatchFile, watchFile } from "node:fs";
 import { stat } from "node:fs/promises";
 import { prepareSearch } from "@saved-places/common/gazetteer";
 import type { Config } from "../core/config";
-
+import { airfieldIndex } from "../geocode/airfields";
 import { photonSearch } from "../geocode/photon";
-
 import { type Search, searchPlaces } from "../geocode/service";
 import type { AskEngine } from "../route/engine";
 import { pointerFile, type Work } from "./catalog";
@@ -86,11 +85,12 @@ export async function openEngines(config: Config, report: Work["report"]) {
     isIndexing = false;
   });
 
+  const airfields = airfieldIndex();
   const search: Search = PHOTON_URL
     ? photonSearch(PHOTON_URL)
     : ({ q, near }) =>
         searchPlaces(
-          () => [...live.indexes, ...(towns ? [towns] : [])],
+          () => [...live.indexes, airfields, ...(towns ? [towns] : [])],
           q,
           near,
         );
