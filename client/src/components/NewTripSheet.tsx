@@ -2,6 +2,8 @@ import { useAtomValue } from "jotai";
 import { useState } from "react";
 import { inOneStep } from "@/domain/data/change";
 import { ideasOf, type TripSource } from "@/domain/lists/tripSources";
+import { needsTransit } from "@/domain/planning/drafts";
+import type { TripModes } from "@/domain/schedule/legs";
 import { createTrip } from "@/domain/trips/changes";
 import { MAX_TRIP_NAME_LENGTH } from "@/domain/trips/schema";
 import { addStops } from "@/domain/trips/stopChanges";
@@ -30,19 +32,25 @@ export default function NewTripSheet({
   onClose,
 }: Props) {
   const commit = useCommit();
-  const { defaultMode, longLegMode } = useAtomValue(settingsAtom);
+  const settings = useAtomValue(settingsAtom);
   const [id] = useState(newId);
   const places = useAtomValue(placesAtom);
   const [source, setSource] = useState(givenSource);
   const ideaIds = source ? ideasOf(places, source).map(({ id }) => id) : [];
+  const modesFor = (from?: TripSource): TripModes => ({
+    travelMode: settings.defaultMode,
+    longLegMode:
+      from && needsTransit(settings, ideasOf(places, from))
+        ? "transit"
+        : settings.longLegMode,
+  });
   return (
     <TripForm
       isNew
       initial={{
         name: nameAfter(givenSource),
         dayCount: 1,
-        travelMode: defaultMode,
-        longLegMode,
+        ...modesFor(givenSource),
         status: "draft",
       }}
       onClose={onClose}
@@ -63,14 +71,14 @@ export default function NewTripSheet({
         onCreated(id);
       }}
     >
-      {suggestName =>
+      {suggest =>
         placeIds.length === 0 && (
           <TripSourceField
             source={source}
             ideaCount={ideaIds.length}
             onChange={chosen => {
               setSource(chosen);
-              suggestName(nameAfter(chosen));
+              suggest(nameAfter(chosen), modesFor(chosen));
             }}
           />
         )

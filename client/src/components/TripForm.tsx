@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { changedFields } from "@/domain/data/change";
 import { isSameValue } from "@/domain/data/recordParts";
+import type { TripModes } from "@/domain/schedule/legs";
 import { MAX_DAY_COUNT, type Trip, tripSchema } from "@/domain/trips/schema";
 import DateField from "@/ui/components/DateField";
 import Field from "@/ui/components/Field";
@@ -58,8 +59,8 @@ interface Props {
   /** `changed` holds only what the user changed since the form opened. */
   onSave: (values: TripFormValues, changed: Partial<TripFormValues>) => void;
   onClose: () => void;
-  /** More fields. `suggestName` fills in the name, unless the user has typed one. */
-  children?: (suggestName: (name: string) => void) => ReactNode;
+  /** More fields. `suggest` fills in the name and the mode, unless the user has set them. */
+  children?: (suggest: (name: string, modes: TripModes) => void) => ReactNode;
 }
 
 export default function TripForm({
@@ -75,6 +76,7 @@ export default function TripForm({
   const edit = (patch: Partial<typeof opened>) =>
     setDraft(now => ({ ...now, ...patch }));
   const [isNameTyped, setNameTyped] = useState(false);
+  const [isModeChosen, setModeChosen] = useState(false);
   const values = valuesOf(draft);
   const nameError = tripSchema.shape.name.safeParse(values.name).error;
 
@@ -101,7 +103,9 @@ export default function TripForm({
         }}
         error={showsErrors ? nameError?.issues[0]?.message : undefined}
       />
-      {children?.(name => isNameTyped || edit({ name }))}
+      {children?.((name, modes) =>
+        edit({ ...(!isNameTyped && { name }), ...(!isModeChosen && modes) }),
+      )}
       <DateField
         label="Start date"
         value={draft.startDate}
@@ -113,7 +117,14 @@ export default function TripForm({
         text={draft.days}
         onChangeText={days => edit({ days })}
       />
-      <TravelModeField label="Travel mode" value={draft} onChange={edit} />
+      <TravelModeField
+        label="Travel mode"
+        value={draft}
+        onChange={modes => {
+          setModeChosen(true);
+          edit(modes);
+        }}
+      />
       {!isNew && (
         <>
           <Segmented

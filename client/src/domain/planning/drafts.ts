@@ -20,8 +20,8 @@ const MOST_COMPARED = 200;
 const LEAST_WAY_MINUTES = 10;
 
 /**
- * Create does not ask how the trip is made. A plain walking trip would drive its
- * long legs, and someone on foot has no car, so such a draft takes transit.
+ * Whether a new trip of these places starts as Walk + transit. Plain Walk would
+ * drive its long legs, and someone on foot has no car.
  */
 export function needsTransit(
   { defaultMode, longLegMode }: Settings,

@@ -27,6 +27,7 @@ import { changeInto, idOf, isHarmless, revise } from "./revision";
 
 export const MAX_OPTIMIZED_STOPS = 300;
 export const LEAST_SAVING_SECONDS = 30;
+const MOST_FIRSTS_TRIED = 12;
 
 export interface Optimized {
   /** Absent when no order is better than the present one. */
@@ -116,34 +117,47 @@ export function* optimizeDay(
     return found ?? (mayPairMeals ? yield* orderBy({}, excused) : undefined);
   }
 
-  /** The first and last stops are held in turn, since moving them changes a transfer. */
+  /** Moving the first or the last stop changes a transfer, so each is held if the order that moves it is no gain. */
   function* orderBy(
     meals: Pick<DayQuestion, "partsMeals" | "holdsMealsOf">,
     excused: Set<string>,
   ): Job<Optimized | undefined> {
     const isExcused = (entry: PlannedStop) => excused.has(idOf(entry));
-    const isFirstFree =
-      settled.length > 0 || hasMorningBase(plan, day.dayIndex);
-    const firsts = isFirstFree
-      ? [false, true]
-      : [true, ...(warnings.length > 0 ? [false] : [])];
-    for (const keepsFirst of firsts)
+    let isSettled = false;
+    function* startingWith(first?: number): Job<Optimized | undefined> {
       for (const keepsLast of [false, true]) {
-        const asked = {
-          ...question,
-          ...meals,
-          isExcused,
-          keepsFirst,
-          keepsLast,
-        };
+        const asked = { ...question, ...meals, isExcused, first, keepsLast };
         const order = yield* solveDay(plan, asked);
-        if (!order) break;
+        const isSame = order?.every((entry, at) => entry === rest.stops[at]);
+        if (!order || isSame) {
+          isSettled = !keepsLast;
+          break;
+        }
         const found = judge(order);
         if (found) return found;
-        const isSame = order.every((entry, at) => entry === rest.stops[at]);
-        if (isSame) return undefined;
       }
-    return undefined;
+      return undefined;
+    }
+
+    if (settled.length === 0 && !hasMorningBase(plan, day.dayIndex))
+      return (
+        (yield* startingWith(0)) ??
+        (warnings.length > 0 ? yield* startingWith() : undefined)
+      );
+    let best = yield* startingWith();
+    if (best || isSettled) return best;
+    // The shortest way of all lengthens the total, which leaves out the transfer. Another first stop may not.
+    const count = rest.stops.length;
+    for (
+      let first = 0;
+      first < (count > MOST_FIRSTS_TRIED ? 1 : count);
+      first++
+    ) {
+      const found = yield* startingWith(first);
+      if (found && (!best || found.savedSeconds > best.savedSeconds))
+        best = found;
+    }
+    return best;
   }
 
   const atFault = new Set(

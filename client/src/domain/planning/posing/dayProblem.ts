@@ -37,7 +37,8 @@ export interface DayQuestion {
   holdsMealsOf?: readonly TimedStop[];
   /** When a stop must begin by, beyond its own hours. */
   latestStartOf?: (entry: PlannedStop) => number;
-  keepsFirst?: boolean;
+  /** The position of the stop that is to come first. */
+  first?: number;
   keepsLast?: boolean;
   keepsOrder?: boolean;
   /** Orders are compared without any road times, when only some legs have them. */
@@ -133,8 +134,7 @@ export function* solveDay(
       isRequired: worth === undefined,
       keepsApart: question.partsMeals && isMeal(entry),
       ...heldMealTimes(entry, question.holdsMealsOf),
-      isFirst:
-        rules.isFirst || isTypedFirst || (question.keepsFirst && index === 0),
+      isFirst: rules.isFirst || isTypedFirst || index === question.first,
       isLast:
         rules.isLast || (question.keepsLast && index === day.stops.length - 1),
       starts: [spans],
