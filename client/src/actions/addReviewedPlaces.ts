@@ -3,12 +3,24 @@ import { gatherEntries } from "@/domain/exchange/entries";
 import { type Pace, partOf } from "@/domain/exchange/pace";
 import type { Review } from "@/domain/exchange/review";
 import { deletePlaces } from "@/domain/places/changes";
-import { offerOfList } from "@/domain/places/tripOffer";
+import type { Place } from "@/domain/places/schema";
+import { offerOfList, placesOffered } from "@/domain/places/tripOffer";
 import type { CommitResult } from "@/store/dataStore";
 import { tripOfferAtom } from "@/store/justSaved";
 import { commitImport } from "./commitImport";
 import type { ActionContext } from "./context";
 import { queueForMatching } from "./queueForMatching";
+
+function offerTrip({ atoms, readData }: ActionContext, listed: Place[]) {
+  const offer = offerOfList(listed);
+  const open = atoms.get(tripOfferAtom);
+  // An offer for that town already takes in whatever is saved after it.
+  const isOffered =
+    open?.townName === offer?.townName &&
+    open &&
+    placesOffered(readData().places, open).length > 0;
+  if (offer && !isOffered) atoms.set(tripOfferAtom, offer);
+}
 
 /** Saves the ticked lists whole or not at all, and leaves look-ups for later. */
 export async function addReviewedPlaces(
@@ -40,15 +52,13 @@ export async function addReviewedPlaces(
   if (!result.ok) return { result, ...counts };
 
   queueForMatching(context, { places, keptLinks: waiting });
-  const offer = review.fileName === undefined && offerOfList(places);
-  // An offer for that town already takes in whatever is saved after it.
-  if (offer)
-    context.atoms.set(tripOfferAtom, now =>
-      now?.townName === offer.townName &&
-      context.readData().places.some(({ id }) => id === now.placeIds[0])
-        ? now
-        : offer,
-    );
+  if (review.fileName === undefined && places.length > 0)
+    offerTrip(context, [
+      ...entries.flatMap(({ saved }) =>
+        saved && !saved.visitedAt ? saved : [],
+      ),
+      ...places,
+    ]);
   function undo() {
     const undone = result.ok ? result.undo() : result;
     // A waiting place that has been matched since is a place under the same id.

@@ -349,6 +349,24 @@ Have fun! xx`;
     });
   });
 
+  it("makes a place of each sight in one line", async () => {
+    const list = `Zocalo + Templo Mayor - one morning
+Louvre, Eiffel Tower and Pantheon
+Victoria and Albert Museum
+Colosseum, Trastevere`;
+    const { rows } = await reviewOf(await actionContext(), list);
+    expect(rows.map(({ name }) => name)).toEqual([
+      "Zocalo",
+      "Templo Mayor",
+      "Louvre",
+      "Eiffel Tower",
+      "Pantheon",
+      "Victoria and Albert Museum",
+      "Colosseum, Trastevere",
+    ]);
+    expect(rows[1]).toMatchObject({ note: "one morning", city: "Mexico City" });
+  });
+
   it("reads cells copied from a sheet by their titles", async () => {
     const cells = "Day\tPlace\tCost\n1\tEiffel Tower\t€29\n\tTotal\t€29";
     expect(await bringIn(await actionContext(), cells)).toMatchObject({

@@ -8,7 +8,7 @@ import type { Review } from "@/domain/exchange/review";
 import type { Reading } from "@/domain/exchange/row";
 import { placePastedRows } from "@/services/imports/placePastedRows";
 import { placeFileRows } from "@/services/imports/placeRows";
-import { withTownsAsHeadings } from "@/services/imports/townLines";
+import { untangleLines } from "@/services/imports/untangleLines";
 import type { ActionContext } from "./context";
 
 const PLACING_SHARE = 0.85;
@@ -46,7 +46,7 @@ async function readPasted(text: string, pace: Pace): Promise<PastedList> {
     : undefined;
   return table
     ? { ...table, headings: [], dayTitles: new Set() }
-    : withTownsAsHeadings(readPastedList(text));
+    : untangleLines(readPastedList(text));
 }
 
 export async function reviewPastedList(

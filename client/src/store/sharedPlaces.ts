@@ -19,4 +19,11 @@ export const approximateCountAtom = atom(get =>
 export const retriedLinksAtom = atom<ReadonlyMap<string, SharedPlace>>(
   new Map(),
 );
+/** The waiting links that have been read since, and need only a look and Save. */
+export const readyCountAtom = atom(get => {
+  const retried = get(retriedLinksAtom);
+  return retried.size === 0
+    ? 0
+    : get(waitingLinksAtom).filter(({ id }) => retried.get(id)?.point).length;
+});
 export const isRetryingLinksAtom = atom(false);

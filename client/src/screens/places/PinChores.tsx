@@ -1,10 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useAtomValue } from "jotai";
 import Crosshair from "lucide-react-native/icons/crosshair";
+import Link from "lucide-react-native/icons/link";
 import MapPinOff from "lucide-react-native/icons/map-pin-off";
 import { StyleSheet, View } from "react-native";
-import { formatCount } from "@/domain/wording";
-import { approximateCountAtom, waitingLinksAtom } from "@/store/sharedPlaces";
+import { counted, formatCount } from "@/domain/wording";
+import {
+  approximateCountAtom,
+  readyCountAtom,
+  waitingLinksAtom,
+} from "@/store/sharedPlaces";
 import Chip from "@/ui/components/Chip";
 import ChipRow from "@/ui/components/ChipRow";
 import { useTheme } from "@/ui/theme";
@@ -16,10 +21,20 @@ export default function PinChores() {
   const { ink } = useTheme().colors.hues.caution;
   const waiting = useAtomValue(waitingLinksAtom).length;
   const approximate = useAtomValue(approximateCountAtom);
+  const ready = useAtomValue(readyCountAtom);
   if (waiting + approximate === 0) return null;
   return (
     <View style={styles.row}>
       <ChipRow>
+        {ready > 0 && (
+          <Chip
+            role="button"
+            isOn={false}
+            icon={Link}
+            label={`${counted(ready, "link is", "links are")} ready`}
+            onPress={() => navigation.navigate("Waiting")}
+          />
+        )}
         {waiting > 0 && (
           <Chip
             role="button"

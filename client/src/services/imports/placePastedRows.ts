@@ -7,7 +7,7 @@ import type { PastedList } from "@/domain/exchange/readers/pastedList";
 import { describeLocality } from "@/domain/places/countries";
 import { findLocality } from "@/services/locality";
 import { placeRow } from "./placeRows";
-import { townOfHeading } from "./townLines";
+import { townOfHeading } from "./untangleLines";
 
 const MOST_SPOTS_OF_A_LINE = 5;
 /** A sight of this rank or better may stand alone in a list of another country's. */

@@ -22,6 +22,8 @@ it.each([
   ["Petřín => funicular", "Petřín", "funicular"],
   ["Trevi Fountain at night", "Trevi Fountain", "at night"],
   ["Museum at Eldridge Street", "Museum at Eldridge Street", undefined],
+  ["Xochimilco on Saturday", "Xochimilco", "on Saturday"],
+  ["Condesa for walking", "Condesa", "for walking"],
   ["7-Eleven", "7-Eleven", undefined],
   ["360 Chicago. The view is worth it", "360 Chicago", "The view is worth it"],
   [

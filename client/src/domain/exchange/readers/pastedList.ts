@@ -26,7 +26,7 @@ const LEAD_IN = new RegExp(
 );
 /** A dash, an arrow, a colon, a bracket, the end of a clause or sentence, or "at night". */
 const NOTE_START =
-  /\s(?:[-–—|]+|[-=]*>|→)\s|\s?—\s?|\s[-–](?=\p{L})|[-–:;]\s|\s(?=(?:at|for|in the) (?:night|dawn|dusk|sunrise|sunset|morning|afternoon|evening|breakfast|brunch|lunch|dinner|drinks|coffee)\b|on (?:mon|tues|wednes|thurs|fri|satur|sun)days?\b)|：|\s(?=\()|(?=（)|,\s(?=\p{Ll})|[.!]\s(?=\S+\s\S+\s)/gu;
+  /\s(?:[-–—|]+|[-=]*>|→)\s|\s?—\s?|\s[-–](?=\p{L})|[-–:;]\s|\s(?=(?:at|for|in the) (?:night|dawn|dusk|sunrise|sunset|morning|afternoon|evening|breakfast|brunch|lunch|dinner|drinks|coffee)\b|on (?:[Mm]on|[Tt]ues|[Ww]ednes|[Tt]hurs|[Ff]ri|[Ss]atur|[Ss]un)days?\b|for [a-z]+ing\b)|：|\s(?=\()|(?=（)|,\s(?=\p{Ll})|[.!]\s(?=\S+\s\S+\s)/gu;
 const SHORT_WORD_AT_END = /(?:^|[\s.])\p{L}{1,3}$/u;
 const ADDRESS =
   /\b\d{4,6}\b|\d.*,|,.*\d|^\d+\w? \S+ (?:st|street|ave|road|rd)\b/i;

@@ -1,5 +1,5 @@
 // Only the gazetteer can tell "Day 1 - Tokyo", a heading, from "Day 1 - Louvre".
-import { findSureMatch } from "@saved-places/common/gazetteer";
+import { findByName, findSureMatch } from "@saved-places/common/gazetteer";
 import type { LatLng } from "@saved-places/common/geo";
 import type { PastedList } from "@/domain/exchange/readers/pastedList";
 import type { Row } from "@/domain/exchange/row";
@@ -47,10 +47,31 @@ async function placesAfterTown({ name, note, link }: Row): Promise<Row[]> {
     : [];
 }
 
-/** Makes a heading of each line that names a town only to say where other places lie. */
-export async function withTownsAsHeadings(
-  list: PastedList,
-): Promise<PastedList> {
+/** "Zócalo + Templo Mayor" is two places. One comma more often says where a place is. */
+async function placesInLine(row: Row): Promise<Row[]> {
+  const { name = "", link, address, point } = row;
+  const names =
+    /^[^,]+, [^,]+$/.test(name) && !name.includes(" and ")
+      ? []
+      : name.split(/,? (?:[+&/]|and) |, /);
+  const isList = names.length > 1 && names.length <= MOST_NAMES_IN_A_LINE;
+  if (!isList || link || address || point || (await sureMatch(name)))
+    return [row];
+  const [anchor] = (
+    await Promise.all(names.map(each => sureMatch(each)))
+  ).filter(Boolean);
+  if (!anchor) return [row];
+  const found = await Promise.all(names.map(each => findByName(each, anchor)));
+  const areNeighbours = found.every(hits =>
+    hits.some(
+      hit => hit.isFullMatch && !hit.isTown && hit.city === anchor.city,
+    ),
+  );
+  return areNeighbours ? names.map(each => ({ ...row, name: each })) : [row];
+}
+
+/** Makes a heading of each line that names a town only to say where other places lie, and a row of each place in a line. */
+export async function untangleLines(list: PastedList): Promise<PastedList> {
   const rows: Row[] = [];
   const headings: PastedList["headings"] = [];
   const skipped = { ...list.skipped };
@@ -65,8 +86,9 @@ export async function withTownsAsHeadings(
       rows.push(...listed);
       headings.push(...listed.map(() => row.name));
     } else {
-      rows.push(row);
-      headings.push(dayTown ?? list.headings[at]);
+      const named = await placesInLine(row);
+      rows.push(...named);
+      headings.push(...named.map(() => dayTown ?? list.headings[at]));
     }
   }
   return { ...list, rows, headings, skipped };
