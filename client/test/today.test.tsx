@@ -32,7 +32,8 @@ test("one tap gives directions to the next stop, in the map app last used", asyn
   const data = kyotoTrip({ "Kinkaku-ji": "11:10", "Nishiki Market": "12:40" });
   const settings = { ...data.settings, lastMapApp: "google" };
   await openTodayAt("12:48", { ...data, settings });
-  await shows("Leave by 1:00 PM");
+  await shows("Leave by");
+  await shows("1:00 PM");
   await tap("Directions");
   expect(openURL).toHaveBeenLastCalledWith(
     "https://www.google.com/maps/dir/?api=1&destination=35.0142%2C135.7481&travelmode=walking",

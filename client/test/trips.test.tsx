@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { impactAsync } from "expo-haptics";
 import { canOpenURL, openURL } from "expo-linking";
-import { Platform } from "react-native";
+import { Dimensions, Platform } from "react-native";
 import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
@@ -17,6 +17,9 @@ jest.mock("expo-haptics", () => ({
   impactAsync: jest.fn(async () => {}),
   selectionAsync: jest.fn(async () => {}),
 }));
+
+// Nothing is measured here, so rows keep the heights judged for this text size.
+Dimensions.set({ window: { ...Dimensions.get("window"), fontScale: 1 } });
 
 const row = count =>
   Array.from({ length: count }, (_, at) =>

@@ -52,6 +52,8 @@ const useStyles = themedStyles(({ colors }) => ({
   field: { gap: 6 },
   days: { flexDirection: "row", flexWrap: "wrap", gap: space.xs },
   day: {
+    flexGrow: 1,
+    maxWidth: 64,
     paddingHorizontal: space.xs,
     alignItems: "center",
     borderRadius: radius.small,

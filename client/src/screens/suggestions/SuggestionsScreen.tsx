@@ -83,7 +83,7 @@ export default function SuggestionsScreen({
               <Text role="heading" variant="heading">
                 {proposal.title}
               </Text>
-              <Text variant="meta" tone="secondary" numberOfLines={2}>
+              <Text variant="meta" tone="secondary" numberOfLines={4}>
                 {proposal.places
                   .slice(0, NAMED_PLACES)
                   .map(place => place.name)

@@ -2,6 +2,7 @@ import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { useAtomValue, useSetAtom } from "jotai";
 import X from "lucide-react-native/icons/x";
 import { useMemo, useState } from "react";
+import { StyleSheet } from "react-native";
 import { saveResults } from "@/actions/saveResults";
 import ResultGroup from "@/components/finder/ResultGroup";
 import { keyOfHit, savedAs } from "@/domain/places/results";
@@ -20,6 +21,7 @@ import PageFooter from "@/ui/components/PageFooter";
 import PageHeader from "@/ui/components/PageHeader";
 import Text from "@/ui/components/Text";
 import { showToast } from "@/ui/toast";
+import { space } from "@/ui/tokens/spacing";
 import SightRow, { SIGHT_TEXT_INSET } from "./SightRow";
 import TownMap from "./TownMap";
 import { useTown } from "./useTown";
@@ -143,7 +145,9 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
         {ticked.length === 0 && town && canTick(town) ? (
           <Button
             label={`${isForTrip ? "Add" : "Save"} ${name} itself`}
-            tone="neutral"
+            tone="link"
+            size="medium"
+            style={styles.itself}
             onPress={() => saveAll([town])}
           />
         ) : (
@@ -161,3 +165,5 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ itself: { marginVertical: -space.sm } });

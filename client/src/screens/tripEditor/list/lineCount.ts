@@ -1,5 +1,5 @@
 /** A generous share of the font size, by kind of character. */
-const NARROW_LETTER = /[iljtfrI .,'’-]/;
+const NARROW_LETTER = /[iljtfrI \u00a0·.,'’-]/;
 const WIDE_LETTER = /[mwMWжшщю]/;
 const FIRST_FULL_WIDTH_CODE = 0x2e80;
 function letterWidth(letter: string) {

@@ -14,6 +14,7 @@ import {
   warningKey,
 } from "@/domain/schedule/warnings";
 import type { TripStop } from "@/domain/trips/schema";
+import { keepFiguresWhole } from "@/domain/wording";
 import type { DeviceClock } from "@/hooks/useDeviceClock";
 import { space, TOUCH_TARGET } from "@/ui/tokens/spacing";
 import { typeScale } from "@/ui/tokens/type";
@@ -72,6 +73,8 @@ export interface RowOptions {
 }
 
 const MOST_LINES = { name: 3, detail: 4, note: 2 };
+/** "Stay 10 h 30 min" needs this width to stay on one line. */
+const LONGEST_STAY = 115;
 
 type AddRow = (content: Content, key?: string) => void;
 
@@ -88,15 +91,21 @@ function addStop(
     columns.name +
     (content.visit ? 0 : (columns.time - space.sm) / columns.fontScale);
   const room = name - (content.canTick ? TOUCH_TARGET / columns.fontScale : 0);
-  const detail = stopDetail(content, clock);
-  const marked = place.isPinApproximate ? `Approximate · ${detail}` : detail;
+  const mark = place.isPinApproximate ? "Approximate · " : "";
+  const linesOf = (text: string) =>
+    lineCount(mark + text, meta.fontSize, room, MOST_LINES.detail);
+  const words = stopDetail(content, clock);
+  const detail =
+    room >= LONGEST_STAY && linesOf(words) > 1
+      ? keepFiguresWhole(words)
+      : words;
   const lines = lineCount(
     place.name,
     subheading.fontSize,
     room,
     MOST_LINES.name,
   );
-  const detailLines = lineCount(marked, meta.fontSize, room, MOST_LINES.detail);
+  const detailLines = linesOf(detail);
   add({ kind: "stop", detail, lines, detailLines, ...content }, stop.id);
   const { note } = stop;
   if (!note) return;
