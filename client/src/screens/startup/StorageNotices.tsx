@@ -14,6 +14,14 @@ import ButtonRow from "@/ui/components/ButtonRow";
 import { space } from "@/ui/tokens/spacing";
 import { useExportAdvice } from "./useExportAdvice";
 
+interface Notice {
+  hue: "danger" | "caution";
+  title: string;
+  message: string;
+  /** By label. */
+  actions: Record<string, () => void>;
+}
+
 interface Props {
   children: ReactNode;
 }
@@ -27,79 +35,66 @@ export default function StorageNotices({ children }: Props) {
   const setAside = useSetAside();
   const [seenCount, setSeenCount] = useState(0);
   const advice = useExportAdvice();
-  const hasNewSetAside = setAside.count > seenCount;
-  const hasNotice = isUnsaved || hasNewSetAside || advice.isShown;
+
+  function currentNotice(): Notice | undefined {
+    if (isUnsaved)
+      return {
+        hue: "danger",
+        title: "Your latest changes are not saved",
+        message:
+          "Storage may be full. Free some space and keep the app open; it keeps trying.",
+        actions: { "Try again": store.flush, "Export data": exportData },
+      };
+    if (setAside.count > seenCount)
+      return {
+        hue: "caution",
+        title: "Some stored data couldn't be read",
+        message:
+          "It was set aside, and the rest is here. You can save it now, or later from Settings.",
+        actions: {
+          Later: () => setSeenCount(setAside.count),
+          "Save to a file": setAside.save,
+        },
+      };
+    if (advice.isShown)
+      return {
+        hue: "caution",
+        title: "Your data is getting too large for Android's backup",
+        message:
+          "Android stops backing up an app at 25 MB. Export your data, and keep the file somewhere safe.",
+        actions: {
+          Later: advice.dismiss,
+          "Export data": async () => (await exportData()) && advice.dismiss(),
+        },
+      };
+  }
+
+  const notice = currentNotice();
   return (
     <>
-      {hasNotice && (
+      {notice && (
         <View style={[styles.notice, { paddingTop: insets.top + space.sm }]}>
-          {isUnsaved ? (
-            <Banner
-              hue="danger"
-              title="Your latest changes are not saved"
-              message="Storage may be full. Free some space and keep the app open; it keeps trying."
-            >
-              <ButtonRow>
+          <Banner
+            isPinned
+            hue={notice.hue}
+            title={notice.title}
+            message={notice.message}
+          >
+            <ButtonRow>
+              {Object.entries(notice.actions).map(([label, onPress]) => (
                 <Button
-                  label="Try again"
+                  key={label}
+                  label={label}
                   tone="floating"
-                  size="medium"
-                  onPress={store.flush}
+                  size="pill"
+                  onPress={onPress}
                 />
-                <Button
-                  label="Export data"
-                  tone="floating"
-                  size="medium"
-                  onPress={exportData}
-                />
-              </ButtonRow>
-            </Banner>
-          ) : hasNewSetAside ? (
-            <Banner
-              hue="caution"
-              title="Some stored data couldn't be read"
-              message="It was set aside, and the rest is here. You can save it now, or later from Settings."
-            >
-              <ButtonRow>
-                <Button
-                  label="Later"
-                  tone="floating"
-                  size="medium"
-                  onPress={() => setSeenCount(setAside.count)}
-                />
-                <Button
-                  label="Save to a file"
-                  tone="floating"
-                  size="medium"
-                  onPress={setAside.save}
-                />
-              </ButtonRow>
-            </Banner>
-          ) : (
-            <Banner
-              hue="caution"
-              title="Your data is getting too large for Android's backup"
-              message="Android stops backing up an app at 25 MB. Export your data, and keep the file somewhere safe."
-            >
-              <ButtonRow>
-                <Button
-                  label="Later"
-                  tone="floating"
-                  size="medium"
-                  onPress={advice.dismiss}
-                />
-                <Button
-                  label="Export data"
-                  tone="floating"
-                  size="medium"
-                  onPress={async () => (await exportData()) && advice.dismiss()}
-                />
-              </ButtonRow>
-            </Banner>
-          )}
+              ))}
+            </ButtonRow>
+          </Banner>
         </View>
       )}
-      <SafeAreaInsetsContext value={hasNotice ? { ...insets, top: 0 } : insets}>
+      <SafeAreaInsetsContext value={notice ? { ...insets, top: 0 } : insets}>
         {children}
       </SafeAreaInsetsContext>
     </>

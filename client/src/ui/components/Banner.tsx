@@ -5,6 +5,7 @@ import { useTheme } from "@/ui/theme";
 import type { HueName } from "@/ui/tokens/colors";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
+import { MOST_SCALE } from "@/ui/tokens/type";
 import Text from "./Text";
 
 interface Props {
@@ -14,6 +15,8 @@ interface Props {
   icon?: Icon;
   /** Not announced, as in a list where it is drawn afresh on scrolling. */
   isQuiet?: boolean;
+  /** It never scrolls away, so its text grows less. */
+  isPinned?: boolean;
   trailing?: ReactNode;
   /** Actions, under the text. */
   children?: ReactNode;
@@ -25,10 +28,12 @@ export default function Banner({
   message,
   icon: Glyph,
   isQuiet,
+  isPinned,
   trailing,
   children,
 }: Props) {
   const { ink, tint } = useTheme().colors.hues[hue];
+  const mostScale = isPinned ? MOST_SCALE.pinned : MOST_SCALE.content;
   const role = hue === "danger" || hue === "caution" ? "alert" : "status";
   return (
     <View
@@ -41,10 +46,14 @@ export default function Banner({
       <View style={styles.row}>
         {Glyph && <Glyph size={20} color={ink} />}
         <View style={styles.text}>
-          <Text variant="label" color={ink}>
+          <Text variant="label" color={ink} maxFontSizeMultiplier={mostScale}>
             {title}
           </Text>
-          {message ? <Text variant="meta">{message}</Text> : null}
+          {message ? (
+            <Text variant="meta" maxFontSizeMultiplier={mostScale}>
+              {message}
+            </Text>
+          ) : null}
         </View>
         {trailing}
       </View>
