@@ -38,7 +38,9 @@ export default function MatchList({
             title={hit.name}
             detail={[
               hit.address,
-              hint && formatDistance(distanceMeters(hint, hit)),
+              hint &&
+                !isSamePoint(hint, hit) &&
+                formatDistance(distanceMeters(hint, hit)),
             ]
               .filter(Boolean)
               .join(" · ")}

@@ -261,3 +261,13 @@ test.each([
     expect(draftOf(form).categoryId).toBe(category.id);
   },
 );
+
+test("confirming the sight that a share was put at keeps the share's address", () => {
+  const point = { lat: 48.8841, lng: 2.3323 };
+  const link = { point, address: "82 Bd de Clichy", isPinApproximate: true };
+  const result = { point, name: "Moulin Rouge", address: "Paris, France" };
+  expect(draftOf({ ...EMPTY_FORM, link, result })).toMatchObject({
+    address: "82 Bd de Clichy",
+    isPinApproximate: undefined,
+  });
+});

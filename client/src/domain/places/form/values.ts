@@ -87,12 +87,20 @@ export function draftOf(form: PlaceForm): PlaceDraft {
       ? undefined
       : [result, link, saved].find(source => source?.point);
   const linked = link?.sourceUrl ? link : saved;
+  // A match at the very pin of a share only confirms it.
+  const confirmsLink =
+    link && atPin.includes(link) && isSamePoint(link.point, result?.point);
   // "12 Church Street" is no church.
   const isAnAddress = name === result?.name || name === words?.address;
   return {
     name,
     point,
-    address: first("address", [typed, ...atPin, words]),
+    address: first("address", [
+      typed,
+      ...(confirmsLink ? [link] : []),
+      ...atPin,
+      words,
+    ]),
     ...localityOf(form, atPin, point),
     categoryId:
       first("categoryId", [typed, saved, itself, link]) ??
