@@ -8,11 +8,7 @@ import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { isAddressFarFrom } from "@/domain/shares/placing/elsewhere";
 import { readAddress } from "@/domain/shares/placing/fitAddress";
-import {
-  HINT_REACH_METERS,
-  judgeHits,
-  VIEW_REACH_METERS,
-} from "@/domain/shares/placing/judgeHits";
+import { judgeHits } from "@/domain/shares/placing/judgeHits";
 import {
   isTradeWord,
   ON_THE_SPOT_METERS,
@@ -23,6 +19,10 @@ import {
   prepareSought,
   type Sought,
 } from "@/domain/shares/placing/sought";
+import {
+  HINT_REACH_METERS,
+  VIEW_REACH_METERS,
+} from "@/domain/shares/placing/weighHit";
 import type { Clues, Placement } from "@/domain/shares/sharedPlace";
 import type { Geocoder } from "@/services/geocoder";
 import { findLocality } from "@/services/locality";

@@ -9,8 +9,8 @@ import { distanceMeters, type LatLng } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type { Address } from "@/domain/shares/placing/fitAddress";
 import { wordsOfName } from "@/domain/shares/placing/fitName";
-import { VIEW_REACH_METERS } from "@/domain/shares/placing/judgeHits";
 import { isSettlement } from "@/domain/shares/placing/placeKinds";
+import { VIEW_REACH_METERS } from "@/domain/shares/placing/weighHit";
 
 const CELLS_PER_DEGREE = 10;
 const CELL_REACH_METERS = VIEW_REACH_METERS + 10_000;

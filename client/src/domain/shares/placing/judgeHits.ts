@@ -1,5 +1,3 @@
-import { countryNamed } from "@saved-places/common/addressParts";
-import { foldText } from "@saved-places/common/fold";
 import { distanceMeters } from "@saved-places/common/geo";
 import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import type { Placement } from "@/domain/shares/sharedPlace";
@@ -9,8 +7,7 @@ import {
   isAddressOfOtherKind,
   mayBeSister,
 } from "./elsewhere";
-import { fitStreet, type StreetFit } from "./fitAddress";
-import { fitName, isNickname, NAME_FIT, type NameFit } from "./fitName";
+import { isNickname, NAME_FIT } from "./fitName";
 import {
   isBusiness,
   isFixture,
@@ -22,73 +19,12 @@ import {
   radiusMeters,
 } from "./placeKinds";
 import type { Sought } from "./sought";
+import { type Candidate, weighHit } from "./weighHit";
 
-/** The worst of 54 real feature ids lay 9.8 km from its place. */
-export const HINT_REACH_METERS = 11_000;
-/** A map's camera has stood up to 28 km from the place. */
-export const VIEW_REACH_METERS = 30_000;
 /** A street's one point can be this far from a house on it. */
 const ALONG_STREET_METERS = 1_200;
-const TOWN_CENTRE_METERS = 700;
 const BESIDE_STREET_METERS = 400;
 const MAX_MATCHES = 4;
-
-/** One place, weighed against the clues. */
-interface Candidate {
-  hit: GeocodeHit;
-  name: NameFit;
-  street: StreetFit;
-  /** False only if it is known to lie outside the address's town. */
-  isInTown: boolean;
-  isOnTheSpot: boolean;
-  metersFromHint: number;
-}
-
-function isInTown(
-  hit: GeocodeHit,
-  { address, town, near, isNearAView }: Sought,
-): boolean {
-  if (!address) return true;
-  const countryCode = town?.countryCode ?? address.countryCode;
-  if (countryCode && hit.countryCode && countryCode !== hit.countryCode)
-    return false;
-  if (hit.isTown || (isSettlement(hit) && hit.city === hit.name)) return true;
-  const named = [...address.towns, town?.city ?? ""].map(foldText);
-  if (hit.city && named.includes(foldText(hit.city))) return true;
-  if (!town)
-    return (
-      address.towns.every(countryNamed) || (near !== undefined && !isNearAView)
-    );
-  const isCityState = countryNamed(town.name) === countryCode;
-  return (
-    isCityState || !hit.city || distanceMeters(town, hit) <= TOWN_CENTRE_METERS
-  );
-}
-
-function weigh(hit: GeocodeHit, sought: Sought): Candidate[] {
-  const { near, isNearAView, address, town } = sought;
-  const name =
-    hit.kind === "address" ? NAME_FIT.none : fitName(sought.name, hit);
-  const street =
-    address && !isWellKnown(hit) ? fitStreet(address, hit) : undefined;
-  if (!name && street !== "door" && street !== "street") return [];
-  const centre = near ?? town;
-  const metersFromHint = centre ? distanceMeters(centre, hit) : 0;
-  const isHinted = near !== undefined && !isNearAView;
-  const reach = isHinted && !hit.isTown ? HINT_REACH_METERS : VIEW_REACH_METERS;
-  if (metersFromHint > reach + radiusMeters(hit)) return [];
-  const isOnTheSpot = isHinted && metersFromHint <= ON_THE_SPOT_METERS;
-  return [
-    {
-      hit,
-      name,
-      street,
-      isInTown: isInTown(hit, sought),
-      isOnTheSpot,
-      metersFromHint,
-    },
-  ];
-}
 
 /** Whether a place that has the name is the one meant, and not a namesake. */
 function isTheNamesake(
@@ -254,7 +190,7 @@ export function judgeHits(
   sought: Sought,
 ): Placement {
   const all = hits
-    .flatMap(hit => weigh(hit, sought))
+    .flatMap(hit => weighHit(hit, sought))
     .sort((a, b) => a.metersFromHint - b.metersFromHint);
   const sure = findSureOne(all, sought);
   const best = sure && (sure.name ? sure.hit : asDoor(sure.hit));
