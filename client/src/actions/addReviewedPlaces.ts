@@ -1,6 +1,6 @@
+import { type Pace, partOf } from "@saved-places/common/pace";
 import { prepareAdditions } from "@/domain/exchange/additions";
 import { gatherEntries } from "@/domain/exchange/entries";
-import { type Pace, partOf } from "@/domain/exchange/pace";
 import type { Review } from "@/domain/exchange/review";
 import { deletePlaces } from "@/domain/places/changes";
 import type { Place } from "@/domain/places/schema";

@@ -1,6 +1,6 @@
+import { createPace } from "@saved-places/common/pace";
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
-import { createPace } from "@/domain/exchange/pace";
 import { DEFAULT_SETTINGS } from "@/domain/settings/schema";
 import { actionContext } from "../../test/actionContext";
 import { randomTrip } from "../../test/randomTrips";

@@ -1,6 +1,6 @@
 import type { Locality } from "@saved-places/common/gazetteer";
+import { createPace } from "@saved-places/common/pace";
 import { editRecords } from "@/domain/data/change";
-import type { Job } from "@/domain/data/job";
 import {
   LOCALITY_FIELDS,
   lacksField,
@@ -8,10 +8,6 @@ import {
 } from "@/domain/places/locality";
 import type { Place } from "@/domain/places/schema";
 import type { ActionContext } from "./context";
-
-const LOOK_UPS_PER_STEP = 20;
-
-function* pause(): Job<void> {}
 
 /** Gives places the city and country that could not be looked up when they were saved. */
 export async function fillLocalities({
@@ -21,8 +17,9 @@ export async function fillLocalities({
 }: ActionContext): Promise<void> {
   const lacking = readData().places.filter(lacksLocality);
   const found = new Map<Place, Locality>();
-  for (const [index, place] of lacking.entries()) {
-    if (index % LOOK_UPS_PER_STEP === 0) await services.runJob(pause());
+  const pace = createPace();
+  for (const place of lacking) {
+    await pace.rest();
     const locality = await services.findLocality(place);
     // A city across the border from the place's own country would be wrong.
     if ((place.countryCode ?? locality.countryCode) !== locality.countryCode)

@@ -1,9 +1,9 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { join } from "node:path";
+import { createPace } from "@saved-places/common/pace";
 import fc from "fast-check";
 import { describe, expect, it, vi } from "vitest";
 import { BUILT_IN } from "@/domain/categories/builtIn";
-import { createPace } from "@/domain/exchange/pace";
 import { listsIn, tally } from "@/domain/exchange/review";
 import { removeList } from "@/domain/lists/lists";
 import { addPlace, editPlaces, setFavorite } from "@/domain/places/changes";

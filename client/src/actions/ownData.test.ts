@@ -1,7 +1,7 @@
+import { createPace } from "@saved-places/common/pace";
 import { expect, test, vi } from "vitest";
 import { writeExportFile } from "@/domain/backup/exportFile";
 import { EMPTY_DATA } from "@/domain/data/data";
-import { createPace } from "@/domain/exchange/pace";
 import { setFavorite } from "@/domain/places/changes";
 import { legCacheAtom, rememberLegsAtom } from "@/store/legCache";
 import { actionContext } from "../../test/actionContext";

@@ -1,7 +1,7 @@
+import { type Pace, partOf } from "@saved-places/common/pace";
 import { TOO_LARGE } from "@/domain/backup/refusals";
 import type { Data } from "@/domain/data/data";
 import { MAX_DATA_BYTES } from "@/domain/data/limits";
-import { type Pace, partOf } from "@/domain/exchange/pace";
 import type { Review } from "@/domain/exchange/review";
 import type { OpenFile } from "@/services/files/pickFile";
 import type { ActionContext } from "./context";

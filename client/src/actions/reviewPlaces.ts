@@ -1,5 +1,5 @@
+import { type Pace, partOf } from "@saved-places/common/pace";
 import { gatherEntries } from "@/domain/exchange/entries";
-import { type Pace, partOf } from "@/domain/exchange/pace";
 import {
   type PastedList,
   readPastedList,

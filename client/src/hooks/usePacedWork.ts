@@ -1,5 +1,5 @@
+import { createPace, type Pace } from "@saved-places/common/pace";
 import { useEffect, useRef, useState } from "react";
-import { createPace, type Pace } from "@/domain/exchange/pace";
 
 /** Runs long work that shows its progress, and ends with the component or on `cancel`. */
 export function usePacedWork() {

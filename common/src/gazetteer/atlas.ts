@@ -1,4 +1,5 @@
 import polyline from "@mapbox/polyline";
+import { createPace, forEachPaced } from "../pace";
 import { type Country, type Entry, fameOfRank, type Region } from "./entry";
 import { Grid } from "./grid";
 import { type EntryKind, KIND_RADIUS_METERS } from "./kinds";
@@ -8,7 +9,6 @@ import {
   sizeAt,
   TOWN_DECIMALS,
 } from "./packFormat";
-import { forEachInSlices } from "./slices";
 
 export interface Atlas {
   /** The written rows, and the airports. */
@@ -105,9 +105,11 @@ export async function unpack(
     entries.push(entry);
     grid.add(entry);
   };
-  await forEachInSlices(packedSights, line => add(readSight(line, regions)));
+  await forEachPaced(packedSights, createPace(), line =>
+    add(readSight(line, regions)),
+  );
   const sights = [...entries];
-  await forEachInSlices(towns.runs, (regionAt, run) => {
+  await forEachPaced(towns.runs, createPace(), (regionAt, run) => {
     const region = regions[regionAt] as Region;
     const points = polyline.decode(towns.points[run] ?? "", TOWN_DECIMALS);
     const sizes = towns.sizes[run] ?? "";

@@ -1,6 +1,3 @@
-/** How long work may hold the thread before the screen gets to draw. */
-export const SLICE_MS = 12;
-
 /** Long work. It yields often, so that whoever runs it can let the screen draw. */
 export type Job<Result> = Generator<void, Result, void>;
 

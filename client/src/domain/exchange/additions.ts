@@ -1,3 +1,4 @@
+import { forEachPaced, type Pace } from "@saved-places/common/pace";
 import { MAX_SHARED_TEXT_LENGTH } from "@saved-places/common/wire/links";
 import { BUILT_IN } from "@/domain/categories/builtIn";
 import {
@@ -17,7 +18,6 @@ import type { KeptLink } from "@/domain/shares/schema";
 import { cutText } from "@/domain/wording";
 import type { Entry } from "./entries";
 import { guessCategory } from "./guessCategory";
-import { forEachPaced, type Pace } from "./pace";
 import {
   isUntouchedGuess,
   type PlacedRow,

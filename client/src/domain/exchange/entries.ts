@@ -1,11 +1,11 @@
 import { distanceMeters } from "@saved-places/common/geo";
+import { forEachPaced, type Pace, partOf } from "@saved-places/common/pace";
 import type { Data } from "@/domain/data/data";
 import { type Comparable, indexDuplicates } from "@/domain/places/duplicates";
 import { foldName } from "@/domain/places/foldName";
 import { identifyLink } from "@/domain/places/linkIdentity";
 import type { Place } from "@/domain/places/schema";
 import type { KeptLink } from "@/domain/shares/schema";
-import { forEachPaced, type Pace, partOf } from "./pace";
 import {
   isUntouchedGuess,
   type PlacedRow,

@@ -1,10 +1,10 @@
+import type { Pace } from "@saved-places/common/pace";
 import { useAtomValue } from "jotai";
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 import type { ActionContext } from "@/actions/context";
 import Progress from "@/components/importing/Progress";
 import { MAX_PLACES } from "@/domain/data/limits";
-import type { Pace } from "@/domain/exchange/pace";
 import { type Review, tally } from "@/domain/exchange/review";
 import { counted, formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/useAction";

@@ -1,7 +1,7 @@
 import { findByName } from "@saved-places/common/gazetteer";
 import type { LatLng } from "@saved-places/common/geo";
+import { mapPaced, type Pace, partOf } from "@saved-places/common/pace";
 import { hintAt } from "@/domain/exchange/listHints";
-import { mapPaced, type Pace, partOf } from "@/domain/exchange/pace";
 import type { PlacedRow } from "@/domain/exchange/placedRow";
 import type { PastedList } from "@/domain/exchange/readers/pastedList";
 import { describeLocality } from "@/domain/places/countries";

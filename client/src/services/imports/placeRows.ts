@@ -1,6 +1,6 @@
 import { readLinkOffline } from "@saved-places/common/links";
+import { mapPaced, type Pace } from "@saved-places/common/pace";
 import type { LinkReading } from "@saved-places/common/wire/links";
-import { mapPaced, type Pace } from "@/domain/exchange/pace";
 import type { PlacedRow } from "@/domain/exchange/placedRow";
 import { pointAt, type Row } from "@/domain/exchange/row";
 import type { Clues, Placement } from "@/domain/shares/sharedPlace";

@@ -1,25 +1,21 @@
-import { type Job, SLICE_MS } from "@/domain/data/job";
-
-const nextTask = () => new Promise(done => setTimeout(done, 0));
+import { createPace } from "@saved-places/common/pace";
+import type { Job } from "@/domain/data/job";
 
 /** Lets what was just asked for be drawn, before long work holds the thread. */
 export const afterDrawing = () =>
-  new Promise(done => requestAnimationFrame(done)).then(nextTask);
+  new Promise(done => requestAnimationFrame(() => setTimeout(done, 0)));
 
-/** Runs a job in slices, between which the screen draws and takes taps. */
+/** Runs a job in slices, between which the screen draws and takes taps. An abandoned job never ends. */
 export async function runJob<Result>(
   job: Job<Result>,
   signal?: AbortSignal,
 ): Promise<Result> {
   await afterDrawing();
-  while (!signal?.aborted) {
-    const until = Date.now() + SLICE_MS;
-    do {
-      const step = job.next();
-      if (step.done) return step.value;
-    } while (Date.now() < until);
-    await nextTask();
+  if (signal?.aborted) return new Promise(() => {});
+  const pace = createPace(undefined, signal);
+  for (;;) {
+    const step = job.next();
+    if (step.done) return step.value;
+    if (pace.isDue()) await pace.rest();
   }
-  // Nobody waits for an abandoned job, so it simply never ends.
-  return new Promise(() => {});
 }

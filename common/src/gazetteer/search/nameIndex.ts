@@ -1,6 +1,6 @@
+import { createPace, forEachPaced } from "../../pace";
 import type { Atlas } from "../atlas";
 import { type Country, type Entry, isArea, type Region } from "../entry";
-import { forEachInSlices } from "../slices";
 import { COMMON_WORDS, type Word } from "./commonWords";
 import { Shelves } from "./shelves";
 import { joinWords, loosen, splitWords } from "./spelling";
@@ -113,7 +113,7 @@ export async function indexNames({ entries }: Atlas): Promise<NameIndex> {
 
   const shelves = new Shelves();
   let region: Region | undefined;
-  await forEachInSlices(entries, entry => {
+  await forEachPaced(entries, createPace(), entry => {
     if (entry.fame >= NOTABLE_FAME || entry.otherNames.length > 0)
       return list(entry);
     shelves.add(entry);

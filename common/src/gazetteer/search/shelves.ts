@@ -1,5 +1,5 @@
+import { createPace, forEachPaced } from "../../pace";
 import type { Entry } from "../entry";
-import { forEachInSlices } from "../slices";
 import { spell } from "./spelling";
 
 const WORD_BREAK = /[ '’(-]/;
@@ -42,7 +42,7 @@ export class Shelves {
       words.map(word => {
         const shelf = word.length > 2 && this.byLetters.get(word.slice(0, 2));
         if (!shelf) return undefined;
-        shelf.opening ??= forEachInSlices(shelf.towns, town => {
+        shelf.opening ??= forEachPaced(shelf.towns, createPace(), town => {
           if (this.taken.has(town)) return;
           this.taken.add(town);
           take(town);

@@ -1,5 +1,5 @@
+import { type Pace, partOf } from "@saved-places/common/pace";
 import { MAX_DATA_BYTES, MAX_PLACES } from "@/domain/data/limits";
-import { type Pace, partOf } from "@/domain/exchange/pace";
 import { REFUSALS, Refusal } from "@/domain/exchange/refusals";
 import { emptyReading, type Reading, type Row } from "@/domain/exchange/row";
 import { findHeader, readCsv } from "./csv";

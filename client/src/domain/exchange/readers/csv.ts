@@ -1,7 +1,7 @@
 import { foldText } from "@saved-places/common/fold";
+import { forEachPaced, type Pace, partOf } from "@saved-places/common/pace";
 import Papa from "papaparse";
 import { MAX_PLACES } from "@/domain/data/limits";
-import { forEachPaced, type Pace, partOf } from "@/domain/exchange/pace";
 import { REFUSALS, Refusal } from "@/domain/exchange/refusals";
 import {
   addRow,

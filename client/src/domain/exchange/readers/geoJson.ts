@@ -1,10 +1,10 @@
-import { MAX_PLACES } from "@/domain/data/limits";
 import {
   forEachPaced,
   forEachPiece,
   type Pace,
   partOf,
-} from "@/domain/exchange/pace";
+} from "@saved-places/common/pace";
+import { MAX_PLACES } from "@/domain/data/limits";
 import { REFUSALS, Refusal } from "@/domain/exchange/refusals";
 import {
   addRow,

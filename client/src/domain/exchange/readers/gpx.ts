@@ -1,4 +1,4 @@
-import type { Pace } from "@/domain/exchange/pace";
+import type { Pace } from "@saved-places/common/pace";
 import {
   addRow,
   emptyReading,

@@ -1,5 +1,5 @@
+import type { Pace } from "@saved-places/common/pace";
 import { MAX_DATA_BYTES } from "@/domain/data/limits";
-import type { Pace } from "@/domain/exchange/pace";
 import { REFUSALS, Refusal, whyNoPlaces } from "@/domain/exchange/refusals";
 import type { Reading } from "@/domain/exchange/row";
 import { isReadable, readArchive, TEXT_READERS } from "./archive";

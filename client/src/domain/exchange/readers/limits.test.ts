@@ -2,6 +2,7 @@ import { execFileSync } from "node:child_process";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { createPace } from "@saved-places/common/pace";
 import { buildSync } from "esbuild";
 import { afterAll, beforeAll, expect, it } from "vitest";
 import {
@@ -11,7 +12,6 @@ import {
   longList,
   zipOf,
 } from "../../../../test/sampleFiles";
-import { createPace } from "../pace";
 import { readPlacesFile } from ".";
 
 const folder = mkdtempSync(join(tmpdir(), "limits-"));
@@ -21,7 +21,7 @@ beforeAll(() => {
   buildSync({
     stdin: {
       contents: `import { readPlacesFile } from ".";
-        import { createPace } from "../pace";
+        import { createPace } from "@saved-places/common/pace";
         import { bytesInMemory } from "./zip";
         readPlacesFile(bytesInMemory(require("fs").readFileSync(process.argv[2])), "", createPace())
           .then(outcome => console.log(outcome.reason));`,

@@ -1,4 +1,5 @@
 import { createSinglebyteEncoder } from "@exodus/bytes/single-byte.js";
+import { createPace } from "@saved-places/common/pace";
 import { describe, expect, it } from "vitest";
 import {
   COFFEE,
@@ -12,7 +13,6 @@ import {
   WANT_TO_GO,
   zipOf,
 } from "../../../../test/sampleFiles";
-import { createPace } from "../pace";
 import { readPlacesFile } from ".";
 
 const read = (name, content) =>

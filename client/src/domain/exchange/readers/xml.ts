@@ -1,6 +1,6 @@
+import { forEachPiece, type Pace } from "@saved-places/common/pace";
 import { Parser } from "htmlparser2";
 import { MAX_PLACES } from "@/domain/data/limits";
-import { forEachPiece, type Pace } from "@/domain/exchange/pace";
 import { REFUSALS, Refusal } from "@/domain/exchange/refusals";
 import type { Reading } from "@/domain/exchange/row";
 

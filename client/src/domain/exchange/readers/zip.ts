@@ -1,7 +1,8 @@
 // fflate's own unzip needs the whole archive in memory and trusts its sizes. A
 // Takeout zip can hold gigabytes of photos, so only its index is read here.
+
+import type { Pace } from "@saved-places/common/pace";
 import { Inflate } from "fflate";
-import type { Pace } from "@/domain/exchange/pace";
 import { REFUSALS, Refusal } from "@/domain/exchange/refusals";
 import { decodeText } from "./decodeText";
 

@@ -1,9 +1,9 @@
+import { createPace } from "@saved-places/common/pace";
 import { expect, test } from "vitest";
 import { formatTime } from "@/domain/schedule/clockTime";
 import { kyotoTrip, zonedPlanOf } from "../../../../test/kyotoTrip";
 import { aPlace } from "../../../../test/sampleData";
 import { fileOf } from "../../../../test/sampleFiles";
-import { createPace } from "../pace";
 import { readPlacesFile } from "../readers";
 import { writePlacesKml, writePlanKml } from ".";
 

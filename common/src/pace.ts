@@ -1,10 +1,11 @@
-import { SLICE_MS } from "@/domain/data/job";
+/** How long work may hold the thread before the screen gets to draw. */
+const SLICE_MS = 12;
 
 /** Lets long work give way to the screen, and tell how far it is. */
 export interface Pace {
   isDue(): boolean;
   /** Pauses if a slice is used up. Once the work is cancelled, it never ends. */
-  rest(share: number): Promise<void>;
+  rest(share?: number): Promise<void>;
 }
 
 export function createPace(
@@ -15,7 +16,7 @@ export function createPace(
   const isDue = () => Date.now() >= until;
   return {
     isDue,
-    async rest(share) {
+    async rest(share = 0) {
       if (!isDue()) return;
       if (!signal?.aborted) onProgress?.(share);
       await new Promise<void>(resume =>
@@ -29,18 +30,19 @@ export function createPace(
 /** For a step that is the part from `from` to `to` of the whole. */
 export const partOf = (pace: Pace, from: number, to: number): Pace => ({
   isDue: pace.isDue,
-  rest: share => pace.rest(from + share * (to - from)),
+  rest: (share = 0) => pace.rest(from + share * (to - from)),
 });
 
 export async function forEachPaced<Item>(
   items: readonly Item[],
   pace: Pace,
-  visit: (item: Item) => void,
+  visit: (item: Item, index: number) => void,
 ) {
   let next = 0;
   // A plain function, since Hermes runs a loop in an async one far slower.
   const runSlice = () => {
-    while (next < items.length && !pace.isDue()) visit(items[next++] as Item);
+    while (next < items.length && !pace.isDue())
+      visit(items[next] as Item, next++);
   };
   for (runSlice(); next < items.length; runSlice())
     await pace.rest(next / items.length);
