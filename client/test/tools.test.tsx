@@ -57,3 +57,16 @@ test("a trip of empty days offers to fill them", async () => {
   expect(screen.queryByText("Fill the days")).toBeNull();
   expect(await storedPlan()).toMatch(/\|$/);
 });
+
+test("a new trip from a list that is too spread out to walk starts as Walk + transit", async () => {
+  const places = [0, 8].map(km => placeAt(km, 0, { lists: ["Far apart"] }));
+  await startApp({ places });
+  await tap("Trips", "tab");
+  await tap("New trip");
+  await tap(/change start from$/);
+  await tap(/^Far apart/);
+  await tap("Create trip");
+  expect((await storedData()).trips).toMatchObject([
+    { travelMode: "walk", longLegMode: "transit" },
+  ]);
+});

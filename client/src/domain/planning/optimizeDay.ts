@@ -147,12 +147,9 @@ export function* optimizeDay(
     let best = yield* startingWith();
     if (best || isSettled) return best;
     // The shortest way of all lengthens the total, which leaves out the transfer. Another first stop may not.
-    const count = rest.stops.length;
-    for (
-      let first = 0;
-      first < (count > MOST_FIRSTS_TRIED ? 1 : count);
-      first++
-    ) {
+    const isExact =
+      rest.stops.length <= MOST_FIRSTS_TRIED && !rest.stops.some(mealTimeOf);
+    for (const first of isExact ? [...rest.stops.keys()] : [0]) {
       const found = yield* startingWith(first);
       if (found && (!best || found.savedSeconds > best.savedSeconds))
         best = found;

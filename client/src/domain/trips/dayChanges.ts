@@ -12,6 +12,7 @@ import {
   type TripPlan,
 } from "@/domain/schedule/plan";
 import type { TripDay, TripStop } from "./schema";
+import { nightLike } from "./stays";
 import { changeStops } from "./stopChanges";
 
 const isBlank = (day: TripDay) =>
@@ -73,26 +74,13 @@ export const withDayRemoved = (dayCount: number, dayIndex: number) =>
 /** The stop for one more night has this id until it is stored. */
 const EXTRA_NIGHT = "extra night";
 
-function extraNightAt({ place, stop }: PlannedStop): PlannedStop {
-  const { tripId, placeId, dayIndex, position } = stop;
-  return {
-    place,
-    stop: {
-      id: EXTRA_NIGHT,
-      tripId,
-      placeId,
-      dayIndex,
-      position,
-      dwellMinutes: 0,
-      isOvernight: true,
-    },
-  };
-}
-
 function listsInOrder({ days }: TripPlan, order: DayOrder): PlannedStop[][] {
   return order.map(({ day = -1, night = -1, repeats = -1 }) => {
     const repeated = hotelOf(days[repeats]?.stops);
-    if (repeated) return [extraNightAt(repeated)];
+    if (repeated)
+      return [
+        { place: repeated.place, stop: nightLike(repeated.stop, EXTRA_NIGHT) },
+      ];
     const stops = days[day]?.stops ?? [];
     const visits = hotelOf(stops) ? stops.slice(0, -1) : stops;
     return visits.concat(hotelOf(days[night]?.stops) ?? []);

@@ -209,7 +209,9 @@ export const sleepAt = (
       const hotel =
         last && isHotel(last)
           ? last
-          : (listOf(own, null).find(isHotel) ?? {
+          : (listOf(own, null).find(
+              idea => isHotel(idea) && !idea.bookedTime,
+            ) ?? {
               ...newStop(newId(), tripId, place),
               dwellMinutes: 0,
             });

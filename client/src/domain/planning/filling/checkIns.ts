@@ -5,6 +5,7 @@ import {
   type PlannedStop,
   type TripPlan,
 } from "@/domain/schedule/plan";
+import { nightLike } from "@/domain/trips/stays";
 
 const nightId = (hotel: PlannedStop) => `night ${idOf(hotel)}`;
 
@@ -25,16 +26,7 @@ export function withCheckIns(plan: TripPlan, firstOpenDay: number): TripPlan {
           return [];
         if (returnHome?.mode === "typed" || room-- <= 0) return [];
         const { place, stop } = hotel;
-        const { tripId, placeId, position } = stop;
-        const night = {
-          id: nightId(hotel),
-          tripId,
-          placeId,
-          dayIndex,
-          position,
-          dwellMinutes: 0,
-          isOvernight: true,
-        };
+        const night = nightLike(stop, nightId(hotel));
         const arrival = { ...stop, isOvernight: undefined };
         return [
           [dayIndex, [arrival, night].map(stop => ({ place, stop }))] as const,
