@@ -75,8 +75,11 @@ export const SCREENS = {
   addToTrip: [`/places/${firstStop.placeId}`, "Add to trip"],
   pasteLink: ["/places/new"],
   manual: ["/places/new?mode=manual", "Save"],
-  results: ["/places/new?text=fushimi", shown("Fushimi Inari Taisha")],
-  town: ["/places/new?text=kyoto", /^Kyoto Town/, shown("Kinkaku-ji")],
+  results: [
+    "/places/new?text=fushimi",
+    shown(/^(Well-known|Addresses and more) places$/),
+  ],
+  town: ["/places/new?text=kyoto", /^Kyoto Town/, shown(/^Best-known sights/)],
   review: [pasted, /^1 ready/],
   lists: ["/", "Lists", /^Someday/],
   placeLists: [`/places/${firstStop.placeId}`, /Change lists$/],

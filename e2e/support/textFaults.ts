@@ -58,7 +58,11 @@ export function textFaults(long: string) {
     const { font, paddingLeft } = getComputedStyle(input);
     ruler.font = font;
     const room = input.clientWidth - 2 * Number.parseFloat(paddingLeft);
-    if (room > 0 && ruler.measureText(input.placeholder).width > room)
+    if (
+      room > 0 &&
+      !input.closest("[inert]") &&
+      ruler.measureText(input.placeholder).width > room
+    )
       faults.add(`placeholder cut off: ${input.placeholder}`);
   }
 

@@ -47,5 +47,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.hues.accent.ink,
   },
-  status: { flexGrow: 1, flexShrink: 1 },
+  status: { flexGrow: 1, maxWidth: "90%" },
 }));

@@ -3,6 +3,7 @@ import { COLUMN_WIDTH, GUTTER, space } from "./tokens/spacing";
 import { MOST_SCALE } from "./tokens/type";
 
 const NARROW_ROOM = 360;
+const SMALLEST_PHONE = 320;
 const CRAMPED_ROOM = 280;
 
 /** How much text fits across the screen: large text makes any phone a small one. */
@@ -14,6 +15,11 @@ export function useTextRoom() {
   return {
     width,
     fontScale,
+    /** For one line that cannot wrap: it grows only as far as it still fits. */
+    mostLineScale: Math.max(
+      1,
+      Math.min(MOST_SCALE.pinned, width / SMALLEST_PHONE),
+    ),
     isNarrow,
     /** Beside a card of rows. */
     margin: isNarrow ? space.md : GUTTER,

@@ -8,7 +8,7 @@ import { fitPoints, type Viewport, WORLD } from "@/domain/map/viewport";
 import { keyOfHit } from "@/domain/places/results";
 import { useCategoryLook } from "@/hooks/useCategoryLook";
 import { radius } from "@/ui/tokens/radii";
-import { COLUMN_WIDTH, GUTTER, space } from "@/ui/tokens/spacing";
+import { COLUMN_WIDTH, GUTTER } from "@/ui/tokens/spacing";
 import SightPin from "./SightPin";
 
 /** The best-known few outline the town; one far sight would shrink it to a dot. */
@@ -86,8 +86,6 @@ export default function TownMap({ sights, ticked }: Props) {
 const styles = StyleSheet.create({
   frame: {
     height: 196,
-    marginHorizontal: GUTTER,
-    marginBottom: space.sm,
     borderRadius: radius.small,
     overflow: "hidden",
     pointerEvents: "none",

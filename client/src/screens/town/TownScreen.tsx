@@ -2,7 +2,7 @@ import type { GeocodeHit } from "@saved-places/common/wire/geocode";
 import { useAtomValue, useSetAtom } from "jotai";
 import X from "lucide-react-native/icons/x";
 import { useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { saveResults } from "@/actions/saveResults";
 import ResultGroup from "@/components/finder/ResultGroup";
 import { keyOfHit, savedAs } from "@/domain/places/results";
@@ -21,7 +21,8 @@ import PageFooter from "@/ui/components/PageFooter";
 import PageHeader from "@/ui/components/PageHeader";
 import Text from "@/ui/components/Text";
 import { showToast } from "@/ui/toast";
-import { space } from "@/ui/tokens/spacing";
+import { GUTTER, space } from "@/ui/tokens/spacing";
+import { useTextRoom } from "@/ui/useTextRoom";
 import SightRow, { SIGHT_TEXT_INSET } from "./SightRow";
 import TownMap from "./TownMap";
 import { useTown } from "./useTown";
@@ -33,6 +34,7 @@ const FIRST_VISIT = 8;
 export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
   const { name, lat, lng, isForTrip } = route.params;
   const found = useTown(name, { lat, lng });
+  const { isCramped } = useTextRoom();
   const places = useAtomValue(placesAtom);
   const setJustSaved = useSetAtom(justSavedAtom);
   const offerTrip = useSetAtom(tripOfferAtom);
@@ -82,6 +84,11 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
     />
   );
 
+  // It stays in sight while sights are ticked, unless large text needs its room.
+  const map = found && (
+    <TownMap sights={sights.length > 0 ? sights : dayTrips} ticked={ticked} />
+  );
+
   return (
     <Page>
       <PageHeader
@@ -91,13 +98,9 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
       >
         <IconButton icon={X} label="Close" onPress={close} />
       </PageHeader>
-      {found && (
-        <TownMap
-          sights={sights.length > 0 ? sights : dayTrips}
-          ticked={ticked}
-        />
-      )}
+      {map && !isCramped && <View style={styles.pinned}>{map}</View>}
       <PageBody>
+        {isCramped && map}
         {!found && (
           <Text role="status" tone="secondary">
             {found === null
@@ -166,4 +169,7 @@ export default function TownScreen({ navigation, route }: ScreenProps<"Town">) {
   );
 }
 
-const styles = StyleSheet.create({ itself: { marginVertical: -space.sm } });
+const styles = StyleSheet.create({
+  pinned: { marginHorizontal: GUTTER, marginBottom: space.sm },
+  itself: { marginVertical: -space.sm },
+});

@@ -11,7 +11,6 @@ import Touchable from "@/ui/components/Touchable";
 import { themedStyles, useTheme } from "@/ui/theme";
 import { radius } from "@/ui/tokens/radii";
 import { space } from "@/ui/tokens/spacing";
-import { MOST_SCALE } from "@/ui/tokens/type";
 import { useTextRoom } from "@/ui/useTextRoom";
 import { useEditor } from "./editor";
 
@@ -27,10 +26,10 @@ export default function DayStrip({ inView, onJump }: Props) {
   const { colors } = useTheme();
   const chosen = useControlTone("primary");
   const { plan, limitHours, today } = useEditor();
-  const { width, fontScale, margin } = useTextRoom();
+  const { width, fontScale, mostLineScale, margin } = useTextRoom();
   const strip = useRef<FlatList<PlannedDay>>(null);
   const count = plan.days.length;
-  const least = CELL_WIDTH * Math.min(fontScale, MOST_SCALE.pinned);
+  const least = CELL_WIDTH * Math.min(fontScale, mostLineScale);
   const room = width - 2 * margin - least - space.sm;
   const cellWidth = Math.max(least, room / Math.max(3, count));
   const shown = Math.min(inView ?? count, count - 1);
@@ -75,7 +74,7 @@ export default function DayStrip({ inView, onJump }: Props) {
           tone="secondary"
           color={isOn ? chosen.ink : undefined}
           numberOfLines={1}
-          maxFontSizeMultiplier={MOST_SCALE.pinned}
+          maxFontSizeMultiplier={mostLineScale}
         >
           {above}
         </Text>
@@ -83,7 +82,7 @@ export default function DayStrip({ inView, onJump }: Props) {
           <Text
             variant="bodyStrong"
             color={isOn ? chosen.ink : undefined}
-            maxFontSizeMultiplier={MOST_SCALE.pinned}
+            maxFontSizeMultiplier={mostLineScale}
           >
             {name}
           </Text>

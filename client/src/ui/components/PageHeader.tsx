@@ -4,7 +4,6 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/ui/theme";
 import { GUTTER, space } from "@/ui/tokens/spacing";
-import { MOST_SCALE } from "@/ui/tokens/type";
 import { useTextRoom } from "@/ui/useTextRoom";
 import IconButton from "./IconButton";
 import Text from "./Text";
@@ -28,15 +27,16 @@ export default function PageHeader({
   children,
 }: Props) {
   const { colors } = useTheme();
+  const { isNarrow, mostLineScale } = useTextRoom();
   // Such a title is the user's own, and shares its line with three actions.
-  const isTight = useTextRoom().isNarrow && titleAction !== undefined;
+  const isTight = isNarrow && titleAction !== undefined;
   const titles = (
     <>
       <Text
         role="heading"
         variant={isTight ? "subheading" : "title"}
         numberOfLines={1}
-        maxFontSizeMultiplier={MOST_SCALE.pinned}
+        maxFontSizeMultiplier={mostLineScale}
       >
         {title}
       </Text>
@@ -46,7 +46,7 @@ export default function PageHeader({
             variant={isTight ? "caption" : "label"}
             tone="secondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={MOST_SCALE.pinned}
+            maxFontSizeMultiplier={mostLineScale}
             style={styles.subtitle}
           >
             {subtitle}

@@ -4,7 +4,7 @@ import type { ComponentProps } from "react";
 import { StyleSheet, View } from "react-native";
 import { useTheme } from "@/ui/theme";
 import { TOUCH_TARGET } from "@/ui/tokens/spacing";
-import { MOST_SCALE } from "@/ui/tokens/type";
+import { useTextRoom } from "@/ui/useTextRoom";
 import Field from "./Field";
 import IconButton from "./IconButton";
 
@@ -14,11 +14,12 @@ interface Props extends ComponentProps<typeof Field> {
 }
 
 export default function SearchBox(props: Props) {
+  const { mostLineScale } = useTextRoom();
   const { colors } = useTheme();
   return (
     <Field
       hidesLabel
-      maxFontSizeMultiplier={MOST_SCALE.pinned}
+      maxFontSizeMultiplier={mostLineScale}
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="search"

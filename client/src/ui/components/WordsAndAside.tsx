@@ -31,5 +31,6 @@ const styles = StyleSheet.create({
     columnGap: space.md,
     rowGap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1 },
+  // Yoga ignores the basis of a lone child that both grows and shrinks, and would never wrap.
+  words: { flexGrow: 1, maxWidth: "100%" },
 });

@@ -14,6 +14,8 @@ const OVERSCAN = 700;
 const STEP = 200;
 /** A section counts as in view once it is this near the top. */
 const READING_LINE = 90;
+/** A jump goes this far past a day's top, out of the shadow of the card above. */
+const CARD_SHADOW = 12;
 /** Lets the last rows scroll clear of a toast. */
 export const FOOT = 180;
 
@@ -79,7 +81,11 @@ export function useRowWindow(
     if (!layout.sections.some(({ list }) => list === jump.current?.list))
       jump.current = undefined;
     if (jump.current)
-      scrollTo(jump.current.list === 0 ? -frame.bar : topOf(jump.current.list));
+      scrollTo(
+        jump.current.list === 0
+          ? -frame.bar
+          : topOf(jump.current.list) + CARD_SHADOW,
+      );
   };
   // biome-ignore lint/correctness/useExhaustiveDependencies: only a change of offsets can move a held jump
   useLayoutEffect(holdJump, [layout, frame]);
