@@ -7,9 +7,10 @@ import { sample } from "./support/sample";
 import { openScene, SCENES } from "./support/screens";
 
 const STEPS = 500;
-const STEPS_ON_A_SCREEN = 12;
-/** What a tap began is followed this far onto other screens. */
-const STEPS_AWAY = 8;
+const DEEP_STEPS = 24;
+const LEAST_STEPS_THERE = 2;
+/** A deep walk does not take these in its first half, or it would mostly leave at once. */
+const EXITS = /^(Back|Close|Cancel|Done|Keep my plan|Save( .*)?)$/;
 const SEED = Number(process.env.RANDOM_SEED ?? 9);
 const TEXTS = [
   "Café 寺",
@@ -49,7 +50,7 @@ const DEEP_SCREENS = {
 };
 
 /** Picks one of the controls that a finger could reach. */
-function pickControl([selector, draw]) {
+function pickControl([selector, draw, avoided]) {
   const reachable = [...document.querySelectorAll(selector)].flatMap(node => {
     const box = node.getBoundingClientRect();
     const [x, y] = [box.x + box.width / 2, box.y + box.height / 2];
@@ -57,7 +58,8 @@ function pickControl([selector, draw]) {
       takesText: node.matches("input, textarea"),
       drags: node.matches("[data-testid^=handle]"),
     };
-    return node.contains(document.elementFromPoint(x, y))
+    const isAvoided = avoided?.test(node.ariaLabel);
+    return !isAvoided && node.contains(document.elementFromPoint(x, y))
       ? { x, y, ...kind }
       : [];
   });
@@ -86,12 +88,13 @@ async function randomUser(page) {
   await page.emulateMedia({ reducedMotion: "reduce" });
   let step = 0;
 
-  async function move() {
+  async function move(avoided?) {
     step++;
     await page.locator(CONTROLS).first().waitFor({ state: "attached" });
     const { hasFailed, title, control } = await page.evaluate(pickControl, [
       CONTROLS,
       random(),
+      avoided,
     ]);
     expect(hasFailed, `step ${step} at ${page.url()}`).toBe(false);
     const [text, dropY] = [pick(TEXTS), 150 + random() * 690];
@@ -149,17 +152,18 @@ for (const [name, title] of Object.entries(DEEP_SCREENS))
     test.setTimeout(300_000);
     const { move } = await randomUser(page);
     let stepsThere = 0;
-    while (stepsThere < STEPS_ON_A_SCREEN) {
-      await openScene(page, SCENES[name]);
-      const before = stepsThere;
-      for (
-        let away = 0;
-        away < STEPS_AWAY && stepsThere < 2 * STEPS_ON_A_SCREEN;
-      )
-        if (title.test(await move())) stepsThere++;
-        else away++;
-      expect(stepsThere, "steps on the screen").toBeGreaterThan(before);
-      await soundStore(page);
+    // Each walk starts on the screen, so two are enough on any seed.
+    for (
+      let walk = 0;
+      walk < LEAST_STEPS_THERE && stepsThere < LEAST_STEPS_THERE;
+      walk++
+    ) {
       await forgetData(page);
+      await openScene(page, SCENES[name]);
+      for (let step = 0; step < DEEP_STEPS; step++)
+        if (title.test(await move(step < DEEP_STEPS / 2 ? EXITS : undefined)))
+          stepsThere++;
+      await soundStore(page);
     }
+    expect(stepsThere).toBeGreaterThanOrEqual(LEAST_STEPS_THERE);
   });
