@@ -9,7 +9,6 @@ import {
   minutesOf,
 } from "./clockTime";
 import { type Leg, legMinutes } from "./legs";
-import { DINNER } from "./meals";
 import { isClosedOn, openSpans, type Span, weekdayOf } from "./openingHours";
 import { instantAt, momentAt, type ZoneOf } from "./zones";
 
@@ -34,7 +33,7 @@ export interface TimedLeg extends Leg {
 
 export interface Visit {
   arrivesAt: number;
-  /** After any wait for a booking, for opening time or for dinnertime. */
+  /** After any wait for a booking or for opening time. */
   startsAt: number;
   leavesAt: number;
   /** By how much its booking is missed. */
@@ -126,19 +125,6 @@ export function timeVisit(
   visit.leavesAt = visit.startsAt + stay;
   if (!fitting) visit.closesAt = midnight + span[1];
   return visit;
-}
-
-/** A dinner waits for the evening, unless the place would be shut by then. */
-export function timeDinner(
-  clock: DayClock,
-  stop: TripStop,
-  place: Place,
-  arrivesAt: number,
-): Visit {
-  const evening = timeVisit(clock, stop, place, Math.max(arrivesAt, DINNER[0]));
-  return (evening.closedWeekday ?? evening.closesAt) === undefined
-    ? { ...evening, arrivesAt }
-    : timeVisit(clock, stop, place, arrivesAt);
 }
 
 /**

@@ -5,13 +5,11 @@ import type { LegChoice, Trip, TripStop } from "@/domain/trips/schema";
 import {
   dayClock,
   type TimedLeg,
-  timeDinner,
   timeLeg,
   timeVisit,
   type Visit,
 } from "./clock";
 import { type RoadTimes, resolveLeg } from "./legs";
-import { dinnerPosition, includesLunch, LATEST_LUNCH } from "./meals";
 import type { ZoneOf } from "./zones";
 
 /** What a plan depends on, besides the trip and its stops. */
@@ -51,8 +49,8 @@ export interface DayFrame {
   start?: Place;
   /** Home, on the day of the return. */
   end?: Place;
-  /** For the rest of a day: when it goes on, whether `start` is one of its stops, and whether lunch is behind. */
-  resume?: { at: number; isFromStop: boolean; hasLunched: boolean };
+  /** For the rest of a day: when it goes on, and whether `start` is one of its stops. */
+  resume?: { at: number; isFromStop: boolean };
 }
 
 export interface PlannedDay extends DayFrame {
@@ -154,18 +152,13 @@ export function planDay(
   }
 
   let transfer: TimedLeg | undefined;
-  const dinner = end ? -1 : dinnerPosition(entries);
-  const stops: TimedStop[] = [];
-  entries.forEach(({ stop, place }, index) => {
+  const stops = entries.map(({ stop, place }, index): TimedStop => {
     const isTransfer = index === 0 && !resume?.isFromStop;
     const leg = travel(place, isTransfer, stop.arrivalLeg);
     if (isTransfer) transfer = leg;
-    const isDinner =
-      index === dinner &&
-      (now > LATEST_LUNCH || resume?.hasLunched || includesLunch(stops));
-    const visit = (isDinner ? timeDinner : timeVisit)(clock, stop, place, now);
+    const visit = timeVisit(clock, stop, place, now);
     now = visit.leavesAt;
-    stops.push({ stop, place, arrival: isTransfer ? undefined : leg, visit });
+    return { stop, place, arrival: isTransfer ? undefined : leg, visit };
   });
   const returnHome = end && travel(end, true, trip.returnLeg);
   return {

@@ -2,7 +2,6 @@ import type { Place } from "@/domain/places/schema";
 import { isoDateOfDay } from "@/domain/trips/dates";
 import { isStayOrTransport } from "@/domain/trips/stays";
 import { legMinutes } from "./legs";
-import { includesLunch } from "./meals";
 import { legTo, type PlannedDay, planDay, type TripPlan } from "./plan";
 import { momentAt } from "./zones";
 
@@ -68,13 +67,8 @@ export function restOfDay(
   const leftAt =
     tickedAt !== undefined && tickedAt >= 0 ? tickedAt : last?.visit.leavesAt;
   const ahead = stopsAhead(day);
-  const hasLunched = includesLunch(day.stops.filter(({ stop }) => stop.doneAt));
   const goOn = (start: Place | undefined, at: number, isFromStop: boolean) =>
-    planDay(
-      plan,
-      { ...day, start, resume: { at, isFromStop, hasLunched } },
-      ahead,
-    );
+    planDay(plan, { ...day, start, resume: { at, isFromStop } }, ahead);
   const rest = goOn(
     last?.place ?? day.start,
     at ?? leftAt ?? day.startsAt,

@@ -3,7 +3,7 @@ import { idOf } from "@/domain/planning/revision";
 import { type Span, solve } from "@/domain/planning/solve";
 import type { Fixing } from "@/domain/schedule/fixedStops";
 import { type Leg, legMinutes, resolveLeg } from "@/domain/schedule/legs";
-import { includesLunch, isMeal } from "@/domain/schedule/meals";
+import { isMeal } from "@/domain/schedule/meals";
 import {
   legTo,
   type PlanContext,
@@ -53,11 +53,7 @@ export function splitAtDone(context: PlanContext, day: PlannedDay) {
     day.stops.map(({ stop }) => !!stop.doneAt).lastIndexOf(true) + 1;
   const last = day.stops[count - 1];
   const settled = day.stops.slice(0, count);
-  const resume = last && {
-    at: last.visit.leavesAt,
-    isFromStop: true,
-    hasLunched: includesLunch(settled),
-  };
+  const resume = last && { at: last.visit.leavesAt, isFromStop: true };
   return {
     settled,
     rest: last

@@ -1,13 +1,6 @@
 import { idOf } from "@/domain/planning/revision";
 import type { Span, Visit } from "@/domain/planning/solve";
-import {
-  DINNER,
-  isMeal,
-  isSnack,
-  LUNCH,
-  mayBeDinner,
-  mealTimeOf,
-} from "@/domain/schedule/meals";
+import { isMeal, isSnack, mealTimeOf } from "@/domain/schedule/meals";
 import type { PlannedStop, TimedStop } from "@/domain/schedule/plan";
 
 /** The best of lunchtime and dinnertime. Padded legs put the solver's clock ahead, by about an hour come evening. */
@@ -20,16 +13,10 @@ const MARGIN_MINUTES = 30;
 export function mealTimes(entry: PlannedStop): Partial<Visit> {
   if (!isMeal(entry)) return {};
   if (isSnack(entry)) return { keepsApart: true };
-  return {
-    keepsApart: true,
-    prefers: [PADDED_LUNCH, PADDED_DINNER],
-    waitsIfLast: mayBeDinner(entry)
-      ? { after: LUNCH[0], until: PADDED_DINNER[0] }
-      : undefined,
-  };
+  return { keepsApart: true, prefers: [PADDED_LUNCH, PADDED_DINNER] };
 }
 
-/** Holds a stop to the lunchtime or dinnertime that it has among `planned`. */
+/** Holds a meal to the time of day that it has among `planned`. */
 export function heldMealTimes(
   entry: PlannedStop,
   planned: readonly TimedStop[] = [],
@@ -37,12 +24,5 @@ export function heldMealTimes(
   const own = planned.find(each => idOf(each) === idOf(entry));
   const time = own && mealTimeOf(own);
   if (!time) return {};
-  const [from, until] = [time[0] + MARGIN_MINUTES, time[1] - MARGIN_MINUTES];
-  return {
-    prefers: [[from, until]],
-    waitsIfLast:
-      time === DINNER && mayBeDinner(entry)
-        ? { after: -Infinity, until: from }
-        : undefined,
-  };
+  return { prefers: [[time[0] + MARGIN_MINUTES, time[1] - MARGIN_MINUTES]] };
 }

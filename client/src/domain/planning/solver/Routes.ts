@@ -5,9 +5,10 @@ import { NONE, ROUNDING, type Tables } from "./Tables";
 /** A journey's transfers cost a little less, so that days break at long legs. */
 const TRANSFER_SHARE = 0.9;
 
-/** A day's first visit with preferred times earns it this much. A later one costs if it comes within the spacing. */
+/** A day's first visit with preferred times earns it this much. A second costs if it comes within the spacing, and a third always. */
 export const WELCOME = 30;
 const SPACING_MINUTES = 210;
+const THIRD_SHARE = -3;
 
 /** One day of a tour in the making. */
 export interface Route {
@@ -31,12 +32,8 @@ export interface Route {
   room: number;
   /** Where it first breaks a rule: a position, its length for the day as a whole, or NONE. */
   fault: number;
-  /** The position after its last free-standing visit: before the hotel, if it has one. NONE on the way home. */
-  tail: number;
-  /** When its last visit with preferred times begins. */
-  lastTimed: number;
-  /** What a visit gains by being last, and would lose to another at the tail. */
-  tailGain: number;
+  /** How many of its visits have preferred times. */
+  timedCount: number;
 }
 
 /** A tour in the making, with the times that let an insertion be checked at once. */
@@ -78,9 +75,7 @@ export class Routes {
       cost: 0,
       room: 0,
       fault: NONE,
-      tail: 0,
-      lastTimed: -Infinity,
-      tailGain: 0,
+      timedCount: 0,
     }));
     if (problem.journey) this.link();
     for (const route of this.days) this.retime(route);
@@ -146,19 +141,10 @@ export class Routes {
     tables.steps += days.length;
   }
 
-  private tailOf({ visits, end }: Route) {
-    const { tables } = this;
-    if (tables.problem.journey && end !== tables.nowhere) return NONE;
-    const count = visits.length;
-    return count > 0 && tables.visits[visits[count - 1]!]!.isLast
-      ? count - 1
-      : count;
-  }
-
-  /** What a visit with preferred times costs or earns, by when it and the one before it begin. */
-  private timingCost(visit: number, begin: number, lastTimed: number) {
-    const spacing = (2 * (begin - lastTimed)) / SPACING_MINUTES - 2;
-    const share = lastTimed === -Infinity ? 1 : Math.min(0, spacing);
+  /** What a visit with preferred times costs or earns, after `count` others and this long after the last. */
+  private timingCost(visit: number, begin: number, count: number, gap: number) {
+    const spacing = Math.min(0, (2 * gap) / SPACING_MINUTES - 2);
+    const share = count === 0 ? 1 : count === 1 ? spacing : THIRD_SHARE;
     return this.tables.offTimeCost(visit, begin) - WELCOME * share;
   }
 
@@ -175,9 +161,8 @@ export class Routes {
     let worth = 0;
     let cost = 0;
     let fault = NONE;
-    let lastTimed = -Infinity;
-    let tailGain = 0;
-    const tail = hasTimeCosts ? this.tailOf(route) : NONE;
+    let lastTimed = 0;
+    let timedCount = 0;
     for (let at = 0; at < length; at++) {
       const visit = visits[at]!;
       const minutes = travel(here, visit);
@@ -189,12 +174,12 @@ export class Routes {
       if (hasTimeCosts && begin < Infinity) {
         cost += tables.waitingCost * (begin - time - minutes);
         if (tables.visits[visit]!.prefers) {
-          const own = this.timingCost(visit, begin, lastTimed);
-          if (at === tail - 1) {
-            const later = tables.beginAsLast(day, visit, begin, lastTimed);
-            tailGain = own - this.timingCost(visit, later, lastTimed);
-          }
-          cost += at === tail - 1 ? own - tailGain : own;
+          cost += this.timingCost(
+            visit,
+            begin,
+            timedCount++,
+            begin - lastTimed,
+          );
           lastTimed = begin;
         }
       }
@@ -250,9 +235,7 @@ export class Routes {
     route.worth = worth;
     route.cost = cost;
     route.fault = fault;
-    route.tail = tail;
-    route.lastTimed = lastTimed;
-    route.tailGain = tailGain;
+    route.timedCount = timedCount;
     tables.steps += 4 * length + 4;
   }
 }

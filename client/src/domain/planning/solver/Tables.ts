@@ -196,14 +196,6 @@ export class Tables {
     return (this.problem.offTimeCost ?? 1) * off;
   }
 
-  /** When a visit that ends its day counts as begun, by its `waitsIfLast`. */
-  beginAsLast(day: number, visit: number, begin: number, lastTimed: number) {
-    const waits = this.visits[visit]!.waitsIfLast;
-    if (!waits || lastTimed < waits.after || begin >= waits.until) return begin;
-    const later = this.earliestBegin(day, visit, waits.until);
-    return later < Infinity ? later : begin;
-  }
-
   /** Whether two visits may be neighbours. NONE is the day's start or end. */
   mayFollow(before: number, after: number): boolean {
     const first = before === NONE ? undefined : this.visits[before];

@@ -20,11 +20,6 @@ export interface Visit {
   keepsApart?: boolean;
   /** Each minute away from these times adds to the cost. Nobody waits for them, and such visits are spread out. */
   prefers?: Span[];
-  /**
-   * It counts as begun no sooner than `until`, if only an `isLast` visit follows
-   * it and another visit with preferred times began at `after` or later.
-   */
-  waitsIfLast?: { after: number; until: number };
 }
 
 export interface Day {

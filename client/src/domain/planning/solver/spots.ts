@@ -32,17 +32,16 @@ function mayMoveStart(
 function timeCost(
   { tables }: Routes,
   route: Route,
-  at: number,
   visit: number,
   arrival: number,
   begin: number,
 ) {
-  const isSecond = tables.visits[visit]!.prefers && route.lastTimed > -Infinity;
-  const cost =
-    tables.waitingCost * (begin - arrival) + (isSecond ? WELCOME : 0);
-  if (at !== route.tail) return cost + tables.offTimeCost(visit, begin);
-  const later = tables.beginAsLast(route.day, visit, begin, route.lastTimed);
-  return cost + tables.offTimeCost(visit, later) + route.tailGain;
+  const rivals = tables.visits[visit]!.prefers ? route.timedCount : 0;
+  return (
+    tables.waitingCost * (begin - arrival) +
+    tables.offTimeCost(visit, begin) +
+    WELCOME * rivals * rivals
+  );
 }
 
 /** Makes this spot the best one, if the visit keeps every rule there and costs less. */
@@ -75,9 +74,7 @@ function trySpot(
   const cost =
     detour +
     routes.evenness * (busy * busy - route.busy * route.busy) +
-    (tables.hasTimeCosts
-      ? timeCost(routes, route, at, visit, arrival, begin)
-      : 0);
+    (tables.hasTimeCosts ? timeCost(routes, route, visit, arrival, begin) : 0);
   if (busy > route.mostBusy || cost >= best.cost) return;
   if (
     tables.hasOrderRules &&
