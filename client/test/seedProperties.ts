@@ -1,3 +1,3 @@
 import fc from "fast-check";
 
-fc.configureGlobal({ seed: 20270106 });
+fc.configureGlobal({ seed: Number(process.env.SEED ?? 20270106) });
