@@ -519,6 +519,21 @@ describe("matching in the background", () => {
   });
 });
 
+it("knows a row with no name again, after a repeat has named its place", async () => {
+  const context = await actionContext();
+  const rows = [
+    "name,lat,lng,address,url",
+    ",35.0001,135.7,1 Qq Road,https://blog.example",
+    ",35.0001,135.7,1 Qq Road,https://maps.google.com/?cid=4369",
+    `,,,,${listLink("Aaq", IDS.noodles)}`,
+  ];
+  const file = fileOf("f.csv", rows.join("\n"));
+  await bringIn(context, file);
+  expect((await bringIn(context, file)).places).toMatchObject([
+    { name: "Aaq" },
+  ]);
+});
+
 it("counts add up to the rows read and to what is added, and a second import adds nothing", async () => {
   const row = fc.tuple(
     fc.constantFrom("", "Aaq", "aaq", "Bbq", "Eiffel Tower"),

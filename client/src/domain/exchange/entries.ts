@@ -44,6 +44,9 @@ const comparable = (row: PlacedRow): Comparable => ({
 const MOVED_PIN_METERS = 1_000;
 
 const spotOf = ({ lat, lng }: Comparable) => `${lat},${lng}`;
+/** How a row with no name is known again, once its repeat has named its place. */
+const namelessKey = (pin: Comparable, address = "", link = "") =>
+  `${spotOf(pin)}\n${address}\n${link}`;
 /** How a name that once waited is known again after the user has pinned it. */
 const namesakeKeys = (name: string, { lists = [], note }: Partial<Row>) =>
   [...lists, note].flatMap(mark => (mark ? `${name}\n${mark}` : []));
@@ -59,6 +62,8 @@ export async function gatherEntries(
   const entryOf = new Map<Comparable, Entry>();
   const bySpot = new Map<string, Comparable>();
   const byNamesake = new Map<string, Comparable>();
+  const byNameless = new Map<string, Comparable>();
+  const anyIsNameless = rows.some(row => row.point && !row.name);
   const renamedAt = new Map<string, Place>();
   const movedByNamesake = new Map<string, Place>();
   /** Saved guesses whose exact pin a row has brought. */
@@ -94,6 +99,8 @@ export async function gatherEntries(
       return namesakeKeys(pin.name, row)
         .map(key => byNamesake.get(key))
         .find(Boolean);
+    if (!row.name)
+      return byNameless.get(namelessKey(pin, row.address, row.link));
     // Two names of one well-known sight lead to the very same point.
     const other = row.best?.rank ? bySpot.get(spotOf(pin)) : undefined;
     return other?.sourceUrl && row.link ? undefined : other;
@@ -125,6 +132,10 @@ export async function gatherEntries(
 
   await forEachPaced(places, partOf(pace, 0, 0.3), saved => {
     addPin(saved, { rows: [], saved });
+    if (anyIsNameless)
+      for (const address of [saved.address, undefined])
+        for (const link of [saved.sourceUrl, undefined])
+          byNameless.set(namelessKey(saved, address, link), saved);
     if (saved.editedAt?.name) renamedAt.set(spotOf(saved), saved);
     for (const key of namesakeKeys(saved.name, saved)) {
       byNamesake.set(key, saved);
