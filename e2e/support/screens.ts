@@ -113,7 +113,6 @@ export const SCREENS = {
   sharedIn: [share("https://maps.apple.com/?ll=38.7,-9.1&q=Arco")],
   matches: [
     share(appShare("Café Zéphyrine, Low Road 3, Testhaven", 20.01, 20)),
-    shown("Is it one of these?"),
   ],
   unreadable: [share("https://example.com/page")],
 };
@@ -148,6 +147,7 @@ export const SCENES = {
   ...Object.fromEntries(
     Object.entries({
       ...SCREENS,
+      matches: [...SCREENS.matches, shown("Is it one of these?")],
       sort: ["/", "Sort and select"],
       cities: ["/", "City"],
       noMatch: ["/", page => field(page, "Search places").fill("qqqq")],
