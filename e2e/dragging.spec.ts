@@ -73,6 +73,8 @@ for (const kind of ["mouse", "touch"])
       );
       days[0][0].name = "Stop A";
       await openTrip(page, tripOf(days, { travelMode: "drive" }));
+      // The warning above it is measured after it is first drawn.
+      await handleOf(page, "A").hover({ trial: true });
       const pointer = await pointerOf(page, kind);
       await pointer.down(await centreOf(handleOf(page, "A")));
       await pointer.moveTo(840);

@@ -7,7 +7,7 @@ import { describeWarning } from "@/domain/schedule/warningWords";
 import { useEditor } from "@/screens/tripEditor/editor";
 import Banner from "@/ui/components/Banner";
 import Button from "@/ui/components/Button";
-import ButtonRow from "@/ui/components/ButtonRow";
+import FieldRow from "@/ui/components/FieldRow";
 import { space } from "@/ui/tokens/spacing";
 
 interface Props {
@@ -48,7 +48,7 @@ export default function WarningRow({ day, warning, isUnderStop }: Props) {
         label={remedy.label}
         tone="floating"
         size="small"
-        style={isBeside && styles.beside}
+        style={isBeside ? styles.beside : styles.below}
         onPress={() => apply(remedy)}
       />
     ));
@@ -65,7 +65,7 @@ export default function WarningRow({ day, warning, isUnderStop }: Props) {
       >
         {!isBeside && buttons.length > 0 && (
           <View style={styles.remedies}>
-            <ButtonRow>{buttons}</ButtonRow>
+            <FieldRow leastWidth={140}>{buttons}</FieldRow>
           </View>
         )}
       </Banner>
@@ -77,5 +77,6 @@ const styles = StyleSheet.create({
   aboveCard: { paddingBottom: space.md },
   inCard: { paddingHorizontal: space.sm, paddingVertical: 2 },
   remedies: { paddingBottom: space.xs },
+  below: { flexGrow: 1 },
   beside: { maxWidth: "50%", marginRight: -space.xs },
 });
