@@ -154,7 +154,7 @@ test("every kind of failure is reported with the user id, and nothing that was p
     });
   const render = sentry.events.find(event => event.tags.code === "render");
   expect(render).toMatchObject({
-    release: "saved-places@1.1.0",
+    release: "saved-places@1.2.0",
     tags: { os: "web" },
     sdk: { settings: { infer_ip: "never" } },
     exception: { values: [{ type: "RangeError" }] },
