@@ -23,7 +23,7 @@ test("a leg loses its ≈ where there are roads, and keeps the time offline", as
     { places, trips: [trip], tripStops: stopsAt(trip, 0, places) },
     `/trips/${trip.id}`,
   );
-  const onRoads = page.getByText(/^Walk 4\d min · 3\.2 km/);
+  const onRoads = button(page, /^Walk 4\d min · 3\.2 km/);
   await expect(onRoads).toBeVisible();
   await expect(page.getByText("Walk ≈ 29 min · 2.3 km")).toBeVisible();
   await page.route("**/route?*", route => route.abort());
