@@ -1,5 +1,5 @@
 import type * as z from "zod";
-import { cutText, formatCount } from "@/domain/wording";
+import { abridge, formatCount } from "@/domain/wording";
 import type { ListName } from "./data";
 
 const QUOTED_LENGTH = 40;
@@ -66,10 +66,7 @@ const FIELD_WORDS = new Map(
 
 export const fieldWords = (field: string) => FIELD_WORDS.get(field) ?? field;
 
-export const quoted = (text: string) => {
-  const shown = cutText(text, QUOTED_LENGTH);
-  return `"${shown}${shown === text ? "" : "…"}"`;
-};
+export const quoted = (text: string) => `"${abridge(text, QUOTED_LENGTH)}"`;
 
 /** The record's name or text, from a record that may be of any shape. */
 export function titleOfRecord(record: unknown): string | undefined {

@@ -131,6 +131,13 @@ test.each([
   if (remedy.after) expect(dayWarnings(remedy.after.days[0], 10)).toEqual([]);
 });
 
+test("a remedy's button shortens a long name", () => {
+  const name = "Basílica de la Sagrada Família y Escuelas";
+  const places = row(3).map(place => ({ ...place, name }));
+  const data = withStops(tripOf([places]), [{}, {}, { bookedTime: "09:30" }]);
+  expect(labelsIn(data)[0]).toBe("Move before Basílica de la Sagrada Famíl…");
+});
+
 test("a missed train moves a sight out of its way, and not the station", () => {
   const places = [...row(4), placeAt(300)];
   const train = {

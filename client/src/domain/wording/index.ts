@@ -43,6 +43,12 @@ export function cutText(text: string, maxLength: number): string {
   return points.slice(0, end).join("");
 }
 
+/** As `cutText`, with "…" if anything is left out. */
+export function abridge(text: string, maxLength: number): string {
+  const shown = cutText(text, maxLength);
+  return shown === text ? text : `${shown.trimEnd()}…`;
+}
+
 /** For the screen: a line never breaks inside "Stay 1 h 5 min", "≈ 2.2 km" or "9:30 AM". */
 export const keepFiguresWhole = (text: string) =>
   text.replace(

@@ -12,7 +12,12 @@ import { listName } from "@/domain/trips/dates";
 import { editDay } from "@/domain/trips/dayChanges";
 import { chooseLeg } from "@/domain/trips/stopChanges";
 import { formatDuration } from "@/domain/wording";
-import { type Candidate, stopsLeadingTo, type Trouble } from "./candidate";
+import {
+  type Candidate,
+  shortName,
+  stopsLeadingTo,
+  type Trouble,
+} from "./candidate";
 
 const ROUND_MINUTES = 5;
 const EARLIEST_START = 6 * 60;
@@ -50,7 +55,7 @@ export function* shorterStays(
     );
     const less = `Stay ${formatDuration(cut * 60)} less`;
     yield {
-      label: entry === own ? less : `${less} at ${place.name}`,
+      label: entry === own ? less : `${less} at ${shortName(entry)}`,
       notice: `Staying ${formatDuration(shorter.dwellMinutes * 60)} at ${place.name}`,
       revised: revise(plan, [[day.dayIndex, stops]]),
     };

@@ -1,8 +1,15 @@
 import type { Change } from "@/domain/data/change";
 import type { FormatTime } from "@/domain/schedule/clockTime";
 import type { Fixing } from "@/domain/schedule/fixedStops";
-import type { PlannedDay, TripPlan } from "@/domain/schedule/plan";
+import type { PlannedDay, PlannedStop, TripPlan } from "@/domain/schedule/plan";
 import type { Warning } from "@/domain/schedule/warnings";
+import { abridge } from "@/domain/wording";
+
+const LONGEST_NAME = 28;
+
+/** A stop as a button names it. */
+export const shortName = ({ place }: PlannedStop) =>
+  abridge(place.name, LONGEST_NAME);
 
 /** A warning, and all that its remedies are worked out from. */
 export interface Trouble {

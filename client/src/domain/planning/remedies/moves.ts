@@ -25,7 +25,7 @@ import {
 import { MAX_WALKING_METERS_PER_DAY } from "@/domain/schedule/warnings";
 import { listName } from "@/domain/trips/dates";
 import { counted } from "@/domain/wording";
-import type { Candidate, Trouble } from "./candidate";
+import { type Candidate, shortName, type Trouble } from "./candidate";
 
 /** Remedies are worked out while the list draws, so their searches are short. */
 const EFFORT = 0.05;
@@ -100,7 +100,7 @@ export function* overflows(trouble: Trouble): Generator<PlannedStop[]> {
 /** "last stop", "last 2", "Louvre" or "3 stops"; nothing for the stop that the warning is under. */
 function wordsFor({ day, warning }: Trouble, moved: PlannedStop[]) {
   const visits = hotelOf(day.stops) ? day.stops.slice(0, -1) : day.stops;
-  const names = moved.map(({ place }) => place.name);
+  const names = moved.map(shortName);
   const ids = moved.map(idOf).join();
   const subject =
     names.length === 1 ? names.join() : counted(names.length, "stop");
@@ -228,7 +228,7 @@ export function* withinDay(
   const was = trouble.day.stops.findIndex(each => idOf(each) === idOf(entry));
   const neighbour = stops[at < was ? at + 1 : at - 1];
   if (!revised || !neighbour || at === was) return;
-  const where = `${at < was ? "before" : "after"} ${neighbour.place.name}`;
+  const where = `${at < was ? "before" : "after"} ${shortName(neighbour)}`;
   const { move, subject } = wordsFor(trouble, [entry]);
   yield {
     label: `${move} ${where}`,
