@@ -1,9 +1,10 @@
-import { spawnSync } from "node:child_process";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
 import { delimiter, resolve } from "node:path";
 
 /** Runs a command with the workspace's tools on PATH; a failure ends us. */
-export function run(command: string, cwd = ".", settings = {}): void {
-  const { status } = spawnSync(command, {
+export async function run(command: string, cwd = ".", settings = {}) {
+  const child = spawn(command, {
     cwd,
     shell: true,
     stdio: "inherit",
@@ -15,6 +16,7 @@ export function run(command: string, cwd = ".", settings = {}): void {
       PATH: resolve("node_modules/.bin") + delimiter + process.env.PATH,
     },
   });
+  const [status] = await once(child, "exit");
   if (status !== 0) {
     console.error(`Failed: ${command}`);
     process.exit(status ?? 1);

@@ -1,7 +1,10 @@
 import { readConfig } from "../server/src/core/config";
-import { serve } from "../server/src/serve";
 import { buildWeb, WEB_DIR } from "./webBuild";
 
 const config = readConfig({ WEB_DIR, ...process.env });
-await buildWeb();
+// The server's code takes seconds to load, and does so during the build.
+const [, { serve }] = await Promise.all([
+  buildWeb(),
+  import("../server/src/serve"),
+]);
 await serve(config);

@@ -7,7 +7,7 @@ const steps: Record<string, () => unknown> = {
   types: () => run("tsc -p . && tsc -p client"),
   unit: async () => {
     await buildTownData();
-    run("vitest run");
+    await run("vitest run");
   },
   phones: () => run("jest", "client"),
   browser: () => run("playwright test"),

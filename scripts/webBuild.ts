@@ -3,7 +3,6 @@ import { join } from "node:path";
 import { promisify } from "node:util";
 import { brotliCompress, constants, gzip } from "node:zlib";
 import { build } from "esbuild";
-import { getManifest } from "workbox-build";
 import { run } from "./shell";
 import { whenStale } from "./stamps.mjs";
 
@@ -32,6 +31,7 @@ async function compress(file: string, quality: number): Promise<void> {
 }
 
 async function buildServiceWorker(outDir: string): Promise<void> {
+  const { getManifest } = await import("workbox-build");
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: outDir,
     globPatterns: ["**/*"],
@@ -67,7 +67,11 @@ export async function buildWeb(
 
   await whenStale(`${outDir}.stamp`, [...settings, ...inputs], async () => {
     console.log("Building the browser app...");
-    run(`expo export --platform web --output-dir ../${outDir}`, "client");
+    await Promise.all([
+      run(`expo export --platform web --output-dir ../${outDir}`, "client"),
+      // Slow to load, so it does that meanwhile.
+      import("workbox-build"),
+    ]);
     // Metro does not bundle the map's worker, and its styles load with it.
     // Under a versioned name, a browser keeps them and has them offline.
     const { version } = JSON.parse(
