@@ -30,6 +30,24 @@ async function compress(file: string, quality: number): Promise<void> {
   writeFileSync(`${file}.gz`, await promisify(gzip)(bytes));
 }
 
+/** esbuild minifies far quicker than Metro, but only Metro's code fits the source maps that Sentry is sent. */
+async function exportApp(outDir: string): Promise<void> {
+  const command = `expo export --platform web --output-dir ../${outDir}`;
+  if (process.env.EXPO_PUBLIC_SENTRY_DSN) return run(command, "client");
+  await run(`${command} --no-minify`, "client");
+  const outdir = join(outDir, "_expo/static/js/web");
+  await build({
+    entryPoints: filesUnder(outdir),
+    outdir,
+    allowOverwrite: true,
+    minify: true,
+    target: "es2022",
+    // The project's own settings would put the libraries in strict mode.
+    tsconfigRaw: {},
+    logLevel: "error",
+  });
+}
+
 async function buildServiceWorker(outDir: string): Promise<void> {
   const { getManifest } = await import("workbox-build");
   const { manifestEntries, warnings } = await getManifest({
@@ -68,7 +86,7 @@ export async function buildWeb(
   await whenStale(`${outDir}.stamp`, [...settings, ...inputs], async () => {
     console.log("Building the browser app...");
     await Promise.all([
-      run(`expo export --platform web --output-dir ../${outDir}`, "client"),
+      exportApp(outDir),
       // Slow to load, so it does that meanwhile.
       import("workbox-build"),
     ]);
